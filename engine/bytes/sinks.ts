@@ -1,0 +1,57 @@
+import type { Job } from "../job";
+import type { Sink } from "../ports";
+
+const BUFFER_BYTES = 256 * 1024;
+
+/** Gathers small writes, since each real write is a native call on a phone. */
+export class BufferedSink implements Sink {
+  size = 0;
+  private readonly target: Sink;
+  private readonly job: Job;
+  private readonly buffer = new Uint8Array(BUFFER_BYTES);
+  private used = 0;
+
+  constructor(target: Sink, job: Job) {
+    this.target = target;
+    this.job = job;
+  }
+
+  async write(bytes: Uint8Array): Promise<void> {
+    if (this.job.isDue()) await this.job.checkpoint();
+    this.size += bytes.length;
+    if (this.used + bytes.length > BUFFER_BYTES) await this.flush();
+    if (bytes.length >= BUFFER_BYTES) return this.target.write(bytes);
+    this.buffer.set(bytes, this.used);
+    this.used += bytes.length;
+  }
+
+  async flush(): Promise<void> {
+    if (this.used > 0) await this.target.write(this.buffer.subarray(0, this.used));
+    this.used = 0;
+  }
+}
+
+export class MemorySink implements Sink {
+  size = 0;
+  private readonly parts: Uint8Array[] = [];
+
+  async write(bytes: Uint8Array): Promise<void> {
+    // Not `slice`, which on a Node Buffer shares the memory.
+    this.parts.push(new Uint8Array(bytes));
+    this.size += bytes.length;
+  }
+
+  bytes(): Uint8Array {
+    return concat(this.parts);
+  }
+}
+
+export function concat(parts: readonly Uint8Array[]): Uint8Array {
+  const joined = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    joined.set(part, offset);
+    offset += part.length;
+  }
+  return joined;
+}

@@ -1,0 +1,49 @@
+import type { Job, OpenFile } from "./job";
+import type { CompressNote, SafetyNote } from "./outcomes";
+import type { QualityProfile, StepId } from "./profiles";
+
+export const CATEGORIES = ["location", "device", "dates", "author", "software", "xmp", "thumbnail"] as const;
+/** "xmp" is XMP/Embedded: it also takes whatever removable data fits no other category. */
+export type Category = (typeof CATEGORIES)[number];
+
+export interface Facts {
+  /** As shown: after orientation and crop. */
+  readonly widthPx?: number;
+  readonly heightPx?: number;
+  readonly pageCount?: number;
+  readonly isSigned?: boolean;
+}
+
+/** Filled in by every reader that meets metadata, nested ones too. */
+export interface MetadataReport {
+  readonly categories: Set<Category>;
+  readonly notes: Set<SafetyNote>;
+}
+
+export interface CompressSettings {
+  readonly profile: QualityProfile;
+  readonly targetBytes: number | null;
+}
+
+export interface Compressed {
+  /** A closed scratch file, or null to keep the original bytes. The runner drops one that is not smaller. */
+  readonly path: string | null;
+  readonly notes?: readonly CompressNote[];
+  readonly step?: StepId;
+}
+
+/** Every call throws `Refusal` for a file that it cannot handle. */
+export interface Format {
+  /** Headers only. The runner applies the pixel limits. */
+  inspect(file: OpenFile, job: Job): Promise<Facts>;
+  /** Reports all that `clean` would remove, so its report on a cleaned file has no category. */
+  findMetadata(file: OpenFile, job: Job): Promise<MetadataReport>;
+  /** Refuses a cut-off or damaged file even where it would keep the original bytes. */
+  compress(file: OpenFile, settings: CompressSettings, job: Job): Promise<Compressed>;
+  /** Gives the path of a closed scratch file. */
+  clean(file: OpenFile, job: Job): Promise<string>;
+}
+
+export function emptyReport(): MetadataReport {
+  return { categories: new Set(), notes: new Set() };
+}

@@ -1,0 +1,153 @@
+import { BufferedSink } from "./bytes/sinks";
+import { windowed } from "./bytes/sources";
+import { CancelFlag } from "./cancelFlag";
+import { endsFile, Refusal } from "./outcomes";
+import type { Closable, Conversion, Host, Sink, Source } from "./ports";
+import { SCRATCH_FOLDER } from "./sandbox";
+
+/** About one frame: long enough that pausing costs little, short enough that touches feel immediate. */
+const SLICE_MS = 16;
+
+export interface OpenFile extends Source {
+  readonly path: string;
+}
+
+export interface ScratchSink extends Sink {
+  /** Bytes written so far. */
+  readonly size: number;
+}
+
+export interface JobOptions {
+  readonly cancel?: CancelFlag;
+  /** From 0 to 1. Called at most once a slice. */
+  readonly onProgress?: (fraction: number) => void;
+}
+
+let scratchCount = 0;
+
+/** One piece of work on one file. It slices time, and owns every handle and scratch file that the work makes. */
+export class Job {
+  readonly writesHeic: boolean;
+  /** Set it freely, from 0 to 1: it is reported when the job next pauses. */
+  progress = 0;
+  private readonly host: Host;
+  private readonly cancel: CancelFlag;
+  private readonly onProgress: JobOptions["onProgress"];
+  private readonly handles = new Map<Closable, string>();
+  private readonly scratch = new Set<string>();
+  private readonly converting = new Map<string, Promise<void>>();
+  private sliceEnd = Date.now() + SLICE_MS;
+
+  constructor(host: Host, options: JobOptions) {
+    this.host = host;
+    this.writesHeic = host.codec.writesHeic;
+    this.cancel = options.cancel ?? new CancelFlag();
+    this.onProgress = options.onProgress;
+  }
+
+  /** Lets a hot loop skip the cost of an await: `if (job.isDue()) await job.checkpoint()`. */
+  isDue(): boolean {
+    return this.cancel.isRaised || Date.now() >= this.sliceEnd;
+  }
+
+  /** Pauses when the slice is spent, and throws on cancel. Reach one at least every 20 ms of interpreted work. */
+  async checkpoint(): Promise<void> {
+    this.cancel.check();
+    if (Date.now() < this.sliceEnd) return;
+    this.onProgress?.(this.progress);
+    await this.host.pause();
+    this.sliceEnd = Date.now() + SLICE_MS;
+    this.cancel.check();
+  }
+
+  /** Every read is a checkpoint. The file stays open until it is discarded or the job ends. */
+  async open(path: string): Promise<OpenFile> {
+    const handle = await this.host.files.open(path);
+    this.handles.set(handle, path);
+    const source = windowed(handle);
+    const read = async (offset: number, length: number): Promise<Uint8Array> => {
+      if (this.isDue()) await this.checkpoint();
+      return source.read(offset, length);
+    };
+    return { path, size: handle.size, read };
+  }
+
+  /** Has `fill` write a new scratch file, and gives its path. Small writes are cheap; each is a checkpoint. */
+  async write(extension: string, fill: (sink: ScratchSink) => Promise<void>): Promise<string> {
+    const path = this.newScratchPath(extension);
+    const handle = await this.host.files.create(path);
+    this.handles.set(handle, path);
+    const sink = new BufferedSink(handle, this);
+    await fill(sink);
+    await sink.flush();
+    this.handles.delete(handle);
+    await handle.close();
+    return path;
+  }
+
+  /** Runs the codec into a new scratch file. Cancel abandons the call, and its late file is deleted. */
+  async convert(conversion: Conversion): Promise<string> {
+    this.cancel.check();
+    this.onProgress?.(this.progress);
+    const path = this.newScratchPath(conversion.format);
+    const call = this.host.codec.convert(conversion, path).finally(() => this.converting.delete(path));
+    this.converting.set(path, call);
+    try {
+      await this.cancel.race(call);
+    } catch (error) {
+      throw endsFile(error) ? error : new Refusal("codecFailed", String(error));
+    }
+    return path;
+  }
+
+  /** Frees a scratch file, and any handle on it, before the job ends. */
+  async discard(path: string): Promise<void> {
+    await this.closeHandles(path);
+    if (!this.scratch.has(path)) return;
+    await this.host.files.remove(path);
+    this.scratch.delete(path);
+  }
+
+  /** Moves a file out of the job's care. */
+  async publish(path: string, destination: string): Promise<void> {
+    await this.closeHandles(path);
+    await this.host.files.rename(path, destination);
+    this.scratch.delete(path);
+  }
+
+  /** Never throws: what cannot be deleted now is swept at the next launch. */
+  async end(): Promise<void> {
+    const ignore = (): void => undefined;
+    const remove = (path: string): Promise<void> => this.host.files.remove(path).catch(ignore);
+    for (const [path, call] of this.converting) void call.catch(ignore).then(() => remove(path));
+    await Promise.all([...this.handles.keys()].map((handle) => handle.close().catch(ignore)));
+    await Promise.all([...this.scratch].map(remove));
+  }
+
+  private async closeHandles(path: string): Promise<void> {
+    for (const [handle, handlePath] of this.handles) {
+      if (handlePath !== path) continue;
+      this.handles.delete(handle);
+      await handle.close();
+    }
+  }
+
+  private newScratchPath(extension: string): string {
+    const path = `${SCRATCH_FOLDER}/${++scratchCount}.${extension}`;
+    this.scratch.add(path);
+    return path;
+  }
+}
+
+export async function withJob<T>(
+  host: Host,
+  options: JobOptions,
+  work: (job: Job) => Promise<T>,
+): Promise<T> {
+  const job = new Job(host, options);
+  try {
+    return await work(job);
+  } finally {
+    await job.end();
+  }
+}

@@ -1,0 +1,71 @@
+/** All that the engine knows of the world. Paths are relative to the app's sandbox and use "/". */
+export interface Host {
+  readonly files: Files;
+  readonly codec: Codec;
+  /** Lets touches, keys and drawing through. */
+  pause(): Promise<void>;
+}
+
+/** Read-only bytes. What `read` returns may be shared, so never write into it. */
+export interface Source {
+  readonly size: number;
+  /** Gives fewer bytes than asked for only at the end. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+/** Takes bytes in order. The caller may reuse its buffer once the promise settles. */
+export interface Sink {
+  write(bytes: Uint8Array): Promise<void>;
+}
+
+export interface Closable {
+  close(): Promise<void>;
+}
+
+/** A full disk is `Refusal("noSpace")`; any other fault is `Refusal("storageFailed")`. */
+export interface Files {
+  open(path: string): Promise<Source & Closable>;
+  /** Makes missing folders, and empties a file that exists. */
+  create(path: string): Promise<Sink & Closable>;
+  /** Makes missing folders. */
+  rename(from: string, to: string): Promise<void>;
+  /** Takes a file or a whole folder; a missing one is no fault. */
+  remove(path: string): Promise<void>;
+  /** The names in a folder; none when it is missing. */
+  list(folder: string): Promise<string[]>;
+}
+
+/** A person's file. It can be copied and nothing else, so no code can write to it. */
+export interface Original {
+  readonly name: string;
+  readonly uri: string;
+  /** Android hides a photo's position from apps, so our copy may lack what the original holds. */
+  readonly locationMayBeHidden?: boolean;
+  /** Makes missing folders. A full disk is `Refusal("noSpace")`. */
+  copyTo(path: string): Promise<void>;
+  /** Deletes the copy that a picker or share sheet made for us, and never the person's own file. */
+  release(): Promise<void>;
+}
+
+export type CodecFormat = "jpeg" | "png" | "heic";
+
+export interface Conversion {
+  /** A JPEG, PNG or HEIF file. */
+  readonly input: string;
+  readonly format: CodecFormat;
+  /** The upright picture is shrunk to fit this box, keeping its shape, and is never enlarged. */
+  readonly maxWidth: number;
+  readonly maxHeight: number;
+  /** From 0 to 1. */
+  readonly quality: number;
+}
+
+/**
+ * What a phone offers and no more: a file in, an upright and resized file out. Its JPEGs are baseline, 4:2:0 and
+ * three-channel. It converts to sRGB or embeds a profile, as it likes. It gives no pixels and cannot be stopped.
+ */
+export interface Codec {
+  readonly writesHeic: boolean;
+  /** Makes missing folders. A full disk is `Refusal("noSpace")`. */
+  convert(conversion: Conversion, output: string): Promise<void>;
+}

@@ -1,0 +1,12 @@
+/** The sandbox's folders. Only results outlive a batch. */
+export const WORK_FOLDER = "work";
+export const SCRATCH_FOLDER = "scratch";
+export const RESULTS_FOLDER = "results";
+
+export function resultsFolderOf(batchId: string): string {
+  return `${RESULTS_FOLDER}/${batchId}`;
+}
+
+export function nameInPath(path: string): string {
+  return path.slice(path.lastIndexOf("/") + 1);
+}

@@ -1,0 +1,10 @@
+import { setImmediate } from "node:timers/promises";
+
+import type { Host } from "@/engine/ports";
+
+import { nodeCodec } from "./codec";
+import { nodeFiles } from "./files";
+
+export function nodeHost(sandbox: string): Host {
+  return { files: nodeFiles(sandbox), codec: nodeCodec(sandbox), pause: () => setImmediate() };
+}
