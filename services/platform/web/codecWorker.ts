@@ -1,0 +1,34 @@
+import type { Conversion } from "@/engine/ports";
+
+export interface CodecRequest {
+  readonly conversion: Conversion;
+  readonly file: Blob;
+}
+
+export type CodecReply = { picture: Blob; isReusable: boolean } | { error: string };
+
+async function convert({ conversion, file }: CodecRequest): Promise<CodecReply> {
+  return { picture: await redraw(file, conversion), isReusable: true };
+}
+
+/** Decoding turns the picture upright, and drawing converts it to sRGB. */
+async function redraw(file: Blob, { format, maxWidth, maxHeight, quality }: Conversion): Promise<Blob> {
+  const picture = await createImageBitmap(file);
+  try {
+    const scale = Math.min(1, maxWidth / picture.width, maxHeight / picture.height);
+    const [width, height] = [picture.width, picture.height].map((px) => Math.max(1, Math.round(px * scale)));
+    const canvas = new OffscreenCanvas(width, height);
+    // This keeps the canvas off the GPU, whose textures are smaller than a large scan.
+    const context = canvas.getContext("2d", { willReadFrequently: true });
+    if (!context) throw new Error("The canvas has no context");
+    context.imageSmoothingQuality = "high";
+    context.drawImage(picture, 0, 0, width, height);
+    return await canvas.convertToBlob({ type: `image/${format}`, quality });
+  } finally {
+    picture.close();
+  }
+}
+
+self.onmessage = async ({ data }: MessageEvent<CodecRequest>) => {
+  self.postMessage(await convert(data).catch((error: unknown) => ({ error: String(error) })));
+};
