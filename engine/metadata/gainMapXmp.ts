@@ -1,0 +1,111 @@
+import { latin1, latin1Bytes } from "../bytes/fields";
+import type { MetadataReport } from "../format";
+import { MAX_GAIN_MAP_XMP_BYTES } from "./limits";
+import { sortXmpSlice, xmpProperties, type XmpProperty } from "./xmp";
+
+const NUMBER = /^[+-]?(\d{1,12}\.?\d{0,24}|\.\d{1,24})(e[+-]?\d{1,3})?$/i;
+const numbers = (...names: string[]): Record<string, RegExp> =>
+  Object.fromEntries(names.map((name) => [name, NUMBER]));
+const APPLE_GAIN_MAP = /^urn:com:apple:photo:\d{4}:aux:hdrgainmap$/;
+/** One value, or one for each colour. */
+const MAX_VALUES = 3;
+
+export const HDRGM_NAMESPACE = "http://ns.adobe.com/hdr-gain-map/1.0/";
+
+/** The drawing parameters of Adobe's and Google's gain map, and of Apple's, with the form that each must have. */
+const SCHEMAS: readonly { prefix: string; namespace: string; forms: Record<string, RegExp> }[] = [
+  {
+    prefix: "hdrgm",
+    namespace: HDRGM_NAMESPACE,
+    forms: {
+      ...numbers("Version", "GainMapMin", "GainMapMax", "Gamma", "OffsetSDR", "OffsetHDR"),
+      ...numbers("HDRCapacityMin", "HDRCapacityMax"),
+      BaseRenditionIsHDR: /^(true|false)$/i,
+    },
+  },
+  {
+    prefix: "HDRGainMap",
+    namespace: "http://ns.apple.com/HDRGainMap/1.0/",
+    forms: numbers("HDRGainMapVersion", "HDRGainMapHeadroom"),
+  },
+  {
+    prefix: "apdi",
+    namespace: "http://ns.apple.com/pixeldatainfo/1.0/",
+    forms: {
+      ...numbers(
+        "NativeFormat",
+        "StoredFormat",
+        "IntMinValue",
+        "IntMaxValue",
+        "FloatMinValue",
+        "FloatMaxValue",
+      ),
+      AuxiliaryImageType: APPLE_GAIN_MAP,
+    },
+  },
+];
+
+interface Parameters {
+  /** By prefixed name, in the order of `SCHEMAS`. */
+  readonly values: ReadonlyMap<string, readonly string[]>;
+  readonly kept: ReadonlySet<XmpProperty>;
+}
+
+function readParameters(properties: readonly XmpProperty[]): Parameters {
+  const values = new Map<string, string[]>();
+  const kept = new Set<XmpProperty>();
+  for (const { prefix, namespace, forms } of SCHEMAS) {
+    const declared = properties.filter((each) => each.prefix === "xmlns" && each.value === namespace);
+    const prefixes = new Set(declared.map((each) => each.name));
+    const own = properties.filter((each) => prefixes.has(each.prefix));
+    for (const [name, form] of Object.entries(forms)) {
+      const valid = own.filter((each) => each.name === name && form.test(each.value)).slice(0, MAX_VALUES);
+      for (const each of valid) kept.add(each);
+      if (valid.length > 0)
+        values.set(
+          `${prefix}:${name}`,
+          valid.map((each) => each.value),
+        );
+    }
+  }
+  return { values, kept };
+}
+
+/** One description, as a whole packet. */
+export function xmpPacket(attributes: string, elements: string): Uint8Array {
+  return latin1Bytes(
+    '<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">' +
+      `<rdf:Description rdf:about=""${attributes}>${elements}</rdf:Description></rdf:RDF></x:xmpmeta>`,
+  );
+}
+
+/** A new packet with only a gain map's drawing parameters. Null when the packet describes no gain map. */
+export function gainMapXmp(packet: Uint8Array): Uint8Array | null {
+  const { values } = readParameters(xmpProperties(packet.subarray(0, MAX_GAIN_MAP_XMP_BYTES)));
+  const names = [...values.keys()];
+  // Apple's depth maps and mattes use the "apdi" formats too.
+  if (!names.some((name) => /^(hdrgm|HDRGainMap):|AuxiliaryImageType/.test(name))) return null;
+  const used = SCHEMAS.filter(({ prefix }) => names.some((name) => name.startsWith(`${prefix}:`)));
+  let attributes = used.map(({ prefix, namespace }) => ` xmlns:${prefix}="${namespace}"`).join("");
+  let elements = "";
+  for (const [name, list] of values) {
+    const items = list.map((value) => `<rdf:li>${value}</rdf:li>`).join("");
+    // Each in its maker's own notation: Android reads only attributes, and other readers know only Apple's elements.
+    if (list.length > 1) elements += `<${name}><rdf:Seq>${items}</rdf:Seq></${name}>`;
+    else if (name.startsWith("hdrgm:")) attributes += ` ${name}="${list[0]}"`;
+    else elements += `<${name}>${list[0]}</${name}>`;
+  }
+  return xmpPacket(attributes, elements);
+}
+
+/** Sorts what `gainMapXmp` leaves out of a packet. Its own results have no category. */
+export function sortGainMapXmp(packet: Uint8Array, report: MetadataReport): void {
+  const slice = packet.subarray(0, MAX_GAIN_MAP_XMP_BYTES);
+  const properties = xmpProperties(slice);
+  const { kept } = readParameters(properties);
+  const isDropped = (each: XmpProperty): boolean =>
+    !kept.has(each) && each.prefix !== "xmlns" && each.name !== "xmptk";
+  if (slice.length < packet.length || properties.some(isDropped) || latin1(slice).includes("<!")) {
+    sortXmpSlice(slice, report);
+  }
+}
