@@ -1,0 +1,31 @@
+import type { Job } from "../job";
+import type { Sink } from "../ports";
+
+/** The row is reused, so copy what must outlive the call, and never write into it. It starts on a 4-byte boundary. */
+export type RowListener = (row: Uint8Array) => Promise<void> | void;
+
+export interface RowSink extends Sink {
+  /** The start of a row that has not been given yet. */
+  rest(): Uint8Array;
+}
+
+/** Turns a stream of bytes into whole rows of at least one byte, with a checkpoint after each. */
+export function rowSink(rowBytes: number, job: Job, onRow: RowListener): RowSink {
+  const row = new Uint8Array(rowBytes);
+  let used = 0;
+  return {
+    rest: () => row.subarray(0, used),
+    async write(bytes) {
+      for (let at = 0, end = bytes.length; at < end;) {
+        const count = Math.min(rowBytes - used, end - at);
+        row.set(bytes.subarray(at, at + count), used);
+        at += count;
+        used += count;
+        if (used < rowBytes) return;
+        used = 0;
+        await onRow(row);
+        if (job.isDue()) await job.checkpoint();
+      }
+    },
+  };
+}

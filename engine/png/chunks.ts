@@ -1,0 +1,91 @@
+import { readUint } from "../bytes/fields";
+import type { Job } from "../job";
+import { Refusal } from "../outcomes";
+import type { Source } from "../ports";
+import { type Header, HEADER_BYTES, INDEXED, parseHeader, SIGNATURE } from "./header";
+import { MAX_CHUNKS } from "./limits";
+
+const HEAD_BYTES = 8;
+const CRC_BYTES = 4;
+const MAX_PALETTE_BYTES = 3 * 256;
+const CRITICAL_TYPES = ["IHDR", "PLTE", "IDAT", "IEND"];
+
+export interface Chunk {
+  readonly type: string;
+  /** Where its data starts in the file. */
+  readonly start: number;
+  readonly size: number;
+}
+
+export interface Png {
+  readonly file: Source;
+  readonly header: Header;
+  /** From IHDR to IEND. */
+  readonly chunks: readonly Chunk[];
+  /** Those ahead of the first IDAT: the only ones that say how to draw it. */
+  readonly leading: readonly Chunk[];
+  readonly hasTrailer: boolean;
+}
+
+/** Lists the chunks (PNG clause 5.3) without reading their data. */
+export async function readPng(file: Source, job: Job): Promise<Png> {
+  const chunks: Chunk[] = [];
+  let offset = SIGNATURE.length;
+  for (let type = ""; type !== "IEND";) {
+    if (chunks.length === MAX_CHUNKS) throw new Refusal("tooComplex", "too many chunks");
+    const head = await file.read(offset, HEAD_BYTES);
+    if (head.length < HEAD_BYTES) throw new Refusal("cutOff");
+    type = String.fromCharCode(head[4], head[5], head[6], head[7]);
+    if (!/^[A-Za-z]{4}$/.test(type)) throw new Refusal("damaged", "bad chunk type");
+    const chunk = { type, start: offset + HEAD_BYTES, size: readUint(head, 0, 4) };
+    offset = chunk.start + chunk.size + CRC_BYTES;
+    if (offset > file.size) throw new Refusal("cutOff");
+    chunks.push(chunk);
+  }
+  await job.checkpoint();
+  // Such as CgBI, in the icons inside iPhone apps, whose pixels are coded another way.
+  const unknown = chunks.find(({ type }) => type < "a" && !CRITICAL_TYPES.includes(type));
+  if (unknown) throw new Refusal("unsupportedStructure", unknown.type);
+
+  const firstCoded = chunks.findIndex(({ type }) => type === "IDAT");
+  const [first] = chunks;
+  if (first.type !== "IHDR" || first.size !== HEADER_BYTES || firstCoded < 0) throw new Refusal("damaged");
+  const header = parseHeader(await file.read(first.start, first.size));
+  const png = { file, header, chunks, leading: chunks.slice(0, firstCoded), hasTrailer: offset < file.size };
+  const paletteBytes = leadingChunk(png, "PLTE")?.size ?? 0;
+  if (header.colourType === INDEXED && (paletteBytes < 3 || paletteBytes > MAX_PALETTE_BYTES)) {
+    throw new Refusal("damaged", "bad palette");
+  }
+  return png;
+}
+
+export function leadingChunk(png: Png, type: string): Chunk | undefined {
+  return png.leading.find((chunk) => chunk.type === type);
+}
+
+export function dataOf({ file }: Png, { start, size }: Chunk, maxBytes = size): Promise<Uint8Array> {
+  return file.read(start, Math.min(size, maxBytes));
+}
+
+/** The data of all IDAT chunks as one zlib stream, to be read from start to end. */
+export function codedPicture({ file, chunks }: Png): Source {
+  const parts = chunks.filter(({ type }) => type === "IDAT");
+  const size = parts.reduce((sum, part) => sum + part.size, 0);
+  let index = 0;
+  let partOffset = 0;
+  return {
+    size,
+    async read(offset, wanted) {
+      if (offset < partOffset) index = partOffset = 0;
+      const bytes = new Uint8Array(Math.max(0, Math.min(wanted, size - offset)));
+      for (let filled = 0; filled < bytes.length;) {
+        while (offset + filled >= partOffset + parts[index].size) partOffset += parts[index++].size;
+        const skipped = offset + filled - partOffset;
+        const count = Math.min(bytes.length - filled, parts[index].size - skipped);
+        bytes.set(await file.read(parts[index].start + skipped, count), filled);
+        filled += count;
+      }
+      return bytes;
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { latin1Bytes, uintBytes } from "../bytes/fields";
+import { rowSink } from "../bytes/rows";
+import { concat } from "../bytes/sinks";
+import { deflateInto } from "../bytes/zlib";
+import type { Job } from "../job";
+import type { Sink } from "../ports";
+import { crc32 } from "./crc";
+import { type Header, headerBytes, rowShapeOf, SIGNATURE } from "./header";
+
+const IDAT_BYTES = 256 * 1024;
+const NO_FILTER = Uint8Array.of(0);
+
+export interface NewChunk {
+  readonly type: string;
+  readonly data: Uint8Array;
+}
+
+export interface NewPng {
+  readonly header: Header;
+  /** What goes ahead of the picture, such as PLTE. */
+  readonly chunks?: readonly NewChunk[];
+}
+
+export async function writeChunk(sink: Sink, { type, data }: NewChunk, job: Job): Promise<void> {
+  const name = latin1Bytes(type);
+  await sink.write(concat([uintBytes(data.length, 4), name]));
+  let crc = crc32(name);
+  for (let at = 0; at < data.length; at += IDAT_BYTES) {
+    const part = data.subarray(at, at + IDAT_BYTES);
+    crc = crc32(part, crc);
+    await sink.write(part);
+    await job.checkpoint();
+  }
+  await sink.write(uintBytes(crc, 4));
+}
+
+/** Writes a scratch PNG around the zlib stream that `fill` writes, and gives its path. */
+export function writePng(
+  { header, chunks = [] }: NewPng,
+  job: Job,
+  fill: (zlib: Sink) => Promise<void>,
+): Promise<string> {
+  return job.write("png", async (sink) => {
+    const write = (type: string, data: Uint8Array): Promise<void> => writeChunk(sink, { type, data }, job);
+    await sink.write(latin1Bytes(SIGNATURE));
+    await write("IHDR", headerBytes(header));
+    for (const { type, data } of chunks) await write(type, data);
+    const coded = rowSink(IDAT_BYTES, job, (data) => write("IDAT", data));
+    await fill(coded);
+    await write("IDAT", coded.rest());
+    await write("IEND", new Uint8Array(0));
+  });
+}
+
+/** Writes a scratch PNG around the plain rows that `fill` writes, uncompressed: the cheapest way to the codec. */
+export function writeStoredPng(png: NewPng, job: Job, fill: (rows: Sink) => Promise<void>): Promise<string> {
+  return writePng(png, job, (zlib) =>
+    deflateInto(zlib, 0, job, (plain) =>
+      fill(
+        rowSink(rowShapeOf(png.header).rowBytes, job, async (row) => {
+          await plain.write(NO_FILTER);
+          await plain.write(row);
+        }),
+      ),
+    ),
+  );
+}
