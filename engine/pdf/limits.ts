@@ -1,0 +1,19 @@
+const MB = 1024 * 1024;
+
+/** Each is far above what real files hold; a file that passes one is refused as "tooComplex". */
+export const MAX_OBJECT_NUMBER = 4_000_000;
+export const MAX_XREF_SECTIONS = 4096;
+/** One object, without its stream's data. */
+export const MAX_OBJECT_BYTES = 8 * MB;
+export const MAX_NESTING = 256;
+export const MAX_FILTERS = 8;
+/** A decoded stream that is held whole: an object stream, a cross-reference stream, a step between filters. */
+export const MAX_HELD_BYTES = 32 * MB;
+/** Object streams and page contents unpack to about ten times their size; a bomb to a thousand. */
+export const MAX_EXPANSION = 200;
+/** Below this size a stream may expand as it likes. */
+export const FREE_EXPANSION_BYTES = 4 * MB;
+
+export function maxDecodedBytes(rawBytes: number): number {
+  return Math.max(FREE_EXPANSION_BYTES, rawBytes * MAX_EXPANSION);
+}
