@@ -1,6 +1,42 @@
-import type { Format } from "../format";
+import { emptyReport, type Format } from "../format";
+import { isSideways } from "../metadata/drawing";
 import { Refusal } from "../outcomes";
+import { planClean, writeStripped } from "./clean";
+import { convertToJpeg } from "./convert";
+import { sortPlan } from "./findings";
+import { readHeader, readWholePicture } from "./header";
 
-const refuse = (): Promise<never> => Promise.reject(new Refusal("unsupportedStructure"));
+export const jpeg: Format = {
+  async inspect(file, job) {
+    const { width, height, drawing } = await readHeader(file, job);
+    if (height === 0) throw new Refusal("unsupportedStructure", "the height follows the first scan");
+    return isSideways(drawing.orientation)
+      ? { widthPx: height, heightPx: width }
+      : { widthPx: width, heightPx: height };
+  },
 
-export const jpeg: Format = { inspect: refuse, findMetadata: refuse, compress: refuse, clean: refuse };
+  async findMetadata(file, job) {
+    const picture = await readWholePicture(file, job);
+    const { profile, drawing } = picture.header;
+    const plan = await planClean(picture, job);
+    const report = emptyReport();
+    await sortPlan(plan, report, job);
+    if (profile || drawing.isAdobeRgb) report.notes.add("profileStays");
+    if (drawing.orientation !== 1) report.notes.add("orientationStays");
+    if (plan.gainMap) report.notes.add("gainMapStays");
+    return report;
+  },
+
+  async compress(file, { profile }, job) {
+    await readWholePicture(file, job);
+    return { path: await convertToJpeg(file.path, profile, job) };
+  },
+
+  async clean(file, job) {
+    const { main, gainMap } = await planClean(await readWholePicture(file, job), job);
+    return job.write("jpg", async (sink) => {
+      await writeStripped(sink, main);
+      if (gainMap) await writeStripped(sink, gainMap);
+    });
+  },
+};

@@ -10,13 +10,16 @@ const APPLE_GAIN_MAP = /^urn:com:apple:photo:\d{4}:aux:hdrgainmap$/;
 /** One value, or one for each colour. */
 const MAX_VALUES = 3;
 
-export const HDRGM_NAMESPACE = "http://ns.adobe.com/hdr-gain-map/1.0/";
+const CONTAINER_NAMESPACE = "http://ns.google.com/photos/1.0/container/";
+/** The values in the directory of an Ultra HDR file that holds just its picture and its gain map. */
+const DIRECTORY_VALUE =
+  /^(parseType=Resource|Semantic=(Primary|GainMap)|Mime=image\/jpeg|(Length|Padding)=\d{1,10})$/;
 
 /** The drawing parameters of Adobe's and Google's gain map, and of Apple's, with the form that each must have. */
 const SCHEMAS: readonly { prefix: string; namespace: string; forms: Record<string, RegExp> }[] = [
   {
     prefix: "hdrgm",
-    namespace: HDRGM_NAMESPACE,
+    namespace: "http://ns.adobe.com/hdr-gain-map/1.0/",
     forms: {
       ...numbers("Version", "GainMapMin", "GainMapMax", "Gamma", "OffsetSDR", "OffsetHDR"),
       ...numbers("HDRCapacityMin", "HDRCapacityMax"),
@@ -71,16 +74,11 @@ function readParameters(properties: readonly XmpProperty[]): Parameters {
   return { values, kept };
 }
 
-/** One description, as a whole packet. */
-export function xmpPacket(attributes: string, elements: string): Uint8Array {
-  return latin1Bytes(
-    '<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">' +
-      `<rdf:Description rdf:about=""${attributes}>${elements}</rdf:Description></rdf:RDF></x:xmpmeta>`,
-  );
-}
-
-/** A new packet with only a gain map's drawing parameters. Null when the packet describes no gain map. */
-export function gainMapXmp(packet: Uint8Array): Uint8Array | null {
+/**
+ * A new packet with only a gain map's drawing parameters. Null when the packet describes no gain map.
+ * For the main picture of an Ultra HDR JPEG, `gainMapBytes` adds the directory that leads to the map.
+ */
+export function gainMapXmp(packet: Uint8Array, gainMapBytes?: number): Uint8Array | null {
   const { values } = readParameters(xmpProperties(packet.subarray(0, MAX_GAIN_MAP_XMP_BYTES)));
   const names = [...values.keys()];
   // Apple's depth maps and mattes use the "apdi" formats too.
@@ -95,7 +93,20 @@ export function gainMapXmp(packet: Uint8Array): Uint8Array | null {
     else if (name.startsWith("hdrgm:")) attributes += ` ${name}="${list[0]}"`;
     else elements += `<${name}>${list[0]}</${name}>`;
   }
-  return xmpPacket(attributes, elements);
+  if (gainMapBytes && values.has("hdrgm:Version")) {
+    attributes += ` xmlns:Container="${CONTAINER_NAMESPACE}" xmlns:Item="${CONTAINER_NAMESPACE}item/"`;
+    const items = directoryItem("Primary", "") + directoryItem("GainMap", ` Item:Length="${gainMapBytes}"`);
+    elements += `<Container:Directory><rdf:Seq>${items}</rdf:Seq></Container:Directory>`;
+  }
+  return latin1Bytes(
+    '<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">' +
+      `<rdf:Description rdf:about=""${attributes}>${elements}</rdf:Description></rdf:RDF></x:xmpmeta>`,
+  );
+}
+
+function directoryItem(semantic: string, more: string): string {
+  const item = `<Container:Item Item:Semantic="${semantic}" Item:Mime="image/jpeg"${more}/>`;
+  return `<rdf:li rdf:parseType="Resource">${item}</rdf:li>`;
 }
 
 /** Sorts what `gainMapXmp` leaves out of a packet. Its own results have no category. */
@@ -104,7 +115,10 @@ export function sortGainMapXmp(packet: Uint8Array, report: MetadataReport): void
   const properties = xmpProperties(slice);
   const { kept } = readParameters(properties);
   const isDropped = (each: XmpProperty): boolean =>
-    !kept.has(each) && each.prefix !== "xmlns" && each.name !== "xmptk";
+    !kept.has(each) &&
+    each.prefix !== "xmlns" &&
+    each.name !== "xmptk" &&
+    !DIRECTORY_VALUE.test(`${each.name}=${each.value}`);
   if (slice.length < packet.length || properties.some(isDropped) || latin1(slice).includes("<!")) {
     sortXmpSlice(slice, report);
   }

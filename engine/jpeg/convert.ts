@@ -1,0 +1,34 @@
+import type { Job } from "../job";
+import { endsFile, Refusal } from "../outcomes";
+import type { Conversion } from "../ports";
+import type { QualityProfile } from "../profiles";
+import { strip, writeStripped } from "./clean";
+import { type Picture, readWholePicture } from "./header";
+
+export interface CodecJpeg extends Picture {
+  /** Its scratch file, to discard once it has been read. */
+  readonly path: string;
+}
+
+/** Runs the codec and checks that its file is whole, since on Android a failed write can pass silently. */
+export async function runCodec(conversion: Omit<Conversion, "format">, job: Job): Promise<CodecJpeg> {
+  const path = await job.convert({ ...conversion, format: "jpeg" });
+  try {
+    return { ...(await readWholePicture(await job.open(path), job)), path };
+  } catch (error) {
+    throw error instanceof Refusal && !endsFile(error) ? new Refusal("codecFailed", error.message) : error;
+  }
+}
+
+/** Takes any file that the codec reads to a finished JPEG with no metadata, and gives its scratch path. */
+export async function convertToJpeg(input: string, profile: QualityProfile, job: Job): Promise<string> {
+  const side = profile.maxImageLongSide;
+  const picture = await runCodec(
+    { input, maxWidth: side, maxHeight: side, quality: profile.jpegQuality },
+    job,
+  );
+  const stripped = await strip(picture, { profile: true, drawing: {} });
+  const path = await job.write("jpg", (sink) => writeStripped(sink, stripped));
+  await job.discard(picture.path);
+  return path;
+}

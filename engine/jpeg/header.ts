@@ -1,0 +1,145 @@
+import { hasText, readUint } from "../bytes/fields";
+import { concat } from "../bytes/sinks";
+import type { Job } from "../job";
+import { type Drawing, readDrawing } from "../metadata/drawing";
+import { Refusal } from "../outcomes";
+import type { Source } from "../ports";
+import { MAX_PROFILE_CHUNKS } from "./limits";
+import { MARKER } from "./markers";
+import { estimateQuality, readQuantTables } from "./quantisation";
+import { headerSegments, type Layout, payloadOf, readLayout, type Segment } from "./segments";
+
+/** Version, two flag words and the transform (Adobe technical note 5116, section 18). */
+export const ADOBE_PAYLOAD_BYTES = 7;
+const PROFILE_SIGNATURE_AT = 36;
+const MAX_SAMPLING = 4;
+
+export type ColourModel = "grey" | "ycc" | "rgb" | "cmyk" | "ycck" | "unknown";
+
+export interface FrameComponent {
+  readonly id: number;
+  /** Sampling factors: blocks across and down in one MCU. */
+  readonly across: number;
+  readonly down: number;
+  readonly quantTable: number;
+}
+
+export interface Frame {
+  /** As stored, before orientation. The height is zero where a later segment gives it. */
+  readonly width: number;
+  readonly height: number;
+  /** Bits a sample. */
+  readonly precision: number;
+  readonly coding: "sequential" | "progressive" | "other";
+  readonly components: readonly FrameComponent[];
+}
+
+export interface Header extends Frame {
+  /** As libjpeg decides it. */
+  readonly colourModel: ColourModel;
+  readonly adobeTransform: number | null;
+  readonly profile: Uint8Array | null;
+  readonly drawing: Drawing;
+  /** From 0 to 1, on libjpeg's scale. */
+  readonly quality: number;
+}
+
+export interface Picture extends Layout {
+  readonly header: Header;
+}
+
+/** Reads no further than the first scan. */
+export async function readHeader(source: Source, job: Job): Promise<Header> {
+  return headerOf(await readLayout(source, "headers", job), job);
+}
+
+/** Takes a picture that is cut off inside its scans, as PDF viewers do. */
+export async function readPicture(source: Source, job: Job): Promise<Picture> {
+  const layout = await readLayout(source, "whole", job);
+  return { ...layout, header: await headerOf(layout, job) };
+}
+
+export async function readWholePicture(
+  source: Source,
+  job: Job,
+): Promise<Picture & { readonly end: number }> {
+  const { end, ...picture } = await readPicture(source, job);
+  if (end === null) throw new Refusal("cutOff");
+  return { ...picture, end };
+}
+
+/** The last one counts, as in libjpeg. */
+export function adobeSegment(layout: Layout): Segment | undefined {
+  return headerSegments(layout, "adobe")
+    .filter((segment) => segment.payloadEnd - segment.payloadStart >= ADOBE_PAYLOAD_BYTES)
+    .pop();
+}
+
+async function headerOf(layout: Layout, job: Job): Promise<Header> {
+  const [frameSegment] = headerSegments(layout, "frame");
+  if (!frameSegment || layout.segments.some((each) => each.kind === "frame" && each !== frameSegment)) {
+    throw new Refusal("damaged", "not exactly one frame");
+  }
+  const frame = readFrame(frameSegment.marker, await payloadOf(layout, frameSegment));
+  const tables: (Uint16Array | undefined)[] = [];
+  for (const segment of headerSegments(layout, "table")) {
+    if (segment.marker === MARKER.quantTables) readQuantTables(await payloadOf(layout, segment), tables);
+    await job.checkpoint();
+  }
+  const steps = tables[frame.components[0].quantTable];
+  const adobe = adobeSegment(layout);
+  const adobeTransform = adobe ? (await payloadOf(layout, adobe))[ADOBE_PAYLOAD_BYTES - 1] : null;
+  const [exif] = headerSegments(layout, "exif");
+  return {
+    ...frame,
+    colourModel: colourModelOf(frame, headerSegments(layout, "jfif").length > 0, adobeTransform),
+    adobeTransform,
+    profile: await readProfile(layout),
+    drawing: readDrawing(exif ? await exifBlockOf(layout, exif) : new Uint8Array(0)),
+    quality: steps ? estimateQuality(steps) : 1,
+  };
+}
+
+/** The signature is followed by one byte of padding, which is not always zero. */
+export async function exifBlockOf(layout: Layout, segment: Segment): Promise<Uint8Array> {
+  return (await payloadOf(layout, segment)).subarray(1);
+}
+
+function readFrame(marker: number, payload: Uint8Array): Frame {
+  const count = payload[5];
+  const width = readUint(payload, 3, 2);
+  if (!(count > 0 && width > 0 && payload.length === 6 + 3 * count))
+    throw new Refusal("damaged", "bad frame");
+  const components = Array.from({ length: count }, (_, index): FrameComponent => {
+    const [id, sampling, quantTable] = payload.subarray(6 + 3 * index);
+    return { id, across: sampling >> 4, down: sampling & 15, quantTable };
+  });
+  if (components.some(({ across, down }) => across * down === 0 || Math.max(across, down) > MAX_SAMPLING)) {
+    throw new Refusal("damaged", "bad sampling factors");
+  }
+  const coding =
+    marker <= MARKER.extended ? "sequential" : marker === MARKER.progressive ? "progressive" : "other";
+  return { width, height: readUint(payload, 1, 2), precision: payload[0], coding, components };
+}
+
+function colourModelOf({ components }: Frame, hasJfif: boolean, adobeTransform: number | null): ColourModel {
+  if (components.length === 1) return "grey";
+  if (components.length === 4) return adobeTransform ? "ycck" : "cmyk";
+  if (components.length !== 3) return "unknown";
+  if (hasJfif) return "ycc";
+  if (adobeTransform !== null) return adobeTransform === 0 ? "rgb" : "ycc";
+  return String.fromCharCode(...components.map((component) => component.id)) === "RGB" ? "rgb" : "ycc";
+}
+
+/** Each chunk starts with its number and the count of chunks. */
+async function readProfile(layout: Layout): Promise<Uint8Array | null> {
+  const chunks: Uint8Array[] = [];
+  const segments = headerSegments(layout, "profile");
+  if (segments.length > MAX_PROFILE_CHUNKS) throw new Refusal("tooComplex", "too many profile chunks");
+  for (const segment of segments) {
+    const payload = await payloadOf(layout, segment);
+    if (payload.length > 0) chunks[payload[0]] ??= payload.subarray(2);
+  }
+  const profile = concat(chunks.filter(Boolean));
+  return hasText(profile, "acsp", PROFILE_SIGNATURE_AT) ? profile : null;
+}

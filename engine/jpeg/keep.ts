@@ -1,0 +1,81 @@
+import { hasText } from "../bytes/fields";
+import { concat } from "../bytes/sinks";
+import { buildExif, type Drawing } from "../metadata/drawing";
+import { findGainMapXmp, ISO_VERSION_BYTES } from "./extraPictures";
+import { ADOBE_PAYLOAD_BYTES, adobeSegment, type Picture } from "./header";
+import { type Application, applicationBytes } from "./markers";
+import { headerSegments, payloadOf, type Segment } from "./segments";
+
+/** Version, unit and density. The thumbnail's width, height and pixels follow. */
+export const JFIF_DENSITY_BYTES = 7;
+/** Apple ends its JFIF segment with this where a multi-picture index follows. */
+const APPLE_MPF_HINT = "AMPF";
+const ISO_MULTICHANNEL = 0x80;
+
+/** What stays beside the coded picture. JFIF and Adobe segments always do: they say how to read the channels. */
+export interface Keeping {
+  readonly profile: boolean;
+  readonly drawing: Partial<Drawing>;
+  /** For a gain map, "self"; for a picture that has one, its size once cleaned. */
+  readonly gainMap?: "self" | number;
+}
+
+/** An application segment of the result, and the original that it stands for. */
+export interface Kept {
+  readonly kind: Application;
+  readonly payload: Uint8Array;
+  readonly original?: Segment;
+}
+
+export const keptBytes = ({ kind, payload }: Kept): Uint8Array => applicationBytes(kind, payload);
+
+/** The allow-list. */
+export async function keptSegments(picture: Picture, keeping: Keeping): Promise<Kept[]> {
+  const kept: Kept[] = [];
+  const keep = async (
+    original: Segment | undefined,
+    trim: (payload: Uint8Array) => Uint8Array,
+  ): Promise<void> => {
+    if (!original) return;
+    kept.push({
+      kind: original.kind as Application,
+      payload: trim(await payloadOf(picture, original)),
+      original,
+    });
+  };
+  const { gainMap } = keeping;
+  await keep(headerSegments(picture, "jfif")[0], (payload) => trimJfif(payload, typeof gainMap === "number"));
+  const exif = buildExif(keeping.drawing);
+  if (exif) kept.push({ kind: "exif", payload: concat([new Uint8Array(1), exif]) });
+  if (gainMap) {
+    const xmp = await findGainMapXmp(picture, gainMap === "self" ? undefined : gainMap);
+    if (xmp) kept.push({ kind: "xmp", payload: xmp.rebuilt, original: xmp.segment });
+  }
+  if (keeping.profile && picture.header.profile) {
+    for (const chunk of headerSegments(picture, "profile")) await keep(chunk, (payload) => payload);
+  }
+  if (gainMap) await keep(headerSegments(picture, "isoGainMap")[0], trimIsoGainMap);
+  await keep(adobeSegment(picture), trimAdobe);
+  return kept;
+}
+
+function trimJfif(payload: Uint8Array, hasGainMap: boolean): Uint8Array {
+  const hintAt = JFIF_DENSITY_BYTES + 2;
+  const hasHint = hasGainMap && hasText(payload, `\0\0${APPLE_MPF_HINT}`, JFIF_DENSITY_BYTES);
+  if (hasHint) return payload.subarray(0, hintAt + APPLE_MPF_HINT.length);
+  const trimmed = new Uint8Array(hintAt);
+  trimmed.set(payload.subarray(0, JFIF_DENSITY_BYTES));
+  return trimmed;
+}
+
+/** Some writers pad the segment with a zero or two. */
+function trimAdobe(payload: Uint8Array): Uint8Array {
+  const isPadded = payload.subarray(ADOBE_PAYLOAD_BYTES).every((byte) => byte === 0);
+  return isPadded ? payload : payload.subarray(0, ADOBE_PAYLOAD_BYTES);
+}
+
+/** Versions, flags, two headrooms, then five fractions for each channel (ISO 21496-1, annex C.2). */
+function trimIsoGainMap(payload: Uint8Array): Uint8Array {
+  const channels = payload[ISO_VERSION_BYTES] & ISO_MULTICHANNEL ? 3 : 1;
+  return payload.subarray(0, ISO_VERSION_BYTES + 1 + 8 * (2 + 5 * channels));
+}

@@ -1,0 +1,50 @@
+import { hasText, latin1, readUint } from "../bytes/fields";
+
+const TAG_TABLE_AT = 132;
+const TAG_ENTRY_BYTES = 12;
+const MAX_TAGS = 100;
+const TOLERANCE = 0.005;
+/** sRGB's primaries, adapted to D50. */
+const SRGB_PRIMARIES = {
+  rXYZ: [0.436, 0.222, 0.014],
+  gXYZ: [0.385, 0.717, 0.097],
+  bXYZ: [0.143, 0.061, 0.714],
+};
+/** The light that sRGB gives for half of full scale; a plain gamma of 2.2 gives 0.218. */
+const SRGB_MIDTONE = 0.215;
+
+/** By its primaries and tone curves: names mislead, as in "Display P3 Gamut with sRGB Transfer". */
+export function isSrgb(profile: Uint8Array): boolean {
+  const isNear = (value: number, wanted: number): boolean => Math.abs(value - wanted) < TOLERANCE;
+  return (
+    hasText(profile, "RGB ", 16) &&
+    Object.entries(SRGB_PRIMARIES).every(([name, wanted]) =>
+      wanted.every((value, index) => isNear(fixed(tagOf(profile, name), 8 + 4 * index), value)),
+    ) &&
+    ["rTRC", "gTRC", "bTRC"].every((name) => isNear(midtoneOf(tagOf(profile, name)), SRGB_MIDTONE))
+  );
+}
+
+function tagOf(profile: Uint8Array, name: string): Uint8Array {
+  const count = Math.min(readUint(profile, TAG_TABLE_AT - 4, 4), MAX_TAGS);
+  for (let index = 0, at = TAG_TABLE_AT; index < count; index++, at += TAG_ENTRY_BYTES) {
+    if (latin1(profile, at, at + 4) === name) return profile.subarray(readUint(profile, at + 4, 4));
+  }
+  return new Uint8Array(0);
+}
+
+function fixed(bytes: Uint8Array, at: number): number {
+  return readUint(bytes, at, 4) / 0x10000;
+}
+
+/** ICC.1, sections 10.6 and 10.18. */
+function midtoneOf(curve: Uint8Array): number {
+  if (hasText(curve, "para")) {
+    const base = readUint(curve, 8, 2) === 0 ? 0.5 : fixed(curve, 16) / 2 + fixed(curve, 20);
+    return base ** fixed(curve, 12);
+  }
+  const count = readUint(curve, 8, 4);
+  const point = (index: number): number => readUint(curve, 12 + 2 * index, 2);
+  if (count === 1) return 0.5 ** (point(0) / 256);
+  return (point(Math.floor((count - 1) / 2)) + point(Math.floor(count / 2))) / 2 / 0xffff;
+}
