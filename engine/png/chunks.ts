@@ -5,8 +5,8 @@ import type { Source } from "../ports";
 import { type Header, HEADER_BYTES, INDEXED, parseHeader, SIGNATURE } from "./header";
 import { MAX_CHUNKS } from "./limits";
 
-const HEAD_BYTES = 8;
-const CRC_BYTES = 4;
+export const HEAD_BYTES = 8;
+export const CRC_BYTES = 4;
 const MAX_PALETTE_BYTES = 3 * 256;
 const CRITICAL_TYPES = ["IHDR", "PLTE", "IDAT", "IEND"];
 

@@ -1,6 +1,29 @@
 import type { Format } from "../format";
-import { Refusal } from "../outcomes";
+import { isSideways } from "../metadata/drawing";
+import { leadingChunk, readPng } from "./chunks";
+import { compress } from "./compress";
+import { checkIntact, copyChunks } from "./copy";
+import { findMetadata } from "./findings";
+import { keptChunks, orientationIn } from "./kept";
 
-const refuse = (): Promise<never> => Promise.reject(new Refusal("unsupportedStructure"));
+export const png: Format = {
+  async inspect(file, job) {
+    const picture = await readPng(file, job);
+    const { width, height } = picture.header;
+    const orientation = await orientationIn(picture, leadingChunk(picture, "eXIf"));
+    return isSideways(orientation)
+      ? { widthPx: height, heightPx: width }
+      : { widthPx: width, heightPx: height };
+  },
 
-export const png: Format = { inspect: refuse, findMetadata: refuse, compress: refuse, clean: refuse };
+  findMetadata: async (file, job) => findMetadata(await readPng(file, job), job),
+
+  compress: async (file, { profile }, job) => compress(await readPng(file, job), profile, job),
+
+  async clean(file, job) {
+    const picture = await readPng(file, job);
+    const kept = await keptChunks(picture, job);
+    await checkIntact(picture, kept, job);
+    return copyChunks(picture, kept, job);
+  },
+};

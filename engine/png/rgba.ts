@@ -6,6 +6,10 @@ import { channelsOf, GREY, GREY_ALPHA, INDEXED, RGB, RGBA } from "./header";
 export const OPAQUE = 0xff << 24;
 const GREY_TO_RGB = 0x010101;
 
+export function isOpaque(pixel: number): boolean {
+  return pixel >> 24 === -1;
+}
+
 /** Fills all of `pixels` from a plain row. */
 export type RowConverter = (row: Uint8Array, pixels: Int32Array) => void;
 

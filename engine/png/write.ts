@@ -1,10 +1,11 @@
 import { latin1Bytes, uintBytes } from "../bytes/fields";
 import { rowSink } from "../bytes/rows";
 import { concat } from "../bytes/sinks";
+import { memorySource } from "../bytes/sources";
 import { deflateInto } from "../bytes/zlib";
 import type { Job } from "../job";
 import type { Sink } from "../ports";
-import { crc32 } from "./crc";
+import { chunkCrc } from "./crc";
 import { type Header, headerBytes, rowShapeOf, SIGNATURE } from "./header";
 
 const IDAT_BYTES = 256 * 1024;
@@ -19,24 +20,18 @@ export interface NewPng {
   readonly header: Header;
   /** What goes ahead of the picture, such as PLTE. */
   readonly chunks?: readonly NewChunk[];
+  readonly lateChunks?: readonly NewChunk[];
 }
 
 export async function writeChunk(sink: Sink, { type, data }: NewChunk, job: Job): Promise<void> {
-  const name = latin1Bytes(type);
-  await sink.write(concat([uintBytes(data.length, 4), name]));
-  let crc = crc32(name);
-  for (let at = 0; at < data.length; at += IDAT_BYTES) {
-    const part = data.subarray(at, at + IDAT_BYTES);
-    crc = crc32(part, crc);
-    await sink.write(part);
-    await job.checkpoint();
-  }
-  await sink.write(uintBytes(crc, 4));
+  await sink.write(concat([uintBytes(data.length, 4), latin1Bytes(type)]));
+  await sink.write(data);
+  await sink.write(uintBytes(await chunkCrc(type, memorySource(data), job), 4));
 }
 
 /** Writes a scratch PNG around the zlib stream that `fill` writes, and gives its path. */
 export function writePng(
-  { header, chunks = [] }: NewPng,
+  { header, chunks = [], lateChunks = [] }: NewPng,
   job: Job,
   fill: (zlib: Sink) => Promise<void>,
 ): Promise<string> {
@@ -48,6 +43,7 @@ export function writePng(
     const coded = rowSink(IDAT_BYTES, job, (data) => write("IDAT", data));
     await fill(coded);
     await write("IDAT", coded.rest());
+    for (const { type, data } of lateChunks) await write(type, data);
     await write("IEND", new Uint8Array(0));
   });
 }

@@ -1,0 +1,34 @@
+import { emptyReport, type MetadataReport } from "../format";
+import type { Job } from "../job";
+import { sortExif } from "../metadata/exif";
+import { dataOf, type Png } from "./chunks";
+import { keptChunks } from "./kept";
+import { MAX_SORTED_BLOCKS, MAX_SORTED_BYTES } from "./limits";
+import { type Budget, sortText } from "./text";
+
+const TEXT_TYPES = ["tEXt", "zTXt", "iTXt"];
+/** ImageMagick wrote "exIf" before the chunk was registered. */
+const EXIF_TYPES = ["eXIf", "exIf"];
+
+/** Sorts all that the allow-list leaves out. */
+export async function findMetadata(png: Png, job: Job): Promise<MetadataReport> {
+  const report = emptyReport();
+  const budget: Budget = { bytes: MAX_SORTED_BYTES, blocks: MAX_SORTED_BLOCKS };
+  const allowed = await keptChunks(png, job);
+  let keptCount = 0;
+  for (const chunk of png.chunks) {
+    const { type } = chunk;
+    const kept = allowed[keptCount].start === chunk.start ? allowed[keptCount++] : undefined;
+    if (kept && type === "iCCP") report.notes.add("profileStays");
+    if (kept && type === "eXIf") report.notes.add("orientationStays");
+
+    if (EXIF_TYPES.includes(type) && budget.blocks-- > 0) {
+      sortExif(await dataOf(png, chunk, MAX_SORTED_BYTES), report);
+    } else if (TEXT_TYPES.includes(type)) await sortText(png, chunk, budget, report, job);
+    else if (type === "tIME") report.categories.add("dates");
+    else if (!kept || (kept.newData && chunk.size > 0)) report.categories.add("xmp");
+    if (job.isDue()) await job.checkpoint();
+  }
+  if (png.hasTrailer) report.categories.add("xmp");
+  return report;
+}

@@ -1,0 +1,86 @@
+import { latin1, latin1Bytes } from "../bytes/fields";
+import { concat } from "../bytes/sinks";
+import type { Job } from "../job";
+import { buildExif, readDrawing } from "../metadata/drawing";
+import { Refusal } from "../outcomes";
+import { type Chunk, dataOf, leadingChunk, type Png } from "./chunks";
+import { hasRightCrc } from "./crc";
+import { channelsOf, GREY, GREY_ALPHA, type Header, INDEXED, RGB } from "./header";
+import { MAX_PROFILE_BYTES, MAX_SORTED_BYTES } from "./limits";
+
+const MAX_NAME_BYTES = 79;
+const PLAIN_PROFILE_NAME = "ICC profile";
+/** What encoders write whoever made the picture, and wherever. */
+const STOCK_PROFILE_NAME = /^(icc|icm|icc profile|_|sRGB( IEC61966-2\.1)?|Display P3)$/i;
+const FRAME_CONTROL_BYTES = 26;
+
+/** A chunk that stays in a cleaned file. */
+export interface Kept extends Chunk {
+  /** What is written in place of its own data. */
+  readonly newData?: Uint8Array;
+}
+
+/** The size of each chunk that says how to draw a picture and may appear once (PNG clause 11). */
+function settingSizes(header: Header): Record<string, number | undefined> {
+  const isIndexed = header.colourType === INDEXED;
+  const isGrey = header.colourType === GREY || header.colourType === GREY_ALPHA;
+  const [sBIT, bKGD] = isIndexed ? [3, 1] : [channelsOf(header), isGrey ? 2 : 6];
+  return { gAMA: 4, cHRM: 32, sRGB: 1, cICP: 4, mDCV: 24, mDCv: 24, cLLI: 8, cLLi: 8, pHYs: 9, sBIT, bKGD };
+}
+
+export function isAnimated(png: Png): boolean {
+  return leadingChunk(png, "acTL")?.size === 8;
+}
+
+/** The allow-list, in file order. Viewers ignore a repeated or misshapen chunk, so it could only carry hidden data. */
+export async function keptChunks(png: Png, job: Job): Promise<Kept[]> {
+  const sizes = settingSizes(png.header);
+  const frameTypes = isAnimated(png) ? ["IDAT", "fcTL", "fdAT"] : ["IDAT"];
+  const seen = new Set<string>();
+  const kept: Kept[] = [];
+  for (const chunk of png.chunks) {
+    const { type, size } = chunk;
+    if (job.isDue()) await job.checkpoint();
+    if (frameTypes.includes(type)) {
+      if (type === "fcTL" && size !== FRAME_CONTROL_BYTES) throw new Refusal("damaged", "bad fcTL");
+      kept.push(chunk);
+    } else if (!seen.has(type)) {
+      seen.add(type);
+      if (type === "IEND") kept.push({ ...chunk, newData: new Uint8Array(0) });
+      else if (type === "eXIf") kept.push(...(await orientationOnly(png, chunk)));
+      else if (type === "iCCP") kept.push(...(await namelessProfile(png, chunk, job)));
+      else if (isPartOfPicture(png, chunk)) kept.push(chunk);
+      else if (size === sizes[type] && (await hasRightCrc(png.file, chunk, job))) kept.push(chunk);
+    }
+  }
+  return kept;
+}
+
+function isPartOfPicture(png: Png, { type, size }: Chunk): boolean {
+  const { colourType } = png.header;
+  if (type === "IHDR") return true;
+  if (type === "acTL") return isAnimated(png);
+  if (type === "PLTE") return colourType === INDEXED;
+  if (type !== "tRNS") return false;
+  if (colourType === INDEXED) return size <= 256;
+  return (colourType === GREY || colourType === RGB) && size === 2 * channelsOf(png.header);
+}
+
+export async function orientationIn(png: Png, exif: Chunk | undefined): Promise<number> {
+  return exif ? readDrawing(await dataOf(png, exif, MAX_SORTED_BYTES)).orientation : 1;
+}
+
+async function orientationOnly(png: Png, chunk: Chunk): Promise<Kept[]> {
+  const newData = buildExif({ orientation: await orientationIn(png, chunk) });
+  return newData ? [{ ...chunk, newData }] : [];
+}
+
+/** A profile's name is free text, such as its owner's display or a path. */
+async function namelessProfile(png: Png, chunk: Chunk, job: Job): Promise<Kept[]> {
+  if (chunk.size > MAX_PROFILE_BYTES) throw new Refusal("tooComplex", "huge colour profile");
+  const data = await dataOf(png, chunk);
+  const nameEnd = data.subarray(0, MAX_NAME_BYTES + 1).indexOf(0);
+  if (nameEnd < 0 || !(await hasRightCrc(png.file, chunk, job))) return [];
+  if (STOCK_PROFILE_NAME.test(latin1(data, 0, nameEnd))) return [chunk];
+  return [{ ...chunk, newData: concat([latin1Bytes(PLAIN_PROFILE_NAME), data.subarray(nameEnd)]) }];
+}
