@@ -1,6 +1,17 @@
 import type { Format } from "../format";
-import { Refusal } from "../outcomes";
+import { clean } from "./clean";
+import { compress } from "./compress";
+import { shownSize } from "./geometry";
+import { parseHeif } from "./parse";
+import { findPictures } from "./pictures";
+import { planClean } from "./plan";
 
-const refuse = (): Promise<never> => Promise.reject(new Refusal("unsupportedStructure"));
-
-export const heif: Format = { inspect: refuse, findMetadata: refuse, compress: refuse, clean: refuse };
+export const heif: Format = {
+  inspect: async (file, job) => shownSize((await parseHeif(file, job)).primary),
+  async findMetadata(file, job) {
+    const parsed = await parseHeif(file, job);
+    return (await planClean(file, parsed, await findPictures(parsed, job), job)).report;
+  },
+  compress,
+  clean,
+};

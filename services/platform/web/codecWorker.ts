@@ -1,4 +1,7 @@
+import { heifKindOf } from "@/engine/heif/brands";
 import type { Conversion } from "@/engine/ports";
+
+import { heifToPng } from "./heifToPng";
 
 export interface CodecRequest {
   readonly conversion: Conversion;
@@ -8,7 +11,11 @@ export interface CodecRequest {
 export type CodecReply = { picture: Blob; isReusable: boolean } | { error: string };
 
 async function convert({ conversion, file }: CodecRequest): Promise<CodecReply> {
-  return { picture: await redraw(file, conversion), isReusable: true };
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  const isHeif = heifKindOf(bytes) !== null;
+  const picture = await redraw(new Blob([isHeif ? await heifToPng(bytes) : bytes]), conversion);
+  // Only ending the worker frees libheif's memory.
+  return { picture, isReusable: !isHeif };
 }
 
 /** Decoding turns the picture upright, and drawing converts it to sRGB. */

@@ -1,0 +1,69 @@
+import type { Compressed, CompressSettings } from "../format";
+import type { Job, OpenFile } from "../job";
+import { convertToJpeg } from "../jpeg/convert";
+import { type CompressNote, endsFile, Refusal } from "../outcomes";
+import type { QualityProfile } from "../profiles";
+import { clean } from "./clean";
+import { colourOf } from "./colour";
+import { codedSize, shownSize, type Size } from "./geometry";
+import { checkLimit } from "./limits";
+import { type Heif, isSequence, propertyOf } from "./model";
+import { parseHeif } from "./parse";
+import { findPictures, type Pictures } from "./pictures";
+import { verifyPictures } from "./verify";
+
+/** Coding a result again saves a few percent each time, and would wear it down for that. */
+const LARGEST_WORTHWHILE_SHARE = 0.9;
+/** Encoders round each side to an even length. */
+const SIZE_TOLERANCE_PX = 2;
+
+export async function compress(file: OpenFile, { profile }: CompressSettings, job: Job): Promise<Compressed> {
+  const heif = await parseHeif(file, job);
+  const pictures = await findPictures(heif, job);
+  await verifyPictures(file, pictures.drawn, job);
+  const keptNote = whatWouldBeLost(heif, pictures, job.writesHeic);
+  if (keptNote) return { path: null, notes: [keptNote] };
+  for (const item of pictures.drawn) {
+    if (job.isDue()) await job.checkpoint();
+    if (!propertyOf(item, "ispe")) continue;
+    const { widthPx, heightPx } = codedSize(item);
+    checkLimit("decodedPixels", widthPx * heightPx);
+  }
+
+  const path = await (job.writesHeic ? convertToHeic : convertToJpeg)(file.path, profile, job);
+  const result = await job.open(path);
+  if (result.size > file.size * LARGEST_WORTHWHILE_SHARE) return { path: null };
+  if (!job.writesHeic) return { path, notes: ["heicToJpeg"] };
+
+  const written = await parseHeif(result, job);
+  checkShape(shownSize(heif.primary), shownSize(written.primary), profile);
+  const lostAlpha = pictures.hasAlpha && !(await findPictures(written, job)).hasAlpha;
+  return lostAlpha ? { path: null, notes: ["transparencyKept"] } : { path };
+}
+
+/** The codec gives one still picture of 8 bits a channel. */
+function whatWouldBeLost(heif: Heif, pictures: Pictures, writesHeic: boolean): CompressNote | null {
+  if (isSequence(heif)) return "animationKept";
+  if (pictures.hasSeveral) return "severalPicturesKept";
+  if (pictures.hasAlpha && !writesHeic) return "transparencyKept";
+  return colourOf(heif).isHdr ? "coloursKept" : null;
+}
+
+/** Cleaning the codec's file also proves that it is whole. */
+async function convertToHeic(input: string, profile: QualityProfile, job: Job): Promise<string> {
+  const { maxImageLongSide: side, jpegQuality: quality } = profile;
+  const coded = await job.convert({ input, format: "heic", maxWidth: side, maxHeight: side, quality });
+  try {
+    return await clean(await job.open(coded), job);
+  } catch (error) {
+    throw error instanceof Refusal && !endsFile(error) ? new Refusal("codecFailed", error.message) : error;
+  }
+}
+
+function checkShape(original: Size, result: Size, { maxImageLongSide }: QualityProfile): void {
+  const scale = Math.min(1, maxImageLongSide / Math.max(original.widthPx, original.heightPx));
+  const isOff = (side: keyof Size): boolean =>
+    Math.abs(result[side] - original[side] * scale) > SIZE_TOLERANCE_PX;
+  if (isOff("widthPx") || isOff("heightPx"))
+    throw new Refusal("codecFailed", "the picture changed its shape");
+}
