@@ -14,12 +14,13 @@ const INFLATE_STEP_BYTES = 512;
 /** Longer than any block that gives nothing until it is whole. Past this, the stream has ended. */
 const MAX_SILENT_BYTES = 66 * 1024;
 /** Each push ends a block, and each block repeats its code tables, so smaller steps cost size. */
-const DEFLATE_STEP_BYTES = 32 * 1024;
+const DEFLATE_STEP_BYTES = 16 * 1024;
 const STORED_BLOCK_BYTES = 0xffff;
 const ADLER_MODULUS = 65521;
 /** Keeps both sums below 2^31. */
 const ADLER_RUN_BYTES = 3800;
 
+/** Keep pixels to 5 or below: on noise, the longer searches above it make one step outlast a slice. */
 export type DeflateLevel = NonNullable<ZlibOptions["level"]>;
 
 /**
@@ -71,10 +72,13 @@ export async function deflateInto(
   const ready: Uint8Array[] = [];
   let stream: Zlib | undefined;
   const push = async (bytes: Uint8Array, isLast = false): Promise<void> => {
+    const isFirst = !stream;
     // A stream sets up 2 MB of tables, which costs more than deflating a short input.
-    if (isLast && !stream) return sink.write(zlibSync(bytes, { level }));
+    if (isFirst && isLast) return sink.write(zlibSync(bytes, { level }));
     stream ??= new Zlib({ level }, (piece) => ready.push(piece));
     stream.push(bytes, isLast);
+    // Until its first flush, fflate gathers 96 kB and then deflates them all in one push.
+    if (isFirst) stream.flush();
     for (const piece of ready.splice(0)) await sink.write(piece);
   };
   const steps = rowSink(DEFLATE_STEP_BYTES, job, push);

@@ -10,14 +10,17 @@ import { checkIntact } from "./copy";
 import { writeIndexed } from "./encode";
 import { GREY, GREY_ALPHA } from "./header";
 import { isAnimated, type Kept, keptChunks, orientationIn } from "./kept";
-import { quantise } from "./quantise";
+import { MAX_COLOURS, quantise } from "./quantise";
 import { COLOUR_TYPES, type Decoded, readResized } from "./resize";
 import type { NewChunk } from "./write";
 
 /** A picture is not altered for a gain of a few percent. */
 const LEAST_GAIN = 0.05;
-/** The root mean square error, in levels of 255, at which the palette stops growing. */
 const TOLERANCES: Record<ProfileId, number> = { high: 0.7, balanced: 1.4, small: 2.4 };
+/** More than the greys that the tightest tolerance leaves. */
+const EXACT_GREYS = 128;
+/** Scaling turns black and white into greys, which cost more than it saves unless it drops most of the pixels. */
+const LARGEST_BILEVEL_SCALE = 0.5;
 /** PQ and HLG (ITU-T H.273), which need more than eight bits. */
 const HDR_TRANSFERS = [16, 18];
 
@@ -27,12 +30,16 @@ export async function compress(png: Png, profile: QualityProfile, job: Job): Pro
   if (isAnimated(png)) return { path: null, notes: ["animationKept"] };
   if (await isHdr(png)) return { path: null, notes: ["coloursKept"] };
 
+  const { width, height, depth } = png.header;
+  const scale = profile.maxImageLongSide / Math.max(width, height);
+  const isResized = scale < 1;
+  if (isResized && depth === 1 && scale > LARGEST_BILEVEL_SCALE) return { path: null };
+
   const exif = leadingChunk(png, "eXIf");
   const orientation = await orientationIn(png, exif);
-  const decoded =
-    Math.max(png.header.width, png.header.height) > profile.maxImageLongSide
-      ? await readResized(png, kept, orientation, profile.maxImageLongSide, job)
-      : { png, kept, bitmap: await readBitmap(png, orientation, job) };
+  const decoded = isResized
+    ? await readResized(png, kept, orientation, profile.maxImageLongSide, job)
+    : { png, kept, bitmap: await readBitmap(png, orientation, job) };
   const chunks = [
     ...(await colourChunks(decoded)),
     ...(await density(png, kept, orientation, decoded.bitmap)),
@@ -48,7 +55,9 @@ export async function compress(png: Png, profile: QualityProfile, job: Job): Pro
   const hasGreyProfile =
     (colourType === GREY || colourType === GREY_ALPHA) && chunks.some(({ type }) => type === "iCCP");
 
-  const indexed = await quantise(decoded.bitmap, TOLERANCES[profile.id], job);
+  // What fits a palette stays exact, so that a result is not worn down. Grey photos and scans always fit one.
+  const exactColours = isResized || colourType === GREY ? EXACT_GREYS : MAX_COLOURS;
+  const indexed = await quantise(decoded.bitmap, { exactColours, tolerance: TOLERANCES[profile.id] }, job);
   const maxBytes = png.file.size * (1 - LEAST_GAIN);
   return { path: await writeIndexed(indexed, { chunks, lateChunks, hasGreyProfile, maxBytes }, job) };
 }

@@ -7,7 +7,7 @@ import type { IndexedPicture } from "./quantise";
 import { isOpaque } from "./rgba";
 import { type NewChunk, writePng } from "./write";
 
-const LEVEL = 6;
+const LEVEL = 5;
 
 interface Options {
   readonly chunks: readonly NewChunk[];

@@ -30,7 +30,7 @@ export async function rowConverterOf(png: Png): Promise<RowConverter> {
   );
   if (depth < 16 && colourType === GREY) return lookUp(greyColours(depth, key[0]), depth);
   if (depth === 8 && colourType === RGB)
-    return fromRgb(hasKey ? key[0] | (key[1] << 8) | (key[2] << 16) : -1);
+    return fromRgb(hasKey ? key[0] | (key[1] << 8) | (key[2] << 16) | OPAQUE : 0);
   if (depth === 8 && colourType === GREY_ALPHA) return fromGreyAlpha;
   if (depth === 8 && colourType === RGBA) {
     return (row, pixels) => pixels.set(new Int32Array(row.buffer, row.byteOffset, pixels.length));
@@ -66,13 +66,24 @@ function lookUp(colours: Int32Array, depth: number): RowConverter {
   };
 }
 
+/** Four pixels from three words at a time. `key` is the transparent pixel, or 0. */
 function fromRgb(key: number): RowConverter {
   return (row, pixels) => {
     const opaque = OPAQUE;
-    for (let x = 0, at = 0, width = pixels.length; x < width; x++, at += 3) {
-      const colour = row[at] | (row[at + 1] << 8) | (row[at + 2] << 16);
-      pixels[x] = colour === key ? 0 : colour | opaque;
+    const width = pixels.length;
+    const words = new Int32Array(row.buffer, row.byteOffset, 3 * (width >> 2));
+    let x = 0;
+    for (let at = 0, end = words.length; at < end;) {
+      const first = words[at++];
+      const second = words[at++];
+      const third = words[at++];
+      pixels[x++] = first | opaque;
+      pixels[x++] = ((first >> 24) & 0xff) | (second << 8) | opaque;
+      pixels[x++] = ((second >> 16) & 0xffff) | (third << 16) | opaque;
+      pixels[x++] = (third >> 8) | opaque;
     }
+    for (; x < width; x++) pixels[x] = row[3 * x] | (row[3 * x + 1] << 8) | (row[3 * x + 2] << 16) | opaque;
+    if (key !== 0) for (x = 0; x < width; x++) if (pixels[x] === key) pixels[x] = 0;
   };
 }
 

@@ -3,9 +3,16 @@ import type { Bitmap } from "../bitmap";
 import { PROGRESS } from "../progress";
 import { Histogram } from "./histogram";
 import { choosePalette } from "./palette";
-import { ditheringMapper, exactMapper, type RowMapper } from "./remap";
+import { type RowMapper, rowMapper } from "./remap";
 
-const MAX_COLOURS = 256;
+export const MAX_COLOURS = 256;
+
+export interface Fidelity {
+  /** A picture with no more colours than this keeps them all. */
+  readonly exactColours: number;
+  /** The root mean square error, in levels of 255, at which the palette stops growing. */
+  readonly tolerance: number;
+}
 
 export interface IndexedPicture {
   readonly width: number;
@@ -15,8 +22,7 @@ export interface IndexedPicture {
   readonly nextRow: RowMapper;
 }
 
-/** A picture of up to 256 colours keeps them all, so a result is not worn down by compressing it again. */
-export async function quantise(bitmap: Bitmap, tolerance: number, job: Job): Promise<IndexedPicture> {
+export async function quantise(bitmap: Bitmap, fidelity: Fidelity, job: Job): Promise<IndexedPicture> {
   const { width, height, pixels } = bitmap;
   const histogram = new Histogram();
   for (let y = 0; y < height; y++) {
@@ -25,18 +31,14 @@ export async function quantise(bitmap: Bitmap, tolerance: number, job: Job): Pro
     if (job.isDue()) await job.checkpoint();
   }
   const tallies = histogram.tallies();
-  const colours = new Set(tallies.map(({ pixel }) => pixel));
-  if (colours.size <= MAX_COLOURS) {
-    const palette = inOrder([...colours]);
-    return { width, height, palette, nextRow: exactMapper(bitmap, palette) };
+  let colours = new Set(tallies.map(({ pixel }) => pixel));
+  if (colours.size > fidelity.exactColours) {
+    const clear = colours.has(0) ? [0] : [];
+    const visible = tallies.filter(({ pixel }) => pixel !== 0);
+    await job.checkpoint();
+    const chosen = await choosePalette(visible, MAX_COLOURS - clear.length, fidelity.tolerance, job);
+    colours = new Set([...clear, ...chosen]);
   }
-  const clear = colours.has(0) ? [0] : [];
-  const visible = tallies.filter(({ pixel }) => pixel !== 0);
-  const chosen = await choosePalette(visible, MAX_COLOURS - clear.length, tolerance, job);
-  const palette = inOrder([...new Set([...clear, ...chosen])]);
-  return { width, height, palette, nextRow: ditheringMapper(bitmap, palette) };
-}
-
-function inOrder(palette: number[]): number[] {
-  return palette.sort((first, second) => (first >>> 0) - (second >>> 0));
+  const palette = [...colours].sort((first, second) => (first >>> 0) - (second >>> 0));
+  return { width, height, palette, nextRow: rowMapper(bitmap, palette) };
 }

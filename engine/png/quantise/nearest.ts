@@ -1,15 +1,15 @@
 import { ALPHA_WEIGHT, BLUE_WEIGHT, GREEN_WEIGHT, type Point, RED_WEIGHT } from "./colour";
 
-function distance(point: Point, red: number, green: number, blue: number, alpha: number): number {
-  const redGap = point.red - red;
-  const greenGap = point.green - green;
-  const blueGap = point.blue - blue;
-  const alphaGap = point.alpha - alpha;
+function distance(first: Point, second: Point): number {
+  const red = first.red - second.red;
+  const green = first.green - second.green;
+  const blue = first.blue - second.blue;
+  const alpha = first.alpha - second.alpha;
   return (
-    RED_WEIGHT * redGap * redGap +
-    GREEN_WEIGHT * greenGap * greenGap +
-    BLUE_WEIGHT * blueGap * blueGap +
-    ALPHA_WEIGHT * alphaGap * alphaGap
+    RED_WEIGHT * red * red +
+    GREEN_WEIGHT * green * green +
+    BLUE_WEIGHT * blue * blue +
+    ALPHA_WEIGHT * alpha * alpha
   );
 }
 
@@ -22,17 +22,23 @@ export type Search = (pixel: number) => number;
  */
 export function searchIn(points: readonly Point[]): Search {
   const neighbourLists: (Int32Array | undefined)[] = points.map(() => undefined);
+  /** Each is a distance above an index in the low byte. The colour itself comes first. */
   const listNeighbours = (index: number): Int32Array => {
-    const { red, green, blue, alpha } = points[index];
+    const point = points[index];
     const list: number[] = [];
     points.forEach((other, otherIndex) => {
-      if (otherIndex === index || other.alpha === 0 || (other.alpha === 255) !== (alpha === 255)) return;
-      list.push((distance(other, red, green, blue, alpha) << 8) | otherIndex);
+      const isAlike = other.alpha > 0 && (other.alpha === 255) === (point.alpha === 255);
+      if (isAlike) list.push((distance(point, other) << 8) | otherIndex);
     });
     return (neighbourLists[index] = new Int32Array(list).sort());
   };
   let lastOpaque = points.findIndex(({ alpha }) => alpha === 255);
   let lastTranslucent = points.findIndex(({ alpha }) => alpha > 0 && alpha < 255);
+
+  const reds = Uint8Array.from(points, ({ red }) => red);
+  const greens = Uint8Array.from(points, ({ green }) => green);
+  const blues = Uint8Array.from(points, ({ blue }) => blue);
+  const alphas = Uint8Array.from(points, ({ alpha }) => alpha);
 
   return (pixel) => {
     const red = pixel & 255;
@@ -40,17 +46,23 @@ export function searchIn(points: readonly Point[]): Search {
     const blue = (pixel >> 16) & 255;
     const alpha = pixel >>> 24;
     let best = alpha === 255 ? lastOpaque : lastTranslucent;
-    let bestDistance = distance(points[best], red, green, blue, alpha);
+    let bestDistance = 0x7fffffff;
     let neighbours = neighbourLists[best] ?? listNeighbours(best);
     for (let i = 0, count = neighbours.length; i < count;) {
       const neighbour = neighbours[i++];
       if (neighbour >> 10 >= bestDistance) break;
-      const otherDistance = distance(points[neighbour & 255], red, green, blue, alpha);
-      if (otherDistance >= bestDistance) continue;
-      best = neighbour & 255;
-      bestDistance = otherDistance;
+      const index = neighbour & 255;
+      let gap = greens[index] - green;
+      let sum = GREEN_WEIGHT * gap * gap;
+      if (sum >= bestDistance) continue;
+      sum += RED_WEIGHT * (gap = reds[index] - red) * gap + BLUE_WEIGHT * (gap = blues[index] - blue) * gap;
+      if (alpha !== 255) sum += ALPHA_WEIGHT * (gap = alphas[index] - alpha) * gap;
+      if (sum >= bestDistance) continue;
+      bestDistance = sum;
+      if (index === best) continue;
+      best = index;
       neighbours = neighbourLists[best] ?? listNeighbours(best);
-      i = 0;
+      i = 1;
     }
     return alpha === 255 ? (lastOpaque = best) : (lastTranslucent = best);
   };
