@@ -13,6 +13,8 @@ import { headerSegments, type Segment, sourceOf } from "./segments";
 export interface Stripped {
   readonly picture: Picture;
   readonly kept: readonly Kept[];
+  /** Tables and scans to write in place of the picture's own. */
+  readonly coding?: readonly Uint8Array[];
 }
 
 /** One plan serves both cleaning and findings, so the two cannot disagree. */
@@ -62,11 +64,12 @@ function withIndex(main: Stripped, gainMapBytes: number): Stripped {
   return { ...main, kept: [...main.kept, { kind: "mpf", payload, original }] };
 }
 
-/** The pieces of the result in order. The coded picture is among them as it is. */
-export function partsOf({ picture, kept }: Stripped): Source[] {
+/** The pieces of the result in order. */
+export function partsOf({ picture, kept, coding }: Stripped): Source[] {
   return [
     ...[START_BYTES, ...kept.map(keptBytes)].map(memorySource),
-    ...picture.segments.filter(isCoding).map((segment) => sourceOf(picture, segment)),
+    ...(coding?.map(memorySource) ??
+      picture.segments.filter(isCoding).map((segment) => sourceOf(picture, segment))),
     memorySource(END_BYTES),
   ];
 }

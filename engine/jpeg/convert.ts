@@ -2,8 +2,11 @@ import type { Job } from "../job";
 import { endsFile, Refusal } from "../outcomes";
 import type { Conversion } from "../ports";
 import type { QualityProfile } from "../profiles";
-import { strip, writeStripped } from "./clean";
+import { strip } from "./clean";
 import { type Picture, readWholePicture } from "./header";
+import { writeOptimised } from "./rewrite";
+
+export type Box = Pick<Conversion, "maxWidth" | "maxHeight" | "quality">;
 
 export interface CodecJpeg extends Picture {
   /** Its scratch file, to discard once it has been read. */
@@ -11,7 +14,7 @@ export interface CodecJpeg extends Picture {
 }
 
 /** Runs the codec and checks that its file is whole, since on Android a failed write can pass silently. */
-export async function runCodec(conversion: Omit<Conversion, "format">, job: Job): Promise<CodecJpeg> {
+export async function runCodec(conversion: Box & { readonly input: string }, job: Job): Promise<CodecJpeg> {
   const path = await job.convert({ ...conversion, format: "jpeg" });
   try {
     return { ...(await readWholePicture(await job.open(path), job)), path };
@@ -28,7 +31,7 @@ export async function convertToJpeg(input: string, profile: QualityProfile, job:
     job,
   );
   const stripped = await strip(picture, { profile: true, drawing: {} });
-  const path = await job.write("jpg", (sink) => writeStripped(sink, stripped));
+  const path = await job.write("jpg", async (sink) => void (await writeOptimised(sink, stripped, job)));
   await job.discard(picture.path);
   return path;
 }

@@ -24,3 +24,9 @@ export function estimateQuality(steps: Uint16Array): number {
   const scale = steps.reduce((sum, step) => sum + step, 0) / EXAMPLE_TABLE_SUM;
   return Math.round(100 * (scale <= 1 ? 1 - scale / 2 : 0.5 / scale)) / 100;
 }
+
+export function quantTableBytes(steps: Uint16Array, number: number): Uint8Array {
+  const isWide = steps.some((step) => step > 0xff);
+  const bytes = [...steps].flatMap((step) => (isWide ? [step >> 8, step & 0xff] : [step]));
+  return Uint8Array.of((isWide ? 0x10 : 0) | number, ...bytes);
+}

@@ -1,0 +1,76 @@
+import type { Job } from "../job";
+import { isSrgb } from "../metadata/icc";
+import type { Sink } from "../ports";
+import { strip, writeStripped } from "./clean";
+import { blocksPerMcu, MAX_MCU_BLOCKS, type Plane } from "./coefficients/plane";
+import { readPlanes } from "./coefficients/read";
+import { encodePlanes } from "./coefficients/write";
+import { type Box, runCodec } from "./convert";
+import type { Picture } from "./header";
+
+/**
+ * Shrinks a CMYK or YCCK picture with no colour conversion: its channels pass through the codec as grey pictures
+ * (a YCCK's first three as one colour picture) and are joined again. Writes nothing and gives null where it cannot.
+ */
+export async function shrinkCmyk(
+  sink: Sink,
+  picture: Picture,
+  box: Box,
+  job: Job,
+): Promise<{ width: number; height: number } | null> {
+  const groups = await splitToFiles(picture, job);
+  if (!groups) return null;
+  const shrunk: Plane[] = [];
+  try {
+    for (const group of groups) {
+      const planes = await throughCodec(group, box, job);
+      if (!planes) return null;
+      const { across, down, width, height } = shrunk[0] ?? planes[0];
+      if (planes[0].width !== width || planes[0].height !== height) return null;
+      // Black is as fine as the luma beside it; four inks need no sampling at all.
+      const sampling = groups.length === 2 ? { across, down } : { across: 1, down: 1 };
+      shrunk.push({ ...planes[0], ...sampling }, ...planes.slice(1));
+    }
+  } finally {
+    for (const { path } of groups) await job.discard(path);
+  }
+  if (blocksPerMcu(shrunk) > MAX_MCU_BLOCKS) return null;
+  const planes = shrunk.map((plane, index) => ({ ...plane, id: picture.header.components[index].id }));
+  const stripped = await strip(picture, { profile: false, drawing: {} });
+  await writeStripped(sink, { ...stripped, coding: await encodePlanes(planes, "smallest", job) });
+  return { width: planes[0].width, height: planes[0].height };
+}
+
+interface Group {
+  readonly path: string;
+  readonly channelCount: number;
+}
+
+/** All files are written first, so that the large original's coefficients are not held while the codec runs. */
+async function splitToFiles(picture: Picture, job: Job): Promise<Group[] | null> {
+  const { colourModel, components } = picture.header;
+  const planes = components.length === 4 ? await readPlanes(picture, job) : null;
+  if (!planes) return null;
+  const groups: Group[] = [];
+  for (const group of colourModel === "ycck"
+    ? [planes.slice(0, 3), [planes[3]]]
+    : planes.map((each) => [each])) {
+    // With no JFIF segment, the numbers 1, 2 and 3 are what marks channels as YCbCr.
+    const numbered = group.map((plane, index) => ({ ...plane, id: index + 1 }));
+    const coding = await encodePlanes(numbered, "quick", job);
+    const path = await job.write("jpg", (file) => writeStripped(file, { picture, kept: [], coding }));
+    groups.push({ path, channelCount: group.length });
+  }
+  return groups;
+}
+
+async function throughCodec({ path, channelCount }: Group, box: Box, job: Job): Promise<Plane[] | null> {
+  const result = await runCodec({ ...box, input: path }, job);
+  const { colourModel, profile } = result.header;
+  // A codec that converts to its own profile leaves greys as they are, but not colours.
+  const keptSamples =
+    channelCount === 1 ? colourModel !== "rgb" : colourModel === "ycc" && (!profile || isSrgb(profile));
+  const planes = keptSamples ? await readPlanes(result, job) : null;
+  await job.discard(result.path);
+  return planes && planes.slice(0, channelCount);
+}

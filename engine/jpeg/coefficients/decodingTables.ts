@@ -1,0 +1,62 @@
+import { Refusal } from "../../outcomes";
+
+export const LONGEST_CODE = 16;
+const MAX_DC_SIZE = 11;
+const MAX_AC_SIZE = 10;
+const SIXTEEN_ZEROS = 0xf0;
+
+/**
+ * Lookup tables by the next 16 bits. An entry's low five bits are the bits that it takes.
+ *
+ * DC: the size is above them. No code gives a size of 15.
+ *
+ * AC: a positive entry holds a whole coefficient above them, packed as in a `Plane`, with the step from the last
+ * coefficient as its position. A negative entry is the complement of one whose extra bits are still to be read,
+ * or that has a size of zero: the end of the block, or sixteen zeros. No code gives a step past any block's end.
+ */
+export interface DecodingTables {
+  readonly dc: (Int32Array | undefined)[];
+  readonly ac: (Int32Array | undefined)[];
+}
+
+const NO_DC_CODE = 15 << 5;
+const NO_AC_CODE = ~(64 << 19);
+
+/** Stores each table of a DHT segment under its number. */
+export function readHuffmanTables(payload: Uint8Array, tables: DecodingTables): void {
+  for (let at = 0; at < payload.length;) {
+    const isAc = payload[at] >> 4 > 0;
+    const table = new Int32Array(1 << LONGEST_CODE).fill(isAc ? NO_AC_CODE : NO_DC_CODE);
+    (isAc ? tables.ac : tables.dc)[payload[at] & 15] = table;
+    const counts = payload.subarray(at + 1, at + 1 + LONGEST_CODE);
+    at += 1 + LONGEST_CODE;
+    let start = 0;
+    counts.forEach((count, index) => {
+      const span = 1 << (LONGEST_CODE - index - 1);
+      if (at + count > payload.length || start + count * span > table.length) {
+        throw new Refusal("damaged", "bad Huffman table");
+      }
+      for (const symbol of payload.subarray(at, at + count)) {
+        if (isAc) addAcCode(table, start, index + 1, symbol);
+        else if (symbol <= MAX_DC_SIZE) table.fill((symbol << 5) | (index + 1), start, start + span);
+        start += span;
+      }
+      at += count;
+    });
+  }
+}
+
+function addAcCode(table: Int32Array, start: number, length: number, symbol: number): void {
+  const size = symbol & 15;
+  if (size > MAX_AC_SIZE) return;
+  const step = size > 0 || symbol === SIXTEEN_ZEROS ? (symbol >> 4) + 1 : 0;
+  const entry = (step << 19) | (size << 5) | length;
+  if (size === 0 || length + size > LONGEST_CODE) {
+    table.fill(~entry, start, start + (1 << (LONGEST_CODE - length)));
+    return;
+  }
+  const span = 1 << (LONGEST_CODE - length - size);
+  for (let bits = 0, at = start; bits < 1 << size; bits++, at += span) {
+    table.fill((entry + size) | (bits << 9), at, at + span);
+  }
+}

@@ -1,0 +1,36 @@
+/**
+ * One channel of a JPEG as its quantised coefficients. Only AC coefficients that are not zero are held, so work
+ * follows the file's size and not its pixel count. Each is one integer, in JPEG's own notation (T.81, F.1.2.2):
+ *
+ *     block column (11 bits) | zigzag index (6) | extra bits (10) | size (4)
+ *
+ * The top 17 bits together are its "position". The hot loops spell these shifts out, because on an interpreter
+ * each named constant is a load.
+ */
+export interface Plane {
+  readonly id: number;
+  /** Sampling factors. */
+  readonly across: number;
+  readonly down: number;
+  /** In this channel's own samples. */
+  readonly width: number;
+  readonly height: number;
+  /** Its quantisation table. */
+  readonly steps: Uint16Array;
+  /** One a block, `dcStride` to a row. */
+  readonly dc: Int16Array;
+  readonly dcStride: number;
+  /** The AC coefficients of each row of blocks, in order. */
+  readonly rows: readonly Int32Array[];
+}
+
+export function blocksIn(samples: number): number {
+  return Math.ceil(samples / 8);
+}
+
+/** T.81, B.2.3. */
+export const MAX_MCU_BLOCKS = 10;
+
+export function blocksPerMcu(channels: readonly Pick<Plane, "across" | "down">[]): number {
+  return channels.reduce((sum, { across, down }) => sum + across * down, 0);
+}

@@ -1,0 +1,42 @@
+import type { Job } from "../job";
+import type { Sink } from "../ports";
+import { partsOf, sizeOf, type Stripped, writeStripped } from "./clean";
+import { readPlanes } from "./coefficients/read";
+import { type Effort, encodePlanes } from "./coefficients/write";
+
+export interface RewriteOptions {
+  /** Keeps the luma alone, as one channel with no colour profile. */
+  readonly grey?: boolean;
+  readonly effort?: Effort;
+}
+
+/** The same coefficients in fewer bytes. Null where they cannot be read, or the rewrite gains nothing. */
+export async function optimise(
+  stripped: Stripped,
+  job: Job,
+  { grey = false, effort = "smallest" }: RewriteOptions = {},
+): Promise<Stripped | null> {
+  const { picture } = stripped;
+  const { colourModel } = picture.header;
+  const dropsColour = grey && colourModel !== "grey";
+  const planes = dropsColour && colourModel !== "ycc" ? null : await readPlanes(picture, job);
+  if (!planes) return null;
+  if (dropsColour) {
+    const kept = stripped.kept.filter(({ kind }) => kind !== "profile" && kind !== "adobe");
+    return { picture, kept, coding: await encodePlanes([planes[0]], effort, job) };
+  }
+  const rewritten = { ...stripped, coding: await encodePlanes(planes, effort, job) };
+  return sizeOf(partsOf(rewritten)) < sizeOf(partsOf(stripped)) ? rewritten : null;
+}
+
+/** Writes the rewritten picture and gives true, or else writes it as it is. */
+export async function writeOptimised(
+  sink: Sink,
+  stripped: Stripped,
+  job: Job,
+  options?: RewriteOptions,
+): Promise<boolean> {
+  const rewritten = await optimise(stripped, job, options);
+  await writeStripped(sink, rewritten ?? stripped);
+  return rewritten !== null;
+}
