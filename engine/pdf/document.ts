@@ -31,7 +31,8 @@ export class PdfDocument extends Values {
   readonly fileBytes: number;
   catalog = dictOf({});
   private readonly xref: Xref;
-  private readonly headerBytes: number;
+  private readonly reader: FileReader;
+  private readonly header: RegExpExecArray;
   private readonly added: (PDFObject | StreamContent)[] = [];
 
   private constructor(reader: FileReader, xref: Xref, header: RegExpExecArray, fileBytes: number) {
@@ -42,7 +43,8 @@ export class PdfDocument extends Values {
     this.version = header[1];
     this.usesObjectStreams = xref.usesStreams;
     this.fileBytes = fileBytes;
-    this.headerBytes = header[0].length;
+    this.reader = reader;
+    this.header = header;
   }
 
   /** Refuses an encrypted or cut-off file, and one whose cross-reference sections cannot be read. */
@@ -51,18 +53,23 @@ export class PdfDocument extends Values {
     if (!header) throw new Refusal("unknownType");
     // Offsets count from the header, whatever was put before it.
     const reader = new FileReader(subSource(file, header.index, file.size), job);
-    const doc = new PdfDocument(reader, await readXref(reader), header, file.size);
-    const catalog = await doc.dict(doc.trailer, "Root");
-    if (!catalog) throw new Refusal("brokenXref", "no catalog");
-    doc.catalog = catalog;
-    return doc;
+    return new PdfDocument(reader, await readXref(reader), header, file.size).withCatalog();
+  }
+
+  /** The document as it was before its last appended revision, if it has one. */
+  async openEarlierRevision(): Promise<PdfDocument | null> {
+    const { reader, header, fileBytes } = this;
+    const offset = await this.number(this.trailer, "Prev");
+    return offset
+      ? new PdfDocument(reader, await readXref(reader, offset), header, fileBytes).withCatalog()
+      : null;
   }
 
   /** Whether the file holds anything beyond the objects read so far: old revisions, unused objects, comments. */
   get hasUnreadData(): boolean {
     return (
       this.store.hasPassedOverData ||
-      this.headerBytes + this.store.bytesRead + this.xref.span < this.fileBytes
+      this.header[0].length + this.store.bytesRead + this.xref.span < this.fileBytes
     );
   }
 
@@ -99,5 +106,12 @@ export class PdfDocument extends Values {
 
   isAdded(ref: PDFRef): boolean {
     return ref.objectNumber >= this.xref.entries.size;
+  }
+
+  private async withCatalog(): Promise<PdfDocument> {
+    const catalog = await this.dict(this.trailer, "Root");
+    if (!catalog) throw new Refusal("brokenXref", "no catalog");
+    this.catalog = catalog;
+    return this;
   }
 }

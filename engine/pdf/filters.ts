@@ -1,12 +1,13 @@
-import { decodePDFRawStream, PDFDict, PDFRawStream } from "pdf-lib";
+import { decodePDFRawStream, PDFDict, PDFNull, type PDFObject, PDFRawStream } from "pdf-lib";
 
+import { hasText } from "../bytes/fields";
 import { MemorySink } from "../bytes/sinks";
 import { copyInto, memorySource } from "../bytes/sources";
 import { inflateInto } from "../bytes/zlib";
 import { Refusal } from "../outcomes";
 import type { Sink, Source } from "../ports";
-import { MAX_FILTERS, MAX_HELD_BYTES } from "./limits";
-import { dictOf, type StreamContent, textOfName } from "./objects";
+import { FREE_EXPANSION_BYTES, MAX_EXPANSION, MAX_FILTERS, MAX_HELD_BYTES } from "./limits";
+import { CONTEXT, dictOf, nameOf, type StreamContent, textOfName } from "./objects";
 import { withPredictorUndone } from "./predictor";
 import type { Values } from "./values";
 
@@ -80,8 +81,63 @@ export async function decode(values: Values, stream: StreamContent, maxBytes: nu
   return sink.bytes();
 }
 
+/**
+ * Decodes a stream whose plain size nothing states. It refuses a bomb early, by how fast the output outgrows the
+ * input, and counts across a document's streams so that many small bombs fare no better than one.
+ */
+export async function unpackInto(
+  sink: Sink,
+  values: Values,
+  stream: StreamContent,
+  maxBytes: number,
+): Promise<void> {
+  const read = (offset: number, length: number): Promise<Uint8Array> => {
+    const earned = Math.min(length, stream.data.size - offset) * MAX_EXPANSION;
+    values.unpackAllowance = Math.max(
+      earned,
+      Math.min(values.unpackAllowance + earned, FREE_EXPANSION_BYTES),
+    );
+    return stream.data.read(offset, length);
+  };
+  const write = async (bytes: Uint8Array): Promise<void> => {
+    if ((values.unpackAllowance -= bytes.length) < 0) throw new Refusal("tooComplex", "a decompression bomb");
+    await sink.write(bytes);
+  };
+  await decodeInto(
+    { write },
+    values,
+    { dict: stream.dict, data: { size: stream.data.size, read } },
+    maxBytes,
+  );
+}
+
+export async function unpack(values: Values, stream: StreamContent): Promise<Uint8Array> {
+  const sink = new MemorySink();
+  await unpackInto(sink, values, stream, MAX_HELD_BYTES);
+  return sink.bytes();
+}
+
+/** A copy of a stream's dictionary that names these filters. */
+export function withFilters(dict: PDFDict, filters: readonly Filter[]): PDFDict {
+  const copy = dict.clone();
+  const setList = (key: string, items: PDFObject[]): void => {
+    if (items.every((item) => item === PDFNull)) copy.delete(nameOf(key));
+    else copy.set(nameOf(key), items.length === 1 ? items[0] : CONTEXT.obj(items));
+  };
+  setList(
+    "Filter",
+    filters.map(({ name }) => nameOf(name)),
+  );
+  setList(
+    "DecodeParms",
+    filters.map(({ parms }) => parms ?? PDFNull),
+  );
+  copy.delete(nameOf("DL"));
+  return copy;
+}
+
 /** Takes off the given filters, none of which is an image codec. */
-export async function applyFilters(
+async function applyFilters(
   sink: Sink,
   values: Values,
   data: Source,
@@ -119,7 +175,10 @@ async function decodeRareFilter(
     Filter: name,
     DecodeParms: { EarlyChange: await values.number(parms, "EarlyChange") },
   });
-  const decoder = decodePDFRawStream(PDFRawStream.of(dict, await data.read(0, data.size)));
+  const bytes = await data.read(0, data.size);
+  // Some producers write PostScript's opening mark, which pdf-lib would take for the end.
+  const start = name === "ASCII85Decode" && hasText(bytes, "<~") ? 2 : 0;
+  const decoder = decodePDFRawStream(PDFRawStream.of(dict, bytes.subarray(start)));
   for (let total = 0; ;) {
     const piece = decoder.getBytes(DECODE_STEP_BYTES) as Uint8Array;
     if (piece.length === 0) return;

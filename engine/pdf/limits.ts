@@ -11,8 +11,10 @@ export const MAX_FILTERS = 8;
 export const MAX_HELD_BYTES = 32 * MB;
 /** Object streams and page contents unpack to about ten times their size; a bomb to a thousand. */
 export const MAX_EXPANSION = 200;
-/** Below this size a stream may expand as it likes. */
-export const FREE_EXPANSION_BYTES = 4 * MB;
+/** So much may be unpacked at any rate. */
+export const FREE_EXPANSION_BYTES = 8 * MB;
+/** Boxes, or header segments, in one JPEG 2000 picture. */
+export const MAX_PICTURE_PARTS = 4096;
 
 export function maxDecodedBytes(rawBytes: number): number {
   return Math.max(FREE_EXPANSION_BYTES, rawBytes * MAX_EXPANSION);

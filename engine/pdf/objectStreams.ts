@@ -1,7 +1,7 @@
 import { latin1 } from "../bytes/fields";
 import { Refusal } from "../outcomes";
-import { decodeInto } from "./filters";
-import { MAX_HELD_BYTES, maxDecodedBytes } from "./limits";
+import { unpackInto } from "./filters";
+import { MAX_HELD_BYTES } from "./limits";
 import type { StreamContent } from "./objects";
 import { matchAt, scanValue, type ScannedValue, skipBlank, SPACE, STEPS_PER_LOOK } from "./syntax/scan";
 import type { Values } from "./values";
@@ -25,7 +25,7 @@ export class ObjectStream {
     if (count === undefined || first === undefined) throw new Refusal("brokenXref", "not an object stream");
     const parts: string[] = [];
     const sink = { write: async (bytes: Uint8Array) => void parts.push(latin1(bytes)) };
-    await decodeInto(sink, values, stream, Math.min(MAX_HELD_BYTES, maxDecodedBytes(stream.data.size)));
+    await unpackInto(sink, values, stream, MAX_HELD_BYTES);
     const text = parts.join("");
 
     const offsets = new Map<number, number>();

@@ -1,6 +1,7 @@
 import { PDFArray, PDFDict, PDFNull, type PDFObject, PDFRef } from "pdf-lib";
 
 import type { Job } from "../job";
+import { FREE_EXPANSION_BYTES } from "./limits";
 import { itemsOf, nameOf, numberIn, PdfStream, type PdfValue, textOfName } from "./objects";
 
 type Owner = PDFDict | undefined;
@@ -8,6 +9,8 @@ type Owner = PDFDict | undefined;
 /** Typed look-ups in dictionaries. Each gives undefined for what is absent, null or of another type. */
 export class Values {
   readonly job: Job;
+  /** How many more bytes `unpackInto` may give before it must have read more. */
+  unpackAllowance = FREE_EXPANSION_BYTES;
 
   constructor(job: Job) {
     this.job = job;

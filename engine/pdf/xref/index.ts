@@ -30,9 +30,9 @@ interface Section {
   readonly span: number;
 }
 
-/** Reads every revision's cross-reference section. It never guesses at a broken one. */
-export async function readXref(reader: FileReader): Promise<Xref> {
-  const footer = await readFooter(reader);
+/** Reads every revision's cross-reference section, or those up to the one at `newestAt`. It never guesses at a broken one. */
+export async function readXref(reader: FileReader, newestAt?: number): Promise<Xref> {
+  const footer = newestAt ? { offset: newestAt, span: 0 } : await readFooter(reader);
   const sections: Section[] = [];
   const revisions: Revision[] = [];
   const seen = new Set<number>();
@@ -66,7 +66,8 @@ async function readFooter(reader: FileReader): Promise<{ offset: number; span: n
       return { offset: Number(footer[1]), span: footer[0].length };
     break;
   }
-  throw new Refusal(/%%EOF/.test(tail.slice(-32)) ? "brokenXref" : "cutOff", "no startxref at the end");
+  // A file that ends where an object does was written without its table; a cut seldom falls there.
+  throw new Refusal(/(?:%%EOF|endobj)\s*$/.test(tail.slice(-32)) ? "brokenXref" : "cutOff", "no startxref");
 }
 
 async function readSection(reader: FileReader, offset: number): Promise<Section> {

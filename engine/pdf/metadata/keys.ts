@@ -1,0 +1,102 @@
+import { PDFDict, PDFHexString, PDFName, PDFString } from "pdf-lib";
+
+import type { Category } from "../../format";
+import { isSignature } from "../inspect";
+import { nameOf, PdfStream, type PdfValue, textOfName } from "../objects";
+import { REGULAR } from "../syntax/scan";
+
+/**
+ * What a dictionary is. In an "other" dictionary the keys may be names that the author chose, for fonts,
+ * destinations or roles, so a key alone proves nothing there.
+ */
+export type Role = "catalog" | "page" | "comment" | "widget" | "signature" | "typed" | "other";
+
+export interface PrivateKey {
+  readonly key: RegExp;
+  readonly categories: readonly Category[];
+  /** Compress drops it too, for its size. */
+  readonly isBulky?: boolean;
+  holds(role: Role, value: PdfValue): boolean;
+}
+
+export function isText(value: PdfValue | undefined): value is PDFString | PDFHexString {
+  return value instanceof PDFString || value instanceof PDFHexString;
+}
+
+export function isXmp(value: PdfValue): value is PdfStream {
+  return (
+    value instanceof PdfStream && (is(value.dict, "Type", "Metadata") || is(value.dict, "Subtype", "XML"))
+  );
+}
+
+const isKnown = (role: Role, value: PdfValue): boolean => role !== "other" && !(value instanceof PDFName);
+/** No resource, destination or role is a string. */
+const isAnyText = (_role: Role, value: PdfValue): boolean => isText(value);
+const isInSignature = (role: Role): boolean => role === "signature";
+const hasKey = (value: PdfValue, key: string): boolean => value instanceof PDFDict && value.has(nameOf(key));
+
+/** The first that fits counts. */
+export const PRIVATE_KEYS: readonly PrivateKey[] = [
+  {
+    key: /^Metadata$/,
+    categories: ["xmp"],
+    isBulky: true,
+    holds: (role, value) => isKnown(role, value) || isXmp(value),
+  },
+  { key: /^PieceInfo$/, categories: ["xmp"], isBulky: true, holds: isKnown },
+  { key: /^Thumb$/, categories: ["thumbnail"], isBulky: true, holds: (role) => role === "page" },
+  { key: /^(Author|Copyright)$/, categories: ["author"], holds: isAnyText },
+  { key: /^Producer$/, categories: ["author", "software"], holds: isAnyText },
+  { key: /^(Creator|PTEX\.Fullbanner)$/, categories: ["software"], holds: isAnyText },
+  { key: /^(CreationDate|ModDate|LastModified|SourceModified)$/, categories: ["dates"], holds: isAnyText },
+  { key: /^T$/, categories: ["author"], holds: (role) => role === "comment" },
+  { key: /^M$/, categories: ["dates"], holds: (role) => ["comment", "widget", "signature"].includes(role) },
+  { key: /^(Name|ContactInfo)$/, categories: ["author"], holds: isInSignature },
+  { key: /^Location$/, categories: ["location"], holds: isInSignature },
+  { key: /^Prop_Build$/, categories: ["software"], holds: isInSignature },
+  { key: /^Reason$/, categories: ["xmp"], holds: isInSignature },
+  // The paths and info of included figures, and Apple's second copy of an annotation.
+  { key: /^(PTEX[._]|OPI$|AAPL:AK)/, categories: ["xmp"], holds: isKnown },
+  // Web Capture's index of the addresses that pages came from (ISO 32000-1, 14.10.3).
+  {
+    key: /^(URLS|IDS)$/,
+    categories: ["xmp"],
+    holds: (_role, value) => hasKey(value, "Names") || hasKey(value, "Kids"),
+  },
+];
+
+/** Any other key of the catalog or of a page is some program's own (ISO 32000-2, tables 29 and 31). */
+export const STANDARD_KEYS: Partial<Record<Role, ReadonlySet<string>>> = {
+  catalog: wordsOf(`Type Version Extensions Pages PageLabels Names Dests ViewerPreferences PageLayout PageMode
+    Outlines Threads OpenAction AA URI AcroForm StructTreeRoot MarkInfo Lang OutputIntents OCProperties Perms Legal
+    Requirements Collection NeedsRendering DSS AF DPartRoot`),
+  page: wordsOf(`Type Parent Resources MediaBox CropBox BleedBox TrimBox ArtBox BoxColorInfo Contents Rotate Group
+    B Dur Trans Annots AA StructParents PZ SeparationInfo Tabs TemplateInstantiated PresSteps UserUnit VP LGIDict AF
+    OutputIntents DPart Hid`),
+};
+
+/** An object whose text lacks all of these holds no such key, and is copied without being parsed. */
+export const MAY_BE_BULKY = /\/(?:Metadata|PieceInfo|Thumb)|#/;
+export const MAY_BE_PRIVATE = new RegExp(
+  `${MAY_BE_BULKY.source}|/(?:Author|Copyright|Producer|Creat|ModDate|LastMod|SourceMod|PTEX|OPI|AAPL:AK|URLS|IDS` +
+    `|ByteRange|Pages|Resources|MediaBox|(?:Page|T|M)(?!${REGULAR}))`,
+);
+
+export function roleOf(dict: PDFDict): Role {
+  const has = (key: string): boolean => dict.has(nameOf(key));
+  const subtype = textOfName(dict.get(nameOf("Subtype")));
+  if (has("Rect") && subtype) return subtype === "Widget" || has("FT") ? "widget" : "comment";
+  if (isSignature(dict)) return "signature";
+  const type = textOfName(dict.get(nameOf("Type")));
+  const looksLikePage = has("Parent") && (type ? type === "Page" : has("Contents") || has("MediaBox"));
+  if (!has("Kids") && (looksLikePage || (type === "Page" && has("MediaBox")))) return "page";
+  return type || subtype ? "typed" : "other";
+}
+
+function is(dict: PDFDict, key: string, name: string): boolean {
+  return dict.get(nameOf(key)) === nameOf(name);
+}
+
+function wordsOf(text: string): Set<string> {
+  return new Set(text.split(/\s+/));
+}
