@@ -10,7 +10,8 @@ import { NEEDING_REFERENCES, type Pictures } from "./pictures";
 import { categoryOfProperty, cleanProperty } from "./properties";
 import { sortStrayBytes } from "./strayBytes";
 
-const KEPT_REFERENCES = [...NEEDING_REFERENCES, "auxl", "prem", "base"];
+/** "thmb" is between drawn items only where the primary picture is itself a thumbnail. */
+const KEPT_REFERENCES = [...NEEDING_REFERENCES, "auxl", "prem", "base", "thmb"];
 /** Alternatives, stereo pairs and bursts. Other groups are albums, favourites and notes on exposure. */
 const KEPT_GROUPS = ["altr", "ster", "brst"];
 

@@ -3,6 +3,8 @@ import { existsSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { promisify } from "node:util";
 
+import type Sharp from "sharp";
+
 import { heifKindOf } from "@/engine/heif/brands";
 import type { Codec } from "@/engine/ports";
 
@@ -32,10 +34,10 @@ export function nodeCodec(sandbox: string): Codec {
       const source = await files.open(input);
       const isHeif = heifKindOf(await source.read(0, HEAD_BYTES).finally(source.close)) !== null;
       const path = join(sandbox, input);
-      const [{ default: sharp }, decoded] = await Promise.all([
-        import("sharp"),
-        isHeif ? decodeHeif(path) : path,
-      ]);
+      const decoded = isHeif ? await decodeHeif(path) : path;
+      // Loaded at the first use, since Clean never needs it. Jest cannot run `import()`.
+      // eslint-disable-next-line @typescript-eslint/no-require-imports
+      const sharp: typeof Sharp = require("sharp");
       sharp.cache(false);
       const picture = sharp(decoded, {
         autoOrient: true,
