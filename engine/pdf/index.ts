@@ -1,14 +1,6 @@
 import type { Format } from "../format";
 import { clean, findMetadata } from "./clean";
-import { PdfDocument } from "./document";
+import { compress } from "./compress";
 import { inspect } from "./inspect";
-import { writeCompressed } from "./write";
 
-export const pdf: Format = {
-  inspect,
-  findMetadata,
-  compress: async (file, _settings, job) => ({
-    path: await writeCompressed(await PdfDocument.open(file, job), async () => null),
-  }),
-  clean,
-};
+export const pdf: Format = { inspect, findMetadata, compress, clean };

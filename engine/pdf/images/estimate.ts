@@ -1,0 +1,90 @@
+import { Refusal } from "../../outcomes";
+import type { Step } from "../../profiles";
+import type { PdfDocument } from "../document";
+import { countPages, pageAt } from "../pages";
+import { type StreamHook, writeCompressed } from "../write";
+import { isImage, mayShrink } from "./image";
+import { unlessRefused } from "./optional";
+import { recodeImage } from "./recode";
+import { type Placement, Survey } from "./survey";
+
+const MOST_PAGES_SAMPLED = 24;
+const MOST_IMAGES_SAMPLED = 8;
+/** Fewer images are sampled where they are large. */
+const SAMPLE_BYTES = 3_000_000;
+/** Past either of these, the rest of the file is guessed instead of written. */
+const MOST_OBJECTS_WRITTEN = 4000;
+const MOST_BYTES_WRITTEN = 8_000_000;
+/** What rewriting usually leaves of text, fonts and structure. */
+const USUAL_REST_SHARE = 0.85;
+
+interface Parts {
+  /** Of the images that may shrink, as they are now. */
+  readonly imageBytes: number;
+  /** Of all else, as it will be. */
+  readonly restBytes: number;
+}
+
+/** Recodes a sample of the images for real, and takes the others to shrink as much. */
+export async function estimateResult(doc: PdfDocument, step: Step): Promise<number> {
+  const pageCount = await countPages(doc);
+  const sampleCount = Math.min(pageCount, MOST_PAGES_SAMPLED);
+  const survey = new Survey(doc);
+  for (let sample = 0; sample < sampleCount; sample++) {
+    const page = await pageAt(doc, Math.floor(((sample + 0.5) * pageCount) / sampleCount));
+    await unlessRefused(survey.addPage(page.dict));
+  }
+  const images = [...survey.placements.values()];
+  const guessedBytes = Math.min(doc.fileBytes, (totalBytes(images) * pageCount) / sampleCount);
+  const { imageBytes, restBytes } = (await unlessRefused(measureParts(doc))) ?? {
+    imageBytes: guessedBytes,
+    restBytes: (doc.fileBytes - guessedBytes) * USUAL_REST_SHARE,
+  };
+  return restBytes + imageBytes * (await shareLeftOf(doc, images, step));
+}
+
+function totalBytes(images: readonly Placement[]): number {
+  return images.reduce((sum, { stream }) => sum + stream.data.size, 0);
+}
+
+/** Writes the file without its images. */
+async function measureParts(doc: PdfDocument): Promise<Parts> {
+  let [imageBytes, otherBytes, objects] = [0, 0, 0];
+  const giveUpIf = (isLong: boolean): void => {
+    if (isLong) throw new Refusal("tooComplex", "too long to measure");
+  };
+  const hook: StreamHook = async (stream) => {
+    if ((await isImage(doc, stream)) && (await mayShrink(doc, stream))) {
+      imageBytes += stream.data.size;
+      return "omit";
+    }
+    giveUpIf((otherBytes += stream.data.size) > MOST_BYTES_WRITTEN);
+    return null;
+  };
+  const path = await writeCompressed(doc, hook, () => giveUpIf(++objects > MOST_OBJECTS_WRITTEN));
+  const { size } = await doc.job.open(path);
+  await doc.job.discard(path);
+  return { imageBytes, restBytes: size };
+}
+
+/** Samples at even steps through the images' bytes, so that each counts as much as it weighs. */
+async function shareLeftOf(doc: PdfDocument, images: Placement[], step: Step): Promise<number> {
+  const total = totalBytes(images);
+  if (total === 0) return 1;
+  images.sort((one, other) => other.stream.data.size - one.stream.data.size);
+  const affordable = Math.ceil(SAMPLE_BYTES / images[0].stream.data.size);
+  const stride = total / Math.min(affordable, MOST_IMAGES_SAMPLED);
+  let [passed, weighedBytes, weight] = [0, 0, 0];
+  for (const image of images) {
+    const { size } = image.stream.data;
+    const hits = Math.round((passed + size) / stride) - Math.round(passed / stride);
+    passed += size;
+    if (hits === 0) continue;
+    const recoded = await recodeImage(doc, image, step);
+    if (recoded) await doc.job.discard(recoded.path);
+    const standsFor = Math.max(size, stride);
+    weighedBytes += (standsFor * (recoded?.bytes ?? size)) / size;
+    weight += standsFor;
+  }
+  return weighedBytes / weight;
+}

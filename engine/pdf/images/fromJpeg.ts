@@ -1,0 +1,78 @@
+import { partsOf, sizeOf, type Stripped, writeStripped } from "../../jpeg/clean";
+import { shrinkCmyk } from "../../jpeg/cmyk";
+import { stripEmbedded } from "../../jpeg/embedded";
+import { type Header, type Picture, readWholePicture } from "../../jpeg/header";
+import { writeOptimised } from "../../jpeg/rewrite";
+import type { Step } from "../../profiles";
+import { decodeInto } from "../filters";
+import { maxDecodedBytes } from "../limits";
+import { type PdfImage, sizeFor } from "./image";
+import { MAX_RESULT_PIXELS } from "./limits";
+import { doubt, unlessRefused } from "./optional";
+import { type Recoded, using, writeRecoded } from "./recoded";
+import { jpegEntries, recodeAsJpeg } from "./toJpeg";
+
+/** A JPEG this close to the step's quality would lose more than it saves. */
+const QUALITY_MARGIN = 0.08;
+
+export async function recodeJpeg(image: PdfImage, step: Step): Promise<Recoded | null> {
+  const { doc, stream, filters } = image;
+  const { job } = doc;
+  const recode = async (picture: Picture): Promise<Recoded | null> => {
+    await checkMeaning(image, picture.header);
+    // Metadata goes in any case, so it is no gain to set against a loss of detail.
+    const bare = await stripEmbedded(picture);
+    const jpeg = { ...image, bytes: Math.min(image.bytes, sizeOf(partsOf(bare))) };
+    return (await unlessRefused(reencode(jpeg, bare, step))) ?? rewrite(jpeg, bare);
+  };
+  if (filters.length === 1) return recode(await readWholePicture(stream.data, job));
+  const unwrapped = await job.write("jpg", async (sink) => {
+    await decodeInto(sink, doc, stream, maxDecodedBytes(stream.data.size));
+  });
+  return using(job, unwrapped, async () => recode(await readWholePicture(await job.open(unwrapped), job)));
+}
+
+/** Viewers and codecs must all read the same samples from it. */
+async function checkMeaning(
+  { doc, width, height, bits, space, filters }: PdfImage,
+  header: Header,
+): Promise<void> {
+  const agrees = header.width === width && header.height === height && header.precision === 8 && bits === 8;
+  if (!agrees || space?.palette || header.components.length !== space?.channels)
+    throw doubt("two headers differ");
+  if (header.coding === "other") throw doubt("a rare coding");
+  const isTransformed = header.colourModel === "ycc" || header.colourModel === "ycck";
+  const stated = await doc.number(filters[filters.length - 1].parms, "ColorTransform");
+  const contradicts = stated !== undefined && stated !== Number(isTransformed) && space.channels > 1;
+  const isRgbUnclear = space.channels === 3 && isTransformed === (header.adobeTransform === 0);
+  if (contradicts || isRgbUnclear || (header.colourModel === "rgb" && header.adobeTransform === null)) {
+    throw doubt("the colour transform");
+  }
+}
+
+async function reencode(image: PdfImage, bare: Stripped, step: Step): Promise<Recoded | null> {
+  const { picture } = bare;
+  const { job } = image.doc;
+  const size = sizeFor(image, step);
+  const isFiner = size.width < image.width || picture.header.quality > step.jpegQuality + QUALITY_MARGIN;
+  if (!isFiner || image.isMask || image.needsExactSamples || size.width * size.height > MAX_RESULT_PIXELS)
+    return null;
+  if (image.space?.channels === 4) {
+    return writeRecoded(image, false, async (sink) => {
+      const box = { maxWidth: size.width, maxHeight: size.height, quality: step.jpegQuality };
+      const written = await shrinkCmyk(sink, picture, box, job);
+      if (!written) throw doubt("the inks cannot be parted");
+      return jpegEntries(image, written, size);
+    });
+  }
+  return recodeAsJpeg(image, await job.write("jpg", (sink) => writeStripped(sink, bare)), size, step);
+}
+
+/** The same coefficients in fewer bytes. */
+async function rewrite(image: PdfImage, bare: Stripped): Promise<Recoded | null> {
+  if (bare.picture.header.coding !== "sequential" || image.isMask) return null;
+  return writeRecoded(image, true, async (sink) => {
+    await writeOptimised(sink, bare, image.doc.job);
+    return { Filter: "DCTDecode" };
+  });
+}

@@ -1,0 +1,53 @@
+import type { PDFDict } from "pdf-lib";
+
+import type { Job, ScratchSink } from "../../job";
+import { dictOf, nameOf } from "../objects";
+import type { PdfImage } from "./image";
+
+/** A new form of an image, waiting in a scratch file. */
+export interface Recoded {
+  readonly dict: PDFDict;
+  readonly path: string;
+  readonly bytes: number;
+  readonly isLossless: boolean;
+}
+
+export type Entries = Parameters<typeof dictOf>[0];
+
+/** Losing detail has to save at least a fifth. */
+const MOST_LOSSY_SHARE = 0.8;
+const CODING_KEYS = ["Filter", "DecodeParms", "DL"].map(nameOf);
+
+export function mostLossyBytes(image: PdfImage): number {
+  return image.bytes * MOST_LOSSY_SHARE;
+}
+
+/** `fill` writes the new data and gives the entries that change. Null when the result saves too little. */
+export async function writeRecoded(
+  image: PdfImage,
+  isLossless: boolean,
+  fill: (sink: ScratchSink) => Promise<Entries>,
+): Promise<Recoded | null> {
+  const { job } = image.doc;
+  const dict = image.stream.dict.clone();
+  for (const key of CODING_KEYS) dict.delete(key);
+  let bytes = 0;
+  const path = await job.write("bin", async (sink) => {
+    for (const [key, value] of dictOf(await fill(sink)).entries()) dict.set(key, value);
+    bytes = sink.size;
+  });
+  if (bytes < (isLossless ? image.bytes : mostLossyBytes(image))) {
+    return { dict, path, bytes, isLossless };
+  }
+  await job.discard(path);
+  return null;
+}
+
+/** Frees a scratch file as soon as `use` has done with it, since a long scan makes thousands. */
+export async function using<T>(job: Job, path: string, use: (path: string) => Promise<T>): Promise<T> {
+  try {
+    return await use(path);
+  } finally {
+    await job.discard(path);
+  }
+}

@@ -1,0 +1,61 @@
+import { type RowListener, rowSink } from "../../bytes/rows";
+import { decodeInto } from "../filters";
+import type { ColourSpace } from "./colourSpace";
+import type { PdfImage } from "./image";
+import { doubt } from "./optional";
+
+/** Some producers leave a few bytes, or rows, after the last row. */
+const SPARE_BYTES = 64 * 1024;
+
+export function storedRowBytes({ width, bits, space }: PdfImage): number {
+  return Math.ceil((width * bits * (!space || space.palette ? 1 : space.channels)) / 8);
+}
+
+/** Gives each row as it is stored. Refuses an image that has too few, since viewers fill the rest differently. */
+export async function readStoredRows(image: PdfImage, onRow: RowListener): Promise<void> {
+  const { doc, height } = image;
+  const rowBytes = storedRowBytes(image);
+  let count = 0;
+  const rows = rowSink(rowBytes, doc.job, (row) => (count++ < height ? onRow(row) : undefined));
+  await decodeInto(rows, doc, image.stream, rowBytes * height + SPARE_BYTES);
+  if (count < height) throw doubt("too few rows");
+}
+
+/** Gives each row as 8-bit samples of the base colour space. */
+export function readSampleRows(image: PdfImage, space: ColourSpace, onRow: RowListener): Promise<void> {
+  const { width, bits } = image;
+  const { channels, palette } = space;
+  if (palette && (image.hasDecode || bits > 8)) throw doubt("an unusual palette");
+  const samples = new Uint8Array(width * channels);
+  const unpacked = palette ? new Uint8Array(width) : samples;
+  const scale = palette ? 1 : 255 / (2 ** bits - 1);
+  return readStoredRows(image, (row) => {
+    if (bits === 16) takeHighBytes(row, unpacked);
+    else if (bits < 8) unpack(row, bits, scale, unpacked);
+    const values = bits === 8 ? row : unpacked;
+    if (palette) lookUp(values, palette, channels, samples);
+    return onRow(palette ? samples : values);
+  });
+}
+
+function takeHighBytes(row: Uint8Array, samples: Uint8Array): void {
+  for (let at = 0, end = samples.length; at < end; at++) samples[at] = row[2 * at];
+}
+
+function unpack(row: Uint8Array, bits: number, scale: number, samples: Uint8Array): void {
+  const mask = (1 << bits) - 1;
+  for (let at = 0, bit = 0, end = samples.length; at < end; at++, bit += bits) {
+    samples[at] = ((row[bit >> 3] >> (8 - bits - (bit & 7))) & mask) * scale;
+  }
+}
+
+function lookUp(indexes: Uint8Array, palette: Uint8Array, channels: number, samples: Uint8Array): void {
+  const size = palette.length;
+  for (let channel = 0; channel < channels; channel++) {
+    for (let x = 0, at = channel, end = indexes.length; x < end; x++, at += channels) {
+      const entry = indexes[x] * channels + channel;
+      if (entry >= size) throw doubt("an index beyond the palette");
+      samples[at] = palette[entry];
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import { memorySource } from "../../bytes/sources";
+import { type CodecJpeg, runCodec } from "../../jpeg/convert";
+import { stripEmbedded } from "../../jpeg/embedded";
+import { writeOptimised } from "../../jpeg/rewrite";
+import { isSrgb } from "../../metadata/icc";
+import type { Step } from "../../profiles";
+import { dictOf, textOfName } from "../objects";
+import type { PdfImage } from "./image";
+import { doubt } from "./optional";
+import { type Entries, type Recoded, using, writeRecoded } from "./recoded";
+import type { Size } from "./resampler";
+
+/** Codecs round the shorter side in their own ways. */
+const SIZE_TOLERANCE_PX = 1.5;
+
+/** Takes a grey or RGB image through the codec, from a scratch JPEG or PNG that holds its bare samples. */
+export async function recodeAsJpeg(
+  image: PdfImage,
+  input: string,
+  size: Size,
+  step: Step,
+): Promise<Recoded | null> {
+  const { job } = image.doc;
+  const conversion = { input, maxWidth: size.width, maxHeight: size.height, quality: step.jpegQuality };
+  const picture = await using(job, input, () => runCodec(conversion, job));
+  return using(job, picture.path, () =>
+    writeRecoded(image, false, async (sink) => {
+      const entries = jpegEntries(image, picture.header, size);
+      const convertedSpace = await convertedSpaceOf(image, picture);
+      const grey = image.space?.channels === 1 && !convertedSpace;
+      if (!grey && picture.header.colourModel !== "ycc") throw doubt("the codec changed the channels");
+      const isRewritten = await writeOptimised(sink, await stripEmbedded(picture), job, { grey });
+      if (grey && !isRewritten && picture.header.colourModel !== "grey")
+        throw doubt("the codec gave no grey");
+      return convertedSpace
+        ? { ...entries, ColorSpace: convertedSpace, Decode: [0, 1, 0, 1, 0, 1] }
+        : entries;
+    }),
+  );
+}
+
+/** Refuses a size that is too small or of another shape, which would mean that the picture was turned or cut. */
+export function jpegEntries(image: PdfImage, { width, height }: Size, asked: Size): Entries {
+  const skew = Math.abs(width * image.height - height * image.width) / Math.max(image.width, image.height);
+  const shortfall = Math.max(asked.width - width, asked.height - height);
+  if (skew > SIZE_TOLERANCE_PX || shortfall > SIZE_TOLERANCE_PX) throw doubt("the codec gave another size");
+  return { ...sampleEntries(image, { width, height }), Filter: "DCTDecode" };
+}
+
+/** The entries of an image that is now plain 8-bit samples of its base colour space. */
+export function sampleEntries({ space }: PdfImage, { width, height }: Size): Entries {
+  const entries = { Width: width, Height: height, BitsPerComponent: 8, ColorSpace: space?.base };
+  return space?.palette
+    ? { ...entries, Decode: Array.from({ length: 2 * space.channels }, (_, at) => at % 2) }
+    : entries;
+}
+
+/**
+ * The codec takes bare samples for sRGB, and may convert them to a profile of its own choosing. That profile is then
+ * the right colour space for device colours. For any others, the samples have lost their meaning.
+ */
+async function convertedSpaceOf(image: PdfImage, { header }: CodecJpeg): Promise<Entries[string]> {
+  const { doc, space, hasDecode } = image;
+  if (!header.profile || header.colourModel === "grey" || isSrgb(header.profile)) return undefined;
+  const name = textOfName(await doc.resolve(space?.base));
+  if (hasDecode || (name !== "DeviceRGB" && name !== "DeviceGray"))
+    throw doubt("the codec converted the colours");
+  return ["ICCBased", doc.add({ dict: dictOf({ N: 3 }), data: memorySource(header.profile) })];
+}
