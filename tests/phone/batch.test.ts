@@ -1,0 +1,77 @@
+import sharp from "sharp";
+
+import { textPdf } from "@/tests/support/pdf";
+
+import { launch, photo, PLATFORMS } from "./launch";
+
+const resultFiles = (items) =>
+  items.flatMap(({ outUri }) => (outUri ? `app/Documents/sandbox/${outUri}` : [])).sort();
+
+describe.each(PLATFORMS)("a batch on %s", (platform) => {
+  it("compresses four photos and saves them to Photos, with the originals unchanged", async () => {
+    const { phone, pickers, outbox, run } = launch({ platform });
+    const photos = await Promise.all(["a.jpg", "a.jpg", "50% #2.jpg", "🌄.jpg"].map((name) => photo(name)));
+    phone.willPick(photos);
+    const items = await run(await pickers.pickPhotos());
+    expect(await outbox.mayWritePhotos()).toBe(true);
+    for (const { outUri } of items) await outbox.saveToPhotos({ path: outUri, mimeType: "image/jpeg" });
+
+    expect(phone.savedPhotos.map(({ name }) => name)).toEqual([
+      "a-compressed.jpg",
+      "a-compressed-2.jpg",
+      "50% #2-compressed.jpg",
+      "🌄-compressed.jpg",
+    ]);
+    for (const [index, { bytes }] of phone.savedPhotos.entries()) {
+      expect(bytes.length).toBeLessThan(photos[index].bytes.length);
+      expect((await sharp(bytes).raw().toBuffer()).length).toBe(320 * 240 * 3);
+    }
+    expect([phone.originalsAreIntact(), phone.appFiles()]).toEqual([true, resultFiles(items)]);
+  });
+
+  it("cleans a photo and a PDF from the file browser", async () => {
+    const { phone, pickers, run } = launch({ platform });
+    const tagged = await sharp((await photo("")).bytes)
+      .withExif({ IFD0: { Artist: "Ada" } })
+      .toBuffer();
+    phone.willPick([
+      { name: "a.jpg", bytes: tagged },
+      { name: "b.pdf", bytes: textPdf(3) },
+    ]);
+    const [picture, document] = await run(await pickers.pickFiles(), "clean");
+    expect([tagged.includes("Ada"), phone.readSandbox(picture.outUri).includes("Ada")]).toEqual([
+      true,
+      false,
+    ]);
+    expect(picture.notes.includes("locationMayBeHidden")).toBe(platform === "android");
+    expect(document).toMatchObject({ status: "done", pageCount: 3 });
+    expect([phone.originalsAreIntact(), phone.appFiles()]).toEqual([true, resultFiles([picture, document])]);
+  });
+
+  it("fails the file that does not fit, and goes on to the next", async () => {
+    const { phone, pickers, run } = launch({ platform });
+    phone.willPick([await photo("large.jpg", 1200, 900), await photo("small.jpg", 64, 64)]);
+    const originals = await pickers.pickFiles();
+    phone.leaveRoom(30_000);
+    const [large, small] = await run(originals);
+    expect([large.reason, small.status]).toEqual(["noSpace", "done"]);
+    expect([phone.originalsAreIntact(), phone.appFiles()]).toEqual([true, resultFiles([small])]);
+  });
+
+  it("leaves no partial file when it is cancelled inside the codec", async () => {
+    const { phone, host, pickers, run } = launch({ platform });
+    const cancel = new (jest.requireActual("@/engine/cancelFlag").CancelFlag)();
+    const { convert } = host.codec;
+    const calls = [];
+    host.codec.convert = (...words) => {
+      calls.push(convert(...words));
+      if (calls.length === 2) cancel.raise();
+      return calls.at(-1);
+    };
+    phone.willPick(await Promise.all(["a.jpg", "b.jpg", "c.jpg"].map((name) => photo(name))));
+    const items = await run(await pickers.pickPhotos(), "compress", { cancel });
+    await Promise.all(calls).then(host.pause);
+    expect(items.map(({ status }) => status)).toEqual(["done", "cancelled", "cancelled"]);
+    expect([phone.appFiles(), phone.heldPictureCount]).toEqual([resultFiles(items), 0]);
+  });
+});

@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+import * as fs from "node:fs";
+import { extname, join } from "node:path";
+
+import { APP_GROUP, CACHE, put, TEMPORARY, uriOf } from "./disk";
+import { events, isAndroid, later, needRoom, ownFile, state, subscribe } from "./state";
+
+function copyTo(path, bytes) {
+  needRoom(bytes.length);
+  return uriOf(put(path, bytes));
+}
+
+/** A pick may be a promise, which keeps the picker open until it settles. */
+async function openPicker(assetOf) {
+  state.pickerCount++;
+  const files = await later(() => state.picks.shift());
+  return files?.length ? { canceled: false, assets: files.map(assetOf) } : { canceled: true, assets: null };
+}
+
+export const documentPicker = {
+  getDocumentAsync: ({ copyToCacheDirectory = true }) =>
+    openPicker(({ name, bytes }) => {
+      const contentUri = ownFile(bytes);
+      const uri = isAndroid() ? contentUri : copyTo(join(TEMPORARY, "org.example.app-Inbox", name), bytes);
+      const cached = join(CACHE, "DocumentPicker", randomUUID() + extname(name));
+      return { name, uri: copyToCacheDirectory ? copyTo(cached, bytes) : uri };
+    }),
+};
+
+export const imagePicker = {
+  UIImagePickerPreferredAssetRepresentationMode: { Current: "current" },
+  launchImageLibraryAsync: ({ quality, allowsEditing, preferredAssetRepresentationMode }) =>
+    openPicker(({ name, bytes }) => {
+      if (quality !== 1 || allowsEditing || preferredAssetRepresentationMode !== "current") {
+        throw new Error("With these options the picker re-encodes the photo");
+      }
+      ownFile(bytes);
+      // Android gives the copy of a HEIC this extension too.
+      const extension = isAndroid() ? ".jpeg" : extname(name);
+      return { fileName: name, uri: copyTo(join(CACHE, "ImagePicker", randomUUID() + extension), bytes) };
+    }),
+};
+
+/** Android's module as patched: it keeps the last intent until it is asked. */
+export const shareIntent = {
+  ShareIntentModule: {
+    addListener: (name, listener) => subscribe(`shareIntent.${name}`, listener),
+    getShareIntent: () =>
+      later(() => {
+        const files = state.waitingIntent;
+        state.waitingIntent = null;
+        if (files) events.emit("shareIntent.onChange", { value: { files, type: "file" } });
+      }),
+  },
+};
+
+let shareTimeMs = Date.now();
+
+/** The iOS share extension as patched. */
+function runExtension(files, isKilledMidway) {
+  const share = join(APP_GROUP, "Library/Caches/SharedFiles", String(++shareTimeMs));
+  files.forEach(({ name, bytes }, position) => {
+    ownFile(bytes);
+    put(join(`${share}.partial`, String(position), name), bytes);
+  });
+  if (isKilledMidway) return;
+  fs.renameSync(`${share}.partial`, share);
+  events.emit("linking.url", { url: "app://dataUrl=key#file" });
+}
+
+/** Another app shares `{ name, bytes }` files with this one, which may or may not be running. */
+export function shareIn(files, { isKilledMidway = false, comesToFront = true } = {}) {
+  if (!isAndroid()) runExtension(files, isKilledMidway);
+  else state.waitingIntent = files.map(({ name, bytes }) => ({ contentUri: ownFile(bytes), fileName: name }));
+  if (comesToFront) events.emit("appState.change", "active");
+}

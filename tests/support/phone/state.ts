@@ -1,0 +1,72 @@
+import { EventEmitter } from "node:events";
+import { join } from "node:path";
+import { setImmediate } from "node:timers/promises";
+
+import { freeBytes, OUTSIDE, put } from "./disk";
+
+const fresh = () => ({
+  platform: "ios",
+  /** iOS's version, or Android's API level. */
+  version: "26.0",
+  isTablet: false,
+  /** What each picker that is opened next will return; with none left, the person backs out. */
+  picks: [],
+  pickerCount: 0,
+  /** "granted" or "denied". */
+  photoAccess: "granted",
+  permissionRequestCount: 0,
+  settingsOpenedCount: 0,
+  /** `{ name, bytes }` for each picture added to the library. */
+  savedPhotos: [],
+  /** One list of `{ name, bytes }` for each share sheet, as the receiving app reads them. */
+  shares: [],
+  /** What the HEIC encoder writes. Null is a phone without one, since nothing here encodes HEVC. */
+  heicOutput: null,
+  heicCalls: [],
+  /** Decoded pictures that have not been released. */
+  heldPictureCount: 0,
+  excludedFromBackup: [],
+  keepAwakeTags: new Set(),
+  hasBackgroundTask: false,
+  bindings: [],
+  bindingUpdateCount: 0,
+  /** "succeed", "cancel", "fail", "pend", "unreachable" or "slow" (never answers). */
+  store: "succeed",
+  /** The person's files, as `{ path, bytes }`. */
+  originals: [],
+  waitingIntent: null,
+});
+
+/** What the stand-ins read and record. Tests may set any of it. */
+export const state = fresh();
+export const events = new EventEmitter().setMaxListeners(0);
+
+export function resetState(options) {
+  Object.assign(state, fresh(), options.platform === "android" && { version: 36 }, options);
+}
+
+export const isAndroid = () => state.platform === "android";
+
+export function subscribe(name, listener) {
+  events.on(name, listener);
+  return { remove: () => events.off(name, listener) };
+}
+
+/** An asynchronous native call answers in a later task. */
+export async function later(work = () => undefined) {
+  await setImmediate();
+  return work();
+}
+
+/** Android names a full disk. iOS words it in the person's language. */
+export function needRoom(bytes) {
+  if (bytes <= freeBytes()) return;
+  throw new Error(isAndroid() ? "write failed: ENOSPC (No space left on device)" : "Das Volume ist voll.");
+}
+
+/** Puts a file among the person's own. Gives the URI under which Android's providers serve it. */
+export function ownFile(bytes) {
+  const number = state.originals.length;
+  state.originals.push({ path: put(join(OUTSIDE, String(number)), bytes), bytes });
+  return `content://provider/document/file%3A${number}`;
+}
