@@ -1,0 +1,68 @@
+import { DefaultTheme, type InitialState, NavigationContainer } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import { useLocales } from "expo-localization";
+import { hide as hideSplash } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useState } from "react";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { Overlays } from "@/components/overlays/Overlays";
+import { FONTS } from "@/constants/fonts";
+import { usePalette } from "@/hooks/usePalette";
+import { Tabs } from "@/screens/Tabs";
+import { i18n, languageFor } from "@/services/i18n";
+import { receive } from "@/services/importing";
+import { startShortcuts } from "@/services/keyboard/shortcuts";
+import { launch } from "@/services/launch";
+import { navigationRef } from "@/services/navigation";
+import { watchSharedFiles } from "@/services/platform/shareIn";
+import { watchLatePurchases } from "@/services/platform/tipStore";
+import { useSettings } from "@/services/settings";
+import { recordTip } from "@/services/tips";
+
+export function App(): ReactNode {
+  const { page } = usePalette();
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [firstScreens, setFirstScreens] = useState<InitialState>();
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => void launch().then(setFirstScreens), []);
+
+  const language = languageFor(
+    useSettings((settings) => settings.language),
+    useLocales(),
+  );
+  useEffect(() => void i18n.changeLanguage(language), [language]);
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    hideSplash();
+    const stops = [startShortcuts(), watchSharedFiles(receive), watchLatePurchases(recordTip)];
+    return () => stops.forEach((stop) => stop());
+  }, [isReady]);
+
+  if (!firstScreens || !(fontsLoaded || fontError)) return null;
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: page }]}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <Overlays>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <NavigationContainer
+              ref={navigationRef}
+              initialState={firstScreens}
+              theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+              documentTitle={{ enabled: false }}
+              onReady={() => setIsReady(true)}
+            >
+              <Tabs />
+            </NavigationContainer>
+          </KeyboardAvoidingView>
+        </Overlays>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

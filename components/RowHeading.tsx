@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Tone } from "@/constants/theme";
+
+import { AppText } from "./AppText";
+import { GlyphTile } from "./Glyph";
+import type { Icon } from "./icons";
+
+interface Props {
+  readonly icon: Icon;
+  readonly tone: Tone;
+  readonly title: string;
+  readonly facts: string;
+}
+
+/** An icon tile beside a title and its facts: the start of every list row. */
+export function RowHeading({ icon, tone, title, facts }: Props): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <GlyphTile icon={icon} tone={tone} />
+      <View style={styles.words}>
+        <AppText type="label" numberOfLines={2}>
+          {title}
+        </AppText>
+        {facts !== "" && (
+          <AppText type="facts" colour="supporting">
+            {facts}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+  words: { flex: 1 },
+});

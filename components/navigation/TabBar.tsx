@@ -1,0 +1,92 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { READING_WIDTH } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { switchTab, type Tab, TABS } from "@/services/navigation";
+
+import { AppText } from "../AppText";
+import { Control } from "../Control";
+import { Glyph } from "../Glyph";
+import { Gradient } from "../Gradient";
+import { ClockIcon, EllipsisIcon, type Icon, ShieldCheckIcon, ShrinkIcon } from "../icons";
+import { KeyHint } from "../KeyHint";
+
+export const TAB_ICONS: Record<Tab, Icon> = {
+  compress: ShrinkIcon,
+  clean: ShieldCheckIcon,
+  history: ClockIcon,
+  more: EllipsisIcon,
+};
+
+export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+  const { card, border } = usePalette();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: card, borderColor: border, paddingBottom: Math.max(insets.bottom, 8) },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map((tab, index) => (
+          <TabButton key={tab} tab={tab} isActive={index === state.index} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function TabButton({ tab, isActive }: { readonly tab: Tab; readonly isActive: boolean }): ReactNode {
+  const label = useTranslation().t(`tabs.${tab}`);
+  return (
+    <Control
+      role="tab"
+      aria-selected={isActive}
+      label={label}
+      command={tab}
+      onPress={() => switchTab(tab)}
+      style={styles.tab}
+    >
+      <View style={styles.pill}>
+        {isActive && <Gradient name="pill" style={StyleSheet.absoluteFill} />}
+        <Glyph
+          icon={TAB_ICONS[tab]}
+          colour={isActive ? "onColour" : "supporting"}
+          size={22}
+          strokeWidth={isActive ? 2.6 : 1.8}
+        />
+      </View>
+      <View style={styles.caption}>
+        {/* Four labels share one line, so they grow less than other text, as in the system's tab bars. */}
+        <AppText type="badge" colour={isActive ? "brand" : "supporting"} maxFontSizeMultiplier={1.2} centred>
+          {label}
+        </AppText>
+        <KeyHint command={tab} />
+      </View>
+    </Control>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 8 },
+  tabs: { flexDirection: "row", width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" },
+  tab: { flex: 1, alignItems: "center", gap: 4 },
+  pill: {
+    width: 60,
+    height: 32,
+    borderRadius: 16,
+    overflow: "hidden",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  caption: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: 6,
+  },
+});

@@ -1,0 +1,105 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
+import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RADIUS, READING_WIDTH } from "@/constants/theme";
+import { type FileItem, hasResult, type MetadataFinding } from "@/engine/batch/model";
+import { usePalette } from "@/hooks/usePalette";
+import { useScreenKeys } from "@/hooks/useScreenKeys";
+import { showSheet } from "@/services/overlays";
+
+import { AppText } from "../AppText";
+import { Badge } from "../Badge";
+import { IconButton } from "../Button";
+import { FileNotes } from "../FileNotes";
+import { XIcon } from "../icons";
+import { Notice } from "../Notice";
+import { Scrim } from "./Scrim";
+
+const close = (): void => showSheet(null);
+
+export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  useScreenKeys({
+    vertical: (direction) =>
+      direction > 0 ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ y: 0 }),
+  });
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={item.name}
+      onAccessibilityEscape={close}
+      style={StyleSheet.absoluteFill}
+    >
+      <Scrim />
+      <BottomSheet
+        enablePanDownToClose
+        onClose={close}
+        topInset={insets.top + 24}
+        // By default it is one "adjustable" element, which hides its content from screen readers.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={null}
+        backgroundComponent={null}
+      >
+        <BottomSheetScrollView ref={scroller} style={[styles.sheet, { backgroundColor: palette.card }]}>
+          <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
+            <View style={[styles.handle, { backgroundColor: palette.border }]} />
+            <View style={styles.line}>
+              <AppText type="title" role="heading" numberOfLines={2}>
+                {item.name}
+              </AppText>
+              <IconButton icon={XIcon} label={t("common.close")} isDefault onPress={close} />
+            </View>
+            <View
+              style={[styles.findings, { backgroundColor: palette.inset, borderColor: palette.metadata }]}
+            >
+              {item.findings.map((finding) => (
+                <Finding key={finding.category} {...finding} />
+              ))}
+            </View>
+            <AppText type="label" role="heading">
+              {t("metadata.safety")}
+            </AppText>
+            {item.isSigned && !hasResult(item) && <Notice tone="warning" text={t("metadata.signed")} />}
+            <FileNotes notes={item.notes} />
+            <Notice text={t("metadata.nameStays")} />
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function Finding({ category, present, removed }: MetadataFinding): ReactNode {
+  const { t } = useTranslation();
+  const state = removed ? "removed" : present ? "present" : "absent";
+  const tones = { removed: "success", present: "warning", absent: "neutral" } as const;
+  return (
+    <View accessible testID={`finding-${category}`} style={styles.line}>
+      <AppText type="label">{t(`metadata.categories.${category}`)}</AppText>
+      <Badge text={t(`metadata.${state}`)} tone={tones[state]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: "100%",
+    maxWidth: READING_WIDTH,
+    alignSelf: "center",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { paddingHorizontal: 20, paddingTop: 10, gap: 10 },
+  handle: { width: 40, height: 4, borderRadius: 2, alignSelf: "center" },
+  line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
+  findings: { borderRadius: RADIUS.control, borderLeftWidth: 3, padding: 14, gap: 12 },
+});

@@ -1,0 +1,5 @@
+import { createServer } from "node:http";
+
+import sirv from "sirv";
+
+createServer(sirv("dist", { dev: true })).listen(Number(process.argv[2]), "localhost");

@@ -1,0 +1,105 @@
+import { memo, type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+
+import { AppText } from "@/components/AppText";
+import { Button, IconButton } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Control } from "@/components/Control";
+import { TrashIcon } from "@/components/icons";
+import { TAB_ICONS } from "@/components/navigation/TabBar";
+import { Page } from "@/components/Page";
+import { RowHeading } from "@/components/RowHeading";
+import { RowList } from "@/components/RowList";
+import { ScrollArea } from "@/components/ScrollArea";
+import { Summary } from "@/components/Summary";
+import { READING_WIDTH } from "@/constants/theme";
+import { formatDate, formatSize, joinFacts } from "@/services/formatting";
+import { requestClearHistory, requestDeleteBatch } from "@/services/history/deleting";
+import { type BatchRecord, isFinished } from "@/services/history/records";
+import { allRecords, useHistory } from "@/services/history/store";
+import { openScreen } from "@/services/navigation";
+
+function openDetails({ batch }: BatchRecord): void {
+  openScreen("Batch", { batchId: batch.id, isFromHistory: true });
+}
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const finished = useHistory(useShallow((history) => allRecords(history).filter(isFinished)));
+  const hasUnreadable = useHistory(({ unreadableIds }) => unreadableIds.length > 0);
+  const newestFirst = useMemo(
+    () => [...finished].sort((a, b) => (a.batch.createdAt < b.batch.createdAt ? 1 : -1)),
+    [finished],
+  );
+  const header = (
+    <View style={styles.header}>
+      <AppText type="label" colour="supporting">
+        {t("history.batches", { count: finished.length })}
+      </AppText>
+      <Button look="dangerLink" label={t("history.clearAll")} onPress={requestClearHistory} />
+    </View>
+  );
+  return (
+    <Page title={t("tabs.history")} subtitle={t("history.subtitle")}>
+      {finished.length === 0 && !hasUnreadable ? (
+        <ScrollArea>
+          <Summary
+            isEmptyState
+            icon={TAB_ICONS.history}
+            tone="neutral"
+            title={t("history.emptyTitle")}
+            hint={t("history.emptyHint")}
+          />
+        </ScrollArea>
+      ) : (
+        <View style={styles.column}>
+          <RowList
+            rows={newestFirst}
+            idOf={({ batch }) => batch.id}
+            nameOf={({ batch }) => formatDate(batch.createdAt)}
+            renderRow={(record) => <PastBatch record={record} />}
+            onOpen={openDetails}
+            header={header}
+          />
+        </View>
+      )}
+    </Page>
+  );
+}
+
+const PastBatch = memo(function PastBatch({ record }: { readonly record: BatchRecord }): ReactNode {
+  const { t } = useTranslation();
+  const { id, mode, createdAt, totalInBytes, totalOutBytes } = record.batch;
+  const date = formatDate(createdAt);
+  const facts = joinFacts([
+    t(`tabs.${mode}`),
+    t("common.files", { count: record.items.length }),
+    t("history.saved", { size: formatSize(Math.max(0, totalInBytes - totalOutBytes)) }),
+  ]);
+  return (
+    <Card style={styles.row}>
+      <Control label={`${date}, ${facts}`} onPress={() => openDetails(record)} style={styles.details}>
+        <RowHeading
+          icon={TAB_ICONS[mode]}
+          tone={mode === "clean" ? "metadata" : "brand"}
+          title={date}
+          facts={facts}
+        />
+      </Control>
+      <IconButton
+        icon={TrashIcon}
+        label={t("history.deleteBatch", { date })}
+        onPress={() => requestDeleteBatch(id)}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" },
+  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", paddingLeft: 8 },
+  row: { flexDirection: "row", alignItems: "center", padding: 0, paddingRight: 8, gap: 0 },
+  details: { flex: 1, flexDirection: "row", padding: 12 },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect } from "react";
+
+import { isFinished } from "@/services/history/records";
+import { useHistory } from "@/services/history/store";
+import type { ScreenProps } from "@/services/navigation";
+import { closeBatch } from "@/services/runs";
+
+import { Processing } from "./Processing";
+import { Results } from "./Results";
+
+/** Processing while a batch runs, Results afterwards, and a past batch's details in History. */
+export function BatchScreen({ route }: ScreenProps<"Batch">): ReactNode {
+  const { batchId, isFromHistory = false } = route.params;
+  const navigation = useNavigation();
+  const record = useHistory(({ records }) => records[batchId]);
+  const isDeleted = record === undefined;
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+  useEffect(
+    () =>
+      isFromHistory ? undefined : navigation.addListener("beforeRemove", () => void closeBatch(batchId)),
+    [batchId, isFromHistory, navigation],
+  );
+
+  if (!record) return null;
+  return isFinished(record) ? (
+    <Results {...record} isFromHistory={isFromHistory} />
+  ) : (
+    <Processing {...record} />
+  );
+}

@@ -1,0 +1,67 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { FileCard } from "@/components/FileCard";
+import { ListWithPanel } from "@/components/ListWithPanel";
+import { Page } from "@/components/Page";
+import { ProgressBar } from "@/components/ProgressBar";
+import type { FileItem } from "@/engine/batch/model";
+import { usePalette } from "@/hooks/usePalette";
+import { formatFacts } from "@/services/formatting";
+import type { BatchRecord } from "@/services/history/records";
+import { cancelRun, useRuns } from "@/services/runs";
+
+export function Processing({ batch, items }: BatchRecord): ReactNode {
+  const { t } = useTranslation();
+  const isCancelling = batch.state === "cancelling";
+  const cancel = (
+    <Button
+      look="danger"
+      label={t(isCancelling ? "processing.cancelling" : "common.cancel")}
+      command="cancel"
+      disabled={isCancelling}
+      onPress={cancelRun}
+    />
+  );
+  return (
+    <Page title={t("processing.title")} actions={cancel}>
+      <ListWithPanel
+        rows={items}
+        idOf={(item) => item.id}
+        nameOf={(item) => item.name}
+        renderRow={(item) => <FileInProgress item={item} />}
+        panel={<OverallProgress items={items} />}
+        panelPlace="header"
+      />
+    </Page>
+  );
+}
+
+const FileInProgress = memo(function FileInProgress({ item }: { readonly item: FileItem }): ReactNode {
+  return <FileCard item={item} facts={formatFacts(item)} />;
+});
+
+function OverallProgress({ items }: Pick<BatchRecord, "items">): ReactNode {
+  const { t } = useTranslation();
+  const fileProgress = useRuns((runs) => runs.fileProgress);
+  const total = items.length;
+  const ended = items.filter(({ status }) => status !== "queued" && status !== "processing").length;
+  return (
+    <Card style={styles.card}>
+      <ActivityIndicator aria-hidden size="large" color={usePalette().brand} />
+      <AppText type="heading" aria-live="polite">
+        {t("processing.progress", { current: Math.min(ended + 1, total), total })}
+      </AppText>
+      <ProgressBar fraction={(ended + fileProgress) / total} label={t("processing.progressLabel")} />
+      <AppText type="detail" colour="supporting" centred>
+        {t("processing.hint")}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: "center", padding: 24, gap: 12 } });

@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/Button";
+import { MetadataButton, PreviewButton } from "@/components/FileActions";
+import { FileCard } from "@/components/FileCard";
+import { FileNotes } from "@/components/FileNotes";
+import { Share2Icon } from "@/components/icons";
+import { Notice } from "@/components/Notice";
+import { type Batch, type FileItem, type FinishedItem, hasResult } from "@/engine/batch/model";
+import { STEPS } from "@/engine/profiles";
+import { nameInPath } from "@/engine/sandbox";
+import {
+  formatFacts,
+  formatFoundCategories,
+  formatSaving,
+  formatSize,
+  formatSizeChange,
+  joinFacts,
+} from "@/services/formatting";
+import { previewResult } from "@/services/opening";
+import { showSheet } from "@/services/overlays";
+import { share } from "@/services/sending";
+
+/** What a row opens: a cleaned file's metadata, or a compressed PDF's preview. */
+export function openerOf(item: FileItem): (() => void) | undefined {
+  if (!hasResult(item)) return undefined;
+  if (item.findings.length > 0) return () => showSheet(item);
+  return item.step ? () => previewResult(item) : undefined;
+}
+
+export function ResultFile({ batch, item }: { readonly batch: Batch; readonly item: FileItem }): ReactNode {
+  const { t } = useTranslation();
+  if (!hasResult(item)) return <FileCard item={item} facts={formatFacts(item)} />;
+  const name = nameInPath(item.outUri);
+  const open = openerOf(item);
+  const removed = formatFoundCategories(item);
+  return (
+    <FileCard
+      item={item}
+      title={name}
+      facts={joinFacts([
+        formatSizeChange(item.inBytes, item.outBytes),
+        formatSaving(item.inBytes, item.outBytes),
+      ])}
+      corner={
+        <IconButton
+          icon={Share2Icon}
+          colour="brand"
+          label={t("results.shareFile", { name })}
+          onPress={() => share([item])}
+        />
+      }
+      onPress={open}
+      action={
+        open &&
+        (batch.mode === "clean" ? (
+          <MetadataButton item={item} />
+        ) : (
+          <PreviewButton name={name} onPress={open} />
+        ))
+      }
+    >
+      {removed !== "" && <AppText type="detail">{t("metadata.removedList", { list: removed })}</AppText>}
+      <TargetNotes batch={batch} item={item} />
+      <FileNotes notes={item.notes} />
+    </FileCard>
+  );
+}
+
+function TargetNotes({ batch, item }: { readonly batch: Batch; readonly item: FinishedItem }): ReactNode {
+  const { t } = useTranslation();
+  const { step, status, outBytes } = item;
+  const madeWith = step && t("results.step", { step: t(`profiles.${step}`), dpi: STEPS[step].pdfImageDpi });
+  return (
+    <>
+      {status === "targetMissed" && batch.targetBytes !== null && (
+        <Notice
+          tone="warning"
+          text={t("results.targetMissed", {
+            target: formatSize(batch.targetBytes),
+            size: formatSize(outBytes),
+          })}
+        />
+      )}
+      {madeWith &&
+        (step === batch.profile ? (
+          <Notice text={madeWith} />
+        ) : (
+          <Notice tone="warning" text={`${madeWith}. ${t("results.belowProfile")}`} />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Articles } from "@/components/Articles";
+import { Page } from "@/components/Page";
+import { ScrollArea } from "@/components/ScrollArea";
+import { ShortcutList } from "@/components/ShortcutList";
+import { useKeyboard } from "@/services/keyboard/state";
+import type { ScreenProps } from "@/services/navigation";
+
+export function HelpScreen({ route }: ScreenProps<"Help">): ReactNode {
+  const { t } = useTranslation();
+  const shortcuts = useKeyboard((state) => state.isTablet) && <ShortcutList />;
+  const { atShortcuts } = route.params;
+  return (
+    <Page title={t("more.help")}>
+      <ScrollArea>
+        {atShortcuts && shortcuts}
+        <Articles articles={t("help", { returnObjects: true })} />
+        {!atShortcuts && shortcuts}
+      </ScrollArea>
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Choices } from "@/components/Choices";
+import { HeartIcon } from "@/components/icons";
+import { Notice } from "@/components/Notice";
+import { Page } from "@/components/Page";
+import { ScrollArea } from "@/components/ScrollArea";
+import { Summary } from "@/components/Summary";
+import { usePalette } from "@/hooks/usePalette";
+import { tipStore } from "@/services/platform/tipStore";
+import type { TipProduct } from "@/services/platform/types";
+import { leaveTip, loadTipProducts } from "@/services/tips";
+
+export function TipJarScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { brand } = usePalette();
+  // Null while loading; empty when the store cannot be reached.
+  const [products, setProducts] = useState<readonly TipProduct[] | null>(null);
+  const [chosenId, setChosenId] = useState<string>();
+  const [isPaying, setIsPaying] = useState(false);
+  useEffect(() => void loadTipProducts().then(setProducts), []);
+
+  const productId = chosenId ?? products?.[0]?.productId ?? "";
+  const pay = async (): Promise<void> => {
+    setIsPaying(true);
+    await leaveTip(productId);
+    setIsPaying(false);
+  };
+  return (
+    <Page
+      title={t("more.tips")}
+      actions={
+        <Button
+          icon={HeartIcon}
+          label={t("tips.purchase")}
+          disabled={productId === "" || isPaying}
+          onPress={pay}
+        />
+      }
+    >
+      <ScrollArea>
+        <Summary icon={HeartIcon} tone="brand" title={t("tips.purchase")} hint={t("tips.intro")} />
+        {products && products.length > 0 && (
+          <Card>
+            <Choices
+              label={t("more.tips")}
+              choices={products.map((product) => ({
+                value: product.productId,
+                title: product.title,
+                hint: product.price,
+              }))}
+              chosen={productId}
+              onChoose={setChosenId}
+            />
+          </Card>
+        )}
+        {(products === null || isPaying) && (
+          <ActivityIndicator aria-label={t("tips.loading")} size="large" color={brand} />
+        )}
+        {products?.length === 0 && <Notice tone="warning" text={t("tips.offline")} />}
+        {!tipStore && <Notice text={t("tips.noStore")} />}
+      </ScrollArea>
+    </Page>
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/Button";
+import { Field } from "@/components/Field";
+import { ChevronLeftIcon, ChevronRightIcon } from "@/components/icons";
+import { useScreenKeys } from "@/hooks/useScreenKeys";
+
+interface Props {
+  readonly page: number;
+  readonly pageCount: number;
+  readonly onChange: (page: number) => void;
+}
+
+export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  // Held only while the field holds something that is no page of this file.
+  const [invalidText, setInvalidText] = useState<string | null>(null);
+  const turn = (by: number): void => {
+    setInvalidText(null);
+    onChange(Math.max(1, Math.min(pageCount, page + by)));
+  };
+  const type = (text: string): void => {
+    const typed = Number(text);
+    const isPage = Number.isInteger(typed) && typed >= 1 && typed <= pageCount;
+    setInvalidText(isPage ? null : text);
+    if (isPage) onChange(typed);
+  };
+  useScreenKeys({ horizontal: turn });
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={ChevronLeftIcon}
+        colour="brand"
+        label={t("preview.previousPage")}
+        disabled={page <= 1}
+        onPress={() => turn(-1)}
+      />
+      <View style={styles.middle}>
+        <AppText type="label">{t("preview.page")}</AppText>
+        <Field
+          label={t("preview.page")}
+          inputMode="numeric"
+          value={invalidText ?? String(page)}
+          onChangeText={type}
+          isInvalid={Boolean(invalidText)}
+          style={styles.field}
+        />
+        <AppText type="label">{t("preview.pageCount", { count: pageCount })}</AppText>
+      </View>
+      <IconButton
+        icon={ChevronRightIcon}
+        colour="brand"
+        label={t("preview.nextPage")}
+        disabled={page >= pageCount}
+        onPress={() => turn(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  middle: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+  },
+  field: { width: 68, paddingHorizontal: 4, textAlign: "center" },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import type { Mode } from "@/engine/batch/model";
+import { openScreen } from "@/services/navigation";
+import { useRuns } from "@/services/runs";
+
+/** The way back to a batch that the person left while it ran. */
+export function BatchBanner({ mode }: { readonly mode: Mode }): ReactNode {
+  const { t } = useTranslation();
+  const runningId = useRuns(({ active }) => active?.batchId);
+  const openId = useRuns(({ openBatchIds }) => openBatchIds[mode]);
+  const batchId = runningId ?? openId;
+  if (!batchId) return null;
+  return (
+    <Card style={styles.banner}>
+      <AppText type="label">{t(runningId ? "queue.running" : "queue.finished")}</AppText>
+      <Button look="link" label={t("queue.view")} onPress={() => openScreen("Batch", { batchId })} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingVertical: 4,
+    paddingRight: 8,
+  },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { Choices } from "@/components/Choices";
+import { Field } from "@/components/Field";
+import { Notice } from "@/components/Notice";
+import { CATEGORIES } from "@/engine/format";
+import { parseTargetMb, PROFILE_IDS } from "@/engine/profiles";
+import { useQueues } from "@/services/queue";
+import { useSettings } from "@/services/settings";
+
+function Section({ title, children }: { readonly title: string; readonly children: ReactNode }): ReactNode {
+  return (
+    <Card>
+      <AppText type="button" role="heading">
+        {title}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+export function CompressPanel(): ReactNode {
+  const { t } = useTranslation();
+  const profile = useSettings((settings) => settings.defaultProfile);
+  const targetText = useQueues((queues) => queues.targetText);
+  const targetBytes = parseTargetMb(targetText);
+  return (
+    <>
+      <Section title={t("controls.quality")}>
+        <Choices
+          label={t("controls.quality")}
+          choices={PROFILE_IDS.map((id) => ({
+            value: id,
+            title: t(`profiles.${id}`),
+            hint: t(`profiles.hints.${id}`),
+          }))}
+          chosen={profile}
+          onChoose={(defaultProfile) => useSettings.setState({ defaultProfile })}
+        />
+        <Notice text={t("controls.readabilityWarning")} />
+      </Section>
+      <Section title={t("controls.target")}>
+        <Field
+          label={t("controls.target")}
+          placeholder={t("controls.targetPlaceholder")}
+          inputMode="decimal"
+          maxLength={10}
+          value={targetText}
+          onChangeText={(text) => useQueues.setState({ targetText: text })}
+          isInvalid={targetBytes === undefined}
+        />
+        {targetBytes === undefined ? (
+          <Notice tone="error" text={t("controls.targetInvalid")} />
+        ) : (
+          <Notice tone={targetBytes ? "warning" : "neutral"} text={t("controls.targetWarning")} />
+        )}
+      </Section>
+    </>
+  );
+}
+
+export function CleanPanel(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("controls.cleanTitle")}>
+      <View style={styles.categories}>
+        {CATEGORIES.map((category) => (
+          <Badge key={category} text={t(`metadata.categories.${category}`)} tone="metadata" />
+        ))}
+      </View>
+      <Notice text={t("controls.cleanHint")} />
+      <Notice text={t("metadata.nameStays")} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ categories: { flexDirection: "row", flexWrap: "wrap", gap: 6 } });

@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { ShieldCheckIcon, ZapIcon } from "@/components/icons";
+import { ListWithPanel } from "@/components/ListWithPanel";
+import { TAB_ICONS } from "@/components/navigation/TabBar";
+import { Page } from "@/components/Page";
+import { ScrollArea } from "@/components/ScrollArea";
+import { Summary } from "@/components/Summary";
+import type { Mode } from "@/engine/batch/model";
+import { removeRow, useQueues } from "@/services/queue";
+import { useRuns } from "@/services/runs";
+import { requestStart, startBlocker } from "@/services/starting";
+
+import { AddButtons, AddTiles } from "./AddFiles";
+import { BatchBanner } from "./BatchBanner";
+import { CleanPanel, CompressPanel } from "./Panels";
+import { openerOf, QueuedFile } from "./QueuedFile";
+
+/** The first screen of Compress and of Clean. */
+export function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
+  const { t } = useTranslation();
+  const rows = useQueues((queues) => queues[mode]);
+  const isRunning = useRuns((runs) => runs.active !== null);
+  const heading = { title: t(`tabs.${mode}`), subtitle: t(`queue.${mode}.subtitle`) };
+
+  if (rows.length === 0) {
+    return (
+      <Page {...heading}>
+        <ScrollArea>
+          <BatchBanner mode={mode} />
+          <Summary
+            isEmptyState
+            icon={TAB_ICONS[mode]}
+            tone={mode === "clean" ? "metadata" : "brand"}
+            title={t("queue.emptyTitle")}
+            hint={t(`queue.${mode}.emptyHint`)}
+          />
+          <AddTiles disabled={isRunning} />
+        </ScrollArea>
+      </Page>
+    );
+  }
+
+  const start = (
+    <Button
+      icon={mode === "clean" ? ShieldCheckIcon : ZapIcon}
+      label={t(`queue.${mode}.start`)}
+      command="start"
+      disabled={startBlocker(rows, isRunning) !== null}
+      onPress={() => requestStart(mode)}
+    />
+  );
+  return (
+    <Page {...heading} actions={start}>
+      <ListWithPanel
+        rows={rows}
+        idOf={({ item }) => item.id}
+        nameOf={({ item }) => item.name}
+        renderRow={(row, isSelected) => <QueuedFile mode={mode} row={row} isSelected={isSelected} />}
+        onOpen={(row) => openerOf(mode, row)?.()}
+        onRemove={({ item }) => removeRow(mode, item.id)}
+        header={
+          <View style={styles.header}>
+            <BatchBanner mode={mode} />
+            <AddButtons disabled={isRunning} />
+          </View>
+        }
+        panel={mode === "clean" ? <CleanPanel /> : <CompressPanel />}
+        panelPlace="footer"
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 10 } });

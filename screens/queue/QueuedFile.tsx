@@ -1,0 +1,73 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/Button";
+import { FileCard } from "@/components/FileCard";
+import { MetadataButton, PreviewButton } from "@/components/FileActions";
+import { XIcon } from "@/components/icons";
+import { Notice } from "@/components/Notice";
+import { SwipeToRemove } from "@/components/SwipeToRemove";
+import type { Mode } from "@/engine/batch/model";
+import { formatFacts, formatFoundCategories } from "@/services/formatting";
+import { previewQueued } from "@/services/opening";
+import { showSheet } from "@/services/overlays";
+import { canPreview, isReady, type QueueRow, removeRow, useQueues } from "@/services/queue";
+
+/** What a row opens: its metadata in Clean, a PDF's preview in Compress. */
+export function openerOf(mode: Mode, row: QueueRow): (() => void) | undefined {
+  if (mode === "clean") return isReady(row) ? () => showSheet(row.item) : undefined;
+  return canPreview(row) ? () => previewQueued(row.item.id) : undefined;
+}
+
+interface Props {
+  readonly mode: Mode;
+  readonly row: QueueRow;
+  /** The row that ⌘P would preview shows that shortcut. */
+  readonly isSelected: boolean;
+}
+
+export const QueuedFile = memo(function QueuedFile({ mode, row, isSelected }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { item } = row;
+  const isFirstPdf = useQueues((queues) => queues.compress.find(canPreview) === row);
+  const open = openerOf(mode, row);
+  const remove = (): Promise<void> => removeRow(mode, item.id);
+  const found = formatFoundCategories(item);
+  return (
+    // The key keeps a recycled row from starting out swiped away.
+    <SwipeToRemove key={item.id} onRemove={remove}>
+      <FileCard
+        item={item}
+        facts={formatFacts(item)}
+        badge={row.checking ? t("queue.checking") : undefined}
+        corner={
+          <IconButton icon={XIcon} label={t("queue.removeFile", { name: item.name })} onPress={remove} />
+        }
+        onPress={open}
+        action={
+          open &&
+          (mode === "clean" ? (
+            <MetadataButton item={item} />
+          ) : (
+            <PreviewButton
+              name={item.name}
+              onPress={open}
+              command={isSelected || isFirstPdf ? "preview" : undefined}
+            />
+          ))
+        }
+      >
+        {mode === "clean" && isReady(row) && (
+          <AppText type="detail">
+            {found ? t("metadata.foundList", { list: found }) : t("metadata.noneFound")}
+          </AppText>
+        )}
+        {item.isSigned && isReady(row) && (
+          <Notice tone="warning" text={t(mode === "clean" ? "metadata.signed" : "queue.signed")} />
+        )}
+        {item.notes.includes("locationMayBeHidden") && <Notice text={t("notes.locationMayBeHidden")} />}
+      </FileCard>
+    </SwipeToRemove>
+  );
+});

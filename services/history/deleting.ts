@@ -1,0 +1,44 @@
+import { releaseWorkingCopy } from "@/engine/batch/workingCopy";
+import { resultsFolderOf } from "@/engine/sandbox";
+
+import { t } from "../i18n";
+import { confirm, type Question, showToast, useOverlays } from "../overlays";
+import { host } from "../platform/host";
+import { outbox } from "../platform/outbox";
+import { isFinished } from "./records";
+import { allRecords, forgetRecords, recordOf, useHistory } from "./store";
+
+export function requestDeleteBatch(batchId: string): Promise<void> {
+  return deleteIfConfirmed([batchId], {
+    title: t("history.deleteTitle"),
+    message: t("history.deleteMessage"),
+    confirmLabel: t("common.delete"),
+  });
+}
+
+export function requestClearHistory(): Promise<void> {
+  const finishedIds = allRecords()
+    .filter(isFinished)
+    .map(({ batch }) => batch.id);
+  return deleteIfConfirmed([...finishedIds, ...useHistory.getState().unreadableIds], {
+    title: t("history.clearTitle"),
+    message: t("history.clearMessage"),
+    confirmLabel: t("history.clearAll"),
+  });
+}
+
+async function deleteIfConfirmed(batchIds: readonly string[], question: Question): Promise<void> {
+  if (!(await confirm({ ...question, isDestructive: true }))) return;
+  // A share sheet or a save to Photos may still be reading these files.
+  await useOverlays.getState().systemSheet;
+  const items = batchIds.flatMap((id) => recordOf(id)?.items ?? []);
+  try {
+    // The records go first: files that no record names are swept at the next launch.
+    await forgetRecords(batchIds);
+    for (const id of batchIds) await host.files.remove(resultsFolderOf(id));
+    for (const item of items) await releaseWorkingCopy(host.files, item);
+    await outbox.clearStaging();
+  } catch {
+    showToast(t("history.deleteFailed"));
+  }
+}

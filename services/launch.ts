@@ -1,0 +1,36 @@
+import type { InitialState } from "@react-navigation/native";
+
+import { recoverAndSweep } from "./history/recovery";
+import { loadHistory } from "./history/store";
+import { i18n, languageFor, t } from "./i18n";
+import { isMode, TABS } from "./navigation";
+import { showToast } from "./overlays";
+import { host } from "./platform/host";
+import { openBatch, useRuns } from "./runs";
+import { useSettings } from "./settings";
+import { useTips } from "./tips";
+
+/** Loads what is stored and tidies up, behind the splash. Gives the screens to open with. */
+export async function launch(): Promise<InitialState> {
+  await Promise.all([useSettings.load(), useTips.load()]);
+  await i18n.changeLanguage(languageFor(useSettings.getState().language));
+  let firstTab = useSettings.getState().lastMode;
+  try {
+    await host.sweepStrayCopies();
+    // If History cannot be read at all, nothing may be swept: every result would look orphaned.
+    await loadHistory();
+    for (const record of await recoverAndSweep()) {
+      openBatch(record);
+      firstTab = record.batch.mode;
+    }
+  } catch {
+    showToast(t("reasons.storageFailed"));
+  }
+
+  const routes = TABS.map((name) => {
+    const batchId = isMode(name) && useRuns.getState().openBatchIds[name];
+    const reopened = batchId ? [{ name: "Batch", params: { batchId } }] : [];
+    return { name, state: { routes: [{ name: "Home" }, ...reopened] } };
+  });
+  return { index: TABS.indexOf(firstTab), routes };
+}

@@ -1,0 +1,41 @@
+import { hapticOutcome } from "./haptics";
+import { t } from "./i18n";
+import { showToast } from "./overlays";
+import { tipStore } from "./platform/tipStore";
+import type { TipProduct } from "./platform/types";
+import { createStoredState } from "./storedState";
+
+const STORE_TIMEOUT_MS = 10_000;
+
+interface Tip {
+  readonly productId: string;
+  readonly purchasedAt: string;
+}
+
+/** A record only: no code reads it to unlock anything. */
+export const useTips = createStoredState<{ readonly tips: readonly Tip[] }>("tips", ({ tips }) => ({
+  tips: Array.isArray(tips) ? tips : [],
+}));
+
+/** None when the store is unreachable or too slow. The payment sheet itself has no time limit. */
+export function loadTipProducts(): Promise<TipProduct[]> {
+  return new Promise((resolve) => {
+    if (!tipStore) return resolve([]);
+    const timer = setTimeout(() => resolve([]), STORE_TIMEOUT_MS);
+    tipStore
+      .getProducts()
+      .then(resolve, () => resolve([]))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export async function leaveTip(productId: string): Promise<void> {
+  const outcome = await tipStore?.purchase(productId).catch(() => "failed");
+  if (outcome === "purchased") recordTip(productId);
+}
+
+export function recordTip(productId: string): void {
+  useTips.setState(({ tips }) => ({ tips: [...tips, { productId, purchasedAt: new Date().toISOString() }] }));
+  showToast(t("tips.thanks"), "success");
+  hapticOutcome(true);
+}
