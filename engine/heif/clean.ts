@@ -7,7 +7,7 @@ import type { Source } from "../ports";
 import { BOX_HEADER_BYTES, box, boxHeader, fullBox } from "./boxes";
 import { cleanBrands } from "./brands";
 import { checkLimit } from "./limits";
-import { type Heif, isSequence, type Item } from "./model";
+import { CODED_TYPES, type Heif, isSequence, type Item } from "./model";
 import { parseHeif, readItem, sizeOf } from "./parse";
 import { findPictures } from "./pictures";
 import { type KeptItem, type Plan, planClean } from "./plan";
@@ -15,7 +15,6 @@ import { isUnknown } from "./properties";
 import { verifyPictures } from "./verify";
 import { type Place, TableWriter } from "./writeTables";
 
-const CODED_TYPES = ["hvc1", "lhv1", "avc1"];
 /** Pictures made from others. Their few bytes go in idat, where phones put them. */
 const DERIVED_TYPES = ["grid", "iden", "iovl", "tmap"];
 const PICTURE_HANDLER = fullBox("hdlr", 0, 0, [new Uint8Array(4), latin1Bytes("pict"), new Uint8Array(13)]);

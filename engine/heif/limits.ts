@@ -10,7 +10,7 @@ export const LIMITS = {
   parameterSets: 512,
   derivationDepth: 16,
   metaBytes: 32 * 1024 * 1024,
-  /** The recipe of a grid, overlay or tone map. */
+  /** The recipes of all grids, overlays and tone maps. */
   recipeBytes: 64 * 1024,
   /** How much of one Exif or XMP item is searched for findings. */
   metadataBytes: 8 * 1024 * 1024,
@@ -18,6 +18,7 @@ export const LIMITS = {
   decodedPixels: 64_000_000,
   /** By how much the items together may exceed the file, through sharing bytes. */
   repeatedBytes: 64 * 1024 * 1024,
+  repeatedMetadataBytes: 256 * 1024,
   resultBytes: 2 ** 31,
 } as const;
 

@@ -1,5 +1,8 @@
 import type { Box, Span } from "./boxes";
 
+/** HEVC, layered HEVC and AVC. */
+export const CODED_TYPES = ["hvc1", "lhv1", "avc1"];
+
 export interface Association {
   /** Shared by all the items that have it. */
   readonly property: Box;

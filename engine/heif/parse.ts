@@ -4,7 +4,7 @@ import type { Source } from "../ports";
 import { type Box, boxesIn, FieldReader, LONG_HEADER_BYTES, readBoxHeader } from "./boxes";
 import { brandsOf } from "./brands";
 import { checkLimit } from "./limits";
-import type { Heif, Item, Items, Region } from "./model";
+import { CODED_TYPES, type Heif, type Item, type Items, type Region } from "./model";
 import { type Pacer, readAssociations, readGroups, readItems, readLocations, readReferences } from "./tables";
 
 const FTYP_READ_BYTES = 1024;
@@ -58,15 +58,17 @@ export async function parseHeif(file: Source, pacer: Pacer): Promise<Heif> {
 }
 
 function checkExtents(items: Items, fileBytes: number): void {
-  let claimedBytes = 0;
-  for (const { extents } of items.values()) {
+  let [claimedBytes, uncodedBytes] = [0, 0];
+  for (const { type, extents } of items.values()) {
     for (const { start, length } of extents) {
       if (start + length > fileBytes) throw new Refusal("cutOff");
       claimedBytes += length;
+      if (!CODED_TYPES.includes(type)) uncodedBytes += length;
     }
   }
   // Items may share bytes, so a small file could otherwise ask for endless reading and writing.
   checkLimit("repeatedBytes", claimedBytes - fileBytes);
+  checkLimit("repeatedMetadataBytes", uncodedBytes - fileBytes);
 }
 
 /** Every box after ftyp. What is no box, such as a vendor's trailer, ends the list as one region. */

@@ -1,7 +1,7 @@
 import { Refusal } from "../outcomes";
 import { FieldReader } from "./boxes";
 import { checkLimit } from "./limits";
-import { type Heif, type Item, propertyOf, targetsOf } from "./model";
+import { CODED_TYPES, type Heif, type Item, propertyOf, targetsOf } from "./model";
 import type { Pacer } from "./tables";
 
 /** From an item to those that it is put together from, or predicted from. */
@@ -25,7 +25,7 @@ export function auxiliaryTypeOf(item: Item): string {
 }
 
 function isPicture(item: Item): boolean {
-  return item.type === "hvc1" || propertyOf(item, "ispe") !== undefined;
+  return CODED_TYPES.includes(item.type) || propertyOf(item, "ispe") !== undefined;
 }
 
 export async function findPictures(heif: Heif, pacer: Pacer): Promise<Pictures> {

@@ -60,7 +60,9 @@ export async function readLocations(
   const [offsetBytes, lengthBytes, baseBytes] = [sizes >> 12, (sizes >> 8) & 15, (sizes >> 4) & 15];
   const indexBytes = version === 0 ? 0 : sizes & 15;
   const idBytes = version < 2 ? 2 : 4;
-  const idat = regions.find(({ type }) => type === "idat") ?? { start: 0, length: 0 };
+  const [idat, mdat] = ["idat", "mdat"].map(
+    (store) => regions.filter(({ type }) => type === store).pop() ?? { start: 0, length: 0 },
+  );
   const itemCount = table.uint(idBytes);
   checkLimit("items", itemCount);
   for (let left = itemCount, links = 0; left > 0; left--) {
@@ -75,7 +77,7 @@ export async function readLocations(
       if (pacer.isDue()) await pacer.checkpoint();
       table.uint(indexBytes);
       const start = base + table.uint(offsetBytes);
-      const length = table.uint(lengthBytes) || restOfStore(regions, start);
+      const length = table.uint(lengthBytes) || restOfStore(method === IN_IDAT ? idat : mdat, start);
       if (!item || isOutOfReach || length === 0) continue;
       if (method === IN_IDAT && start + length > idat.start + idat.length) {
         throw new Refusal("damaged", "an item outgrows idat");
@@ -86,9 +88,8 @@ export async function readLocations(
 }
 
 /** What a length of zero means. */
-function restOfStore(regions: readonly Span[], offset: number): number {
-  const store = regions.find(({ start, length }) => offset >= start && offset < start + length);
-  return store ? store.start + store.length - offset : 0;
+function restOfStore({ start, length }: Span, offset: number): number {
+  return offset < start ? 0 : Math.max(0, start + length - offset);
 }
 
 function readIds(fields: FieldReader, count: number, idBytes: number): number[] {

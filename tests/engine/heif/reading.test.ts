@@ -89,6 +89,20 @@ test.each([
 });
 
 const chain = Array.from({ length: 20 }, (_, i) => derived(21 - i, 20 - i));
+
+/** Every item after the first points at the same 100 kB. */
+function sharingBytes(type, count) {
+  const items = Array.from({ length: count }, (_, i) => ({
+    id: i + 2,
+    type,
+    data: Buffer.alloc(i ? 1 : 100_000),
+  }));
+  const bytes = buildHeif([tile, ...items]);
+  const extentAt = (index) => bytes.indexOf("iloc") + 24 + 20 * index;
+  for (let i = 2; i <= count; i++) bytes.copy(bytes, extentAt(i), extentAt(1), extentAt(1) + 8);
+  return bytes;
+}
+
 const manyExtents = patched(buildHeif([tile]), "iloc", 22, uint(0xffff, 2));
 
 test.each([
@@ -96,6 +110,8 @@ test.each([
   ["a deep chain of derived pictures", buildHeif([...chain, tile])],
   ["a false count of items", patched(buildHeif([tile]), "iinf", 8, uint(60_000, 2))],
   ["a false count of extents", manyExtents],
+  ["one block of metadata claimed over and over", sharingBytes("Exif", 10)],
+  ["one tile claimed over and over", sharingBytes("hvc1", 700)],
   ["thousands of empty boxes", buildHeif([tile], { after: Array(5000).fill(box("free")) })],
   [
     "a huge picture cropped small",
