@@ -1,4 +1,6 @@
 import { readUint } from "../bytes/fields";
+import { joinedSource } from "../bytes/joinedSource";
+import { subSource } from "../bytes/sources";
 import type { Job } from "../job";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
@@ -70,22 +72,5 @@ export function dataOf({ file }: Png, { start, size }: Chunk, maxBytes = size): 
 /** The data of all IDAT chunks as one zlib stream, to be read from start to end. */
 export function codedPicture({ file, chunks }: Png): Source {
   const parts = chunks.filter(({ type }) => type === "IDAT");
-  const size = parts.reduce((sum, part) => sum + part.size, 0);
-  let index = 0;
-  let partOffset = 0;
-  return {
-    size,
-    async read(offset, wanted) {
-      if (offset < partOffset) index = partOffset = 0;
-      const bytes = new Uint8Array(Math.max(0, Math.min(wanted, size - offset)));
-      for (let filled = 0; filled < bytes.length;) {
-        while (offset + filled >= partOffset + parts[index].size) partOffset += parts[index++].size;
-        const skipped = offset + filled - partOffset;
-        const count = Math.min(bytes.length - filled, parts[index].size - skipped);
-        bytes.set(await file.read(parts[index].start + skipped, count), filled);
-        filled += count;
-      }
-      return bytes;
-    },
-  };
+  return joinedSource(parts.map(({ start, size }) => subSource(file, start, size)));
 }

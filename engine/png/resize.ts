@@ -1,15 +1,22 @@
+import { hasText } from "../bytes/fields";
+import { memorySource } from "../bytes/sources";
+import { inflate } from "../bytes/zlib";
 import type { Job } from "../job";
+import { isSrgb } from "../metadata/icc";
 import { endsFile, Refusal } from "../outcomes";
 import { type Bitmap, readBitmap } from "./bitmap";
-import { leadingChunk, type Png, readPng } from "./chunks";
+import { COLOUR_TYPES } from "./carried";
+import { dataOf, leadingChunk, type Png, readPng } from "./chunks";
 import { copyChunks } from "./copy";
 import { type Kept, keptChunks } from "./kept";
+import { MAX_PROFILE_BYTES } from "./limits";
 
 const PIXEL_TYPES = ["IHDR", "PLTE", "tRNS", "IDAT", "IEND"];
-export const COLOUR_TYPES = ["iCCP", "sRGB", "gAMA", "cHRM", "cICP"];
+/** Primaries and transfer (ITU-T H.273). */
+const SRGB_CODE_POINTS = "\x01\x0d";
 
 /** Pixels, with the file and chunks that say what their numbers mean. */
-export interface Decoded {
+interface Decoded {
   readonly bitmap: Bitmap;
   readonly png: Png;
   readonly kept: readonly Kept[];
@@ -17,7 +24,7 @@ export interface Decoded {
 
 /**
  * Codecs differ on whether they honour a PNG's orientation, gamma and profile, so ours is shown none of them: it
- * scales plain numbers, and they keep their meaning. Only one that tags its result with a profile of its own has
+ * scales plain numbers, and they keep their meaning. Only one that tags its result as other than sRGB has
  * converted them. That one manages colour, so it is given the colour chunks, and its tags are believed.
  */
 export async function readResized(
@@ -28,11 +35,8 @@ export async function readResized(
   job: Job,
 ): Promise<Decoded> {
   const resize = async (types: readonly string[]): Promise<Png> => {
-    const input = await copyChunks(
-      png,
-      kept.filter(({ type }) => types.includes(type)),
-      job,
-    );
+    const shown = kept.filter(({ type }) => types.includes(type));
+    const input = await copyChunks(png, shown, job);
     const output = await job.convert({
       input,
       format: "png",
@@ -44,7 +48,7 @@ export async function readResized(
     return readPng(await job.open(output), job).catch(blameCodec);
   };
   let resized = await resize(PIXEL_TYPES);
-  const managesColour = !!(leadingChunk(resized, "iCCP") ?? leadingChunk(resized, "cICP"));
+  const managesColour = !(await isPlainSrgb(resized, job).catch(blameCodec));
   if (managesColour && kept.some(({ type }) => COLOUR_TYPES.includes(type))) {
     resized = await resize([...PIXEL_TYPES, ...COLOUR_TYPES]);
   }
@@ -55,6 +59,15 @@ export async function readResized(
   return managesColour
     ? { bitmap, png: resized, kept: await keptChunks(resized, job) }
     : { bitmap, png, kept };
+}
+
+async function isPlainSrgb(png: Png, job: Job): Promise<boolean> {
+  const codePoints = leadingChunk(png, "cICP");
+  if (codePoints) return hasText(await dataOf(png, codePoints), SRGB_CODE_POINTS);
+  const profile = leadingChunk(png, "iCCP");
+  if (!profile) return true;
+  const data = await dataOf(png, profile);
+  return isSrgb(await inflate(memorySource(data.subarray(data.indexOf(0) + 2)), MAX_PROFILE_BYTES, job));
 }
 
 function blameCodec(error: unknown): never {

@@ -1,7 +1,7 @@
 import type { Search } from "./nearest";
 
 /** Of 64 parts of an error, how many each of its four shares passes on. The rest fades, so that none builds up. */
-const SHARE = 15;
+const SHARE = 14;
 
 function clamp(value: number, least: number, most: number): number {
   return value < least ? least : value > most ? most : value;

@@ -15,8 +15,7 @@ import { searchIn } from "./nearest";
 
 const AXES = ["red", "green", "blue", "alpha"] as const;
 /** Below 1, so that a large area cannot starve a small one of colours. */
-const COUNT_POWER = 0.8;
-const REFINEMENTS = 1;
+const COUNT_POWER = 0.9;
 
 interface Sample extends Point {
   /** Premultiplied. */
@@ -33,7 +32,7 @@ interface Cluster {
   readonly axis: keyof Point;
 }
 
-/** Cuts the cluster with the largest error until the tolerance is met or the palette is full, then refines by k-means. */
+/** Cuts the cluster with the largest error until the tolerance is met or the palette is full, then takes one k-means step. */
 export async function choosePalette(
   tallies: readonly Tally[],
   maxColours: number,
@@ -55,14 +54,13 @@ export async function choosePalette(
     });
     if (job.isDue()) await job.checkpoint();
   }
-  let clusters = await clustersOf([opaque, translucent], job);
+  const clusters = await clustersOf([opaque, translucent], job);
   const allowedError = clusters.reduce((sum, { weight }) => sum + weight, 0) * ONE_LEVEL * tolerance ** 2;
   while (clusters.length < maxColours && clusters.reduce((sum, { error }) => sum + error, 0) > allowedError) {
     const worst = clusters.reduce((first, second) => (second.error > first.error ? second : first));
     clusters.splice(clusters.indexOf(worst), 1, ...(await clustersOf(halves(worst), job)));
   }
-  for (let round = 0; round < REFINEMENTS; round++) clusters = await regroup(clusters, job);
-  return clusters.map((cluster) => pixelOf(centreOf(cluster)));
+  return (await regroup(clusters, job)).map((cluster) => pixelOf(centreOf(cluster)));
 }
 
 function halves({ samples, mean, axis }: Cluster): Sample[][] {

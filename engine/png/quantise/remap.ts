@@ -7,7 +7,7 @@ const CACHE_SLOTS = 2 ** 18;
 /** The lowest bits of red and blue hardly change the answer, and without them a photo needs half the searches. */
 const SEARCHED_BITS = ~0x010001;
 /** Where green changes by more than this between neighbours, the picture's own grain hides any band. */
-const SMOOTH_LEVELS = 4;
+const SMOOTH_LEVELS = 3;
 
 /** Each call gives the next row's indices, in a reused buffer. */
 export type RowMapper = () => Uint8Array;
