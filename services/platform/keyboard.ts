@@ -4,7 +4,9 @@ import { NativeKeyboard } from "@/modules/hardware-keyboard";
 
 import type { HardwareKeyboard, KeyBinding } from "./types";
 
-/** Before version 26 iPadOS repeats every held key and reports no release. Its first repeat comes after 400 ms. */
+/** iPadOS can deliver one press of ⌘. both as itself and as Escape. */
+const ECHO_MS = 150;
+/** Before version 26 it repeats every held key and reports no release. Its first repeat comes after 400 ms. */
 const HELD_MS = 500;
 const FIRST_IPADOS_WITHOUT_REPEATS = 26;
 
@@ -15,17 +17,16 @@ interface Press {
 
 let table: readonly KeyBinding[] = [];
 
-/** A held ⌘. can arrive by turns as itself and as Escape. */
-function physicalKeyOf({ key }: KeyBinding): string {
-  return key === "." ? "Escape" : key;
+function isCancelKey({ key, command }: KeyBinding): boolean {
+  return key === "Escape" || (key === "." && command);
 }
 
-function isUnwantedRepeat(earlier: Press, { binding, timeMs }: Press): boolean {
-  const repeatsEveryKey =
-    Platform.OS === "ios" && parseInt(Platform.Version, 10) < FIRST_IPADOS_WITHOUT_REPEATS;
-  const isHeld =
-    physicalKeyOf(earlier.binding) === physicalKeyOf(binding) && timeMs - earlier.timeMs < HELD_MS;
-  return repeatsEveryKey && isHeld && !binding.repeats;
+function isSamePressOnIpad(earlier: Press, { binding, timeMs }: Press): boolean {
+  const areBothCancel = isCancelKey(earlier.binding) && isCancelKey(binding);
+  if (binding.repeats || !(areBothCancel || earlier.binding.id === binding.id)) return false;
+  const gapMs = timeMs - earlier.timeMs;
+  if (parseInt(String(Platform.Version), 10) < FIRST_IPADOS_WITHOUT_REPEATS) return gapMs < HELD_MS;
+  return areBothCancel && gapMs < ECHO_MS;
 }
 
 export const keyboard: HardwareKeyboard = {
@@ -44,7 +45,7 @@ export const keyboard: HardwareKeyboard = {
       if (!binding) return;
       const earlier = last;
       last = { binding, timeMs };
-      if (!(earlier && isUnwantedRepeat(earlier, last))) onKey(id);
+      if (!(Platform.OS === "ios" && earlier && isSamePressOnIpad(earlier, last))) onKey(id);
     });
     return () => subscription.remove();
   },

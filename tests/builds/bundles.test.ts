@@ -5,7 +5,7 @@ import { filesIn, runTool, temporaryFolder, textOf } from "./expo";
 const output = temporaryFolder();
 
 beforeAll(async () => {
-  // Hermes's compiler does not run on every machine, and bytecode would hide nothing that is checked here.
+  // Hermes's compiler does not run on Arm Linux.
   const options = ["--no-bytecode", "--source-maps", "--output-dir", output];
   await runTool("expo", ["export", "--platform", "ios", "--platform", "android", ...options]);
 }, 600_000);
@@ -13,7 +13,7 @@ beforeAll(async () => {
 describe.each(["ios", "android"])("the %s bundle", (platform) => {
   function sources() {
     const maps = filesIn(join(output, "_expo/static/js", platform), /\.map$/);
-    return maps.flatMap((path) => JSON.parse(textOf(path)).sources);
+    return maps.flatMap((path) => JSON.parse(textOf(path)).sections).flatMap(({ map }) => map.sources);
   }
 
   it("holds the engine and the phone's adapters", () => {

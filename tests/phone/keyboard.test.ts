@@ -43,6 +43,14 @@ describe("the keyboard", () => {
     expect(ids).toEqual([]);
   });
 
+  it("takes ⌘. and its echo as Escape for one press on iPadOS", () => {
+    const { phone, ids } = listening();
+    phone.press(".", { command: true });
+    phone.press("Escape", { afterMs: 20 });
+    phone.press("Escape", { afterMs: 250 });
+    expect(ids).toEqual(["cancel", "close"]);
+  });
+
   it("fires a held ⌘. once on iPadOS 18, also where it arrives as Escape", () => {
     const { phone, ids } = listening({ version: "18.5" });
     phone.press(".", { command: true });
