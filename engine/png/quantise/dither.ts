@@ -1,13 +1,13 @@
 import type { Search } from "./nearest";
 
-/** Of 64 parts of an error, how many each of its four shares passes on. The rest fades, so that none builds up. */
-const SHARE = 14;
-
 function clamp(value: number, least: number, most: number): number {
   return value < least ? least : value > most ? most : value;
 }
 
-/** Error diffusion by Sierra's lightest filter: two shares go right, one below, and one below to the left. */
+/**
+ * Error diffusion: three eighths go right, three below and one below to the left. The last eighth fades, so that none
+ * builds up. With less going below, the pattern locks into vertical lines.
+ */
 export class Ditherer {
   private readonly colours: Int32Array;
   private readonly nearest: Search;
@@ -30,13 +30,10 @@ export class Ditherer {
   indexFor(pixel: number, x: number): number {
     const own = this.errors;
     const above = this.errorsAbove;
-    const share = SHARE;
     const at = 4 * x + 4;
-    let red = (pixel & 255) + ((share * (2 * own[at - 4] + above[at] + above[at + 4]) + 32) >> 6);
-    let green =
-      ((pixel >> 8) & 255) + ((share * (2 * own[at - 3] + above[at + 1] + above[at + 5]) + 32) >> 6);
-    let blue =
-      ((pixel >> 16) & 255) + ((share * (2 * own[at - 2] + above[at + 2] + above[at + 6]) + 32) >> 6);
+    let red = (pixel & 255) + ((3 * (own[at - 4] + above[at]) + above[at + 4] + 4) >> 3);
+    let green = ((pixel >> 8) & 255) + ((3 * (own[at - 3] + above[at + 1]) + above[at + 5] + 4) >> 3);
+    let blue = ((pixel >> 16) & 255) + ((3 * (own[at - 2] + above[at + 2]) + above[at + 6] + 4) >> 3);
     if ((red | green | blue) >> 8 !== 0) {
       red = clamp(red, 0, 255);
       green = clamp(green, 0, 255);
@@ -44,7 +41,7 @@ export class Ditherer {
     }
     let alpha = pixel >>> 24;
     if (alpha !== 255) {
-      alpha = clamp(alpha + ((share * (2 * own[at - 1] + above[at + 3] + above[at + 7]) + 32) >> 6), 1, 254);
+      alpha = clamp(alpha + ((3 * (own[at - 1] + above[at + 3]) + above[at + 7] + 4) >> 3), 1, 254);
     }
     const index = this.nearest(red | (green << 8) | (blue << 16) | (alpha << 24));
     const colour = this.colours[index];
