@@ -31,8 +31,6 @@ function isSamePressOnIpad(earlier: Press, { binding, timeMs }: Press): boolean 
 
 export const keyboard: HardwareKeyboard = {
   setBindings(bindings) {
-    // iPadOS rebuilds its whole menu bar for each table.
-    if (JSON.stringify(bindings) === JSON.stringify(table)) return;
     table = bindings;
     void NativeKeyboard.setBindings(bindings);
   },

@@ -27,7 +27,6 @@ export const hardwareKeyboard = {
     addListener: (name, listener) => subscribe(`keyboard.${name}`, listener),
     async setBindings(bindings) {
       state.bindings = bindings;
-      state.bindingUpdateCount++;
     },
   },
 };

@@ -29,7 +29,6 @@ const fresh = () => ({
   keepAwakeTags: new Set(),
   hasBackgroundTask: false,
   bindings: [],
-  bindingUpdateCount: 0,
   /** "succeed", "cancel", "fail", "pend", "unreachable" or "slow" (never answers). */
   store: "succeed",
   /** The person's files, as `{ path, bytes }`. */
