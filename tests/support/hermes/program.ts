@@ -1,0 +1,75 @@
+import { latin1, latin1Bytes } from "@/engine/bytes/fields";
+import { MemorySink } from "@/engine/bytes/sinks";
+import { memorySource } from "@/engine/bytes/sources";
+import { CancelFlag } from "@/engine/cancelFlag";
+import { withJob } from "@/engine/job";
+import { estimateSize, extractPage } from "@/engine/pdf/preview";
+import { PROFILES } from "@/engine/profiles";
+import { runFiles } from "@/tools/node/runFiles";
+
+const close = async () => undefined;
+
+function memoryHost(disk, convert) {
+  return {
+    pause: () => new Promise((resolve) => setTimeout(resolve, 0)),
+    codec: {
+      writesHeic: false,
+      async convert(conversion, output) {
+        disk.set(output, latin1Bytes(await convert(conversion, disk.get(conversion.input))));
+      },
+    },
+    files: {
+      open: async (path) => ({ ...memorySource(disk.get(path)), close }),
+      async create(path) {
+        const sink = new MemorySink();
+        return { write: (bytes) => sink.write(bytes), close: async () => disk.set(path, sink.bytes()) };
+      },
+      async rename(from, to) {
+        disk.set(to, disk.get(from)).delete(from);
+      },
+      remove: async (path) => disk.delete(path),
+    },
+  };
+}
+
+async function process({ name, content }, mode, convert) {
+  const disk = new Map();
+  const copyTo = async (path) => disk.set(path, latin1Bytes(content));
+  const bugs = [];
+  const [row] = await runFiles(memoryHost(disk, convert), [{ name, uri: name, copyTo, release: close }], {
+    mode,
+    profile: "balanced",
+    targetBytes: null,
+    cancel: new CancelFlag(),
+    signedConfirmed: true,
+    onBug: (error) => bugs.push(`${error.stack}`),
+  });
+  const { kind, status, reason, widthPx, heightPx, pageCount, notes, outUri } = row;
+  return {
+    row: { kind, status, reason, widthPx, heightPx, pageCount, notes, bugs },
+    present: row.findings.filter((finding) => finding.present).map((finding) => finding.category),
+    outName: outUri && outUri.split("/").pop(),
+    output: outUri && latin1(disk.get(outUri)),
+  };
+}
+
+function preview({ content }, convert) {
+  const disk = new Map([["input", latin1Bytes(content)]]);
+  return withJob(memoryHost(disk, convert), {}, async (job) => {
+    const file = await job.open("input");
+    const page = latin1(disk.get(await extractPage(file, 1, PROFILES.small, job)));
+    return { page, estimate: await estimateSize(file, PROFILES.small, job) };
+  });
+}
+
+/** Runs alike on Node and Hermes, so it has no Node call, and bytes travel as Latin-1 text. */
+export async function runEngine(files, convert) {
+  const outcomes = [];
+  for (const file of files) {
+    const compressed = await process(file, "compress", convert);
+    const cleaned = await process(file, "clean", convert);
+    const hasPreview = compressed.row.kind === "pdf" && compressed.output;
+    outcomes.push({ compressed, cleaned, preview: hasPreview ? await preview(file, convert) : null });
+  }
+  return outcomes;
+}
