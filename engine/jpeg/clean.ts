@@ -33,8 +33,11 @@ export async function strip(picture: Picture, keeping: Keeping): Promise<Strippe
 }
 
 /** The orientation, and the Adobe RGB hint where it is all that tells the colours. */
-export function drawingToKeep({ drawing, profile }: Header): Partial<Drawing> {
-  return { orientation: drawing.orientation, isAdobeRgb: drawing.isAdobeRgb && !profile };
+export function drawingToKeep({ drawing, profile, components }: Header): Partial<Drawing> {
+  return {
+    orientation: drawing.orientation,
+    isAdobeRgb: drawing.isAdobeRgb && !profile && components.length === 3,
+  };
 }
 
 export async function planClean(picture: Picture, job: Job): Promise<CleanPlan> {
@@ -45,7 +48,7 @@ export async function planClean(picture: Picture, job: Job): Promise<CleanPlan> 
 
   const gainMap = await strip(map, { profile: true, drawing: drawingToKeep(map.header), gainMap: "self" });
   const { appleHdr } = picture.header.drawing;
-  const gainMapBytes = sizeOf(partsOf(gainMap));
+  const gainMapBytes = sizeOfStripped(gainMap);
   const main = await strip(picture, {
     profile: true,
     drawing: { ...drawing, appleHdr },
@@ -59,7 +62,7 @@ function withIndex(main: Stripped, gainMapBytes: number): Stripped {
   const segmentBytes = applicationBytes("mpf", blank).length;
   const segmentStart = main.kept.reduce((sum, kept) => sum + keptBytes(kept).length, START_BYTES.length);
   const payloadStart = segmentStart + segmentBytes - blank.length;
-  const payload = mpfPayload(sizeOf(partsOf(main)) + segmentBytes, gainMapBytes, payloadStart);
+  const payload = mpfPayload(sizeOfStripped(main) + segmentBytes, gainMapBytes, payloadStart);
   const [original] = headerSegments(main.picture, "mpf");
   return { ...main, kept: [...main.kept, { kind: "mpf", payload, original }] };
 }
@@ -76,6 +79,10 @@ export function partsOf({ picture, kept, coding }: Stripped): Source[] {
 
 export function sizeOf(parts: readonly Source[]): number {
   return parts.reduce((sum, part) => sum + part.size, 0);
+}
+
+export function sizeOfStripped(stripped: Stripped): number {
+  return sizeOf(partsOf(stripped));
 }
 
 export async function writeStripped(sink: Sink, stripped: Stripped): Promise<void> {

@@ -19,31 +19,46 @@ export async function shrinkCmyk(
   job: Job,
 ): Promise<{ width: number; height: number } | null> {
   const groups = await splitToFiles(picture, job);
-  if (!groups) return null;
-  const shrunk: Plane[] = [];
-  try {
-    for (const group of groups) {
-      const planes = await throughCodec(group, box, job);
-      if (!planes) return null;
-      const { across, down, width, height } = shrunk[0] ?? planes[0];
-      if (planes[0].width !== width || planes[0].height !== height) return null;
-      // Black is as fine as the luma beside it; four inks need no sampling at all.
-      const sampling = groups.length === 2 ? { across, down } : { across: 1, down: 1 };
-      shrunk.push({ ...planes[0], ...sampling }, ...planes.slice(1));
-    }
-  } finally {
-    for (const { path } of groups) await job.discard(path);
-  }
-  if (blocksPerMcu(shrunk) > MAX_MCU_BLOCKS) return null;
+  const shrunk = groups && (await joinThroughCodec(groups, box, job));
+  if (!shrunk) return null;
   const planes = shrunk.map((plane, index) => ({ ...plane, id: picture.header.components[index].id }));
   const stripped = await strip(picture, { profile: false, drawing: {} });
   await writeStripped(sink, { ...stripped, coding: await encodePlanes(planes, "smallest", job) });
   return { width: planes[0].width, height: planes[0].height };
 }
 
-interface Group {
+/** A scratch picture that carries one channel as grey, or three as colour. */
+export interface Group {
   readonly path: string;
   readonly channelCount: number;
+}
+
+/** Takes each file through the codec, discards it, and gives all their channels as one picture's, numbered from 1. */
+export async function joinThroughCodec(
+  groups: readonly Group[],
+  box: Box,
+  job: Job,
+): Promise<Plane[] | null> {
+  const joined: Plane[] = [];
+  try {
+    for (const group of groups) {
+      const planes = await throughCodec(group, box, job);
+      if (!planes) return null;
+      const { across, down, width, height } = joined[0] ?? planes[0];
+      if (planes[0].width !== width || planes[0].height !== height) return null;
+      // Black is as fine as the luma beside it; four inks need no sampling at all.
+      const sampling = groups[0].channelCount > 1 ? { across, down } : { across: 1, down: 1 };
+      joined.push({ ...planes[0], ...sampling }, ...planes.slice(1));
+    }
+  } finally {
+    for (const { path } of groups) await job.discard(path);
+  }
+  return blocksPerMcu(joined) > MAX_MCU_BLOCKS ? null : numbered(joined);
+}
+
+/** With no JFIF segment, the numbers 1, 2 and 3 are what marks channels as YCbCr. */
+function numbered(planes: readonly Plane[]): Plane[] {
+  return planes.map((plane, index) => ({ ...plane, id: index + 1 }));
 }
 
 /** All files are written first, so that the large original's coefficients are not held while the codec runs. */
@@ -55,9 +70,7 @@ async function splitToFiles(picture: Picture, job: Job): Promise<Group[] | null>
   for (const group of colourModel === "ycck"
     ? [planes.slice(0, 3), [planes[3]]]
     : planes.map((each) => [each])) {
-    // With no JFIF segment, the numbers 1, 2 and 3 are what marks channels as YCbCr.
-    const numbered = group.map((plane, index) => ({ ...plane, id: index + 1 }));
-    const coding = await encodePlanes(numbered, "quick", job);
+    const coding = await encodePlanes(numbered(group), "quick", job);
     const path = await job.write("jpg", (file) => writeStripped(file, { picture, kept: [], coding }));
     groups.push({ path, channelCount: group.length });
   }

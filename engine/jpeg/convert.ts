@@ -23,13 +23,13 @@ export async function runCodec(conversion: Box & { readonly input: string }, job
   }
 }
 
+export function boxOf({ maxImageLongSide, jpegQuality }: QualityProfile): Box {
+  return { maxWidth: maxImageLongSide, maxHeight: maxImageLongSide, quality: jpegQuality };
+}
+
 /** Takes any file that the codec reads to a finished JPEG with no metadata, and gives its scratch path. */
 export async function convertToJpeg(input: string, profile: QualityProfile, job: Job): Promise<string> {
-  const side = profile.maxImageLongSide;
-  const picture = await runCodec(
-    { input, maxWidth: side, maxHeight: side, quality: profile.jpegQuality },
-    job,
-  );
+  const picture = await runCodec({ input, ...boxOf(profile) }, job);
   const stripped = await strip(picture, { profile: true, drawing: {} });
   const path = await job.write("jpg", async (sink) => void (await writeOptimised(sink, stripped, job)));
   await job.discard(picture.path);

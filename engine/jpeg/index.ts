@@ -2,7 +2,7 @@ import { emptyReport, type Format } from "../format";
 import { isSideways } from "../metadata/drawing";
 import { Refusal } from "../outcomes";
 import { planClean, writeStripped } from "./clean";
-import { convertToJpeg } from "./convert";
+import { compressJpeg } from "./compress";
 import { sortPlan } from "./findings";
 import { readHeader, readWholePicture } from "./header";
 
@@ -27,10 +27,7 @@ export const jpeg: Format = {
     return report;
   },
 
-  async compress(file, { profile }, job) {
-    await readWholePicture(file, job);
-    return { path: await convertToJpeg(file.path, profile, job) };
-  },
+  compress: (file, { profile }, job) => compressJpeg(file, profile, job),
 
   async clean(file, job) {
     const { main, gainMap } = await planClean(await readWholePicture(file, job), job);

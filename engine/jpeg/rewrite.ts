@@ -1,6 +1,6 @@
 import type { Job } from "../job";
 import type { Sink } from "../ports";
-import { partsOf, sizeOf, type Stripped, writeStripped } from "./clean";
+import { sizeOfStripped, type Stripped, writeStripped } from "./clean";
 import { readPlanes } from "./coefficients/read";
 import { type Effort, encodePlanes } from "./coefficients/write";
 
@@ -26,7 +26,7 @@ export async function optimise(
     return { picture, kept, coding: await encodePlanes([planes[0]], effort, job) };
   }
   const rewritten = { ...stripped, coding: await encodePlanes(planes, effort, job) };
-  return sizeOf(partsOf(rewritten)) < sizeOf(partsOf(stripped)) ? rewritten : null;
+  return sizeOfStripped(rewritten) < sizeOfStripped(stripped) ? rewritten : null;
 }
 
 /** Writes the rewritten picture and gives true, or else writes it as it is. */

@@ -55,7 +55,7 @@ function addChannelRow(
         prediction += difference;
         const size = 32 - clz32(difference < 0 ? -difference : difference);
         const bits = difference < 0 ? difference + (1 << size) - 1 : difference;
-        counts[firstSymbol + size]++;
+        counts[firstSymbol + size] += 1;
         items[at++] = (bits << 14) | (size << 9) | (firstSymbol + size);
       }
     }

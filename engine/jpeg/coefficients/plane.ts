@@ -1,3 +1,5 @@
+import type { Job } from "../../job";
+
 /**
  * One channel of a JPEG as its quantised coefficients. Only AC coefficients that are not zero are held, so work
  * follows the file's size and not its pixel count. Each is one integer, in JPEG's own notation (T.81, F.1.2.2):
@@ -33,4 +35,19 @@ export const MAX_MCU_BLOCKS = 10;
 
 export function blocksPerMcu(channels: readonly Pick<Plane, "across" | "down">[]): number {
   return channels.reduce((sum, { across, down }) => sum + across * down, 0);
+}
+
+export function coefficientsIn(rows: readonly Int32Array[]): number {
+  return rows.reduce((sum, row) => sum + row.length, 0);
+}
+
+export async function addRows(
+  scan: { addRow(row: Int32Array): void },
+  rows: readonly Int32Array[],
+  job: Job,
+): Promise<void> {
+  for (const row of rows) {
+    scan.addRow(row);
+    if (job.isDue()) await job.checkpoint();
+  }
 }

@@ -31,6 +31,6 @@ export class SymbolList {
 export function endRunSymbol(counts: Int32Array, run: number): number {
   if (run === 0) return BARE_BITS;
   const size = 31 - Math.clz32(run);
-  counts[size << 4]++;
+  counts[size << 4] += 1;
   return ((run - (1 << size)) << 14) | (size << 9) | (size << 4);
 }

@@ -1,23 +1,23 @@
 import { uintBytes } from "../../bytes/fields";
 import type { Job } from "../../job";
 import { MARKER, segmentBytes } from "../markers";
-import { BLOCK_SIZE, quantTableBytes } from "../quantisation";
-import { BandScan } from "./bandScan";
+import { quantTableBytes } from "../quantisation";
+import { chooseBands, WHOLE_BAND } from "./bands";
+import { type Band, BandScan } from "./bandScan";
 import { DC_SYMBOLS, dcSymbols } from "./dcScan";
 import { buildOptimalTable } from "./optimalTable";
 import { packBits } from "./packBits";
-import { blocksIn, type Plane } from "./plane";
+import { addRows, blocksIn, coefficientsIn, type Plane } from "./plane";
 import { RefinementScan } from "./refinementScan";
 import { BARE_BITS, type SymbolList } from "./symbols";
 
 const AC_TABLE = 0x10;
-const LAST_INDEX = BLOCK_SIZE - 1;
 /** A scan's successive approximation: the bits left out before it, and after it. */
 const ALL_BITS = 0x00;
 const HIGH_BITS = 0x01;
 const LOWEST_BIT = 0x10;
 
-/** "smallest" sends the lowest bit of each full-size channel apart, which saves about 3% for a third more time. */
+/** "smallest" sends the lowest bit of each full-size channel apart, and splits each channel into bands. */
 export type Effort = "quick" | "smallest";
 
 /** A progressive picture with optimal tables, from its quantisation tables to the end of its last scan. */
@@ -28,7 +28,7 @@ export async function encodePlanes(given: readonly Plane[], effort: Effort, job:
   for (const plane of planes) {
     const isRefined =
       effort === "smallest" && plane.across * plane.down === planes[0].across * planes[0].down;
-    pieces.push(...(await (isRefined ? refinedScans(plane, job) : singleScan(plane, job))));
+    pieces.push(...(await acScans(plane, effort, isRefined, job)));
   }
   return pieces;
 }
@@ -66,43 +66,37 @@ async function dcScan(planes: readonly Plane[], job: Job): Promise<Uint8Array[]>
   ];
 }
 
-async function singleScan(plane: Plane, job: Job): Promise<Uint8Array[]> {
-  const scan = new BandScan(1, LAST_INDEX, blocksIn(plane.width), 1.25 * coefficientsIn(plane));
-  for (const row of plane.rows) {
-    scan.addRow(row, row.length);
-    if (job.isDue()) await job.checkpoint();
+async function acScans(plane: Plane, effort: Effort, isRefined: boolean, job: Job): Promise<Uint8Array[]> {
+  const blocksWide = blocksIn(plane.width);
+  const [rows, refinement] = isRefined ? await refinementScan(plane, job) : [plane.rows, []];
+  const bands = effort === "smallest" ? await chooseBands(rows, blocksWide, job) : [WHOLE_BAND];
+  const scans: Uint8Array[][] = [];
+  for (const band of bands) {
+    const scan = new BandScan(band, blocksWide, (1.5 * coefficientsIn(rows)) / bands.length);
+    await addRows(scan, rows, job);
+    scans.push(await acScan(plane, scan.finish(), band, isRefined ? HIGH_BITS : ALL_BITS, job));
   }
-  return acScan(plane, scan.finish(), [1, LAST_INDEX, ALL_BITS], job);
+  return [...scans, refinement].flat();
 }
 
-async function refinedScans(plane: Plane, job: Job): Promise<Uint8Array[]> {
-  const scan = new RefinementScan(blocksIn(plane.width), coefficientsIn(plane));
-  for (const row of plane.rows) {
-    scan.addRow(row);
-    if (job.isDue()) await job.checkpoint();
-  }
-  const { low, high } = scan;
-  return [
-    ...(await acScan(plane, low.finish(), [low.first, low.last, HIGH_BITS], job)),
-    ...(await acScan(plane, high.finish(), [high.first, high.last, HIGH_BITS], job)),
-    ...(await acScan(plane, scan.finish(), [1, LAST_INDEX, LOWEST_BIT], job)),
-  ];
+/** The rows that are left for earlier scans, and the scan itself. */
+async function refinementScan(plane: Plane, job: Job): Promise<[Int32Array[], Uint8Array[]]> {
+  const scan = new RefinementScan(blocksIn(plane.width), coefficientsIn(plane.rows));
+  await addRows(scan, plane.rows, job);
+  return [scan.halvedRows, await acScan(plane, scan.finish(), WHOLE_BAND, LOWEST_BIT, job)];
 }
 
 async function acScan(
   { id }: Plane,
   list: SymbolList,
-  band: readonly [first: number, last: number, approximation: number],
+  band: Band,
+  approximation: number,
   job: Job,
 ): Promise<Uint8Array[]> {
   const codes = new Int32Array(BARE_BITS + 1);
   return [
     segmentBytes(MARKER.huffmanTables, Uint8Array.of(AC_TABLE), buildOptimalTable(list.counts, codes)),
-    segmentBytes(MARKER.scan, Uint8Array.of(1, id, 0, ...band)),
+    segmentBytes(MARKER.scan, Uint8Array.of(1, id, 0, band.first, band.last, approximation)),
     ...(await packBits(list, codes, job)),
   ];
-}
-
-function coefficientsIn({ rows }: Plane): number {
-  return rows.reduce((sum, row) => sum + row.length, 0);
 }
