@@ -10,7 +10,7 @@ import { type PdfImage, sizeFor } from "./image";
 import { MAX_RESULT_PIXELS } from "./limits";
 import { doubt, unlessRefused } from "./optional";
 import { type Recoded, using, writeRecoded } from "./recoded";
-import { jpegEntries, recodeAsJpeg } from "./toJpeg";
+import { boxFor, jpegEntries, recodeAsJpeg } from "./toJpeg";
 
 /** A JPEG this close to the step's quality would lose more than it saves. */
 const QUALITY_MARGIN = 0.08;
@@ -55,12 +55,11 @@ async function reencode(image: PdfImage, bare: Stripped, step: Step): Promise<Re
   const { job } = image.doc;
   const size = sizeFor(image, step);
   const isFiner = size.width < image.width || picture.header.quality > step.jpegQuality + QUALITY_MARGIN;
-  if (!isFiner || image.isMask || image.needsExactSamples || size.width * size.height > MAX_RESULT_PIXELS)
+  if (!isFiner || image.isMask || image.hasColourKey || size.width * size.height > MAX_RESULT_PIXELS)
     return null;
   if (image.space?.channels === 4) {
     return writeRecoded(image, false, async (sink) => {
-      const box = { maxWidth: size.width, maxHeight: size.height, quality: step.jpegQuality };
-      const written = await shrinkCmyk(sink, picture, box, job);
+      const written = await shrinkCmyk(sink, picture, boxFor(size, step), job);
       if (!written) throw doubt("the inks cannot be parted");
       return jpegEntries(image, written, size);
     });

@@ -27,8 +27,10 @@ export interface PdfImage extends Size, Placement {
   /** Null for a stencil. */
   readonly space: ColourSpace | null;
   readonly hasDecode: boolean;
-  /** A colour key needs exact samples, and a mask that was blended in must match its image pixel for pixel. */
-  readonly needsExactSamples: boolean;
+  /** Transparency by colour, which needs exact samples. */
+  readonly hasColourKey: boolean;
+  /** An image that was blended with a matte must match its mask pixel for pixel (ISO 32000-1, 11.6.5.3). */
+  readonly hasMatte: boolean;
 }
 
 export async function isImage(doc: PdfDocument, stream: PdfStream): Promise<boolean> {
@@ -77,19 +79,19 @@ export async function readImage(doc: PdfDocument, placement: Placement): Promise
     bits,
     space,
     hasDecode: decode.some((limit, at) => limit !== (at % 2) * highest),
-    needsExactSamples:
-      (await doc.get(dict, "Mask")) instanceof PDFArray ||
-      [dict, softMask?.dict].some((owner) => owner?.has(nameOf("Matte"))),
+    hasColourKey: (await doc.get(dict, "Mask")) instanceof PDFArray,
+    hasMatte: [dict, softMask?.dict].some((owner) => owner?.has(nameOf("Matte"))),
   };
 }
 
 /** The least size that holds the step's dpi in both directions and keeps the shape; else the image's own. */
-export function sizeFor({ width, height, widthPt, heightPt }: PdfImage, step: Step): Size {
+export function sizeFor(image: PdfImage, step: Step): Size {
+  const { width, height, widthPt, heightPt } = image;
   const scale = Math.max(
     (Math.max(widthPt / width, heightPt / height) * step.pdfImageDpi) / POINTS_PER_INCH,
     LEAST_SIDE_PX / Math.min(width, height),
   );
-  if (!(scale <= LARGEST_USEFUL_SCALE)) return { width, height };
+  if (image.hasMatte || !(scale <= LARGEST_USEFUL_SCALE)) return { width, height };
   // Producers round their matrices, which must not cost an exact half its exactness.
   const scaled = (side: number): number => Math.ceil(side * scale - 0.01);
   return { width: scaled(width), height: scaled(height) };

@@ -3,6 +3,7 @@ import type { PDFDict } from "pdf-lib";
 import type { Job, ScratchSink } from "../../job";
 import { dictOf, nameOf } from "../objects";
 import type { PdfImage } from "./image";
+import type { Size } from "./resampler";
 
 /** A new form of an image, waiting in a scratch file. */
 export interface Recoded {
@@ -12,14 +13,21 @@ export interface Recoded {
   readonly isLossless: boolean;
 }
 
+/** An undefined value removes its entry. */
 export type Entries = Parameters<typeof dictOf>[0];
 
 /** Losing detail has to save at least a fifth. */
 const MOST_LOSSY_SHARE = 0.8;
 const CODING_KEYS = ["Filter", "DecodeParms", "DL"].map(nameOf);
 
-export function mostLossyBytes(image: PdfImage): number {
-  return image.bytes * MOST_LOSSY_SHARE;
+export function mostBytes(image: PdfImage, isLossless: boolean): number {
+  return image.bytes * (isLossless ? 1 : MOST_LOSSY_SHARE);
+}
+
+/** For an image that is now 8-bit samples of its base colour space. A palette's /Decode no longer applies. */
+export function sampleEntries({ space }: PdfImage, { width, height }: Size): Entries {
+  const entries = { Width: width, Height: height, BitsPerComponent: 8, ColorSpace: space?.base };
+  return space?.palette ? { ...entries, Decode: undefined } : entries;
 }
 
 /** `fill` writes the new data and gives the entries that change. Null when the result saves too little. */
@@ -33,10 +41,12 @@ export async function writeRecoded(
   for (const key of CODING_KEYS) dict.delete(key);
   let bytes = 0;
   const path = await job.write("bin", async (sink) => {
-    for (const [key, value] of dictOf(await fill(sink)).entries()) dict.set(key, value);
+    const entries = await fill(sink);
+    for (const key of Object.keys(entries)) dict.delete(nameOf(key));
+    for (const [key, value] of dictOf(entries).entries()) dict.set(key, value);
     bytes = sink.size;
   });
-  if (bytes < (isLossless ? image.bytes : mostLossyBytes(image))) {
+  if (bytes < mostBytes(image, isLossless)) {
     return { dict, path, bytes, isLossless };
   }
   await job.discard(path);

@@ -1,8 +1,16 @@
 import { type RowListener, rowSink } from "../../bytes/rows";
+import type { Source } from "../../ports";
 import { decodeInto } from "../filters";
 import type { ColourSpace } from "./colourSpace";
 import type { PdfImage } from "./image";
 import { doubt } from "./optional";
+import type { Size } from "./resampler";
+
+/** A picture's rows of 8-bit samples. */
+export interface Samples extends Size {
+  readonly channels: number;
+  readonly data: Source;
+}
 
 /** Some producers leave a few bytes, or rows, after the last row. */
 const SPARE_BYTES = 64 * 1024;

@@ -3,7 +3,7 @@ const ROW_STEP = 5;
 const BYTE_STEP = 7;
 /** Of 255, between neighbours. */
 const LEAST_EDGE = 32;
-const LEAST_FLAT_SHARE = 0.5;
+const LEAST_FLAT_SHARE = 0.35;
 const LEAST_EDGE_SHARE = 0.2;
 
 /** Tells line art from photos, by how each pixel differs from the one before it. */
@@ -18,10 +18,11 @@ export class Texture {
     this.channels = channels;
   }
 
-  /** Mostly flat, and what is not is often a hard edge: just what JPEG smears. */
+  /** Largely flat, and what is not is often a hard edge: just what JPEG smears. */
   get isLineArt(): boolean {
-    const { samples, changes, edges } = this;
-    return samples - changes >= samples * LEAST_FLAT_SHARE && edges >= changes * LEAST_EDGE_SHARE;
+    const flatShare = 1 - this.changes / this.samples;
+    const edgeShare = this.changes > 0 ? this.edges / this.changes : 1;
+    return flatShare >= LEAST_FLAT_SHARE && edgeShare >= LEAST_EDGE_SHARE;
   }
 
   addRow(row: Uint8Array): void {

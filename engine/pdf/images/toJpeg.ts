@@ -1,17 +1,27 @@
 import { memorySource } from "../../bytes/sources";
-import { type CodecJpeg, runCodec } from "../../jpeg/convert";
+import { type Box, type CodecJpeg, runCodec } from "../../jpeg/convert";
 import { stripEmbedded } from "../../jpeg/embedded";
 import { writeOptimised } from "../../jpeg/rewrite";
 import { isSrgb } from "../../metadata/icc";
+import { GREY, RGB } from "../../png/header";
+import type { NewPng } from "../../png/write";
 import type { Step } from "../../profiles";
 import { dictOf, textOfName } from "../objects";
 import type { PdfImage } from "./image";
 import { doubt } from "./optional";
-import { type Entries, type Recoded, using, writeRecoded } from "./recoded";
+import { type Entries, type Recoded, sampleEntries, using, writeRecoded } from "./recoded";
 import type { Size } from "./resampler";
 
 /** Codecs round the shorter side in their own ways. */
 const SIZE_TOLERANCE_PX = 1.5;
+
+export function boxFor({ width, height }: Size, step: Step): Box {
+  return { maxWidth: width, maxHeight: height, quality: step.jpegQuality };
+}
+
+export function pngFor({ width, height }: Size, channels: number): NewPng {
+  return { header: { width, height, depth: 8, colourType: channels === 1 ? GREY : RGB } };
+}
 
 /** Takes a grey or RGB image through the codec, from a scratch JPEG or PNG that holds its bare samples. */
 export async function recodeAsJpeg(
@@ -21,8 +31,7 @@ export async function recodeAsJpeg(
   step: Step,
 ): Promise<Recoded | null> {
   const { job } = image.doc;
-  const conversion = { input, maxWidth: size.width, maxHeight: size.height, quality: step.jpegQuality };
-  const picture = await using(job, input, () => runCodec(conversion, job));
+  const picture = await using(job, input, () => runCodec({ ...boxFor(size, step), input }, job));
   return using(job, picture.path, () =>
     writeRecoded(image, false, async (sink) => {
       const entries = jpegEntries(image, picture.header, size);
@@ -32,9 +41,7 @@ export async function recodeAsJpeg(
       const isRewritten = await writeOptimised(sink, await stripEmbedded(picture), job, { grey });
       if (grey && !isRewritten && picture.header.colourModel !== "grey")
         throw doubt("the codec gave no grey");
-      return convertedSpace
-        ? { ...entries, ColorSpace: convertedSpace, Decode: [0, 1, 0, 1, 0, 1] }
-        : entries;
+      return convertedSpace ? { ...entries, ColorSpace: convertedSpace, Decode: undefined } : entries;
     }),
   );
 }
@@ -43,16 +50,10 @@ export async function recodeAsJpeg(
 export function jpegEntries(image: PdfImage, { width, height }: Size, asked: Size): Entries {
   const skew = Math.abs(width * image.height - height * image.width) / Math.max(image.width, image.height);
   const shortfall = Math.max(asked.width - width, asked.height - height);
-  if (skew > SIZE_TOLERANCE_PX || shortfall > SIZE_TOLERANCE_PX) throw doubt("the codec gave another size");
+  const tolerance = image.hasMatte ? 0 : SIZE_TOLERANCE_PX;
+  if (skew > tolerance || shortfall > tolerance || width > image.width)
+    throw doubt("the codec gave another size");
   return { ...sampleEntries(image, { width, height }), Filter: "DCTDecode" };
-}
-
-/** The entries of an image that is now plain 8-bit samples of its base colour space. */
-export function sampleEntries({ space }: PdfImage, { width, height }: Size): Entries {
-  const entries = { Width: width, Height: height, BitsPerComponent: 8, ColorSpace: space?.base };
-  return space?.palette
-    ? { ...entries, Decode: Array.from({ length: 2 * space.channels }, (_, at) => at % 2) }
-    : entries;
 }
 
 /**

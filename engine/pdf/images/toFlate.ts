@@ -1,0 +1,97 @@
+import { PDFHexString } from "pdf-lib";
+
+import { rowSink } from "../../bytes/rows";
+import { copyInto } from "../../bytes/sources";
+import { deflateInto } from "../../bytes/zlib";
+import { filteringSink } from "../../png/filters";
+import { MAX_COLOURS, quantise } from "../../png/quantise";
+import { OPAQUE } from "../../png/rgba";
+import type { Sink } from "../../ports";
+import type { PdfImage } from "./image";
+import { doubt } from "./optional";
+import { type Entries, mostBytes, type Recoded, sampleEntries, writeRecoded } from "./recoded";
+import type { Samples } from "./samples";
+
+const LEVEL = 5;
+const PNG_PREDICTOR = 15;
+/** Resampling makes thousands of in-between colours along edges. They may move by this much, of 255. */
+const EDGE_TOLERANCE = 1;
+/** A palette is chosen with the whole picture in memory, at four bytes a pixel. */
+const MOST_PALETTE_PIXELS = 12_000_000;
+
+/** Every sample as it is, behind PNG's row filters. */
+export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recoded | null> {
+  const { width, channels, data } = samples;
+  const shape = { rowBytes: width * channels, pixelBytes: channels };
+  const DecodeParms = { Predictor: PNG_PREDICTOR, Colors: channels, Columns: width };
+  return writeDeflated(image, samples, { DecodeParms }, (plain) =>
+    copyInto(filteringSink(plain, shape, image.doc.job), data),
+  );
+}
+
+/** Line art in a palette, which takes a third of the bytes. At its own size it keeps every colour, or stays. */
+export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<Recoded | null> {
+  const { job } = image.doc;
+  const { width, height, channels } = samples;
+  const isShrunk = !isExact(image, samples);
+  if (channels === 4 || image.hasDecode || width * height > MOST_PALETTE_PIXELS) {
+    return isShrunk ? recodeAsFlate(image, samples) : null;
+  }
+  if (!isShrunk && (channels === 1 || image.space?.palette)) return null;
+
+  const pixels = new Int32Array(width * height);
+  const colours = new Set<number>();
+  let y = 0;
+  const rows = rowSink(width * channels, job, (row) => {
+    packPixels(row, channels, pixels.subarray(y * width, ++y * width), isShrunk ? null : colours);
+    if (colours.size > MAX_COLOURS) throw doubt("too many colours for a palette");
+  });
+  await copyInto(rows, samples.data);
+  const fidelity = { exactColours: isShrunk ? 0 : MAX_COLOURS, tolerance: EDGE_TOLERANCE };
+  const { palette, nextRow } = await quantise({ width, height, pixels }, fidelity, job);
+  const lookup = palette.flatMap((pixel) => [pixel, pixel >> 8, pixel >> 16].slice(0, channels));
+  const hex = PDFHexString.of(lookup.map((sample) => (sample & 255).toString(16).padStart(2, "0")).join(""));
+  const entries = { ColorSpace: ["Indexed", image.space?.base, palette.length - 1, hex], Decode: undefined };
+  return writeDeflated(image, samples, entries, async (plain) => {
+    for (let row = 0; row < height; row++) {
+      await plain.write(nextRow());
+      await job.checkpoint();
+    }
+  });
+}
+
+function isExact(image: PdfImage, samples: Samples): boolean {
+  return samples.width === image.width && image.bits <= 8;
+}
+
+function packPixels(
+  row: Uint8Array,
+  channels: number,
+  pixels: Int32Array,
+  colours: Set<number> | null,
+): void {
+  const step = channels === 1 ? 0 : 1;
+  for (let x = 0, at = 0, left = 0, end = pixels.length; x < end; x++, at += channels) {
+    const pixel = row[at] | (row[at + step] << 8) | (row[at + step + step] << 16) | OPAQUE;
+    pixels[x] = pixel;
+    if (colours && pixel !== left) colours.add((left = pixel));
+  }
+}
+
+/** Stops as soon as the result is too large to be taken. */
+function writeDeflated(
+  image: PdfImage,
+  samples: Samples,
+  entries: Entries,
+  fill: (plain: Sink) => Promise<void>,
+): Promise<Recoded | null> {
+  const isLossless = isExact(image, samples);
+  return writeRecoded(image, isLossless, async (sink) => {
+    const write = (bytes: Uint8Array): Promise<void> => {
+      if (sink.size > mostBytes(image, isLossless)) throw doubt("nothing to gain");
+      return sink.write(bytes);
+    };
+    await deflateInto({ write }, LEVEL, image.doc.job, fill);
+    return { ...sampleEntries(image, samples), ...entries, Filter: "FlateDecode" };
+  });
+}

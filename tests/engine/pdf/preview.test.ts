@@ -1,0 +1,77 @@
+import { withJob } from "@/engine/job";
+import { estimateSize, extractPage } from "@/engine/pdf/preview";
+import { STEPS } from "@/engine/profiles";
+
+import { compress, inSandbox } from "../../support/engine";
+import { pagePdf, readPdf, textContent, textPdf } from "../../support/pdf";
+import { colourShift, draw, imagesIn, jpegObject, photo } from "../../support/pdfImages";
+
+/** Gives what `work` gives, and how often the codec ran. */
+function onFile(bytes, work) {
+  let conversions = 0;
+  const counting = (host) => ({
+    ...host,
+    codec: { writesHeic: false, convert: (...words) => (conversions++, host.codec.convert(...words)) },
+  });
+  const run = async (job) => {
+    const result = await work(await job.open(await job.write("pdf", (sink) => sink.write(bytes))), job);
+    return { result, conversions };
+  };
+  return inSandbox((host) => withJob(host, {}, run), counting);
+}
+
+const pageOf = (bytes, pageNumber, step) =>
+  onFile(bytes, async (file, job) => {
+    const page = await job.open(await extractPage(file, pageNumber, step, job));
+    return Buffer.from(await page.read(0, page.size));
+  });
+const estimateOf = (bytes, step = STEPS.balanced) =>
+  onFile(bytes, (file, job) => estimateSize(file, step, job));
+
+const PAGE_COUNT = 40;
+let scan;
+beforeAll(async () => {
+  const numbers = Array.from({ length: PAGE_COUNT }, (_, at) => 5 + at);
+  const objects = { 4: `<< ${numbers.map((number) => `/Im${number} ${number} 0 R`).join(" ")} >>` };
+  for (const seed of numbers)
+    objects[seed] = await jpegObject(photo(300, 300, 3, { seed, grain: 20 + seed }));
+  const pages = numbers.map((number, at) => ({
+    content: `${draw(`Im${number}`, 72)} ${textContent(`Page ${at + 1}`)}`,
+    resources: "/XObject 4 0 R",
+  }));
+  scan = pagePdf(pages, { objects });
+});
+
+test("with no step it gives the chosen page as it is, without the images of the pages that share its resources", async () => {
+  const { result, conversions } = await pageOf(scan, 2, null);
+  expect(await readPdf(result)).toMatchObject({ pageCount: 1, texts: ["Page 2"] });
+  expect(await imagesIn(result)).toMatchObject([{ width: 300 }]);
+  expect(await colourShift(scan, result, { index: 1, otherIndex: 0 })).toBe(0);
+  expect(conversions).toBe(0);
+});
+
+test("with a step it recodes that page alone, exactly as a full run does", async () => {
+  const { result, conversions } = await pageOf(scan, PAGE_COUNT, STEPS.small);
+  const { output } = await compress(scan, { profile: "small" });
+  expect(await imagesIn(result)).toMatchObject([{ width: 100 }]);
+  expect(await colourShift(output, result, { index: PAGE_COUNT - 1, otherIndex: 0 })).toBe(0);
+  expect(conversions).toBe(1);
+});
+
+test.each(["high", "small"])(
+  "the estimate on %s is within a fifth of the result, from a few images",
+  async (profile) => {
+    const { result, conversions } = await estimateOf(scan, STEPS[profile]);
+    expect(Math.abs(result / (await compress(scan, { profile })).outBytes - 1)).toBeLessThan(0.2);
+    expect(conversions).toBeLessThanOrEqual(8);
+  },
+);
+
+test("the estimate of a short text is its result", async () => {
+  expect((await estimateOf(textPdf(20))).result).toBe((await compress(textPdf(20))).outBytes);
+});
+
+test("the estimate is never above the original", async () => {
+  const { output } = await compress(textPdf(1));
+  expect((await estimateOf(output)).result).toBeLessThanOrEqual(output.length);
+});
