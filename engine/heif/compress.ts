@@ -1,6 +1,6 @@
 import type { Compressed, CompressSettings } from "../format";
 import type { Job, OpenFile } from "../job";
-import { convertToJpeg } from "../jpeg/convert";
+import { boxOf, convertToJpeg } from "../jpeg/convert";
 import { type CompressNote, endsFile, Refusal } from "../outcomes";
 import type { QualityProfile } from "../profiles";
 import { clean } from "./clean";
@@ -51,8 +51,7 @@ function whatWouldBeLost(heif: Heif, pictures: Pictures, writesHeic: boolean): C
 
 /** Cleaning the codec's file also proves that it is whole. */
 async function convertToHeic(input: string, profile: QualityProfile, job: Job): Promise<string> {
-  const { maxImageLongSide: side, jpegQuality: quality } = profile;
-  const coded = await job.convert({ input, format: "heic", maxWidth: side, maxHeight: side, quality });
+  const coded = await job.convert({ input, format: "heic", ...boxOf(profile) });
   try {
     return await clean(await job.open(coded), job);
   } catch (error) {

@@ -27,7 +27,7 @@ async function loadRenderer(): Promise<Renderer> {
   const [mainUrl, workerUrl] = [await scriptUrl("pdf.min.mjs"), await scriptUrl("pdf.worker.min.mjs")];
   const pdfJs: typeof PdfJs = await import(/* @metro-ignore */ mainUrl);
   pdfJs.GlobalWorkerOptions.workerSrc = workerUrl;
-  return (renderer ??= { pdfJs, worker: new pdfJs.PDFWorker() });
+  return (renderer ??= { pdfJs, worker: pdfJs.PDFWorker.create({ verbosity: pdfJs.VerbosityLevel.ERRORS }) });
 }
 
 /** The first page of a PDF in the sandbox. It stays open until the signal aborts. */
