@@ -1,29 +1,37 @@
 import type { Job } from "../job";
 import { isSrgb } from "../metadata/icc";
 import type { Sink } from "../ports";
-import { strip, writeStripped } from "./clean";
+import { writeStripped } from "./clean";
 import { blocksPerMcu, MAX_MCU_BLOCKS, type Plane } from "./coefficients/plane";
 import { readPlanes } from "./coefficients/read";
 import { encodePlanes } from "./coefficients/write";
 import { type Box, runCodec } from "./convert";
+import { stripEmbedded } from "./embedded";
 import type { Picture } from "./header";
 
 /**
  * Shrinks a CMYK or YCCK picture with no colour conversion: its channels pass through the codec as grey pictures
- * (a YCCK's first three as one colour picture) and are joined again. Writes nothing and gives null where it cannot.
+ * (a YCCK's first three as one colour picture) and are joined again. Null where that cannot be done.
  */
+export async function shrinkInks(picture: Picture, box: Box, job: Job): Promise<Plane[] | null> {
+  const groups = await splitToFiles(picture, job);
+  const planes = groups && (await joinThroughCodec(groups, box, job));
+  return planes && planes.map((plane, index) => ({ ...plane, id: picture.header.components[index].id }));
+}
+
+/** Writes the result of `shrinkInks` as a PDF needs it and gives its size, or else writes nothing. */
 export async function shrinkCmyk(
   sink: Sink,
   picture: Picture,
   box: Box,
   job: Job,
 ): Promise<{ width: number; height: number } | null> {
-  const groups = await splitToFiles(picture, job);
-  const shrunk = groups && (await joinThroughCodec(groups, box, job));
-  if (!shrunk) return null;
-  const planes = shrunk.map((plane, index) => ({ ...plane, id: picture.header.components[index].id }));
-  const stripped = await strip(picture, { profile: false, drawing: {} });
-  await writeStripped(sink, { ...stripped, coding: await encodePlanes(planes, "smallest", job) });
+  const planes = await shrinkInks(picture, box, job);
+  if (!planes) return null;
+  await writeStripped(sink, {
+    ...(await stripEmbedded(picture)),
+    coding: await encodePlanes(planes, "smallest", job),
+  });
   return { width: planes[0].width, height: planes[0].height };
 }
 

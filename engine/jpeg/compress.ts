@@ -1,11 +1,12 @@
 import type { Compressed } from "../format";
 import type { Job } from "../job";
-import { isSrgb } from "../metadata/icc";
+import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
 import type { QualityProfile } from "../profiles";
 import { drawingToKeep, sizeOfStripped, strip, type Stripped, writeStripped } from "./clean";
-import { boxOf, runCodec } from "./convert";
+import { boxOf } from "./convert";
 import { type Picture, readWholePicture } from "./header";
+import { reencode } from "./reencode";
 import { optimise } from "./rewrite";
 
 /** Detail is given up only for a result of at most this share of the bytes that keeping it would take. */
@@ -15,51 +16,30 @@ const BEYOND_LOSSLESS_SHARE = 0.7;
 
 export async function compressJpeg(file: Source, profile: QualityProfile, job: Job): Promise<Compressed> {
   const picture = await readWholePicture(file, job);
-  const { width, height, quality, drawing } = picture.header;
+  const { width, height, precision, quality, drawing } = picture.header;
+  if (precision !== 8) throw new Refusal("unsupportedStructure", "codecs read only 8-bit samples");
   const fits = Math.max(width, height) <= profile.maxImageLongSide;
-  const isUpright = drawing.orientation === 1;
-  const isSettled = fits && isUpright && quality <= profile.jpegQuality;
-  const lossy = isSettled ? null : await reencode(picture, profile, job);
-  const lossyBytes = lossy ? sizeOfStripped(lossy) : Infinity;
-
-  const save = async (result: Stripped): Promise<Compressed> => ({
-    path: await job.write("jpg", (sink) => writeStripped(sink, result)),
-  });
-  if (!fits) {
-    if (lossy && lossyBytes <= WORTHWHILE_SHARE * file.size) return save(lossy);
-    return { path: null, notes: lossy ? [] : ["coloursKept"] };
+  const isSettled = fits && drawing.orientation === 1 && quality <= profile.jpegQuality;
+  const lossy = isSettled ? null : await reencode(picture, boxOf(profile), job);
+  const result = fits
+    ? await lossyOrLossless(lossy, picture, job)
+    : takesAtMost(lossy, WORTHWHILE_SHARE * file.size);
+  if (!result || sizeOfStripped(result) >= file.size) {
+    return { path: null, notes: lossy || isSettled ? [] : ["coloursKept"] };
   }
-  const bare = await strip(picture, { profile: true, drawing: drawingToKeep(picture.header) });
-  // Only the codec can turn the pixels upright, so there it need only beat the picture as it is.
-  const winningShare = isUpright ? BEYOND_LOSSLESS_SHARE : WORTHWHILE_SHARE;
-  if (lossy && lossyBytes <= winningShare * sizeOfStripped(bare)) return save(lossy);
-  const lossless = (await optimise(bare, job)) ?? bare;
-  return save(lossy && lossyBytes <= WORTHWHILE_SHARE * sizeOfStripped(lossless) ? lossy : lossless);
+  return { path: await job.write("jpg", (sink) => writeStripped(sink, result)) };
 }
 
-/**
- * Null where the colours would not survive. Codecs disagree on a grey profile and on Exif's Adobe RGB hint, so
- * those go around the codec: it sees bare samples, and they are put back on its result.
- */
-async function reencode(picture: Picture, profile: QualityProfile, job: Job): Promise<Stripped | null> {
-  const grey = picture.header.colourModel === "grey";
-  const { orientation, isAdobeRgb } = drawingToKeep(picture.header);
-  // Every codec reads this the same way, whatever else the original holds.
-  const plain = await strip(picture, { profile: !grey, drawing: { orientation } });
-  const input = await job.write("jpg", (sink) => writeStripped(sink, plain));
-  const result = await runCodec({ input, ...boxOf(profile) }, job);
-  await job.discard(input);
+async function lossyOrLossless(lossy: Stripped | null, picture: Picture, job: Job): Promise<Stripped> {
+  const bare = await strip(picture, { profile: true, drawing: drawingToKeep(picture.header) });
+  // Only the codec can turn the pixels upright, so there it need only beat the picture as it is.
+  const share = picture.header.drawing.orientation === 1 ? BEYOND_LOSSLESS_SHARE : WORTHWHILE_SHARE;
+  const clearWinner = takesAtMost(lossy, share * sizeOfStripped(bare));
+  if (clearWinner) return clearWinner;
+  const lossless = (await optimise(bare, job)) ?? bare;
+  return takesAtMost(lossy, WORTHWHILE_SHARE * sizeOfStripped(lossless)) ?? lossless;
+}
 
-  if (grey) {
-    const bare = await strip(result, { profile: false, drawing: {} });
-    const luma =
-      (await optimise(bare, job, { grey })) ?? (result.header.colourModel === "grey" ? bare : null);
-    const original = await strip(picture, { profile: true, drawing: {} });
-    const chunks = original.kept.filter(({ kind }) => kind === "profile");
-    if (luma) return { ...luma, kept: [...luma.kept, ...chunks] };
-    return chunks.length > 0 ? null : bare;
-  }
-  if (isAdobeRgb && result.header.profile && !isSrgb(result.header.profile)) return null;
-  const bare = await strip(result, { profile: !isAdobeRgb, drawing: { isAdobeRgb } });
-  return (await optimise(bare, job)) ?? bare;
+function takesAtMost(result: Stripped | null, bytes: number): Stripped | null {
+  return result && sizeOfStripped(result) <= bytes ? result : null;
 }

@@ -6,7 +6,7 @@ import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
 import { MAX_PROFILE_CHUNKS } from "./limits";
 import { MARKER } from "./markers";
-import { estimateQuality, readQuantTables } from "./quantisation";
+import { BLOCK_SIZE, estimateQuality, readQuantTables } from "./quantisation";
 import { headerSegments, type Layout, payloadOf, readLayout, type Segment } from "./segments";
 
 /** Version, two flag words and the transform (Adobe technical note 5116, section 18). */
@@ -64,8 +64,14 @@ export async function readWholePicture(
   job: Job,
 ): Promise<Picture & { readonly end: number }> {
   const { end, ...picture } = await readPicture(source, job);
-  if (end === null) throw new Refusal("cutOff");
+  if (end === null || isStarved(picture)) throw new Refusal("cutOff");
   return { ...picture, end };
+}
+
+/** Huffman coding takes at least a bit for each block. With less, an end marker was put on a stump. */
+function isStarved({ header, segments }: Omit<Picture, "end">): boolean {
+  const codedBytes = segments.reduce((sum, { payloadEnd, end }) => sum + end - payloadEnd, 0);
+  return header.coding !== "other" && 8 * codedBytes < (header.width * header.height) / BLOCK_SIZE;
 }
 
 /** The last one counts, as in libjpeg. */

@@ -1,4 +1,4 @@
-import { hasText } from "../bytes/fields";
+import { hasText, latin1, readUint } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import { buildExif, type Drawing } from "../metadata/drawing";
 import { findGainMapXmp, ISO_VERSION_BYTES } from "./extraPictures";
@@ -10,6 +10,8 @@ import { headerSegments, payloadOf, type Segment } from "./segments";
 export const JFIF_DENSITY_BYTES = 7;
 /** Apple ends its JFIF segment with this where a multi-picture index follows. */
 const APPLE_MPF_HINT = "AMPF";
+const ADOBE_SCAN_BYTES = 5;
+const MAX_ADOBE_SCANS = 5;
 const ISO_MULTICHANNEL = 0x80;
 
 /** What stays beside the coded picture. JFIF and Adobe segments always do: they say how to read the channels. */
@@ -68,10 +70,17 @@ function trimJfif(payload: Uint8Array, hasGainMap: boolean): Uint8Array {
   return trimmed;
 }
 
-/** Some writers pad the segment with a zero or two. */
+/** Some writers pad the segment with zeros, and Photoshop goes on to list a progressive picture's scans. */
 function trimAdobe(payload: Uint8Array): Uint8Array {
-  const isPadded = payload.subarray(ADOBE_PAYLOAD_BYTES).every((byte) => byte === 0);
-  return isPadded ? payload : payload.subarray(0, ADOBE_PAYLOAD_BYTES);
+  const tail = payload.subarray(ADOBE_PAYLOAD_BYTES);
+  const scanCount = tail[3];
+  const listBytes = 1 + ADOBE_SCAN_BYTES * scanCount;
+  const isScanList =
+    scanCount <= MAX_ADOBE_SCANS &&
+    tail.length === 3 + listBytes &&
+    tail[0] === 3 &&
+    readUint(tail, 1, 2) === listBytes;
+  return isScanList || /^\0*$/.test(latin1(tail)) ? payload : payload.subarray(0, ADOBE_PAYLOAD_BYTES);
 }
 
 /** Versions, flags, two headrooms, then five fractions for each channel (ISO 21496-1, annex C.2). */

@@ -1,4 +1,4 @@
-import { latin1 } from "../bytes/fields";
+import { hasText, latin1 } from "../bytes/fields";
 import type { Category, MetadataReport } from "../format";
 import { appleHdrNote, openExif } from "./drawing";
 import { categoryOfGpsTag, categoryOfTag, TAG } from "./exifTags";
@@ -7,6 +7,7 @@ import { SLICE_BYTES } from "./limits";
 import { type Entry, entryOf, type Ifd, type Tiff, TIFF_HEADER, TYPE } from "./tiff";
 import { sortXmpSlice } from "./xmp";
 
+const CANON_OWNER_TAG = 0x0009;
 const COMMENT_ENCODING_BYTES = 8;
 /** Enough of a value to tell that it is not blank. */
 const SAMPLE_BYTES = 64;
@@ -26,6 +27,8 @@ export function sortExif(block: Uint8Array, report: MetadataReport): void {
   for (const entry of [...main.entries, ...exif.entries, ...preview.entries]) {
     if (entry.tag !== TAG.makerNote || !isOnlyAppleHdr(entry.value)) add(entry, categoryOfTag(entry.tag));
   }
+  const owner = canonOwner(tiff, main, exif);
+  if (owner) add(owner, "author");
   const ifds = [main, exif, gps, preview, tiff.subIfd(exif, TAG.interopIfd)];
   if (found.size === 0 && hasUnlinkedBytes(tiff, ifds)) found.add("xmp");
   for (const category of found) report.categories.add(category);
@@ -38,6 +41,14 @@ export function sortExif(block: Uint8Array, report: MetadataReport): void {
   if (photoshop) sortPhotoshop(photoshop, report);
   const makerNote = nested(exif, TAG.makerNote);
   if (makerNote && latin1(makerNote).includes("\xff\xd8\xff\xdb")) report.categories.add("thumbnail");
+}
+
+/** Canon's maker note is a plain directory, and the only place where many of its cameras name their owner. */
+function canonOwner(tiff: Tiff, main: Ifd, exif: Ifd): Entry | undefined {
+  const make = entryOf(main, TAG.make)?.value;
+  const makerNote = entryOf(exif, TAG.makerNote)?.value;
+  if (!make || !makerNote || !hasText(make, "Canon")) return undefined;
+  return entryOf(tiff.ifdAt(makerNote.byteOffset - tiff.bytes.byteOffset), CANON_OWNER_TAG);
 }
 
 /** Cameras fill unused fields with spaces or zeros, and write 0/0 or 0/1 for a position with no fix. */
