@@ -8,12 +8,13 @@ import { checkIntact } from "./copy";
 import { writeIndexed } from "./encode";
 import { GREY, GREY_ALPHA } from "./header";
 import { isAnimated, keptChunks, orientationIn } from "./kept";
+import { PROGRESS } from "./progress";
 import { MAX_COLOURS, quantise } from "./quantise";
 import { readResized } from "./resize";
 
 /** A picture is not altered for a gain of a few percent. */
 const LEAST_GAIN = 0.05;
-const TOLERANCES: Record<ProfileId, number> = { high: 0.7, balanced: 1.4, small: 2.4 };
+const TOLERANCES: Record<ProfileId, number> = { high: 1, balanced: 1.9, small: 3 };
 /** More than the greys that the tightest tolerance leaves. */
 const EXACT_GREYS = 128;
 /** Scaling turns black and white into greys, which cost more than it saves unless it drops most of the pixels. */
@@ -45,9 +46,17 @@ export async function compress(png: Png, profile: QualityProfile, job: Job): Pro
   const hasGreyProfile =
     (colourType === GREY || colourType === GREY_ALPHA) && chunks.some(({ type }) => type === "iCCP");
 
+  const showCounting = (fraction: number): void => {
+    job.progress = PROGRESS.decoded + (PROGRESS.counted - PROGRESS.decoded) * fraction;
+  };
   // What fits a palette stays exact, so that a result is not worn down. Grey photos and scans always fit one.
   const exactColours = isResized || colourType === GREY ? EXACT_GREYS : MAX_COLOURS;
-  const indexed = await quantise(decoded.bitmap, { exactColours, tolerance: TOLERANCES[profile.id] }, job);
+  const indexed = await quantise(
+    decoded.bitmap,
+    { exactColours, tolerance: TOLERANCES[profile.id] },
+    job,
+    showCounting,
+  );
   const maxBytes = png.file.size * (1 - LEAST_GAIN);
   return { path: await writeIndexed(indexed, { chunks, lateChunks, hasGreyProfile, maxBytes }, job) };
 }

@@ -10,6 +10,7 @@ const BITS_IN_TURN = [0x01010000, 0x000001, 0x000100];
 
 export interface Tally {
   readonly pixel: number;
+  readonly isFlat: boolean;
   count: number;
 }
 
@@ -41,7 +42,8 @@ export class Histogram {
   private addFlat(pixel: number, count: number): void {
     const tally = this.flats.get(pixel);
     if (tally) tally.count += count;
-    else if (pixel === 0 || this.flats.size < MAX_FLAT_COLOURS) this.flats.set(pixel, { pixel, count });
+    else if (pixel === 0 || this.flats.size < MAX_FLAT_COLOURS)
+      this.flats.set(pixel, { pixel, count, isFlat: true });
     else this.addToCell(pixel, count);
   }
 
@@ -49,7 +51,7 @@ export class Histogram {
     const key = pixel >> 24 === -1 ? (pixel & this.mask) | OPAQUE : pixel & this.mask;
     const tally = this.cells.get(key);
     if (tally) tally.count += count;
-    else this.cells.set(key, { pixel, count });
+    else this.cells.set(key, { pixel, count, isFlat: false });
   }
 
   private coarsen(): void {

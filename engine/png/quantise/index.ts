@@ -1,6 +1,5 @@
 import type { Job } from "../../job";
 import type { Bitmap } from "../bitmap";
-import { PROGRESS } from "../progress";
 import { Histogram } from "./histogram";
 import { choosePalette } from "./palette";
 import { type RowMapper, rowMapper } from "./remap";
@@ -22,12 +21,17 @@ export interface IndexedPicture {
   readonly nextRow: RowMapper;
 }
 
-export async function quantise(bitmap: Bitmap, fidelity: Fidelity, job: Job): Promise<IndexedPicture> {
+export async function quantise(
+  bitmap: Bitmap,
+  fidelity: Fidelity,
+  job: Job,
+  onProgress?: (fraction: number) => void,
+): Promise<IndexedPicture> {
   const { width, height, pixels } = bitmap;
   const histogram = new Histogram();
   for (let y = 0; y < height; y++) {
     histogram.addRow(pixels, y * width, (y + 1) * width);
-    job.progress = PROGRESS.decoded + ((PROGRESS.counted - PROGRESS.decoded) * y) / height;
+    onProgress?.(y / height);
     if (job.isDue()) await job.checkpoint();
   }
   const tallies = histogram.tallies();

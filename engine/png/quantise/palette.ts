@@ -16,6 +16,10 @@ import { searchIn } from "./nearest";
 const AXES = ["red", "green", "blue", "alpha"] as const;
 /** Below 1, so that a large area cannot starve a small one of colours. */
 const COUNT_POWER = 0.9;
+/** Backgrounds are kept exactly. Counted in full, they would hand their allowance to one small photo. */
+const FLAT_ALLOWANCE = 0.01;
+/** In a grey picture all of the error is in brightness, where it shows most. */
+const GREY_STRICTNESS = 0.7;
 
 interface Sample extends Point {
   /** Premultiplied. */
@@ -41,21 +45,18 @@ export async function choosePalette(
 ): Promise<number[]> {
   const opaque: Sample[] = [];
   const translucent: Sample[] = [];
+  let allowance = 0;
   for (const tally of tallies) {
     const pixel = premultiplied(tally.pixel);
     const { red, green, blue, alpha } = pointOf(pixel);
-    (alpha === 255 ? opaque : translucent).push({
-      red,
-      green,
-      blue,
-      alpha,
-      pixel,
-      weight: tally.count ** COUNT_POWER,
-    });
+    const weight = tally.count ** COUNT_POWER;
+    (alpha === 255 ? opaque : translucent).push({ red, green, blue, alpha, pixel, weight });
+    allowance += tally.isFlat ? weight * FLAT_ALLOWANCE : weight;
     if (job.isDue()) await job.checkpoint();
   }
   const clusters = await clustersOf([opaque, translucent], job);
-  const allowedError = clusters.reduce((sum, { weight }) => sum + weight, 0) * ONE_LEVEL * tolerance ** 2;
+  const isGrey = opaque.every(({ red, green, blue }) => red === green && green === blue);
+  const allowedError = allowance * ONE_LEVEL * (isGrey ? tolerance * GREY_STRICTNESS : tolerance) ** 2;
   while (clusters.length < maxColours && clusters.reduce((sum, { error }) => sum + error, 0) > allowedError) {
     const worst = clusters.reduce((first, second) => (second.error > first.error ? second : first));
     clusters.splice(clusters.indexOf(worst), 1, ...(await clustersOf(halves(worst), job)));

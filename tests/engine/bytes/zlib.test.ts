@@ -1,6 +1,6 @@
 import { constants, deflateSync, inflateSync } from "node:zlib";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MemorySink } from "@/engine/bytes/sinks";
 import { memorySource } from "@/engine/bytes/sources";

@@ -1,6 +1,6 @@
 import { inflateSync } from "node:zlib";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 import sharp from "sharp";
 
 import { clean } from "@/tests/support/engine";

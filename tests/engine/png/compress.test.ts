@@ -82,6 +82,15 @@ test("a flat background and a tiny badge beside a photo keep their exact colours
   for (let y = 3; y < 90; y++) for (let x = 60; x < 120; x += 7) expect(at(x, y)).toEqual([250, 249, 247]);
 });
 
+test("a small photo on a large background gets as many colours as it would alone", async () => {
+  const pixel = (x, y) => (x < 40 && y < 40 ? photo(x, y) : [255, 255, 255]);
+  const paletteBytes = async (side) => {
+    const { output } = await compress(buildPng({ width: side, height: side, pixel }), { profile: "small" });
+    return dataIn(output, "PLTE").length;
+  };
+  expect(await paletteBytes(300)).toBeGreaterThan(0.7 * (await paletteBytes(40)));
+});
+
 test("a gradient that must share the palette with a photo shows no bands", async () => {
   const pixel = (x, y) =>
     y < 64

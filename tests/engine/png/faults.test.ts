@@ -1,6 +1,6 @@
 import { deflateSync } from "node:zlib";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MAX_CHUNKS, MAX_PROFILE_BYTES } from "@/engine/png/limits";
 import { clean, compress } from "@/tests/support/engine";
