@@ -1,3 +1,5 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { deflateSync } from "node:zlib";
 
 import * as fc from "fast-check";
@@ -90,4 +92,15 @@ test("changed chunks under fresh CRCs end in a result or a reason", async () => 
     }),
     { seed: 5, numRuns: 80 },
   );
+});
+
+test.each([
+  ["is cut off", buildPng().subarray(0, 100)],
+  ["was not scaled", buildPng({ width: 2600, height: 1 })],
+])("a codec whose file %s takes the blame", async (_, written) => {
+  const adapt = (host, sandbox) => {
+    const convert = async (_conversion, output) => writeFileSync(join(sandbox, output), written);
+    return { ...host, codec: { writesHeic: false, convert } };
+  };
+  expect((await compress(buildPng({ width: 2600, height: 1 }), { adapt })).reason).toBe("codecFailed");
 });
