@@ -53,10 +53,10 @@ function cleaningPlan(doc: PdfDocument, findings?: Findings): WalkPlan {
     trailer: dictOf({ Root: doc.trailer.get(nameOf("Root")) }),
     // Pictures that differ only in their metadata would merge on a second cleaning, which must change nothing.
     mergesCopies: false,
-    editText(text, ref) {
+    editText(text, number) {
       for (const [note, sign] of findings ? SIGNS_OF_NOTES : [])
         if (sign.test(text)) findings?.report.notes.add(note);
-      return remover.editText(text, ref);
+      return remover.editText(text, number);
     },
     async editStream(stream, key) {
       if (stream.dict.get(nameOf("Type")) === nameOf("Metadata")) {
@@ -64,16 +64,18 @@ function cleaningPlan(doc: PdfDocument, findings?: Findings): WalkPlan {
         return "omit";
       }
       await remover.editStreamDict(stream.dict);
-      return stripPictures(doc, stream, key, { keepsProfile: true, report: findings?.report }).catch(
-        asUnsafeToClean,
-      );
+      const options = { keepsProfile: true, report: findings?.report };
+      return stripPictures(doc, stream, key, options).catch((error: unknown) => {
+        if (!isUnreadablePicture(error)) throw error;
+        // It may hide anything, though the PDF around it is whole.
+        if (!findings) throw new Refusal("unsupportedStructure", "a picture inside cannot be read");
+        findings.report.categories.add("xmp");
+        return null;
+      });
     },
   };
 }
 
-/** A picture that cannot be read may hide anything, though the PDF around it is whole. */
-function asUnsafeToClean(error: unknown): never {
-  const isPictureBroken =
-    error instanceof Refusal && (error.reason === "damaged" || error.reason === "cutOff");
-  throw isPictureBroken ? new Refusal("unsupportedStructure", `a picture inside: ${error.message}`) : error;
+function isUnreadablePicture(error: unknown): boolean {
+  return error instanceof Refusal && ["damaged", "cutOff", "unsupportedStructure"].includes(error.reason);
 }

@@ -1,11 +1,11 @@
-import { PDFRef } from "pdf-lib";
+import type { PDFRef } from "pdf-lib";
 
 import { latin1 } from "../bytes/fields";
 import type { Job } from "../job";
 import type { Source } from "../ports";
 import type { PdfDocument } from "./document";
 import { nameOf, type StoredObject } from "./objects";
-import { formatValue } from "./syntax/format";
+import { formatStreamDict } from "./syntax/format";
 import { replaceReferences } from "./syntax/references";
 
 /** Objects that mean the same wherever they stand: fonts and their parts, graphics states, colour spaces. */
@@ -18,14 +18,14 @@ const SAMPLE_BYTES = 24;
 const COMPARE_BYTES = 128 * 1024;
 
 interface Original {
-  readonly ref: PDFRef;
+  readonly number: number;
   readonly data?: Source;
 }
 
 /** Finds objects that are exact copies of one met earlier, down through what they refer to. */
 export class Copies {
   private readonly doc: PdfDocument;
-  private readonly firsts = new Map<PDFRef, PDFRef>();
+  private readonly firsts = new Map<number, number>();
   private readonly originals = new Map<string, Original>();
   private keyBytes = 0;
 
@@ -34,25 +34,29 @@ export class Copies {
   }
 
   /** The first object met that is the same as this one; often itself. The answer never changes. */
-  async firstOf(ref: PDFRef, depth = 0): Promise<PDFRef> {
-    const known = this.firsts.get(ref);
-    if (known || depth > MOST_DEPTH) return known ?? ref;
-    const { doc } = this;
+  async firstOf(ref: PDFRef): Promise<PDFRef> {
+    const isThere = this.doc.generationOf(ref.objectNumber) === ref.generationNumber;
+    return isThere ? this.doc.refTo(await this.firstNumberOf(ref.objectNumber)) : ref;
+  }
+
+  async firstNumberOf(number: number, depth = 0): Promise<number> {
+    const known = this.firsts.get(number);
+    if (known || depth > MOST_DEPTH) return known ?? number;
     // Set first, so that a loop of references ends here.
-    this.firsts.set(ref, ref);
-    const object = doc.has(ref.objectNumber, ref.generationNumber) && (await doc.read(ref.objectNumber));
-    if (!object || !this.isShareable(object)) return ref;
+    this.firsts.set(number, number);
+    const object = await this.doc.read(number);
+    if (!object || !this.isShareable(object)) return number;
 
     const data = object.stream?.data;
     const key = await this.keyOf(object, depth);
     const original = this.originals.get(key);
     if (!original) {
-      if ((this.keyBytes += key.length) < MOST_KEY_BYTES) this.originals.set(key, { ref, data });
-      return ref;
+      if ((this.keyBytes += key.length) < MOST_KEY_BYTES) this.originals.set(key, { number, data });
+      return number;
     }
-    if (data && original.data && !(await areEqual(data, original.data, doc.job))) return ref;
-    this.firsts.set(ref, original.ref);
-    return original.ref;
+    if (data && original.data && !(await areEqual(data, original.data, this.doc.job))) return number;
+    this.firsts.set(number, original.number);
+    return original.number;
   }
 
   private isShareable({ text, stream }: StoredObject): boolean {
@@ -64,13 +68,14 @@ export class Copies {
 
   /** Equal for equal objects. For streams it only picks the candidate, whose every byte is then compared. */
   private async keyOf({ text, stream }: StoredObject, depth: number): Promise<string> {
-    const dict = stream?.dict.clone();
-    dict?.delete(nameOf("Length"));
+    const { doc } = this;
     const key = await replaceReferences(
-      dict ? formatValue(dict) : text,
-      this.doc.job,
-      async ({ number, generation }) =>
-        (await this.firstOf(PDFRef.of(number, generation), depth + 1)).toString(),
+      stream ? formatStreamDict(stream.dict) : text,
+      doc.job,
+      async (reference) =>
+        doc.generationOf(reference.number) === reference.generation
+          ? `${await this.firstNumberOf(reference.number, depth + 1)} R`
+          : "null",
     );
     if (!stream) return key;
     const { data } = stream;
@@ -83,8 +88,19 @@ export class Copies {
 async function areEqual(one: Source, other: Source, job: Job): Promise<boolean> {
   for (let offset = 0; offset < one.size; offset += COMPARE_BYTES) {
     await job.checkpoint();
-    if (latin1(await one.read(offset, COMPARE_BYTES)) !== latin1(await other.read(offset, COMPARE_BYTES)))
+    if (!areSameBytes(await one.read(offset, COMPARE_BYTES), await other.read(offset, COMPARE_BYTES)))
       return false;
   }
+  return true;
+}
+
+/** Four bytes at a time, on aligned copies. */
+function areSameBytes(one: Uint8Array, other: Uint8Array): boolean {
+  const [words, otherWords] = [one, other].map((bytes) => {
+    const aligned = new Int32Array(Math.ceil(bytes.length / 4));
+    new Uint8Array(aligned.buffer).set(bytes);
+    return aligned;
+  });
+  for (let i = 0, end = words.length; i < end; i++) if (words[i] !== otherWords[i]) return false;
   return true;
 }

@@ -73,11 +73,14 @@ export class PdfDocument extends Values {
     );
   }
 
-  /** A reference to an object that is free, or of another generation, means null (ISO 32000-1, 7.3.10). */
-  has(number: number, generation: number): boolean {
-    const { entries } = this.xref;
-    if (number < entries.size) return entries.find(number)?.generation === generation;
-    return generation === ADDED_GENERATION && number - entries.size < this.added.length;
+  /** Undefined for a free object. A reference with any other generation means null (ISO 32000-1, 7.3.10). */
+  generationOf(number: number): number | undefined {
+    if (!this.isAdded(number)) return this.xref.entries.find(number)?.generation;
+    return this.added[number - this.xref.entries.size] && ADDED_GENERATION;
+  }
+
+  refTo(number: number): PDFRef {
+    return PDFRef.of(number, this.generationOf(number));
   }
 
   async read(number: number): Promise<StoredObject | undefined> {
@@ -91,7 +94,7 @@ export class PdfDocument extends Values {
   override async resolve(object: PDFObject | undefined): Promise<PdfValue | undefined> {
     let value = object;
     for (let hops = 0; value instanceof PDFRef; hops++) {
-      const isThere = hops < MOST_HOPS && this.has(value.objectNumber, value.generationNumber);
+      const isThere = hops < MOST_HOPS && this.generationOf(value.objectNumber) === value.generationNumber;
       const stored = isThere ? await this.read(value.objectNumber) : undefined;
       if (stored?.stream) return new PdfStream(value, stored.stream);
       value = stored && (await parseValue(stored.text, this.job));
@@ -104,8 +107,8 @@ export class PdfDocument extends Values {
     return PDFRef.of(this.xref.entries.size + this.added.push(value) - 1, ADDED_GENERATION);
   }
 
-  isAdded(ref: PDFRef): boolean {
-    return ref.objectNumber >= this.xref.entries.size;
+  isAdded(number: number): boolean {
+    return number >= this.xref.entries.size;
   }
 
   private async withCatalog(): Promise<PdfDocument> {

@@ -1,8 +1,9 @@
 import { decodePDFRawStream, PDFDict, PDFNull, type PDFObject, PDFRawStream } from "pdf-lib";
 
-import { hasText } from "../bytes/fields";
+import { hasText, latin1 } from "../bytes/fields";
+import { joinedSource } from "../bytes/joinedSource";
 import { MemorySink } from "../bytes/sinks";
-import { copyInto, memorySource } from "../bytes/sources";
+import { copyInto, memorySource, subSource } from "../bytes/sources";
 import { inflateInto } from "../bytes/zlib";
 import { Refusal } from "../outcomes";
 import type { Sink, Source } from "../ports";
@@ -23,6 +24,7 @@ const FULL_NAMES = new Map([
 ]);
 const IMAGE_CODECS = new Set(["DCTDecode", "JPXDecode", "CCITTFaxDecode", "JBIG2Decode"]);
 const KNOWN_FILTERS = new Set([...FULL_NAMES.values(), ...IMAGE_CODECS, "Crypt"]);
+const EMPTY_LAST_BLOCK = Uint8Array.of(3, 0);
 const DECODE_STEP_BYTES = 16 * 1024;
 
 export interface Filter {
@@ -155,11 +157,19 @@ async function applyFilters(
   }
   if (data.size === 0) return;
   const predicts = filter.name === "FlateDecode" || filter.name === "LZWDecode";
-  await withPredictorUndone(sink, values, predicts ? filter.parms : undefined, (target, overhead) =>
+  await withPredictorUndone(sink, values, predicts ? filter.parms : undefined, async (target, overhead) =>
     filter.name === "FlateDecode"
-      ? inflateInto(target, data, maxBytes * overhead, values.job)
+      ? inflateInto(target, await withLastBlock(data), maxBytes * overhead, values.job)
       : decodeRareFilter(target, values, data, filter, maxBytes * overhead),
   );
+}
+
+/** Some producers flush the deflater and never finish it. */
+async function withLastBlock(data: Source): Promise<Source> {
+  const tail = latin1(await data.read(Math.max(0, data.size - 6), 6));
+  const flush = /\0\0\xff\xff([\r\n]*)$/.exec(tail);
+  if (!flush) return data;
+  return joinedSource([subSource(data, 0, data.size - flush[1].length), memorySource(EMPTY_LAST_BLOCK)]);
 }
 
 /** LZW, run-length and the two ASCII filters. pdf-lib's decoders hold both their input and their output. */

@@ -1,10 +1,10 @@
-import { type PDFDict, PDFRef } from "pdf-lib";
+import type { PDFDict } from "pdf-lib";
 
 import type { PdfDocument } from "./document";
 import { filtersOf } from "./filters";
-import { nameOf, PdfStream, type StreamContent } from "./objects";
+import { PdfStream, type StreamContent } from "./objects";
 import { type Layout, Output } from "./output";
-import { formatValue } from "./syntax/format";
+import { formatStreamDict, formatValue } from "./syntax/format";
 import { keyBefore, type Reference, replaceReferences } from "./syntax/references";
 
 export interface Replacement extends StreamContent {
@@ -20,13 +20,13 @@ export interface WalkPlan {
   readonly trailer: PDFDict;
   readonly mergesCopies: boolean;
   /** Gives the text to write for an object that is not a stream. */
-  editText(text: string, ref: PDFRef): Promise<string> | string;
+  editText(text: string, number: number): Promise<string> | string;
   readonly editStream: StreamHook;
   readonly onProgress?: (fraction: number) => void;
 }
 
 interface Reached {
-  readonly ref: PDFRef;
+  readonly number: number;
   readonly key: string;
   readonly newNumber: number;
 }
@@ -45,23 +45,24 @@ export function rewrite(doc: PdfDocument, plan: WalkPlan, layout: Layout): Promi
  * Objects are renumbered in the order reached, which depends on their content alone. Gives the renumbered trailer.
  */
 export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): Promise<string> {
-  const newNumbers = new Map<PDFRef, number>();
+  // By object number: pdf-lib would keep a `PDFRef` for each object for as long as the app runs.
+  const newNumbers = new Map<number, number>();
   let reached: Reached[] = [];
   let key = "";
-  const numberOf = (ref: PDFRef): string => {
-    let newNumber = newNumbers.get(ref);
+  const renumber = (number: number): string => {
+    let newNumber = newNumbers.get(number);
     if (newNumber === undefined) {
-      newNumbers.set(ref, (newNumber = output?.newNumber() ?? 0));
-      reached.push({ ref, key, newNumber });
+      newNumbers.set(number, (newNumber = output?.newNumber() ?? 0));
+      reached.push({ number, key, newNumber });
     }
     return `${newNumber} 0 R`;
   };
   const follow = (reference: Reference): string | Promise<string> => {
-    const ref = PDFRef.of(reference.number, reference.generation);
+    const { number, generation } = reference;
     key = keyBefore(reference) ?? key;
-    if (newNumbers.has(ref)) return numberOf(ref);
-    if (!doc.has(reference.number, reference.generation)) return "null";
-    return plan.mergesCopies ? doc.copies.firstOf(ref).then(numberOf) : numberOf(ref);
+    if (doc.generationOf(number) !== generation) return "null";
+    if (!plan.mergesCopies || newNumbers.has(number)) return renumber(number);
+    return doc.copies.firstNumberOf(number).then(renumber);
   };
 
   let bytesDone = 0;
@@ -69,10 +70,16 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
   while (reached.length > 0) {
     const level = reached;
     reached = [];
-    for (const { ref, newNumber, key: firstKey } of level) {
-      const { text = "null", stream } = (await doc.read(ref.objectNumber)) ?? {};
-      const edited = stream ? await editStream(doc, plan, new PdfStream(ref, stream), firstKey) : undefined;
-      const newText = edited ? textOf(edited) : stream ? "null" : await plan.editText(text, ref);
+    for (const { number, newNumber, key: firstKey } of level) {
+      const { text = "null", stream } = (await doc.read(number)) ?? {};
+      const edited = stream
+        ? await editStream(doc, plan, new PdfStream(doc.refTo(number), stream), firstKey)
+        : undefined;
+      const newText = edited
+        ? formatStreamDict(edited.dict)
+        : stream
+          ? "null"
+          : await plan.editText(text, number);
       key = firstKey;
       const renumbered = await replaceReferences(newText, doc.job, follow);
       await output?.write(newNumber, renumbered, edited?.data);
@@ -93,10 +100,4 @@ async function editStream(
   await filtersOf(doc, stream);
   const edited = await plan.editStream(stream, key);
   return edited === "omit" ? undefined : (edited ?? stream);
-}
-
-function textOf({ dict }: StreamContent): string {
-  const copy = dict.clone();
-  copy.delete(nameOf("Length"));
-  return formatValue(copy);
 }

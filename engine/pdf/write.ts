@@ -37,7 +37,7 @@ export async function writeCompressed(
   const plan: WalkPlan = {
     trailer: dictOf({ Root, Info, ID }),
     mergesCopies: true,
-    editText: (text, ref) => remover.editText(text, ref),
+    editText: (text, number) => remover.editText(text, number),
     editStream,
     onProgress,
   };
@@ -65,8 +65,8 @@ export async function writePage(doc: PdfDocument, index: number, hook?: StreamHo
   const plan: WalkPlan = {
     trailer: await onePageTrailer(doc, index),
     mergesCopies: true,
-    editText: (text, ref) =>
-      !doc.isAdded(ref) && OTHER_PAGES.test(text) ? "null" : remover.editText(text, ref),
+    editText: (text, number) =>
+      !doc.isAdded(number) && OTHER_PAGES.test(text) ? "null" : remover.editText(text, number),
     async editStream(stream, key) {
       await remover.editStreamDict(stream.dict);
       return hook ? hook(stream, key) : null;

@@ -1,4 +1,4 @@
-import { deflateSync } from "node:zlib";
+import { deflateSync, inflateSync } from "node:zlib";
 
 export { readPdf, renderPage } from "./pdfium";
 
@@ -138,4 +138,18 @@ export function signedPdf(signature = SIGNATURE) {
     catalog: "/AcroForm << /Fields [4 0 R] /SigFlags 3 >>",
     objects: { 4: field, 5: signature },
   });
+}
+
+/** The file as text, followed by every stream that inflates: where to look for something that must be gone. */
+export function searchableText(bytes) {
+  const file = Buffer.from(bytes);
+  const text = file.toString("latin1");
+  const inflated = [...text.matchAll(/(?<!end)stream\r?\n/g)].map((match) => {
+    try {
+      return inflateSync(file.subarray(match.index + match[0].length)).toString("latin1");
+    } catch {
+      return "";
+    }
+  });
+  return [text, ...inflated].join("\n");
 }

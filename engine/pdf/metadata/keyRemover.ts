@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, type PDFObject, type PDFRef } from "pdf-lib";
+import { PDFArray, PDFDict, type PDFObject, PDFRef } from "pdf-lib";
 
 import type { Category } from "../../format";
 import type { PdfDocument } from "../document";
@@ -34,17 +34,20 @@ export class KeyRemover {
   }
 
   /** Gives the same text where there is nothing to remove. */
-  editText(text: string, ref: PDFRef): Promise<string> | string {
-    return (this.removesAll ? MAY_BE_PRIVATE : MAY_BE_BULKY).test(text) ? this.parseAndEdit(text, ref) : text;
+  editText(text: string, number: number): Promise<string> | string {
+    return (this.removesAll ? MAY_BE_PRIVATE : MAY_BE_BULKY).test(text)
+      ? this.parseAndEdit(text, number)
+      : text;
   }
 
   async editStreamDict(dict: PDFDict): Promise<void> {
     await this.editDict(dict, "typed");
   }
 
-  private async parseAndEdit(text: string, ref: PDFRef): Promise<string> {
+  private async parseAndEdit(text: string, number: number): Promise<string> {
     const value = await parseValue(text, this.doc.job);
-    const isCatalog = value instanceof PDFDict && ref === this.doc.trailer.get(nameOf("Root"));
+    const root = this.doc.trailer.get(nameOf("Root"));
+    const isCatalog = value instanceof PDFDict && root instanceof PDFRef && root.objectNumber === number;
     return (await (isCatalog ? this.editDict(value, "catalog") : this.editValue(value)))
       ? formatValue(value)
       : text;

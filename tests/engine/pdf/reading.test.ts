@@ -1,8 +1,143 @@
-import { compress } from "@/tests/support/engine";
-import { readPdf, renderPage, textPdf } from "@/tests/support/pdf";
-test.each(["table", "stream", "hybrid"])("%s", async (xref) => {
-  const pdf = textPdf(3, { xref });
-  const r = await compress(pdf);
-  expect((await readPdf(r.output)).texts).toEqual(["Page 1", "Page 2", "Page 3"]);
-  expect((await renderPage(pdf, 1)).data.some((b) => b < 100)).toBe(true);
+import { constants, deflateSync } from "node:zlib";
+
+import { clean, compress } from "@/tests/support/engine";
+import {
+  buildPdf,
+  bytesOf,
+  pageObjects,
+  pagePdf,
+  readPdf,
+  SIGNATURE,
+  signedPdf,
+  stream,
+  textContent,
+  textPdf,
+} from "@/tests/support/pdf";
+
+import { edited, factsOf, rewritten } from "./support";
+
+const textsOf = async (bytes) => (await readPdf(await rewritten(bytes))).texts;
+const TWO_PAGES = ["Page 1", "Page 2"];
+
+describe.each(["table", "stream", "hybrid"])("a cross-reference %s", (xref) => {
+  test("leads to every page", async () => {
+    expect(await textsOf(textPdf(2, { xref }))).toEqual(TWO_PAGES);
+  });
+
+  test("gives way to a later revision", async () => {
+    const update = { 103: stream("", textContent("Changed")), 3: pageObjects()[3] };
+    expect(await textsOf(buildPdf(update, { xref, base: textPdf(2, { xref }) }))).toEqual([
+      "Page 1",
+      "Changed",
+    ]);
+  });
+
+  test("does not bring a deleted object back", async () => {
+    expect(await textsOf(buildPdf({ 103: null }, { xref, base: textPdf(2, { xref }) }))).toEqual([
+      "Page 1",
+      "",
+    ]);
+  });
+
+  test("with an /Encrypt entry is rejected, though the file would open without a password", async () => {
+    const pdf = textPdf(1, { xref, trailer: "/Encrypt << /Filter /Standard /V 1 /R 2 /P -44 >>" });
+    expect(await compress(pdf)).toMatchObject({ status: "rejected", reason: "encrypted", isEncrypted: true });
+  });
+
+  test("does not hide an XFA form", async () => {
+    const objects = { 4: "<< /Fields [] /XF#41 [(template) 5 0 R] >>", 5: stream("", "<template/>") };
+    const pdf = textPdf(1, { xref, catalog: "/AcroForm 4 0 R", objects });
+    expect(await compress(pdf)).toMatchObject({ status: "skipped", reason: "xfaForm", output: null });
+  });
+});
+
+const plain = textPdf(2);
+const withContent = (entries, data = textContent("Page 1"), objects = {}) =>
+  pagePdf([{ content: stream(entries, data) }, {}], { objects });
+
+test.each([
+  ["bytes before the header", Buffer.concat([bytesOf("HTTP/1.1 200 OK\r\n\r\n"), plain])],
+  ["padding after the end", Buffer.concat([plain, Buffer.alloc(70_000)])],
+  ["no %%EOF", edited(plain, "%%EOF\n", "")],
+  ["CR-only line ends", textPdf(2, { eol: "\r" })],
+  ["CR LF line ends", textPdf(2, { eol: "\r\n" })],
+  ["19-byte table entries", edited(plain, / ([nf]) \n/g, " $1\n")],
+  ["21-byte table entries", edited(plain, / ([nf]) \n/g, " $1 \r\n")],
+  ["unused objects listed at offset 0", edited(plain, /65535 f/g, "00000 n")],
+  ["a /Size that is too small", edited(plain, /\/Size \d+/, "/Size 3")],
+  ["a /Prev of 0", textPdf(2, { trailer: "/Prev 0" })],
+  ["a missing endobj", edited(plain, "endobj", "      ")],
+  ["a /Length that is too short", withContent("/Length 5")],
+  ["a /Length past the end", withContent("/Length 99999999")],
+  [
+    "an indirect /Length",
+    withContent("/Length 4 0 R", undefined, { 4: String(textContent("Page 1").length) }),
+  ],
+  ["a /Length that refers to its own stream", withContent("/Length 101 0 R")],
+  ["the word endstream inside a stream", withContent("", `% endstream endobj\n${textContent("Page 1")}`)],
+  ["a malformed number in a page", pagePdf([{ entries: "/PieceInfo << >> /Dur --1.2.3" }, {}])],
+])("a file with %s is read", async (_, pdf) => {
+  expect(await textsOf(pdf)).toEqual(TWO_PAGES);
+});
+
+test("a cross-reference stream whose deflater was flushed but not finished is read", async () => {
+  const entry = Buffer.of(1, plain.length >> 8, plain.length);
+  const data = deflateSync(entry, { finishFlush: constants.Z_SYNC_FLUSH });
+  const previous = /startxref\n(\d+)/.exec(plain.toString("latin1"))[1];
+  const dict = `/Type /XRef /W [1 2 0] /Index [104 1] /Size 105 /Root 1 0 R /Prev ${previous} /Filter /FlateDecode`;
+  const update = `104 0 obj << ${dict} /Length ${data.length} >> stream\n${data.toString("latin1")}\nendstream endobj\n`;
+  const pdf = Buffer.concat([plain, bytesOf(`${update}startxref\n${plain.length}\n%%EOF`)]);
+  expect(await textsOf(pdf)).toEqual(TWO_PAGES);
+});
+
+const updated = buildPdf({ 103: stream("", textContent("Changed")) }, { base: plain });
+
+test.each([
+  ["no table", "brokenXref", edited(plain, /xref\n0 [^]*/, "")],
+  ["a startxref that points nowhere", "brokenXref", edited(plain, /startxref\n\d+/, "startxref\n20")],
+  ["shifted objects", "brokenXref", edited(plain, "1 0 obj", "        1 0 obj")],
+  ["a table that starts at 1", "brokenXref", edited(plain, "xref\n0 ", "xref\n1 ")],
+  ["a false entry for a page's content", "brokenXref", edited(plain, "103 0 obj", "107 0 obj")],
+  [
+    "a false entry for an unused object",
+    "brokenXref",
+    edited(textPdf(1, { objects: { 4: "1" } }), "4 0 obj", "5 0 obj"),
+  ],
+  ["its second half missing", "cutOff", plain.subarray(0, plain.length / 2)],
+  ["its last revision cut short", "cutOff", updated.subarray(0, plain.length + 40)],
+  ["an unknown filter", "unknownFilter", withContent("/Filter [/ASCIIHexDecode /BrotliDecode]")],
+  ["a page missing from its tree", "damaged", buildPdf({ 102: null }, { base: plain })],
+  ["a wrong /Length on a stream that holds a PDF", "damaged", withContent("/Length 3", plain)],
+])("a file with %s gives the reason %s in both modes", async (_, reason, pdf) => {
+  expect(await compress(pdf)).toMatchObject({ reason, output: null });
+  expect(await clean(pdf)).toMatchObject({ reason, output: null });
+});
+
+describe("signatures", () => {
+  const nested = { 4: "<< /T (group) /Kids [5 0 R 4 0 R] >>", 5: `<< /T (a) /FT /Sig /V ${SIGNATURE} >>` };
+  test.each([
+    ["a signed field", signedPdf()],
+    ["a document timestamp", signedPdf(SIGNATURE.replace("/Sig", "/DocTimeStamp"))],
+    [
+      "a field below another",
+      textPdf(1, { catalog: "/AcroForm << /Fields [4 0 R] >>", objects: nested, xref: "stream" }),
+    ],
+    ["a certification", textPdf(1, { catalog: "/Perms << /DocMDP 4 0 R >>", objects: { 4: SIGNATURE } })],
+    ["usage rights", textPdf(1, { catalog: `/Perms << /UR3 ${SIGNATURE} >>` })],
+  ])("%s counts as signed", async (_, pdf) => {
+    expect(await factsOf(pdf)).toEqual({ pageCount: 1, isSigned: true });
+  });
+
+  test("an empty signature field does not", async () => {
+    expect(await factsOf(signedPdf(null))).toEqual({ pageCount: 1, isSigned: false });
+  });
+
+  test("a signed file is not rewritten without a confirmation", async () => {
+    const row = await clean(signedPdf(), { signedConfirmed: false });
+    expect(row).toMatchObject({ status: "skipped", reason: "signedUnconfirmed", output: null });
+  });
+});
+
+test("a short document's pages are counted, whatever its /Count says", async () => {
+  expect((await factsOf(edited(plain, "/Count 2", "/Count 7"))).pageCount).toBe(2);
 });
