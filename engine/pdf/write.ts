@@ -1,5 +1,6 @@
 import type { PdfDocument } from "./document";
 import { filtersOf } from "./filters";
+import { trimFont } from "./fontTables";
 import { unlessRefused } from "./images/optional";
 import { refuseXfa } from "./inspect";
 import { KeyRemover } from "./metadata/keyRemover";
@@ -31,7 +32,11 @@ export async function writeCompressed(
     await remover.editStreamDict((replacement ?? stream).dict);
     // The archive and print standards want XMP readable without a PDF parser.
     if (replacement || (standard && isXmp(stream))) return replacement;
-    return shrinkLosslessly(doc, stream, key, repacker);
+    const trimmed = key === "FontFile2" ? await trimFont(doc, stream) : null;
+    const repacked = trimmed && (await repacker.repack(trimmed));
+    if (repacked && repacked.data.size < stream.data.size) return repacked;
+    await repacked?.release?.();
+    return stripAndRepack(doc, stream, key, repacker);
   };
   const [Root, Info, ID] = ["Root", "Info", "ID"].map((key) => doc.trailer.get(nameOf(key)));
   const plan: WalkPlan = {
@@ -46,7 +51,7 @@ export async function writeCompressed(
   return path;
 }
 
-async function shrinkLosslessly(
+async function stripAndRepack(
   doc: PdfDocument,
   stream: PdfStream,
   key: string,

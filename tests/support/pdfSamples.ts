@@ -133,6 +133,10 @@ export const HIDING_PLACES = {
     "author",
     (secret, add) => ({ annotation: add(comment(`/T ${add(`(${secret})`)}`)) }),
   ],
+  "the author of a comment that has no place": [
+    "author",
+    (secret, add) => ({ annotation: add(`<< /Type /Annot /Subtype ${add("/Ink")} /T (${secret}) >>`) }),
+  ],
   "a direct comment's dates": [
     "dates",
     (secret) => ({ annotation: comment(`/M (${secret}) /CreationDate (${secret})`) }),

@@ -21,6 +21,7 @@ const OTHER_FILTER = /\/(?:Fl|LZW|RL|FlateDecode|LZWDecode|RunLengthDecode)\b/;
 const LENGTH_ENTRY = /\/(?:L|Length)\s+\d+/;
 const GREATER_THAN = 0x3e;
 
+/** Gives the same source where there is nothing to change. */
 type Strip = (jpeg: Source) => Promise<Source>;
 
 /** Decoded page content with each inline JPEG (ISO 32000-1, 8.9.7) passed through `strip`; null if none changed. */
@@ -100,7 +101,7 @@ async function replaceImage(
     jpeg = subSource(jpeg, 0, dataBytes);
   }
   const bare = await strip(jpeg);
-  if (bare.size === jpeg.size) return null;
+  if (bare === jpeg) return null;
   const data = asciiFilter ? await inHex(bare, doc) : bare;
   const newDict = dictText.replace(ASCII_FILTER, "/AHx").replace(LENGTH_ENTRY, `/L ${data.size}`);
   return { written: joinedSource([memorySource(latin1Bytes(newDict)), data]), dataBytes };

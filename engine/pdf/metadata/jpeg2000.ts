@@ -1,8 +1,8 @@
-import { hasText, readUint } from "../../bytes/fields";
+import { hasText, latin1, readUint } from "../../bytes/fields";
 import { joinedSource } from "../../bytes/joinedSource";
 import { memorySource, subSource } from "../../bytes/sources";
 import type { MetadataReport } from "../../format";
-import { boxHeader, LONG_HEADER_BYTES, readBoxHeader } from "../../heif/boxes";
+import { LONG_HEADER_BYTES, readBoxHeader } from "../../heif/boxes";
 import type { Job } from "../../job";
 import { sortExif } from "../../metadata/exif";
 import { sortXmp } from "../../metadata/xmp";
@@ -15,50 +15,61 @@ const DRAWING_BOXES = new Set(["jP  ", "ftyp", "rreq", "jp2h", "jpch", "jplh", "
 const CODESTREAM_START = 0xff4f;
 const FIRST_TILE = 0xff90;
 const COMMENT = 0xff64;
+/** The marker, the length and the kind of text. */
+const COMMENT_HEAD_BYTES = 6;
+const SPACE_BYTE = 0x20;
 const EXIF_UUID = "JpgTiffExif->JP2";
 const LONGEST_EXIF_BYTES = 256 * 1024;
 
-/** Drops every box that does not draw the picture, and the comments in the codestream's main header. */
+/**
+ * Drops every box that does not draw the picture, and blanks the comments in the codestream's main header.
+ * Gives the same source where there is nothing to change.
+ */
 export async function stripJpeg2000(picture: Source, job: Job, report?: MetadataReport): Promise<Source> {
-  if (readUint(await picture.read(0, 2), 0, 2) === CODESTREAM_START) return withoutComments(picture, report);
+  if (readUint(await picture.read(0, 2), 0, 2) === CODESTREAM_START)
+    return withBlankComments(picture, report);
   const parts: Source[] = [];
   let hasCodestream = false;
+  let hasBlanked = false;
   for (let at = 0, count = 0; at < picture.size; count++) {
     if (count > MAX_PICTURE_PARTS) throw new Refusal("tooComplex", "too many boxes");
     const header = readBoxHeader(await picture.read(at, LONG_HEADER_BYTES), 0, picture.size - at);
     if (!header) break;
+    const head = subSource(picture, at, header.headerBytes);
     const body = subSource(picture, at + header.headerBytes, header.bodyBytes);
-    const whole = subSource(picture, at, header.headerBytes + header.bodyBytes);
     if (header.type === "jp2c") {
-      const codestream = await withoutComments(body, report);
-      parts.push(
-        ...(codestream === body ? [whole] : [memorySource(boxHeader("jp2c", codestream.size)), codestream]),
-      );
+      const codestream = await withBlankComments(body, report);
+      parts.push(head, codestream);
       hasCodestream = true;
-    } else if (DRAWING_BOXES.has(header.type)) parts.push(whole);
+      hasBlanked ||= codestream !== body;
+    } else if (DRAWING_BOXES.has(header.type)) parts.push(head, body);
     else if (report) await sortBox(body, report, job);
-    at += whole.size;
+    at += head.size + body.size;
   }
   // Such as one in fragments, which is found by offsets that dropping a box would break.
   if (!hasCodestream) throw new Refusal("unsupportedStructure", "a JPEG 2000 picture has no codestream box");
-  return joinedSource(parts);
+  const bare = joinedSource(parts);
+  return hasBlanked || bare.size < picture.size ? bare : picture;
 }
 
-async function withoutComments(codestream: Source, report?: MetadataReport): Promise<Source> {
+/** A comment keeps its length, so that nothing in the codestream moves. */
+async function withBlankComments(codestream: Source, report?: MetadataReport): Promise<Source> {
   const parts: Source[] = [];
   let copiedUpTo = 0;
-  for (let at = 2, count = 0; count < MAX_PICTURE_PARTS; count++) {
+  for (let at = 2, count = 0; ; count++) {
+    if (count > MAX_PICTURE_PARTS) throw new Refusal("tooComplex", "too many header segments");
     const head = await codestream.read(at, 4);
     const marker = readUint(head, 0, 2);
     if (head.length < 4 || head[0] !== 0xff || marker === FIRST_TILE) break;
-    const end = at + 2 + readUint(head, 2, 2);
-    if (marker === COMMENT) {
-      // Encoders name themselves here.
-      report?.categories.add("software");
-      parts.push(subSource(codestream, copiedUpTo, at - copiedUpTo));
-      copiedUpTo = end;
-    }
-    at = end;
+    const textStart = at + COMMENT_HEAD_BYTES;
+    at += 2 + readUint(head, 2, 2);
+    const text = marker === COMMENT ? await codestream.read(textStart, Math.max(0, at - textStart)) : null;
+    if (!text || !/[^ ]/.test(latin1(text))) continue;
+    // Encoders name themselves here.
+    report?.categories.add("software");
+    const blank = memorySource(new Uint8Array(text.length).fill(SPACE_BYTE));
+    parts.push(subSource(codestream, copiedUpTo, textStart - copiedUpTo), blank);
+    copiedUpTo = at;
   }
   return parts.length > 0
     ? joinedSource([...parts, subSource(codestream, copiedUpTo, codestream.size)])

@@ -56,7 +56,7 @@ export class KeyRemover {
   /** These two give whether they removed anything. */
   private async editValue(value: PDFObject): Promise<boolean> {
     if (this.doc.job.isDue()) await this.doc.job.checkpoint();
-    if (value instanceof PDFDict) return this.editDict(value, roleOf(value));
+    if (value instanceof PDFDict) return this.editDict(value, await roleOf(this.doc, value));
     let hasChanged = false;
     for (const item of value instanceof PDFArray ? value.asArray() : []) {
       if (isContainer(item) && (await this.editValue(item))) hasChanged = true;

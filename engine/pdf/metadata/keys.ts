@@ -2,14 +2,15 @@ import { PDFDict, PDFHexString, PDFName, PDFString } from "pdf-lib";
 
 import type { Category } from "../../format";
 import { isSignature } from "../inspect";
-import { nameOf, PdfStream, type PdfValue, textOfName } from "../objects";
+import { nameOf, PdfStream, type PdfValue } from "../objects";
 import { REGULAR } from "../syntax/scan";
+import type { Values } from "../values";
 
 /**
  * What a dictionary is. In an "other" dictionary the keys may be names that the author chose, for fonts,
  * destinations or roles, so a key alone proves nothing there.
  */
-export type Role = "catalog" | "page" | "comment" | "widget" | "signature" | "typed" | "other";
+export type Role = "catalog" | "page" | "comment" | "widget" | "signature" | "xmpHolder" | "typed" | "other";
 
 export interface PrivateKey {
   readonly key: RegExp;
@@ -73,6 +74,8 @@ export const STANDARD_KEYS: Partial<Record<Role, ReadonlySet<string>>> = {
   page: wordsOf(`Type Parent Resources MediaBox CropBox BleedBox TrimBox ArtBox BoxColorInfo Contents Rotate Group
     B Dur Trans Annots AA StructParents PZ SeparationInfo Tabs TemplateInstantiated PresSteps UserUnit VP LGIDict AF
     OutputIntents DPart Hid`),
+  // Illustrator marks content with a dictionary that has a packet's type and holds the packet.
+  xmpHolder: new Set(),
 };
 
 /** An object whose text lacks all of these holds no such key, and is copied without being parsed. */
@@ -82,12 +85,14 @@ export const MAY_BE_PRIVATE = new RegExp(
     `|ByteRange|Pages|Resources|MediaBox|(?:Page|T|M)(?!${REGULAR}))`,
 );
 
-export function roleOf(dict: PDFDict): Role {
+export async function roleOf(values: Values, dict: PDFDict): Promise<Role> {
   const has = (key: string): boolean => dict.has(nameOf(key));
-  const subtype = textOfName(dict.get(nameOf("Subtype")));
-  if (has("Rect") && subtype) return subtype === "Widget" || has("FT") ? "widget" : "comment";
+  const type = has("Type") ? await values.name(dict, "Type") : undefined;
+  const subtype = has("Subtype") ? await values.name(dict, "Subtype") : undefined;
+  if (subtype && (type === "Annot" || has("Rect")))
+    return subtype === "Widget" || has("FT") ? "widget" : "comment";
+  if (type === "Metadata" && subtype === "XML") return "xmpHolder";
   if (isSignature(dict)) return "signature";
-  const type = textOfName(dict.get(nameOf("Type")));
   const looksLikePage = has("Parent") && (type ? type === "Page" : has("Contents") || has("MediaBox"));
   if (!has("Kids") && (looksLikePage || (type === "Page" && has("MediaBox")))) return "page";
   return type || subtype ? "typed" : "other";

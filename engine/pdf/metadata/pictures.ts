@@ -30,10 +30,12 @@ export async function stripPictures(
   { keepsProfile, report }: PictureOptions,
 ): Promise<StreamContent | null> {
   const stripJpeg = async (jpeg: Source): Promise<Source> => {
-    if (!report)
-      return joinedSource(partsOf(await stripEmbedded(await readPicture(jpeg, doc.job), keepsProfile)));
-    await sortEmbedded(jpeg, report, doc.job);
-    return jpeg;
+    if (report) {
+      await sortEmbedded(jpeg, report, doc.job);
+      return jpeg;
+    }
+    const bare = joinedSource(partsOf(await stripEmbedded(await readPicture(jpeg, doc.job), keepsProfile)));
+    return bare.size === jpeg.size ? jpeg : bare;
   };
   const { dict, data } = stream;
   if (data.size === 0 || dict.get(nameOf("Type")) === nameOf("EmbeddedFile")) return null;
@@ -50,7 +52,7 @@ export async function stripPictures(
   const bare = await (codec.name === "DCTDecode"
     ? stripJpeg(picture)
     : stripJpeg2000(picture, doc.job, report));
-  if (bare.size === picture.size) return null;
+  if (bare === picture) return null;
   return { dict: withFilters(dict, filters.slice(filters.indexOf(codec))), data: bare };
 }
 

@@ -12,7 +12,7 @@ export const STEPS_PER_LOOK = 512;
 
 const BLANK = new RegExp(`${SPACE}*(?:%[^\\r\\n]*)?`, "y");
 const SPACES = new RegExp(`${SPACE}*`, "y");
-const SIMPLE_VALUE = new RegExp(`${REFERENCE}|/${REGULAR}*|${REGULAR}+`, "y");
+const SIMPLE_VALUE = new RegExp(`${REFERENCE}|\\d+(?=endobj)|/${REGULAR}*|${REGULAR}+`, "y");
 const STRUCTURE = /[<>[\](%]/g;
 const STRING_SYNTAX = /[()\\]/g;
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PDFName } from "pdf-lib";
 
 import { clean } from "@/tests/support/engine";
@@ -155,7 +155,7 @@ test("an embedded photo's coded data is copied", async () => {
 test("a JPEG 2000 picture's coded data is copied", async () => {
   const entries = "/Subtype /Image /Width 8 /Height 8 /Filter /JPXDecode";
   const { output } = await clean(photoPdf(stream(entries, jpeg2000({ comment: "Encoder" }))));
-  expect(output.includes(jpeg2000())).toBe(true);
+  expect(output.includes(jpeg2000({ comment: "       " }))).toBe(true);
   expect((await renderPage(output)).data.at(-200 * 4)).toBe(128);
 });
 

@@ -73,6 +73,10 @@ test.each([
     "an indirect /Length",
     withContent("/Length 4 0 R", undefined, { 4: String(textContent("Page 1").length) }),
   ],
+  [
+    "no space before endobj",
+    edited(withContent("/Length 4 0 R", undefined, { 4: "36" }), "36\nendobj", "36endobj\n"),
+  ],
   ["a /Length that refers to its own stream", withContent("/Length 101 0 R")],
   ["the word endstream inside a stream", withContent("", `% endstream endobj\n${textContent("Page 1")}`)],
   ["a malformed number in a page", pagePdf([{ entries: "/PieceInfo << >> /Dur --1.2.3" }, {}])],
