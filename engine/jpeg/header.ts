@@ -4,6 +4,7 @@ import type { Job } from "../job";
 import { type Drawing, readDrawing } from "../metadata/drawing";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
+import { checkCodingSegments } from "./codingSegments";
 import { MAX_PROFILE_CHUNKS } from "./limits";
 import { MARKER } from "./markers";
 import { BLOCK_SIZE, estimateQuality, readQuantTables } from "./quantisation";
@@ -86,6 +87,7 @@ async function headerOf(layout: Layout, job: Job): Promise<Header> {
   if (!frameSegment || layout.segments.some((each) => each.kind === "frame" && each !== frameSegment)) {
     throw new Refusal("damaged", "not exactly one frame");
   }
+  await checkCodingSegments(layout, job);
   const frame = readFrame(frameSegment.marker, await payloadOf(layout, frameSegment));
   const tables: (Uint16Array | undefined)[] = [];
   for (const segment of headerSegments(layout, "table")) {

@@ -13,6 +13,7 @@ export const MARKER = {
   end: 0xd9,
   scan: 0xda,
   quantTables: 0xdb,
+  lineCount: 0xdc,
   restartInterval: 0xdd,
 } as const;
 

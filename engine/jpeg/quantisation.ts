@@ -10,9 +10,7 @@ export function readQuantTables(payload: Uint8Array, tables: (Uint16Array | unde
   for (let at = 0; at < payload.length;) {
     const stepBytes = payload[at] >> 4 ? 2 : 1;
     const number = payload[at++] & 15;
-    if (number > 3 || at + BLOCK_SIZE * stepBytes > payload.length) {
-      throw new Refusal("damaged", "bad quantisation table");
-    }
+    if (number > 3) throw new Refusal("damaged", "bad quantisation table");
     const steps = new Uint16Array(BLOCK_SIZE);
     for (let i = 0; i < BLOCK_SIZE; i++, at += stepBytes) steps[i] = readUint(payload, at, stepBytes);
     tables[number] = steps;

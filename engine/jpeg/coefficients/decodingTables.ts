@@ -33,7 +33,7 @@ export function readHuffmanTables(payload: Uint8Array, tables: DecodingTables): 
     let start = 0;
     counts.forEach((count, index) => {
       const span = 1 << (LONGEST_CODE - index - 1);
-      if (at + count > payload.length || start + count * span > table.length) {
+      if (start + count * span > table.length) {
         throw new Refusal("damaged", "bad Huffman table");
       }
       for (const symbol of payload.subarray(at, at + count)) {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MemorySink } from "@/engine/bytes/sinks";
 import { memorySource } from "@/engine/bytes/sources";
@@ -38,6 +38,13 @@ describe.each([
   test("refuses a header that promises far more than its scan holds", async () => {
     expect((await run(withFrameSize(await photo(), 4000, 4000))).reason).toBe("cutOff");
   });
+
+  test.each([0xc4, 0xdb, 0xdd])(
+    "refuses table segment %d where its length takes in other bytes",
+    async (marker) => {
+      expect((await run(withSegments(await photo(), segment(marker, "\0\0SECRET")))).reason).toBe("damaged");
+    },
+  );
 
   test("rejects too many pixels from the header alone", async () => {
     expect((await run(withFrameSize(await photo(), 6000, 5000))).reason).toBe("imageTooLarge");

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { memorySource } from "@/engine/bytes/sources";
 import { emptyReport } from "@/engine/format";
