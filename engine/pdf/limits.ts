@@ -6,6 +6,8 @@ export const MAX_XREF_SECTIONS = 4096;
 /** One object, without its stream's data. */
 export const MAX_OBJECT_BYTES = 8 * MB;
 export const MAX_NESTING = 256;
+/** Merging tools add a level with each file that they append. */
+export const MAX_PAGE_TREE_DEPTH = 4096;
 export const MAX_FILTERS = 8;
 /** A decoded stream that is held whole: an object stream, a cross-reference stream, a step between filters. */
 export const MAX_HELD_BYTES = 32 * MB;

@@ -2,7 +2,7 @@ import { PDFDict, type PDFObject, PDFRef } from "pdf-lib";
 
 import { Refusal } from "../outcomes";
 import type { PdfDocument } from "./document";
-import { MAX_NESTING, MAX_OBJECT_NUMBER } from "./limits";
+import { MAX_OBJECT_NUMBER, MAX_PAGE_TREE_DEPTH } from "./limits";
 import { nameOf } from "./objects";
 
 /** ISO 32000-1, 7.7.3.4. */
@@ -30,7 +30,7 @@ export async function forEachPage(
   const descend = async (node: TreeNode, depth: number): Promise<void> => {
     if (!node.kids) return visit(node, index++);
     if (branches.has(node.ref)) throw new Refusal("damaged", "the page tree has a loop");
-    if (depth > MAX_NESTING * 16) throw new Refusal("tooComplex", "the page tree is too deep");
+    if (depth > MAX_PAGE_TREE_DEPTH) throw new Refusal("tooComplex", "the page tree is too deep");
     branches.add(node.ref);
     for (const kid of node.kids) await descend(await readNode(doc, kid, node.dict), depth + 1);
   };
@@ -51,7 +51,7 @@ export async function pageAt(doc: PdfDocument, index: number): Promise<Page> {
   let node = await readRoot(doc);
   for (let rest = index, depth = 0; node.kids; depth++) {
     const { dict, kids } = node;
-    if (depth > MAX_NESTING * 16) throw new Refusal("tooComplex", "the page tree is too deep");
+    if (depth > MAX_PAGE_TREE_DEPTH) throw new Refusal("tooComplex", "the page tree is too deep");
     const holdsOnlyPages = (await doc.number(dict, "Count")) === kids.length;
     let next = holdsOnlyPages ? rest : 0;
     for (rest -= next; ; next++) {

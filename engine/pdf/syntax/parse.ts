@@ -63,7 +63,10 @@ export async function parseValue(text: string, job: Job): Promise<PDFObject> {
       if (end < 0) throw new Refusal("damaged", "a string has no end");
       items.push(PDFString.of(text.slice(at, end - 1)));
       at = end;
-    } else items.push(simpleValue(token));
+    } else if (token !== ">") {
+      // A stray ">" is dropped: written back, it could join the ">>" after it.
+      items.push(simpleValue(token));
+    }
     if (step % STEPS_PER_LOOK === 0) await job.checkpoint();
   }
   return items[0] ?? PDFNull;

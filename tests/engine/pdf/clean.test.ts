@@ -63,6 +63,11 @@ test("no planted marker survives, and cleaning twice gives the same bytes as cle
   });
 });
 
+test("a stray bracket in a stream's dictionary is cleaned to the same bytes twice", async () => {
+  const { output } = await clean(pagePdf([{ content: stream("/Extra << /A > >>", "") }]));
+  expect((await clean(output)).output.equals(output)).toBe(true);
+});
+
 test.each(["table", "stream"])(
   "a file with a cross-reference %s and nothing to remove is already clean",
   async (xref) => {
