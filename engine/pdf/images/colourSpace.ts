@@ -10,6 +10,8 @@ export interface ColourSpace {
   readonly channels: number;
   /** The space of the colours themselves: for a palette, its base. */
   readonly base: PDFObject;
+  /** Whether the colours are uncalibrated ones, which viewers take for sRGB. */
+  readonly isDevice: boolean;
   readonly palette: Uint8Array | null;
 }
 
@@ -28,17 +30,17 @@ export async function readColourSpace(doc: PdfDocument, object: PDFObject | unde
   if (!object) throw doubt("no colour space");
   const [family, base, highest, lookup] = await partsOf(doc, object);
   if (textOfName(await doc.resolve(family)) !== "Indexed") {
-    return { channels: await channelsOf(doc, object), base: object, palette: null };
+    return { ...(await readBase(doc, object)), palette: null };
   }
-  const channels = await channelsOf(doc, base);
-  const size = ((numberIn(await doc.resolve(highest)) ?? NaN) + 1) * channels;
+  const colours = await readBase(doc, base);
+  const size = ((numberIn(await doc.resolve(highest)) ?? NaN) + 1) * colours.channels;
   const entries = await bytesOf(doc, lookup);
   if (!(size > 0 && entries.length >= size)) throw doubt("a short palette");
-  return { channels, base, palette: entries.subarray(0, size) };
+  return { ...colours, palette: entries.subarray(0, size) };
 }
 
-async function channelsOf(doc: PdfDocument, object: PDFObject | undefined): Promise<number> {
-  const [family, first] = await partsOf(doc, object);
+async function readBase(doc: PdfDocument, base: PDFObject): Promise<Omit<ColourSpace, "palette">> {
+  const [family, first] = await partsOf(doc, base);
   const name = textOfName(await doc.resolve(family)) ?? "";
   const operand = name === "ICCBased" || name === "DeviceN" ? await doc.resolve(first) : undefined;
   let channels = CHANNELS[name];
@@ -49,7 +51,7 @@ async function channelsOf(doc: PdfDocument, object: PDFObject | undefined): Prom
     if (range.every((limit, at) => limit === at % 2)) channels = await doc.number(operand.dict, "N");
   }
   if (channels !== 1 && channels !== 3 && channels !== 4) throw doubt(`the colour space ${name}`);
-  return channels;
+  return { channels, base, isDevice: name === "DeviceRGB" || name === "DeviceGray" };
 }
 
 async function partsOf(doc: PdfDocument, object: PDFObject | undefined): Promise<PDFObject[]> {

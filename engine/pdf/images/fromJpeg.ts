@@ -1,4 +1,4 @@
-import { partsOf, sizeOf, type Stripped, writeStripped } from "../../jpeg/clean";
+import { sizeOfStripped, type Stripped, writeStripped } from "../../jpeg/clean";
 import { shrinkCmyk } from "../../jpeg/cmyk";
 import { stripEmbedded } from "../../jpeg/embedded";
 import { type Header, type Picture, readWholePicture } from "../../jpeg/header";
@@ -15,15 +15,19 @@ import { boxFor, jpegEntries, recodeAsJpeg } from "./toJpeg";
 /** A JPEG this close to the step's quality would lose more than it saves. */
 const QUALITY_MARGIN = 0.08;
 
-export async function recodeJpeg(image: PdfImage, step: Step): Promise<Recoded | null> {
+export async function recodeJpeg(
+  image: PdfImage,
+  step: Step,
+  onCodecFree?: () => void,
+): Promise<Recoded | null> {
   const { doc, stream, filters } = image;
   const { job } = doc;
   const recode = async (picture: Picture): Promise<Recoded | null> => {
     await checkMeaning(image, picture.header);
     // Metadata goes in any case, so it is no gain to set against a loss of detail.
     const bare = await stripEmbedded(picture);
-    const jpeg = { ...image, bytes: Math.min(image.bytes, sizeOf(partsOf(bare))) };
-    return (await unlessRefused(reencode(jpeg, bare, step))) ?? rewrite(jpeg, bare);
+    const jpeg = { ...image, bytes: Math.min(image.bytes, sizeOfStripped(bare)) };
+    return (await unlessRefused(reencode(jpeg, bare, step, onCodecFree))) ?? rewrite(jpeg, bare);
   };
   if (filters.length === 1) return recode(await readWholePicture(stream.data, job));
   const unwrapped = await job.write("jpg", async (sink) => {
@@ -50,13 +54,18 @@ async function checkMeaning(
   }
 }
 
-async function reencode(image: PdfImage, bare: Stripped, step: Step): Promise<Recoded | null> {
+async function reencode(
+  image: PdfImage,
+  bare: Stripped,
+  step: Step,
+  onCodecFree?: () => void,
+): Promise<Recoded | null> {
   const { picture } = bare;
   const { job } = image.doc;
   const size = sizeFor(image, step);
   const isFiner = size.width < image.width || picture.header.quality > step.jpegQuality + QUALITY_MARGIN;
-  if (!isFiner || image.isMask || image.hasColourKey || size.width * size.height > MAX_RESULT_PIXELS)
-    return null;
+  if (!isFiner || image.isMask || image.hasColourKey) return null;
+  if (size.width * size.height > MAX_RESULT_PIXELS) return null;
   if (image.space?.channels === 4) {
     return writeRecoded(image, false, async (sink) => {
       const written = await shrinkCmyk(sink, picture, boxFor(size, step), job);
@@ -64,7 +73,8 @@ async function reencode(image: PdfImage, bare: Stripped, step: Step): Promise<Re
       return jpegEntries(image, written, size);
     });
   }
-  return recodeAsJpeg(image, await job.write("jpg", (sink) => writeStripped(sink, bare)), size, step);
+  const input = await job.write("jpg", (sink) => writeStripped(sink, bare));
+  return recodeAsJpeg(image, input, size, step, onCodecFree);
 }
 
 /** The same coefficients in fewer bytes. */

@@ -15,7 +15,9 @@ import { pngFor, recodeAsJpeg } from "./toJpeg";
 
 /** About the least that an image comes to once recoded, after shrinking and at its own size. */
 const SHRUNK_BYTES_PER_PIXEL = 0.05;
-const WHOLE_BYTES_PER_PIXEL = 0.15;
+const WHOLE_BYTES_PER_PIXEL = 0.09;
+/** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
+const PALETTE_SCALE = 0.6;
 /** Unpacking more than this for each byte that might be saved takes too long. */
 const MOST_BYTES_READ_PER_BYTE_SAVED = 100;
 /** Between these shares of its plain size, a deflated image is surely continuous in tone. */
@@ -60,7 +62,8 @@ function mayPay(image: PdfImage, size: Size): boolean {
   const pixels = size.width * size.height;
   const isShrunk = size.width < image.width;
   if (pixels > MAX_RESULT_PIXELS || image.hasColourKey || (image.isMask && !isShrunk)) return false;
-  const saving = image.bytes - pixels * (isShrunk ? SHRUNK_BYTES_PER_PIXEL : WHOLE_BYTES_PER_PIXEL);
+  const isMuchShrunk = size.width < image.width * (image.space?.palette ? PALETTE_SCALE : 1);
+  const saving = image.bytes - pixels * (isMuchShrunk ? SHRUNK_BYTES_PER_PIXEL : WHOLE_BYTES_PER_PIXEL);
   const bytesRead = storedRowBytes(image) * image.height;
   return saving > image.bytes / 3 && saving * MOST_BYTES_READ_PER_BYTE_SAVED > bytesRead;
 }

@@ -7,7 +7,10 @@ import { recodeImage } from "./recode";
 import type { Recoded } from "./recoded";
 import type { Placement } from "./survey";
 
-/** Recodes images into scratch files. `onDone` hears of each image's original size. */
+/**
+ * Recodes images into scratch files. The codec works on one while the one before is being finished here.
+ * `onDone` hears of each image's original size.
+ */
 export async function recodeImages(
   doc: PdfDocument,
   placements: ReadonlyMap<PDFRef, Placement>,
@@ -15,10 +18,24 @@ export async function recodeImages(
   onDone?: (bytes: number) => void,
 ): Promise<Map<PDFRef, Recoded>> {
   const results = new Map<PDFRef, Recoded>();
-  for (const [ref, placement] of placements) {
-    const recoded = await recodeImage(doc, placement, step);
-    if (recoded) results.set(ref, recoded);
-    onDone?.(placement.stream.data.size);
+  let previous: Promise<void> | undefined;
+  let current: Promise<void> | undefined;
+  try {
+    for (const [ref, placement] of placements) {
+      const codecIsFree = new Promise<void>((resolve, reject) => {
+        current = recodeImage(doc, placement, step, resolve).then((recoded) => {
+          if (recoded) results.set(ref, recoded);
+          onDone?.(placement.stream.data.size);
+        });
+        current.then(resolve, reject);
+      });
+      await Promise.all([previous, codecIsFree]);
+      previous = current;
+    }
+    await previous;
+  } finally {
+    // Nothing may still be writing when the job sweeps its files.
+    for (const work of [previous, current]) await work?.catch(() => undefined);
   }
   return results;
 }

@@ -7,6 +7,7 @@ import { filteringSink } from "../../png/filters";
 import { MAX_COLOURS, quantise } from "../../png/quantise";
 import { OPAQUE } from "../../png/rgba";
 import type { Sink } from "../../ports";
+import { CONTEXT } from "../objects";
 import type { PdfImage } from "./image";
 import { doubt } from "./optional";
 import { type Entries, mostBytes, type Recoded, sampleEntries, writeRecoded } from "./recoded";
@@ -14,8 +15,8 @@ import type { Samples } from "./samples";
 
 const LEVEL = 5;
 const PNG_PREDICTOR = 15;
-/** Resampling makes thousands of in-between colours along edges. They may move by this much, of 255. */
-const EDGE_TOLERANCE = 1;
+/** Resampling makes thousands of in-between colours along edges. They may move by about this much, of 255. */
+const EDGE_TOLERANCE = 3;
 /** A palette is chosen with the whole picture in memory, at four bytes a pixel. */
 const MOST_PALETTE_PIXELS = 12_000_000;
 
@@ -51,8 +52,9 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   const { palette, nextRow } = await quantise({ width, height, pixels }, fidelity, job);
   const lookup = palette.flatMap((pixel) => [pixel, pixel >> 8, pixel >> 16].slice(0, channels));
   const hex = PDFHexString.of(lookup.map((sample) => (sample & 255).toString(16).padStart(2, "0")).join(""));
-  const entries = { ColorSpace: ["Indexed", image.space?.base, palette.length - 1, hex], Decode: undefined };
-  return writeDeflated(image, samples, entries, async (plain) => {
+  // As an object of its own: MuPDF takes a direct palette over an indirect base for the base itself.
+  const ColorSpace = image.doc.add(CONTEXT.obj(["Indexed", image.space?.base, palette.length - 1, hex]));
+  return writeDeflated(image, samples, { ColorSpace, Decode: undefined }, async (plain) => {
     for (let row = 0; row < height; row++) {
       await plain.write(nextRow());
       await job.checkpoint();

@@ -6,7 +6,7 @@ import { isSrgb } from "../../metadata/icc";
 import { GREY, RGB } from "../../png/header";
 import type { NewPng } from "../../png/write";
 import type { Step } from "../../profiles";
-import { dictOf, textOfName } from "../objects";
+import { dictOf } from "../objects";
 import type { PdfImage } from "./image";
 import { doubt } from "./optional";
 import { type Entries, type Recoded, sampleEntries, using, writeRecoded } from "./recoded";
@@ -29,13 +29,15 @@ export async function recodeAsJpeg(
   input: string,
   size: Size,
   step: Step,
+  onCodecFree?: () => void,
 ): Promise<Recoded | null> {
   const { job } = image.doc;
   const picture = await using(job, input, () => runCodec({ ...boxFor(size, step), input }, job));
+  onCodecFree?.();
   return using(job, picture.path, () =>
     writeRecoded(image, false, async (sink) => {
       const entries = jpegEntries(image, picture.header, size);
-      const convertedSpace = await convertedSpaceOf(image, picture);
+      const convertedSpace = convertedSpaceOf(image, picture);
       const grey = image.space?.channels === 1 && !convertedSpace;
       if (!grey && picture.header.colourModel !== "ycc") throw doubt("the codec changed the channels");
       const isRewritten = await writeOptimised(sink, await stripEmbedded(picture), job, { grey });
@@ -60,11 +62,9 @@ export function jpegEntries(image: PdfImage, { width, height }: Size, asked: Siz
  * The codec takes bare samples for sRGB, and may convert them to a profile of its own choosing. That profile is then
  * the right colour space for device colours. For any others, the samples have lost their meaning.
  */
-async function convertedSpaceOf(image: PdfImage, { header }: CodecJpeg): Promise<Entries[string]> {
+function convertedSpaceOf(image: PdfImage, { header }: CodecJpeg): Entries[string] {
   const { doc, space, hasDecode } = image;
   if (!header.profile || header.colourModel === "grey" || isSrgb(header.profile)) return undefined;
-  const name = textOfName(await doc.resolve(space?.base));
-  if (hasDecode || (name !== "DeviceRGB" && name !== "DeviceGray"))
-    throw doubt("the codec converted the colours");
+  if (hasDecode || !space?.isDevice) throw doubt("the codec converted the colours");
   return ["ICCBased", doc.add({ dict: dictOf({ N: 3 }), data: memorySource(header.profile) })];
 }
