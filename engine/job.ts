@@ -25,6 +25,8 @@ export interface JobOptions {
 
 let scratchCount = 0;
 
+const ignore = (): void => undefined;
+
 /** One piece of work on one file. It slices time, and owns every handle and scratch file that the work makes. */
 export class Job {
   readonly writesHeic: boolean;
@@ -36,7 +38,8 @@ export class Job {
   private readonly handles = new Map<Closable, string>();
   private readonly scratch = new Set<string>();
   private readonly converting = new Map<string, Promise<void>>();
-  private sliceEnd = Date.now() + SLICE_MS;
+  /** Long past, so that the first checkpoint pauses: a run of quick jobs would otherwise never do so. */
+  private sliceStart = 0;
 
   constructor(host: Host, options: JobOptions) {
     this.host = host;
@@ -47,16 +50,15 @@ export class Job {
 
   /** Lets a hot loop skip the cost of an await: `if (job.isDue()) await job.checkpoint()`. */
   isDue(): boolean {
-    return this.cancel.isRaised || Date.now() >= this.sliceEnd;
+    return this.cancel.isRaised || this.isSpent();
   }
 
   /** Pauses when the slice is spent, and throws on cancel. Reach one at least every 20 ms of interpreted work. */
   async checkpoint(): Promise<void> {
     this.cancel.check();
-    if (Date.now() < this.sliceEnd) return;
+    if (!this.isSpent()) return;
     this.onProgress?.(this.progress);
-    await this.host.pause();
-    this.sliceEnd = Date.now() + SLICE_MS;
+    await this.pause();
     this.cancel.check();
   }
 
@@ -74,12 +76,19 @@ export class Job {
 
   /** Has `fill` write a new scratch file, and gives its path. Small writes are cheap; each is a checkpoint. */
   async write(extension: string, fill: (sink: ScratchSink) => Promise<void>): Promise<string> {
+    this.cancel.check();
     const path = this.newScratchPath(extension);
     const handle = await this.host.files.create(path);
     this.handles.set(handle, path);
     const sink = new BufferedSink(handle, this);
-    await fill(sink);
-    await sink.flush();
+    try {
+      await fill(sink);
+      await sink.flush();
+    } catch (error) {
+      // The job may go on without this file, and one PDF can give up on thousands.
+      await this.discard(path).catch(ignore);
+      throw error;
+    }
     this.handles.delete(handle);
     await handle.close();
     return path;
@@ -117,11 +126,24 @@ export class Job {
 
   /** Never throws: what cannot be deleted now is swept at the next launch. */
   async end(): Promise<void> {
-    const ignore = (): void => undefined;
     const remove = (path: string): Promise<void> => this.host.files.remove(path).catch(ignore);
     for (const [path, call] of this.converting) void call.catch(ignore).then(() => remove(path));
-    await Promise.all([...this.handles.keys()].map((handle) => handle.close().catch(ignore)));
-    await Promise.all([...this.scratch].map(remove));
+    for (const handle of this.handles.keys()) await handle.close().catch(ignore);
+    for (const path of this.scratch) {
+      await remove(path);
+      if (this.isSpent()) await this.pause().catch(ignore);
+    }
+  }
+
+  private isSpent(): boolean {
+    const elapsedMs = Date.now() - this.sliceStart;
+    // Below zero, the clock was set back.
+    return elapsedMs >= SLICE_MS || elapsedMs < 0;
+  }
+
+  private async pause(): Promise<void> {
+    await this.host.pause();
+    this.sliceStart = Date.now();
   }
 
   private async closeHandles(path: string): Promise<void> {

@@ -28,6 +28,7 @@ function replaceFile(path, text) {
 }
 
 if (!isFresh()) {
+  const startedAt = new Date();
   const { build } = await import("esbuild");
   const { outputFiles, metafile } = await build({
     absWorkingDir: root,
@@ -36,18 +37,20 @@ if (!isFresh()) {
     platform: "node",
     target: "node20",
     mainFields: ["module", "main"],
-    external: ["sharp", "libheif-js", "esbuild", "@playwright/test"],
+    external: ["sharp", "libheif-js", "@hyzyla/pdfium", "esbuild", "@playwright/test"],
     metafile: true,
     write: false,
   });
   fs.mkdirSync(join(root, ".cache"), { recursive: true });
   replaceFile(bundle, outputFiles[0].text);
   replaceFile(inputList, JSON.stringify(Object.keys(metafile.inputs)));
+  // A source saved during the build may not be in it.
+  fs.utimesSync(inputList, startedAt, startedAt);
 }
 
 const flags = words.includes("--jitless") ? ["--jitless", "--no-expose-wasm"] : [];
 const child = spawn(process.execPath, [...flags, bundle, ...words.filter((word) => word !== "--jitless")], {
   stdio: "inherit",
 });
-process.on("SIGINT", () => child.kill("SIGINT"));
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => child.kill("SIGINT"));
 child.on("exit", (code) => process.exit(code ?? 1));

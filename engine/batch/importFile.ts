@@ -45,10 +45,12 @@ export async function importFile(
       const facts = await FORMATS[kind].inspect(file, job);
       item = { ...item, ...facts };
       checkPixelLimits(facts);
+      if (mode === "clean" && original.locationMayBeHidden && kind !== "pdf") {
+        item = { ...item, notes: ["locationMayBeHidden"] };
+      }
+      onFacts?.(item);
       if (mode === "compress") return;
 
-      if (original.locationMayBeHidden && kind !== "pdf") item = { ...item, notes: ["locationMayBeHidden"] };
-      onFacts?.(item);
       const report = await FORMATS[kind].findMetadata(file, job);
       item = { ...item, findings: findingsOf(item, report), notes: [...item.notes, ...report.notes] };
     });

@@ -21,10 +21,15 @@ export function resultName(
   const given = KNOWN_EXTENSION.exec(originalName)?.[1].toLowerCase() ?? "";
   const extension = extensions.includes(given) ? given : extensions[0];
   const stem = safeStem(originalName.replace(KNOWN_EXTENSION, "")) + SUFFIXES[mode];
-  const used = new Set(taken.map((name) => name.toLowerCase()));
+  const used = new Set(taken.map(folded));
   let name = `${stem}.${extension}`;
-  for (let count = 2; used.has(name.toLowerCase()); count++) name = `${stem}-${count}.${extension}`;
+  for (let count = 2; used.has(folded(name)); count++) name = `${stem}-${count}.${extension}`;
   return name;
+}
+
+/** As Apple's file systems compare names: "ς" is "σ", and an accent is the same in either Unicode form. */
+function folded(name: string): string {
+  return name.toLowerCase().toUpperCase().normalize("NFC");
 }
 
 function safeStem(text: string): string {

@@ -37,9 +37,19 @@ export async function runBatch(
     items[index] = needsWorkingCopy(ended) ? ended : await releaseWorkingCopy(host.files, ended);
     await options.onItem?.(items[index]);
   }
-  const cancelRow = (item: FileItem): Promise<FileItem> =>
-    releaseWorkingCopy(host.files, { ...item, status: "cancelled" });
-  return Promise.all(items.map((item) => (item.status === "queued" ? cancelRow(item) : item)));
+  return cancelQueued(host, items);
+}
+
+/** In slices, since deleting hundreds of copies at once would freeze the screen. */
+function cancelQueued(host: Host, items: FileItem[]): Promise<FileItem[]> {
+  return withJob(host, {}, async (job) => {
+    for (const [index, item] of items.entries()) {
+      if (item.status !== "queued") continue;
+      items[index] = await releaseWorkingCopy(host.files, { ...item, status: "cancelled" });
+      await job.checkpoint();
+    }
+    return items;
+  });
 }
 
 /** Retry needs it, and so does Preview, to show a compressed PDF beside its original. */

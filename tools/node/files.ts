@@ -4,10 +4,10 @@ import { basename, dirname, join } from "node:path";
 import { Refusal } from "@/engine/outcomes";
 import type { Files, Original } from "@/engine/ports";
 
-/** Synchronous calls: Node's thread pool would add a wait to every read that a phone does not have. */
-async function attempt<T>(operation: () => T): Promise<T> {
+/** Calls are synchronous but for the copy, as on a phone: Node's thread pool would add a wait to every read. */
+async function attempt<T>(operation: () => T | Promise<T>): Promise<T> {
   try {
-    return operation();
+    return await operation();
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw new Refusal(code === "ENOSPC" || code === "EDQUOT" ? "noSpace" : "storageFailed", String(error));
@@ -56,8 +56,8 @@ export function nodeOriginal(sandbox: string, file: string): Original {
     name: basename(file),
     uri: file,
     copyTo: (path) =>
-      attempt(() => {
-        fs.copyFileSync(file, placeFor(sandbox, path));
+      attempt(async () => {
+        await fs.promises.copyFile(file, placeFor(sandbox, path));
         // The copy would otherwise inherit a read-only mode.
         fs.chmodSync(join(sandbox, path), 0o644);
       }),

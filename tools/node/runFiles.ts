@@ -1,18 +1,23 @@
 import { randomUUID } from "node:crypto";
 
-import { importFile } from "@/engine/batch/importFile";
+import { importFile, type ImportOptions } from "@/engine/batch/importFile";
 import { type Batch, type FileItem, newItem } from "@/engine/batch/model";
 import { runBatch, type RunOptions } from "@/engine/batch/runBatch";
 import type { Host, Original } from "@/engine/ports";
 
-export type Request = Pick<Batch, "mode" | "profile" | "targetBytes"> & RunOptions;
+export type Request = Pick<Batch, "mode" | "profile" | "targetBytes"> & ImportOptions & RunOptions;
 
-/** The app's import, validation and batch runner, without the screens. */
-export async function runFiles(
+interface Queue {
+  readonly items: readonly FileItem[];
+  start(): Promise<FileItem[]>;
+}
+
+/** The app's import and validation, without the screens. */
+export async function importFiles(
   host: Host,
   originals: readonly Original[],
   request: Request,
-): Promise<FileItem[]> {
+): Promise<Queue> {
   const { mode, profile, targetBytes } = request;
   const batch: Batch = {
     id: randomUUID(),
@@ -29,5 +34,13 @@ export async function runFiles(
     const blank = newItem(randomUUID(), batch.id, original.name, original.uri);
     items.push(await importFile(host, original, blank, request));
   }
-  return runBatch(host, batch, items, request);
+  return { items, start: () => runBatch(host, batch, items, request) };
+}
+
+export async function runFiles(
+  host: Host,
+  originals: readonly Original[],
+  request: Request,
+): Promise<FileItem[]> {
+  return (await importFiles(host, originals, request)).start();
 }
