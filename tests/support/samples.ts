@@ -1,15 +1,14 @@
 import { samples as heif } from "./heif";
+import { samples as jpeg } from "./jpeg";
 import { samples as pdfImages } from "./pdfImages";
+import { samples as pdf } from "./pdfSamples";
 import { samples as png } from "./png";
 
-/** Every format's small, rich files, as `{ name, bytes }`. */
+/** Every builder's small, rich files, as `{ family, bytes }`. */
 export async function allSamples() {
   const samples = [];
-  for (const [builder, build] of Object.entries({ pdfImages, png, heif })) {
-    const files = await build();
-    samples.push(
-      ...files.map((bytes, index) => ({ name: `${builder} ${index}`, bytes: Buffer.from(bytes) })),
-    );
+  for (const [family, build] of Object.entries({ pdf, pdfImages, jpeg, png, heif })) {
+    for (const bytes of await build()) samples.push({ family, bytes: Buffer.from(bytes) });
   }
   return samples;
 }

@@ -2,8 +2,8 @@ import { canRunHermes, runOnHermes, runOnNode } from "@/tests/support/hermes";
 import { allSamples } from "@/tests/support/samples";
 
 (canRunHermes ? test : test.skip)("Hermes gives the same rows, names and bytes as Node", async () => {
-  const files = (await allSamples()).map(({ name, bytes }) => ({
-    name: `${name} cafe\u0301 📷 写真`,
+  const files = (await allSamples()).map(({ family, bytes }) => ({
+    name: `${family} cafe\u0301 📷 写真`,
     content: bytes.toString("latin1"),
   }));
   const { outcomes, answers } = await runOnNode(files);
@@ -13,7 +13,7 @@ import { allSamples } from "@/tests/support/samples";
       row.status === "done" && !row.notes.includes("alreadyOptimal") ? [row.kind] : [],
     );
   for (const mode of ["compressed", "cleaned"]) {
-    expect(kindsDone(mode)).toEqual(expect.arrayContaining(["pdf", "png", "heic"]));
+    expect(kindsDone(mode)).toEqual(expect.arrayContaining(["pdf", "jpeg", "png", "heic"]));
   }
   expect(await runOnHermes(files, answers)).toEqual(outcomes);
 });

@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { transformSync } from "@babel/core";
 import { buildSync } from "esbuild";
 
+import { codecAnswer } from "../codecAnswer";
 import { inSandbox } from "../engine";
 import { runEngine } from "./program";
 
@@ -44,17 +45,14 @@ function bundle() {
 }
 
 /** Gives `runEngine`'s outcomes on Node, with what the codec answered. */
-export function runOnNode(files) {
-  return inSandbox(async ({ codec }, sandbox) => {
-    const answers = [];
-    const outcomes = await runEngine(files, async (conversion, bytes) => {
-      fs.writeFileSync(join(sandbox, "in"), bytes);
-      answers.push(null);
-      await codec.convert({ ...conversion, input: "in" }, "out");
-      return (answers[answers.length - 1] = fs.readFileSync(join(sandbox, "out"), "latin1"));
-    });
-    return { outcomes, answers };
+export async function runOnNode(files) {
+  const answers = [];
+  const outcomes = await runEngine(files, async (conversion, bytes) => {
+    const answer = await codecAnswer(conversion, bytes).catch(() => null);
+    answers.push(answer && answer.toString("latin1"));
+    return answers.at(-1) ?? Promise.reject(new Error("no answer"));
   });
+  return { outcomes, answers };
 }
 
 let engine;

@@ -1,13 +1,11 @@
 import { latin1, latin1Bytes } from "@/engine/bytes/fields";
-import { MemorySink } from "@/engine/bytes/sinks";
-import { memorySource } from "@/engine/bytes/sources";
 import { CancelFlag } from "@/engine/cancelFlag";
 import { withJob } from "@/engine/job";
 import { estimateSize, extractPage } from "@/engine/pdf/preview";
 import { PROFILES } from "@/engine/profiles";
 import { runFiles } from "@/tools/node/runFiles";
 
-const close = async () => undefined;
+import { memoryFiles, memoryOriginal } from "../memoryDisk";
 
 function memoryHost(disk, convert) {
   return {
@@ -18,25 +16,15 @@ function memoryHost(disk, convert) {
         disk.set(output, latin1Bytes(await convert(conversion, disk.get(conversion.input))));
       },
     },
-    files: {
-      open: async (path) => ({ ...memorySource(disk.get(path)), close }),
-      async create(path) {
-        const sink = new MemorySink();
-        return { write: (bytes) => sink.write(bytes), close: async () => disk.set(path, sink.bytes()) };
-      },
-      async rename(from, to) {
-        disk.set(to, disk.get(from)).delete(from);
-      },
-      remove: async (path) => disk.delete(path),
-    },
+    files: memoryFiles(disk),
   };
 }
 
 async function process({ name, content }, mode, convert) {
   const disk = new Map();
-  const copyTo = async (path) => disk.set(path, latin1Bytes(content));
+  const original = memoryOriginal(disk, name, latin1Bytes(content));
   const bugs = [];
-  const [row] = await runFiles(memoryHost(disk, convert), [{ name, uri: name, copyTo, release: close }], {
+  const [row] = await runFiles(memoryHost(disk, convert), [original], {
     mode,
     profile: "balanced",
     targetBytes: null,

@@ -1,0 +1,99 @@
+import { setImmediate } from "node:timers/promises";
+
+import { CancelFlag } from "@/engine/cancelFlag";
+import { smallFiles } from "@/tests/support/smallFiles";
+import { calmOutcomes, watchedBatch } from "@/tests/support/watchedBatch";
+
+const KINDS = ["pdf", "jpeg", "png", "heic"];
+const NEW_WORK = ["create", "convert", "rename"];
+
+async function filesOf(...kinds) {
+  const files = await smallFiles();
+  return kinds.map((kind, index) => ({ name: `file ${index}`, bytes: files[kind] }));
+}
+
+/** Raises the flag during the nth pause or operation. Null when there are fewer. */
+async function runCancelledAt(n, files, mode) {
+  const rig = watchedBatch(files);
+  const cancel = new CancelFlag();
+  const operations = [];
+  rig.before = (operation) => operations.push(operation) === n + 1 && cancel.raise();
+  const [row] = await rig.run(mode, { cancel });
+  // An abandoned codec call may still be writing.
+  await setImmediate();
+  const lateWork =
+    operations[n] === "pause" ? operations.slice(n).filter((each) => NEW_WORK.includes(each)) : [];
+  return cancel.isRaised
+    ? { outcome: rig.outcomeOf(row), mess: [...rig.messAfter([row]), ...lateWork] }
+    : null;
+}
+
+describe.each(["compress", "clean"])("%s", (mode) => {
+  const realNow = Date.now;
+  afterEach(() => (Date.now = realNow));
+
+  test.each(KINDS)(
+    "cancel at any checkpoint or operation of a %s holds, and leaves nothing partial",
+    async (kind) => {
+      const files = await filesOf(kind);
+      const [expected] = await calmOutcomes(files, mode);
+      // Every slice is spent at once, so every checkpoint pauses.
+      let now = realNow();
+      Date.now = () => (now += 1000);
+
+      const statuses = [];
+      for (let n = 0, run; (run = await runCancelledAt(n, files, mode)); n++) {
+        const cancelled = { status: "cancelled", reason: null, result: null };
+        expect({ n, ...run }).toMatchObject({
+          n,
+          outcome: run.outcome.result ? expected : cancelled,
+          mess: [],
+        });
+        statuses.push(run.outcome.status);
+      }
+      // Only a cancel that comes as the result is being named is too late.
+      expect(statuses.join(" ")).toMatch(/^(cancelled ){50,}(done ?){1,15}$/);
+    },
+  );
+
+  test("cancel after the third of twenty files keeps three results and cancels the rest", async () => {
+    const rig = watchedBatch(await filesOf(...Array(20).fill("jpeg")));
+    const cancel = new CancelFlag();
+    let finished = 0;
+    const onItem = ({ status }) => void (status === "done" && ++finished === 3 && cancel.raise());
+    const rows = await rig.run(mode, { cancel, onItem });
+
+    expect(rows.map(({ status }) => status)).toEqual([
+      ...Array(3).fill("done"),
+      ...Array(17).fill("cancelled"),
+    ]);
+    expect(rig.messAfter(rows)).toEqual([]);
+  });
+});
+
+describe.each(["writes its file", "fails"])("an abandoned codec call that later %s", (ending) => {
+  test.each(KINDS)("neither delays the cancel of a %s nor disturbs the next batch", async (kind) => {
+    const files = await filesOf(kind, "jpeg");
+    const rig = watchedBatch(files);
+    const cancel = new CancelFlag();
+    let endAbandonedCall;
+    rig.before = (operation) => {
+      if (operation !== "convert") return;
+      cancel.raise();
+      return new Promise((resolve, reject) => (endAbandonedCall = ending === "fails" ? reject : resolve));
+    };
+    const cancelled = await rig.run("compress", { cancel });
+    expect(cancelled.map(({ status }) => status)).toEqual(["cancelled", "cancelled"]);
+    expect(rig.messAfter(cancelled)).toEqual([]);
+
+    // It ends just as the next batch opens what its own first call wrote.
+    let ownOutput;
+    rig.before = (operation, path) => {
+      if (operation === "convert") ownOutput ??= path;
+      if (operation === "open" && path === ownOutput) return setImmediate(endAbandonedCall());
+    };
+    const rows = await rig.run("compress");
+    expect(rows.map(rig.outcomeOf)).toEqual(await calmOutcomes(files, "compress"));
+    expect(rig.messAfter(rows)).toEqual([]);
+  });
+});
