@@ -70,7 +70,7 @@ async function attempt(
   const recodeAll = async (): Promise<Map<PDFRef, Recoded>> => {
     const placements = await findOnce();
     for (const { stream } of placements.values()) imageBytes += stream.data.size;
-    return recodeImages(doc, placements, step, (bytes) => {
+    return recodeImages(doc, placements, { step }, (bytes) => {
       recodedBytes += bytes;
       report();
     });

@@ -22,7 +22,7 @@ export async function extractPage(
   const survey = new Survey(doc, { readsAll: true });
   if ((await unlessRefused(survey.addPage(dict))) === null) return writePage(doc, pageNumber - 1);
 
-  const recoded = step && (await recodeImages(doc, survey.placements, step));
+  const recoded = step && (await recodeImages(doc, survey.placements, { step, isForShow: true }));
   // Pages often share one list of resources, which would bring every other page's pictures along.
   const listed = (await doc.dict(await doc.dict(dict, "Resources"), "XObject"))?.values() ?? [];
   const unused = new Set(listed.filter((object) => object instanceof PDFRef && !survey.drawn.has(object)));

@@ -1,11 +1,12 @@
 import { FaxEncoder } from "./faxEncoder";
 import type { PdfImage } from "./image";
 import { type Recoded, writeRecoded } from "./recoded";
-import { readStoredRows } from "./samples";
+import { isWorthUnpacking, readStoredRows } from "./samples";
 
 /** The same bits as CCITT Group 4, so that colour space, /Decode and masking all keep their meaning. */
-export function recodeBilevel(image: PdfImage): Promise<Recoded | null> {
+export async function recodeBilevel(image: PdfImage): Promise<Recoded | null> {
   const { width, height } = image;
+  if (!isWorthUnpacking(image, image.bytes)) return null;
   return writeRecoded(image, true, async (sink) => {
     const encoder = new FaxEncoder(width);
     await readStoredRows(image, (row) => sink.write(encoder.encodeRow(row)));

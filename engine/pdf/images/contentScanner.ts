@@ -1,7 +1,7 @@
 import { latin1 } from "../../bytes/fields";
 import type { Job } from "../../job";
 import { Refusal } from "../../outcomes";
-import { MAX_USES_PER_STREAM } from "./limits";
+import { MAX_SAVED_STATES, MAX_USES_PER_STREAM } from "./limits";
 import { IDENTITY, type Matrix, matrixOf, multiply } from "./matrix";
 import { doubt } from "./optional";
 
@@ -93,6 +93,9 @@ class Scanner {
     else if (operator === "cm") this.matrix = multiply(matrixAtEndOf(this.textBefore(at)), this.matrix);
     else if (operator === "Do") this.addUse("XObject", at);
     else this.addUse(operator === "gs" ? "ExtGState" : "Pattern", at);
+    if (this.uses.size > MAX_USES_PER_STREAM || this.saved.length > MAX_SAVED_STATES) {
+      throw new Refusal("tooComplex", "too many placements");
+    }
   }
 
   private addUse(category: Use["category"], at: number): void {
@@ -104,7 +107,6 @@ class Scanner {
     // A pattern is laid out in the stream's own space, wherever it is used (ISO 32000-1, 8.7.2).
     const matrix = category === "Pattern" ? IDENTITY : this.matrix;
     this.uses.set(`${category}/${name}/${matrix.join()}`, { category, name, matrix });
-    if (this.uses.size > MAX_USES_PER_STREAM) throw new Refusal("tooComplex", "too many placements");
   }
 
   private textBefore(at: number): string {

@@ -67,24 +67,23 @@ async function measureParts(doc: PdfDocument): Promise<Parts> {
   return { imageBytes, restBytes: size };
 }
 
-/** Samples at even steps through the images' bytes, so that each counts as much as it weighs. */
+/** The largest images stand for themselves. The others are sampled at even steps through their bytes. */
 async function shareLeftOf(doc: PdfDocument, images: Placement[], step: Step): Promise<number> {
   const total = totalBytes(images);
   if (total === 0) return 1;
   images.sort((one, other) => other.stream.data.size - one.stream.data.size);
-  const affordable = Math.ceil(SAMPLE_BYTES / images[0].stream.data.size);
-  const stride = total / Math.min(affordable, MOST_IMAGES_SAMPLED);
-  let [passed, weighedBytes, weight] = [0, 0, 0];
+  let samplesLeft = Math.min(Math.ceil(SAMPLE_BYTES / images[0].stream.data.size), MOST_IMAGES_SAMPLED);
+  let [unsampledBytes, passedBytes, estimate] = [total, 0, 0];
   for (const image of images) {
     const { size } = image.stream.data;
-    const hits = Math.round((passed + size) / stride) - Math.round(passed / stride);
-    passed += size;
-    if (hits === 0) continue;
-    const recoded = await recodeImage(doc, image, step);
+    const standsFor = Math.max(size, unsampledBytes / samplesLeft);
+    passedBytes += size;
+    if (samplesLeft === 0 || passedBytes < total - unsampledBytes + standsFor / 2) continue;
+    const recoded = await recodeImage(doc, image, { step });
     if (recoded) await doc.job.discard(recoded.path);
-    const standsFor = Math.max(size, stride);
-    weighedBytes += (standsFor * (recoded?.bytes ?? size)) / size;
-    weight += standsFor;
+    estimate += (standsFor * (recoded?.bytes ?? size)) / size;
+    unsampledBytes -= standsFor;
+    samplesLeft--;
   }
-  return weighedBytes / weight;
+  return estimate / (total - unsampledBytes);
 }

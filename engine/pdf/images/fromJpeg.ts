@@ -3,23 +3,19 @@ import { shrinkCmyk } from "../../jpeg/cmyk";
 import { stripEmbedded } from "../../jpeg/embedded";
 import { type Header, type Picture, readWholePicture } from "../../jpeg/header";
 import { writeOptimised } from "../../jpeg/rewrite";
-import type { Step } from "../../profiles";
 import { decodeInto } from "../filters";
 import { maxDecodedBytes } from "../limits";
 import { type PdfImage, sizeFor } from "./image";
 import { MAX_RESULT_PIXELS } from "./limits";
 import { doubt, unlessRefused } from "./optional";
-import { type Recoded, using, writeRecoded } from "./recoded";
+import { type Recoded, type Task, using, writeRecoded } from "./recoded";
 import { boxFor, jpegEntries, recodeAsJpeg } from "./toJpeg";
 
 /** A JPEG this close to the step's quality would lose more than it saves. */
 const QUALITY_MARGIN = 0.08;
+const LEAST_REWRITTEN_SHARE = 0.75;
 
-export async function recodeJpeg(
-  image: PdfImage,
-  step: Step,
-  onCodecFree?: () => void,
-): Promise<Recoded | null> {
+export async function recodeJpeg(image: PdfImage, task: Task): Promise<Recoded | null> {
   const { doc, stream, filters } = image;
   const { job } = doc;
   const recode = async (picture: Picture): Promise<Recoded | null> => {
@@ -27,7 +23,7 @@ export async function recodeJpeg(
     // Metadata goes in any case, so it is no gain to set against a loss of detail.
     const bare = await stripEmbedded(picture);
     const jpeg = { ...image, bytes: Math.min(image.bytes, sizeOfStripped(bare)) };
-    return (await unlessRefused(reencode(jpeg, bare, step, onCodecFree))) ?? rewrite(jpeg, bare);
+    return (await unlessRefused(reencode(jpeg, bare, task))) ?? (task.isForShow ? null : rewrite(jpeg, bare));
   };
   if (filters.length === 1) return recode(await readWholePicture(stream.data, job));
   const unwrapped = await job.write("jpg", async (sink) => {
@@ -54,32 +50,29 @@ async function checkMeaning(
   }
 }
 
-async function reencode(
-  image: PdfImage,
-  bare: Stripped,
-  step: Step,
-  onCodecFree?: () => void,
-): Promise<Recoded | null> {
+async function reencode(image: PdfImage, bare: Stripped, task: Task): Promise<Recoded | null> {
   const { picture } = bare;
   const { job } = image.doc;
-  const size = sizeFor(image, step);
-  const isFiner = size.width < image.width || picture.header.quality > step.jpegQuality + QUALITY_MARGIN;
+  const size = sizeFor(image, task.step);
+  const isFiner = size.width < image.width || picture.header.quality > task.step.jpegQuality + QUALITY_MARGIN;
   if (!isFiner || image.isMask || image.hasColourKey) return null;
   if (size.width * size.height > MAX_RESULT_PIXELS) return null;
   if (image.space?.channels === 4) {
     return writeRecoded(image, false, async (sink) => {
-      const written = await shrinkCmyk(sink, picture, boxFor(size, step), job);
+      const written = await shrinkCmyk(sink, picture, boxFor(size, task.step), job);
       if (!written) throw doubt("the inks cannot be parted");
       return jpegEntries(image, written, size);
     });
   }
   const input = await job.write("jpg", (sink) => writeStripped(sink, bare));
-  return recodeAsJpeg(image, input, size, step, onCodecFree);
+  return recodeAsJpeg(image, input, size, task);
 }
 
 /** The same coefficients in fewer bytes. */
 async function rewrite(image: PdfImage, bare: Stripped): Promise<Recoded | null> {
   if (bare.picture.header.coding !== "sequential" || image.isMask) return null;
+  // Deflate around it has already taken more than this would.
+  if (image.bytes < sizeOfStripped(bare) * LEAST_REWRITTEN_SHARE) return null;
   return writeRecoded(image, true, async (sink) => {
     await writeOptimised(sink, bare, image.doc.job);
     return { Filter: "DCTDecode" };

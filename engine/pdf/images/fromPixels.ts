@@ -1,14 +1,13 @@
 import { copyInto } from "../../bytes/sources";
 import { writePng, writeStoredPng } from "../../png/write";
-import type { Step } from "../../profiles";
 import type { ColourSpace } from "./colourSpace";
 import { type PdfImage, sizeFor } from "./image";
 import { recodeInks } from "./inks";
 import { MAX_RESULT_PIXELS } from "./limits";
 import { unlessRefused } from "./optional";
-import { type Recoded, using } from "./recoded";
+import { type Recoded, type Task, using } from "./recoded";
 import { Resampler, type Size } from "./resampler";
-import { readSampleRows, storedRowBytes } from "./samples";
+import { isWorthUnpacking, readSampleRows, storedRowBytes } from "./samples";
 import { Texture } from "./texture";
 import { recodeAsFlate, recodeLineArt } from "./toFlate";
 import { pngFor, recodeAsJpeg } from "./toJpeg";
@@ -18,20 +17,18 @@ const SHRUNK_BYTES_PER_PIXEL = 0.05;
 const WHOLE_BYTES_PER_PIXEL = 0.09;
 /** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
 const PALETTE_SCALE = 0.6;
-/** Unpacking more than this for each byte that might be saved takes too long. */
-const MOST_BYTES_READ_PER_BYTE_SAVED = 100;
 /** Between these shares of its plain size, a deflated image is surely continuous in tone. */
 const LEAST_PHOTO_SHARE = 0.35;
 const MOST_PHOTO_SHARE = 0.99;
 const FIRST_PNG_PREDICTOR = 10;
 
 /** For images in Flate, LZW or no coding at all. Photos become JPEGs; masks and line art never do. */
-export async function recodePixels(image: PdfImage, space: ColourSpace, step: Step): Promise<Recoded | null> {
+export async function recodePixels(image: PdfImage, space: ColourSpace, task: Task): Promise<Recoded | null> {
   const { job } = image.doc;
   const { channels } = space;
-  const size = sizeFor(image, step);
+  const size = sizeFor(image, task.step);
   if (!mayPay(image, size)) return null;
-  if (isSurelyPhoto(image, space)) return recodePhoto(image, space, size, step);
+  if (isSurelyPhoto(image, space)) return recodePhoto(image, space, size, task);
 
   const texture = new Texture(channels);
   const resampler = size.width < image.width ? new Resampler(image, size, channels) : null;
@@ -47,13 +44,13 @@ export async function recodePixels(image: PdfImage, space: ColourSpace, step: St
     const samples = { ...size, channels, data: await job.open(path) };
     if (image.isMask) return recodeAsFlate(image, samples);
     if (texture.isLineArt) return recodeLineArt(image, samples);
-    if (channels === 4) return recodeInks(image, samples, step);
+    if (channels === 4) return recodeInks(image, samples, task.step);
     const png = pngFor(size, channels);
     return recodeAsJpeg(
       image,
       await writeStoredPng(png, job, (rows) => copyInto(rows, samples.data)),
       size,
-      step,
+      task,
     );
   });
 }
@@ -64,8 +61,7 @@ function mayPay(image: PdfImage, size: Size): boolean {
   if (pixels > MAX_RESULT_PIXELS || image.hasColourKey || (image.isMask && !isShrunk)) return false;
   const isMuchShrunk = size.width < image.width * (image.space?.palette ? PALETTE_SCALE : 1);
   const saving = image.bytes - pixels * (isMuchShrunk ? SHRUNK_BYTES_PER_PIXEL : WHOLE_BYTES_PER_PIXEL);
-  const bytesRead = storedRowBytes(image) * image.height;
-  return saving > image.bytes / 3 && saving * MOST_BYTES_READ_PER_BYTE_SAVED > bytesRead;
+  return saving > image.bytes / 3 && isWorthUnpacking(image, saving);
 }
 
 function isSurelyPhoto(image: PdfImage, { channels, palette }: ColourSpace): boolean {
@@ -81,19 +77,19 @@ async function recodePhoto(
   image: PdfImage,
   space: ColourSpace,
   size: Size,
-  step: Step,
+  task: Task,
 ): Promise<Recoded | null> {
   const { job } = image.doc;
   const png = pngFor(image, space.channels);
   if (await hasRowFilters(image)) {
     const wrapped = await writePng(png, job, (zlib) => copyInto(zlib, image.stream.data));
-    const recoded = await unlessRefused(recodeAsJpeg(image, wrapped, size, step));
+    const recoded = await unlessRefused(recodeAsJpeg(image, wrapped, size, task));
     if (recoded) return recoded;
   }
   const stored = await writeStoredPng(png, job, (rows) =>
     readSampleRows(image, space, (row) => rows.write(row)),
   );
-  return recodeAsJpeg(image, stored, size, step);
+  return recodeAsJpeg(image, stored, size, task);
 }
 
 /** Whether its rows are filtered just as those of an 8-bit PNG of its shape are. */

@@ -1,6 +1,7 @@
 import type { PDFDict } from "pdf-lib";
 
 import type { Job, ScratchSink } from "../../job";
+import type { Step } from "../../profiles";
 import { dictOf, nameOf } from "../objects";
 import type { PdfImage } from "./image";
 import type { Size } from "./resampler";
@@ -11,6 +12,14 @@ export interface Recoded {
   readonly path: string;
   readonly bytes: number;
   readonly isLossless: boolean;
+}
+
+export interface Task {
+  readonly step: Step;
+  /** For a picture that is only looked at: work that changes no pixel is left out. */
+  readonly isForShow?: boolean;
+  /** After this the task neither calls the codec nor looks up an object, which only one task at a time may do. */
+  readonly onCodecFree?: () => void;
 }
 
 /** An undefined value removes its entry. */

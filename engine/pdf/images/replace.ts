@@ -1,10 +1,9 @@
 import type { PDFRef } from "pdf-lib";
 
-import type { Step } from "../../profiles";
 import type { PdfDocument } from "../document";
 import type { Replacement } from "../write";
 import { recodeImage } from "./recode";
-import type { Recoded } from "./recoded";
+import type { Recoded, Task } from "./recoded";
 import type { Placement } from "./survey";
 
 /**
@@ -14,7 +13,7 @@ import type { Placement } from "./survey";
 export async function recodeImages(
   doc: PdfDocument,
   placements: ReadonlyMap<PDFRef, Placement>,
-  step: Step,
+  task: Task,
   onDone?: (bytes: number) => void,
 ): Promise<Map<PDFRef, Recoded>> {
   const results = new Map<PDFRef, Recoded>();
@@ -23,7 +22,7 @@ export async function recodeImages(
   try {
     for (const [ref, placement] of placements) {
       const codecIsFree = new Promise<void>((resolve, reject) => {
-        current = recodeImage(doc, placement, step, resolve).then((recoded) => {
+        current = recodeImage(doc, placement, { ...task, onCodecFree: resolve }).then((recoded) => {
           if (recoded) results.set(ref, recoded);
           onDone?.(placement.stream.data.size);
         });

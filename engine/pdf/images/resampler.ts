@@ -111,17 +111,22 @@ export class Resampler {
 
   private listTerms(): void {
     const { from, to, channels } = this;
-    const before = (x: number, outX: number): number =>
-      weightBefore(x, outX, from.width, to.width, COLUMN_WEIGHT);
     let term = 0;
-    for (let at = 0; at < this.output.length; at++) {
-      const outX = Math.floor(at / channels);
-      for (let x = Math.floor((outX * from.width) / to.width); x * to.width < (outX + 1) * from.width; x++) {
-        const byte = x * channels + (at % channels);
-        this.termIndexes[term] = (byte & ~3) | ((byte & 1) << 1) | ((byte & 2) >> 1);
-        this.termWeights[term++] = before(x + 1, outX) - before(x, outX);
+    for (let outX = 0, at = 0; outX < to.width; outX++) {
+      const first = Math.floor((outX * from.width) / to.width);
+      const weights: number[] = [];
+      for (let x = first, passed = 0; x * to.width < (outX + 1) * from.width; x++) {
+        const upTo = weightBefore(x + 1, outX, from.width, to.width, COLUMN_WEIGHT);
+        weights.push(upTo - passed);
+        passed = upTo;
       }
-      this.termStarts[at + 1] = term;
+      for (let channel = 0; channel < channels; channel++) {
+        for (let i = 0, byte = first * channels + channel; i < weights.length; i++, byte += channels) {
+          this.termIndexes[term] = (byte & ~3) | ((byte & 1) << 1) | ((byte & 2) >> 1);
+          this.termWeights[term++] = weights[i];
+        }
+        this.termStarts[++at] = term;
+      }
     }
   }
 }

@@ -140,7 +140,8 @@ export class Survey {
     const content = new MemorySink();
     const read = async (): Promise<Use[]> => {
       for (const stream of streams) {
-        if (await decodeInto(content, doc, stream, MAX_CONTENT_BYTES - content.size)) throw doubt("a filter");
+        const maxBytes = Math.min(MAX_CONTENT_BYTES - content.size, maxScannedBytes(stream.data.size));
+        if (await decodeInto(content, doc, stream, maxBytes)) throw doubt("a filter");
         await content.write(BETWEEN_STREAMS);
       }
       return scanContent(content.bytes(), doc.job);

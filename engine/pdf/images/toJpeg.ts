@@ -1,7 +1,8 @@
 import { memorySource } from "../../bytes/sources";
+import { sizeOfStripped, writeStripped } from "../../jpeg/clean";
 import { type Box, type CodecJpeg, runCodec } from "../../jpeg/convert";
 import { stripEmbedded } from "../../jpeg/embedded";
-import { writeOptimised } from "../../jpeg/rewrite";
+import { optimise } from "../../jpeg/rewrite";
 import { isSrgb } from "../../metadata/icc";
 import { GREY, RGB } from "../../png/header";
 import type { NewPng } from "../../png/write";
@@ -9,7 +10,15 @@ import type { Step } from "../../profiles";
 import { dictOf } from "../objects";
 import type { PdfImage } from "./image";
 import { doubt } from "./optional";
-import { type Entries, type Recoded, sampleEntries, using, writeRecoded } from "./recoded";
+import {
+  type Entries,
+  mostBytes,
+  type Recoded,
+  sampleEntries,
+  type Task,
+  using,
+  writeRecoded,
+} from "./recoded";
 import type { Size } from "./resampler";
 
 /** Codecs round the shorter side in their own ways. */
@@ -28,21 +37,24 @@ export async function recodeAsJpeg(
   image: PdfImage,
   input: string,
   size: Size,
-  step: Step,
-  onCodecFree?: () => void,
+  task: Task,
 ): Promise<Recoded | null> {
   const { job } = image.doc;
-  const picture = await using(job, input, () => runCodec({ ...boxFor(size, step), input }, job));
-  onCodecFree?.();
+  const picture = await using(job, input, () => runCodec({ ...boxFor(size, task.step), input }, job));
+  task.onCodecFree?.();
   return using(job, picture.path, () =>
     writeRecoded(image, false, async (sink) => {
+      const bare = await stripEmbedded(picture);
+      // Rewriting would shrink the original too, so its gain must not count towards a loss of detail.
+      if (image.isJpeg && sizeOfStripped(bare) >= mostBytes(image, false)) throw doubt("too little gain");
       const entries = jpegEntries(image, picture.header, size);
       const convertedSpace = convertedSpaceOf(image, picture);
       const grey = image.space?.channels === 1 && !convertedSpace;
       if (!grey && picture.header.colourModel !== "ycc") throw doubt("the codec changed the channels");
-      const isRewritten = await writeOptimised(sink, await stripEmbedded(picture), job, { grey });
-      if (grey && !isRewritten && picture.header.colourModel !== "grey")
-        throw doubt("the codec gave no grey");
+      const rewritten = task.isForShow && !grey ? null : await optimise(bare, job, { grey });
+      const channels = picture.header.components.length;
+      if (grey && !rewritten && channels > 1) throw doubt("the codec gave no grey");
+      await writeStripped(sink, rewritten ?? bare);
       return convertedSpace ? { ...entries, ColorSpace: convertedSpace, Decode: undefined } : entries;
     }),
   );
