@@ -28,7 +28,9 @@ export function openExif(block: Uint8Array): Tiff {
 
 export function readDrawing(block: Uint8Array): Drawing {
   const tiff = openExif(block);
-  const main = tiff.firstIfd();
+  // Viewers ignore a block with a bad header, so a valid one made from it would turn the picture.
+  const isValid = hasText(tiff.bytes, "II*\0") || hasText(tiff.bytes, "MM\0*");
+  const main = isValid ? tiff.firstIfd() : tiff.ifdAt(0);
   const exif = tiff.subIfd(main, TAG.exifIfd);
   const orientation = tiff.number(entryOf(main, TAG.orientation));
   const colourSpace = tiff.number(entryOf(exif, TAG.colourSpace));

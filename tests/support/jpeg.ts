@@ -20,7 +20,7 @@ export function segment(marker, ...parts) {
 
 export const exifSegment = (block) => segment(0xe1, "Exif\0\0", block);
 export const xmpSegment = (packet) => segment(0xe1, "http://ns.adobe.com/xap/1.0/\0", packet);
-export const isoSegment = (...parts) => segment(0xe2, "urn:iso:std:iso:ts:21496:-1\0", ...parts);
+const isoSegment = (...parts) => segment(0xe2, "urn:iso:std:iso:ts:21496:-1\0", ...parts);
 export const profileSegment = (profile) => segment(0xe2, "ICC_PROFILE\0\x01\x01", profile);
 export const orientationSegment = (value) => exifSegment(exifBlock({ main: [short(0x0112, value)] }));
 

@@ -35,6 +35,12 @@ test("an upright picture, or one with an impossible orientation, needs no Exif",
     expect(buildExif(readDrawing(exifBlock({ main: [short(0x0112, value)] })))).toBeNull();
 });
 
+test("a block whose header viewers reject gives no orientation, but is still reported", () => {
+  const block = richExif({ orientation: 6 }).fill(43, 3, 4);
+  expect(readDrawing(block).orientation).toBe(1);
+  expect(categories(sortExif, block)).toContain("location");
+});
+
 test.each([
   [0xffff, "R03", true],
   [2, "R98", true],
