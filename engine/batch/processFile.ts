@@ -1,3 +1,4 @@
+import { copyInto } from "../bytes/sources";
 import type { Job, OpenFile } from "../job";
 import { endsFile, type Note, Refusal } from "../outcomes";
 import { PROFILES } from "../profiles";
@@ -32,7 +33,10 @@ export async function compressFile(item: ValidItem, batch: Batch, job: Job): Pro
   const keptNotes: Note[] = notes.filter((note) => note !== "heicToJpeg");
   if (!keptNotes.some((note) => note.endsWith("Kept"))) keptNotes.unshift("alreadyOptimal");
   if ((await format.findMetadata(original, job)).categories.has("location")) keptNotes.push("keepsLocation");
-  return { file, kind: item.kind, changes: { status, notes: keptNotes } };
+  if (path !== null) await job.discard(path);
+  // A copy, since Retry needs the working copy until the row is stored.
+  const copy = await job.open(await job.write(item.kind, (sink) => copyInto(sink, original)));
+  return { file: copy, kind: item.kind, changes: { status, notes: keptNotes } };
 }
 
 export async function cleanFile(item: ValidItem, job: Job): Promise<Draft> {

@@ -34,8 +34,10 @@ export async function runBatch(
     if (options.cancel.isRaised) break;
     await options.onItem?.({ ...item, status: "processing" });
     const ended = await runFile(host, batch, item, takenNames, options);
-    items[index] = needsWorkingCopy(ended) ? ended : await releaseWorkingCopy(host.files, ended);
+    items[index] = needsWorkingCopy(ended) ? ended : { ...ended, workingCopyUri: "" };
     await options.onItem?.(items[index]);
+    // Only once the row is stored, so that a kill at any moment leaves either its result or a copy for Retry.
+    if (!needsWorkingCopy(ended)) await releaseWorkingCopy(host.files, ended);
   }
   return cancelQueued(host, items);
 }

@@ -22,7 +22,7 @@ describe.each(CASES)("%s of a %s, and a second file after it", (mode, kind) => {
   let files, expected;
 
   beforeAll(async () => {
-    // Compress keeps the second one's bytes, so its working copy becomes the result.
+    // Compress keeps the second one's bytes, which takes another way to the result.
     files = [
       { name: "first", bytes: (await smallFiles())[kind] },
       { name: "second", bytes: buildPng({ width: 1, height: 1, level: 9 }) },
@@ -102,19 +102,25 @@ describe.each(CASES)("%s of a %s, and a second file after it", (mode, kind) => {
     }
   });
 
-  test("stopping dead at any operation leaves only whole results, and all that were reported", async () => {
+  test("stopping dead at any operation leaves only whole results, and loses no row", async () => {
     const rig = watchedBatch(files);
-    const reported = [];
+    // What a stored row points to: its result once it is done, and until then the copy that Retry needs.
+    const promised = new Map();
     const moments = [];
-    rig.before = () => moments.push({ disk: new Map(rig.disk), reported: [...reported] });
-    const rows = await rig.run(mode, { onItem: ({ outUri }) => void (outUri && reported.push(outUri)) });
+    const remember = () => moments.push({ disk: new Map(rig.disk), paths: [...promised.values()] });
+    rig.before = remember;
+    const onItem = ({ id, outUri, workingCopyUri }) => {
+      remember();
+      promised.set(id, outUri ?? workingCopyUri);
+    };
+    const rows = await rig.run(mode, { onItem });
 
     const whole = rows.map((row, index) => [row.outUri, expected[index].result]);
     expect(moments.length).toBeGreaterThanOrEqual(operations.length);
-    for (const { disk, reported } of moments) {
-      for (const [path, bytes] of disk)
-        if (path.startsWith("results/")) expect(whole).toContainEqual([path, digest(bytes)]);
-      expect([...disk.keys()]).toEqual(expect.arrayContaining(reported));
+    for (const { disk, paths } of moments) {
+      const results = [...disk].filter(([path]) => path.startsWith("results/"));
+      expect(whole).toEqual(expect.arrayContaining(results.map(([path, bytes]) => [path, digest(bytes)])));
+      expect([...disk.keys()]).toEqual(expect.arrayContaining(paths));
     }
   });
 });
