@@ -248,12 +248,13 @@ export async function samples() {
 }
 
 /** Every top-level picture as libheif draws it, in RGBA with no colour management. */
-export async function decodeHeif(bytes) {
+export async function decodeHeif(bytes, maxPixels = Infinity) {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the builders are also used where there is no WebAssembly
   const decoder = new (require("libheif-js/wasm-bundle").HeifDecoder)();
   const pictures = [];
   for (const image of decoder.decode(bytes)) {
     const [width, height] = [image.get_width(), image.get_height()];
+    if (width * height > maxPixels) throw new Error("too large to draw");
     const drawn = await new Promise((resolve) =>
       image.display({ data: Buffer.alloc(width * height * 4) }, resolve),
     );

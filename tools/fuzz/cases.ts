@@ -7,6 +7,8 @@ export interface Verdict {
   /** How Compress and Clean ended. */
   readonly endings: readonly string[];
   readonly faults: readonly string[];
+  /** Where an independent reader shows a result unlike its damaged original. */
+  readonly differences: readonly string[];
 }
 
 // The tests' builders have no types, and `import` would have the compiler check them.

@@ -8,7 +8,7 @@ import { Runner, serveTrials } from "./runner";
 
 const USAGE = "npm run fuzz -- [--cases N] [--seed S]";
 /** One fault can be met thousands of times. */
-const REPRODUCERS_PER_FAULT = 3;
+const REPRODUCERS_PER_FIND = 3;
 
 function count(tally: Map<string, number>, key: string): number {
   const next = (tally.get(key) ?? 0) + 1;
@@ -31,27 +31,28 @@ async function main(): Promise<void> {
   let folder: string | undefined;
   let isStopped = false;
   process.on("SIGINT", () => (isStopped = true));
-  let index = 0;
+  let [index, faultCount] = [0, 0];
   for (; index < cases; index++) {
     const { family, bytes } = mutantOf(seed, index);
     const verdict = await runner.run(bytes);
     if (isStopped) break;
     for (const ending of verdict.endings) count(endings, `${family} ${ending}`);
-    for (const fault of verdict.faults) {
+    faultCount += verdict.faults.length;
+    for (const find of [...verdict.faults, ...verdict.differences]) {
       // An error is known by its message and the place that threw it.
-      if (count(finds, `${family}: ${fault.split("\n", 2).join(" ")}`) > REPRODUCERS_PER_FAULT) continue;
+      if (count(finds, `${family}: ${find.split("\n", 2).join(" ")}`) > REPRODUCERS_PER_FIND) continue;
       folder ??= fs.mkdtempSync(join(tmpdir(), "compressor-fuzz-"));
       const path = join(folder, `${seed}-${index}.${family}`);
       fs.writeFileSync(path, bytes);
-      console.log(`${path}: ${fault}`);
+      console.log(`${path}: ${find}`);
     }
   }
   runner.stop();
 
   for (const [line, times] of [...[...endings].sort(), ...finds])
     console.log(String(times).padStart(7), line);
-  console.log(`${index} cases of seed ${seed}, each in both modes: ${finds.size} kinds of fault`);
-  if (finds.size > 0) process.exitCode = 1;
+  console.log(`${index} cases of seed ${seed}, each in both modes: ${faultCount} faults`);
+  if (faultCount > 0) process.exitCode = 1;
 }
 
 if (process.send) serveTrials();

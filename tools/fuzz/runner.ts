@@ -29,7 +29,7 @@ export class Runner {
         resolve(verdict);
       };
       const giveUp = (fault: string): void => {
-        settle({ endings: [], faults: [fault] });
+        settle({ endings: [], faults: [fault], differences: [] });
         this.stop();
       };
       const timer = setTimeout(giveUp, HANG_MS, "hangs");

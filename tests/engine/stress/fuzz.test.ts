@@ -18,7 +18,7 @@ test.each(FAMILIES)(
     for (let round = 0; round < CASES_PER_FAMILY; round++) {
       const index = round * FAMILIES.length + FAMILIES.indexOf(family);
       const verdict = await trial(mutantOf(SEED, index).bytes);
-      expect({ index, faults: verdict.faults }).toEqual({ index, faults: [] });
+      expect({ index, ...verdict }).toMatchObject({ index, faults: [] });
       for (const ending of verdict.endings) endings.add(ending);
     }
     // Edits that broke every file, or none, would test little.

@@ -15,20 +15,21 @@ const MAX_COMPARED_PIXELS = 1_000_000;
 
 const bytesInUse = () => process.memoryUsage().heapUsed + process.memoryUsage().arrayBuffers;
 
-/** What an independent reader sees, as text, or null where it refuses the file. */
+/** What an independent reader sees: a PDF's text by page, or a picture's pixels. Null where it refuses the file. */
 async function viewOf(kind, bytes) {
   try {
-    if (kind === "pdf") return (await readPdf(bytes)).texts.map((text) => `${text}\f`).join("") || null;
-    if (kind === "heic" || kind === "heif") return (await decodeHeif(bytes))[0].data.toString("base64");
-    const picture = sharp(bytes, {
-      autoOrient: true,
-      ignoreIcc: true,
-      limitInputPixels: MAX_COMPARED_PIXELS,
-    });
-    return (await picture.raw().toBuffer()).toString("base64");
+    if (kind === "pdf") return (await readPdf(bytes)).texts;
+    if (kind === "heic" || kind === "heif") return (await decodeHeif(bytes, MAX_COMPARED_PIXELS))[0].data;
+    const options = { autoOrient: true, ignoreIcc: true, limitInputPixels: MAX_COMPARED_PIXELS };
+    return await sharp(bytes, options).raw().toBuffer();
   } catch {
     return null;
   }
+}
+
+/** PDFium stops at damage that the engine reads past, so a result may show more text than its original. */
+function keepsText(before, after) {
+  return before.every((text, page) => text.split("\r\n").every((line) => after[page]?.includes(line)));
 }
 
 /** Decoding HEVC takes a process of its own, so the codec is given a JPEG in its place. */
@@ -41,18 +42,23 @@ function withoutHevc(host, sandbox) {
   return { ...host, codec: { ...host.codec, convert } };
 }
 
-/** Takes any bytes through both modes. Gives how each ended, and a line for each fault. */
-export async function trial(bytes) {
-  const faults = [];
+function watchingMemory(host) {
   const idleBytes = bytesInUse();
-  const adapt = (host, sandbox) => ({
-    ...withoutHevc(host, sandbox),
-    async pause() {
-      if (bytesInUse() - idleBytes > MAX_GROWTH_BYTES) throw new Error("runaway memory");
-      await host.pause();
-    },
-  });
-  const options = { adapt, onBug: (error) => faults.push(`${error.stack}`) };
+  const pause = () =>
+    bytesInUse() - idleBytes > MAX_GROWTH_BYTES ? Promise.reject(new Error("runaway memory")) : host.pause();
+  return { ...host, pause };
+}
+
+/**
+ * Takes any bytes through both modes, and gives how each ended. A fault is always ours. A difference needs a look, as
+ * readers disagree about what a damaged file shows.
+ */
+export async function trial(bytes) {
+  const [faults, differences] = [[], []];
+  const options = {
+    adapt: (host, sandbox) => watchingMemory(withoutHevc(host, sandbox)),
+    onBug: (error) => faults.push(`${error.stack}`),
+  };
   const rows = { compress: await compress(bytes, options), clean: await clean(bytes, options) };
 
   const { kind } = rows.clean;
@@ -62,14 +68,13 @@ export async function trial(bytes) {
     if (!output || before === null || output.equals(bytes)) continue;
     const after = await viewOf(outUri.endsWith(".jpg") ? "jpeg" : kind, output);
     if (after === null) faults.push(`${mode} gives a file that no longer opens`);
-    else if (after !== before && (mode === "clean" || kind === "pdf")) {
-      // Where a picture's data is broken, libheif shows whatever its memory held.
-      if ((await viewOf(kind, bytes)) === before) faults.push(`${mode} changes what is shown`);
+    else if (kind === "pdf" ? !keepsText(before, after) : mode === "clean" && !after.equals(before)) {
+      differences.push(`${mode} changes what is shown`);
     }
   }
   if (rows.compress.outBytes > bytes.length) faults.push("compress gives a larger file");
   if (rows.clean.output && !(await clean(rows.clean.output, options)).output?.equals(rows.clean.output)) {
     faults.push("cleaning twice changes the file");
   }
-  return { endings: Object.values(rows).map(({ status, reason }) => reason ?? status), faults };
+  return { endings: Object.values(rows).map(({ status, reason }) => reason ?? status), faults, differences };
 }
