@@ -22,7 +22,7 @@ const OBJECT_END = new RegExp(`${SPACE}*(?:endstream${SPACE}*)?(?:endobj${SPACE}
 const STREAM_END = new RegExp(`^${SPACE}*endstream`);
 const STREAM_BOUND = /endstream|endobj/;
 
-export interface ObjectInFile extends StoredObject {
+interface ObjectInFile extends StoredObject {
   readonly number: number;
   readonly generation: number;
   /** The bytes that it takes up, from its offset to whatever comes next. */
@@ -38,7 +38,7 @@ interface ValueInFile {
   readonly next: number;
 }
 
-export type LengthResolver = (length: PDFObject | undefined) => Promise<number | undefined>;
+type LengthResolver = (length: PDFObject | undefined) => Promise<number | undefined>;
 
 /** Reads text and objects at offsets. Objects lie in any order, so it keeps many small blocks of the file. */
 export class FileReader {

@@ -39,7 +39,7 @@ export function lzw(bytes) {
   return Buffer.from(bits.match(/.{1,8}/g).map((byte) => parseInt(byte.padEnd(8, "0"), 2)));
 }
 
-export function jp2Box(type, ...parts) {
+function jp2Box(type, ...parts) {
   const box = Buffer.concat([Buffer.alloc(4), bytesOf(type), ...parts.map(bytesOf)]);
   box.writeUInt32BE(box.length);
   return box;
@@ -103,6 +103,31 @@ export const HIDING_PLACES = {
     "author",
     (secret, add) => ({
       drawn: figure(`/Resources << /Properties << /MC0 << /Metadata ${add(xmp(secret))} >> >> >>`),
+    }),
+  ],
+  "a placed file's name and untyped XMP": [
+    "author",
+    (secret, add) => {
+      const packet = add(flateStream("", xmpPacket({ "dc:creator": [secret] })));
+      return {
+        drawn: figure(
+          `/Resources << /Properties << /MC0 << /Title (${secret}.eps) /Creator (Editor) /Metadata ${packet} >> >> >>`,
+        ),
+      };
+    },
+  ],
+  "untyped XMP and private data in a layer's properties": [
+    "author",
+    (secret, add) => {
+      const packet = add(flateStream("", xmpPacket({ "dc:creator": [secret] })));
+      const entries = `/Visible true /Metadata ${packet} /PieceInfo << /Editor << /Private (${secret}) >> >>`;
+      return { drawn: figure(`/Resources << /Properties << /MC0 << ${entries} >> >> >>`) };
+    },
+  ],
+  "a picture's path given as its description": [
+    "xmp",
+    (secret) => ({
+      catalog: `/StructTreeRoot << /K << /S /Figure /Alt (C:\\\\Users\\\\${secret}\\\\a.png) >> >>`,
     }),
   ],
   "XMP under a key of its own": [

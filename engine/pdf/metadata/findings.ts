@@ -1,19 +1,17 @@
 import { PDFDict, type PDFRef } from "pdf-lib";
 
-import { latin1 } from "../../bytes/fields";
 import { memorySource } from "../../bytes/sources";
 import type { Category, MetadataReport } from "../../format";
 import { sortXmp } from "../../metadata/xmp";
 import type { PdfDocument } from "../document";
 import { unpack } from "../filters";
 import { unlessRefused } from "../images/optional";
-import type { PdfStream, PdfValue } from "../objects";
-import { isText, isXmp, PRIVATE_KEYS } from "./keys";
+import { PdfStream, type PdfValue } from "../objects";
+import { firstThatHolds, PRIVATE_KEYS } from "./keys";
+import { isBlank, isUntypedXml, isXmp } from "./recognise";
 
 /** Older revisions mostly repeat what the nearest ones say. */
 const MOST_EARLIER_REVISIONS = 8;
-const LONGEST_BLANK_CHARS = 256;
-const BLANK = /^(?:\xfe\xff|\xff\xfe|\xef\xbb\xbf)?[\0\s]*$/;
 const INFO_KEYS = /\/(?:Author|Producer|Creator|CreationDate|ModDate)\b/;
 const STRUCTURAL_TRAILER_KEYS =
   /^\/(?:Root|Info|Size|Prev|XRefStm|Type|W|Index|Length|Filter|DecodeParms|DL)$/;
@@ -32,7 +30,8 @@ export class Findings {
   async sortRemoved(value: PdfValue, categories: readonly Category[]): Promise<void> {
     if (isBlank(value)) return;
     for (const category of categories) this.report.categories.add(category);
-    if (isXmp(value)) await this.sortPacket(value);
+    if (value instanceof PdfStream && (isXmp(value) || (await isUntypedXml(value, this.doc))))
+      await this.sortPacket(value);
     if (value instanceof PDFDict && value.keys().some((key) => INFO_KEYS.test(key.asString()))) {
       await this.sortInfo(value);
     }
@@ -68,7 +67,12 @@ export class Findings {
       const value = await this.doc.resolve(object);
       if (!value || isBlank(value)) continue;
       const key = name.asString().slice(1);
-      const rule = PRIVATE_KEYS.find((each) => each.key.test(key) && each.holds("other", value));
+      const rule = await firstThatHolds(
+        PRIVATE_KEYS.filter((each) => each.key.test(key)),
+        "other",
+        value,
+        this.doc,
+      );
       for (const category of rule?.categories ?? ["xmp" as const]) this.report.categories.add(category);
     }
   }
@@ -79,10 +83,4 @@ export class Findings {
     const packet = await unlessRefused(unpack(this.doc, stream));
     if (packet) await sortXmp(memorySource(packet), this.report, this.doc.job);
   }
-}
-
-function isBlank(value: PdfValue): boolean {
-  return (
-    isText(value) && value.asString().length < LONGEST_BLANK_CHARS && BLANK.test(latin1(value.asBytes()))
-  );
 }

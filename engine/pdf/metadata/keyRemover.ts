@@ -6,6 +6,7 @@ import { nameOf, type PdfValue } from "../objects";
 import { formatValue } from "../syntax/format";
 import { parseValue } from "../syntax/parse";
 import {
+  firstThatHolds,
   MAY_BE_BULKY,
   MAY_BE_PRIVATE,
   PRIVATE_KEYS,
@@ -16,7 +17,7 @@ import {
 } from "./keys";
 
 /** Hears of each entry that is removed. */
-export type RemovalListener = (value: PdfValue, categories: readonly Category[]) => Promise<void>;
+type RemovalListener = (value: PdfValue, categories: readonly Category[]) => Promise<void>;
 
 /** Takes private entries out of objects: all of them for Clean, the bulky ones for Compress. */
 export class KeyRemover {
@@ -73,7 +74,7 @@ export class KeyRemover {
       // Compress keeps the document's own XMP.
       const rules = !this.removesAll && role === "catalog" && key === "Metadata" ? [] : this.rulesFor(key);
       const value = rules.length > 0 || isForeign ? await this.doc.resolve(object) : undefined;
-      const rule = value && rules.find(({ holds }) => holds(role, value));
+      const rule = value && (await firstThatHolds(rules, role, value, this.doc));
       if (rule || isForeign) {
         dict.delete(name);
         hasChanged = true;

@@ -13,7 +13,7 @@ import { nameOf, type PdfStream, type StreamContent } from "../objects";
 import { replaceInlineJpegs } from "./inlinePictures";
 import { stripJpeg2000 } from "./jpeg2000";
 
-export interface PictureOptions {
+interface PictureOptions {
   readonly keepsProfile: boolean;
   /** With a report, JPEGs are only searched, not rewritten. */
   readonly report?: MetadataReport;

@@ -123,6 +123,17 @@ test("keys that only share a name with metadata stay", async () => {
   expect(keysIn(output)).toEqual(keysIn(pdf));
 });
 
+test("a glyph called Metadata and a picture's real description stay", async () => {
+  const objects = {
+    3: "<< /Type /Font /Subtype /Type3 /CharProcs << /Metadata 4 0 R >> >>",
+    4: stream("", "500 0 d0"),
+  };
+  const catalog = "/StructTreeRoot << /K << /S /Figure /Alt (The icon of C:\\\\a.png) >> >>";
+  const { present, output } = await clean(textPdf(1, { objects, catalog }));
+  expect(present).toEqual([]);
+  expect(searchableText(output)).toMatch(/The icon of[^]*500 0 d0/);
+});
+
 test("a comment keeps its words, and the row says so", async () => {
   const { output, notes } = await clean(await pdfHiding("SECRET", ["a comment's author"]));
   const comment = (await loaded(output)).getPage(0).node.Annots().lookup(0);
