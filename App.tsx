@@ -3,7 +3,7 @@ import { useFonts } from "expo-font";
 import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -26,7 +26,6 @@ export function App(): ReactNode {
   const { page } = usePalette();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const [firstScreens, setFirstScreens] = useState<InitialState>();
-  const [isReady, setIsReady] = useState(false);
   useEffect(() => void launch().then(setFirstScreens), []);
 
   const language = languageFor(
@@ -35,12 +34,13 @@ export function App(): ReactNode {
   );
   useEffect(() => void i18n.changeLanguage(language), [language]);
 
-  useEffect(() => {
-    if (!isReady) return undefined;
+  // Keys and shared files open screens, so they wait for navigation.
+  const stops = useRef<(() => void)[]>([]);
+  const startListening = (): void => {
+    stops.current = [startShortcuts(), watchSharedFiles(receive), watchLatePurchases(recordTip)];
     hideSplash();
-    const stops = [startShortcuts(), watchSharedFiles(receive), watchLatePurchases(recordTip)];
-    return () => stops.forEach((stop) => stop());
-  }, [isReady]);
+  };
+  useEffect(() => () => stops.current.forEach((stop) => stop()), []);
 
   if (!firstScreens || !(fontsLoaded || fontError)) return null;
   return (
@@ -54,7 +54,7 @@ export function App(): ReactNode {
               initialState={firstScreens}
               theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
               documentTitle={{ enabled: false }}
-              onReady={() => setIsReady(true)}
+              onReady={startListening}
             >
               <Tabs />
             </NavigationContainer>

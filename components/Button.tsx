@@ -21,11 +21,9 @@ const LOOKS = {
 interface ButtonProps extends ControlProps {
   readonly look?: keyof typeof LOOKS;
   readonly icon?: Icon;
-  /** Shown in place of the label, where that adds the row's name for screen readers. */
-  readonly text?: string;
 }
 
-export function Button({ look = "main", icon, text, style, ...control }: ButtonProps): ReactNode {
+export function Button({ look = "main", icon, style, ...control }: ButtonProps): ReactNode {
   const palette = usePalette();
   const { fill, ink, edge } = LOOKS[look];
   const isFilled = fill !== "transparent";
@@ -34,7 +32,7 @@ export function Button({ look = "main", icon, text, style, ...control }: ButtonP
     <Control {...control} style={[styles.button, isFilled && styles.filled, colours, style]}>
       {icon && <Glyph icon={icon} colour={look === "outline" ? "brand" : ink} size={isFilled ? 20 : 18} />}
       <AppText type={fill === edge && isFilled ? "button" : "label"} colour={ink} centred>
-        {text ?? control.label}
+        {control.label}
       </AppText>
       <KeyHint command={control.command} />
     </Control>
@@ -49,6 +47,7 @@ interface IconButtonProps extends ControlProps {
 export function IconButton({ icon, colour = "supporting", ...control }: IconButtonProps): ReactNode {
   return (
     <Control {...control} style={[styles.centred, control.style]}>
+      <KeyHint command={control.command} />
       <Glyph icon={icon} colour={colour} size={22} />
     </Control>
   );
@@ -63,5 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   filled: { borderWidth: 1, minHeight: 50, paddingHorizontal: 14, paddingVertical: 8 },
-  centred: { alignItems: "center", justifyContent: "center" },
+  centred: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 8 },
 });

@@ -5,10 +5,12 @@ import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import type { CommandId } from "@/services/keyboard/commands";
 
-import { useSpokenShortcut } from "./KeyHint";
+import { useShownChord, useSpokenShortcut } from "./KeyHint";
 
 export interface ControlProps {
   readonly label: string;
+  /** The row that it acts on, which only a screen reader needs to be told. */
+  readonly subject?: string;
   readonly onPress: () => unknown;
   readonly disabled?: boolean;
   /** The shortcut that does the same. */
@@ -20,15 +22,18 @@ export interface ControlProps {
 type Props = ControlProps & Pick<ViewProps, "role" | "aria-checked" | "aria-selected" | "children">;
 
 /** Everything that can be pressed: it has a role, a label, a thumb's size, pressed feedback and a focus ring. */
-export function Control({ label, onPress, disabled, command, isDefault, style, ...view }: Props): ReactNode {
+export function Control(props: Props): ReactNode {
+  const { label, subject, onPress, disabled, command, isDefault, style, ...view } = props;
+  // Voice control goes by the words that show, so the name holds them all.
+  const words = [label, useShownChord(command)].filter(Boolean).join(" ");
   const { ref, ring, onFocus } = useFocusable({ onPress, disabled, isDefault });
   return (
     <Pressable
       ref={ref}
       role="button"
-      aria-label={label}
+      aria-label={subject ? `${words}: ${subject}` : words}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       onFocus={onFocus}
       {...useSpokenShortcut(command)}
       {...view}

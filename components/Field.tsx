@@ -30,7 +30,6 @@ export function Field({ label, isInvalid, style, ...input }: Props): ReactNode {
       returnKeyType="done"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
       onFocus={onFocus}
       onBlur={onBlur}
       {...input}

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { commandOf, type CommandId } from "@/services/keyboard/commands";
 import { showsKeyHints, useKeyboard } from "@/services/keyboard/state";
@@ -33,12 +32,12 @@ export function useSpokenShortcut(id: CommandId | undefined): SpokenShortcut {
   };
 }
 
-/** A control's shortcut, once a hardware key has been pressed. */
+/** A control shows its shortcut once a hardware key has been pressed. */
+export function useShownChord(id: CommandId | undefined): string | null {
+  return useKeyboard(showsKeyHints) && id ? chordOf(id) : null;
+}
+
 export function KeyHint({ command }: { readonly command: CommandId | undefined }): ReactNode {
-  if (!useKeyboard(showsKeyHints) || !command) return null;
-  return (
-    <View aria-hidden>
-      <Badge text={chordOf(command)} tone="brand" />
-    </View>
-  );
+  const chord = useShownChord(command);
+  return chord && <Badge text={chord} tone="brand" />;
 }

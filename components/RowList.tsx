@@ -7,16 +7,17 @@ import { GUTTER, RADIUS } from "@/constants/theme";
 import { useFocusRing } from "@/hooks/useFocusable";
 import { Reveal, useReveal } from "@/hooks/useReveal";
 import { Reachable, useScreenKeys } from "@/hooks/useScreenKeys";
-import { announce } from "@/services/overlays";
+import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { clearFocus, type Direction } from "@/services/keyboard/focus";
 import { selectRow, useKeyboard } from "@/services/keyboard/state";
+import { announce } from "@/services/overlays";
 
 export interface RowListProps<Row> {
   readonly rows: readonly Row[];
   readonly idOf: (row: Row) => string;
   /** What a screen reader says when the arrow keys select a row. */
   readonly nameOf: (row: Row) => string;
-  readonly renderRow: (row: Row, isSelected: boolean) => ReactNode;
+  readonly renderRow: (row: Row) => ReactNode;
   /** Return. */
   readonly onOpen?: (row: Row) => void;
   /** Delete. */
@@ -33,7 +34,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
     list.current?.scrollToOffset({ offset, animated: false }),
   );
   const routeKey = useRoute().key;
-  const selectedId = useKeyboard(({ selection }) => selection[routeKey]);
+  const selectedId = useSelectedRowId();
 
   // Read afresh, since a held arrow can repeat faster than the list is drawn.
   const selectedIndex = (): number =>
@@ -69,9 +70,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
           data={rows}
           keyExtractor={idOf}
           renderItem={({ item }) => (
-            <RowFrame isSelected={idOf(item) === selectedId}>
-              {renderRow(item, idOf(item) === selectedId)}
-            </RowFrame>
+            <RowFrame isSelected={idOf(item) === selectedId}>{renderRow(item)}</RowFrame>
           )}
           ListHeaderComponent={header}
           ListHeaderComponentStyle={header && styles.header}

@@ -35,6 +35,8 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   behind: {
     flex: 1,
+    // Or its colour would fringe the card's rounded corners.
+    margin: 1,
     alignItems: "flex-end",
     justifyContent: "center",
     paddingRight: 24,

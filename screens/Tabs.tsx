@@ -14,13 +14,13 @@ import { MoreScreen } from "./more/MoreScreen";
 import { PrivacyScreen } from "./more/PrivacyScreen";
 import { TipJarScreen } from "./more/TipJarScreen";
 import { PreviewScreen } from "./preview/PreviewScreen";
-import { QueueScreen } from "./queue/QueueScreen";
+import { CleanScreen, CompressScreen } from "./queue/QueueScreen";
 
 const BottomTabs = createBottomTabNavigator<Record<Tab, undefined>>();
 
 const HOMES: Record<Tab, FunctionComponent> = {
-  compress: () => <QueueScreen mode="compress" />,
-  clean: () => <QueueScreen mode="clean" />,
+  compress: CompressScreen,
+  clean: CleanScreen,
   history: HistoryScreen,
   more: MoreScreen,
 };

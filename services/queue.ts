@@ -30,6 +30,12 @@ export function canPreview(row: QueueRow): boolean {
   return isReady(row) && row.item.kind === "pdf";
 }
 
+/** The selected PDF, else the first. */
+export function pdfToPreview(rows: readonly QueueRow[], selectedId: string | undefined): string | null {
+  const ids = rows.filter(canPreview).map(({ item }) => item.id);
+  return ids.find((id) => id === selectedId) ?? ids[0] ?? null;
+}
+
 let imports = Promise.resolve();
 
 /** Lists the files at once, then copies and inspects them one after another. */

@@ -36,6 +36,7 @@ function Navigator({ children }: { readonly children: ReactNode }): ReactNode {
       <ScreenStackItem
         key={key}
         screenId={key}
+        aria-hidden={!isInFront}
         activityState={2}
         headerConfig={{ hidden: true }}
         stackAnimation={reducesMotion ? "none" : "default"}

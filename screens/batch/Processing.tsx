@@ -49,7 +49,8 @@ function OverallProgress({ items }: Pick<BatchRecord, "items">): ReactNode {
   const { t } = useTranslation();
   const fileProgress = useRuns((runs) => runs.fileProgress);
   const total = items.length;
-  const ended = items.filter(({ status }) => status !== "queued" && status !== "processing").length;
+  const current = items.findIndex(({ status }) => status === "queued" || status === "processing");
+  const ended = current < 0 ? total : current;
   return (
     <Card style={styles.card}>
       <ActivityIndicator aria-hidden size="large" color={usePalette().brand} />

@@ -3,14 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/Button";
-import { MetadataButton, PreviewButton } from "@/components/FileActions";
 import { FileCard } from "@/components/FileCard";
 import { FileNotes } from "@/components/FileNotes";
 import { Share2Icon } from "@/components/icons";
 import { Notice } from "@/components/Notice";
+import { OpenFileButton } from "@/components/OpenFileButton";
 import { type Batch, type FileItem, type FinishedItem, hasResult } from "@/engine/batch/model";
 import { STEPS } from "@/engine/profiles";
 import { nameInPath } from "@/engine/sandbox";
+import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import {
   formatFacts,
   formatFoundCategories,
@@ -30,8 +31,14 @@ export function openerOf(item: FileItem): (() => void) | undefined {
   return item.step ? () => previewResult(item) : undefined;
 }
 
-export function ResultFile({ batch, item }: { readonly batch: Batch; readonly item: FileItem }): ReactNode {
+interface Props {
+  readonly batch: Batch;
+  readonly item: FileItem;
+}
+
+export function ResultFile({ batch, item }: Props): ReactNode {
   const { t } = useTranslation();
+  const isSelected = useSelectedRowId() === item.id;
   if (!hasResult(item)) return <FileCard item={item} facts={formatFacts(item)} />;
   const name = nameInPath(item.outUri);
   const open = openerOf(item);
@@ -48,19 +55,14 @@ export function ResultFile({ batch, item }: { readonly batch: Batch; readonly it
         <IconButton
           icon={Share2Icon}
           colour="brand"
-          label={t("results.shareFile", { name })}
+          label={t("results.share")}
+          subject={name}
+          command={isSelected ? "share" : undefined}
           onPress={() => share([item])}
         />
       }
       onPress={open}
-      action={
-        open &&
-        (batch.mode === "clean" ? (
-          <MetadataButton item={item} />
-        ) : (
-          <PreviewButton name={name} onPress={open} />
-        ))
-      }
+      action={open && <OpenFileButton mode={batch.mode} subject={name} onPress={open} />}
     >
       {removed !== "" && <AppText type="detail">{t("metadata.removedList", { list: removed })}</AppText>}
       <TargetNotes batch={batch} item={item} />
@@ -71,7 +73,9 @@ export function ResultFile({ batch, item }: { readonly batch: Batch; readonly it
 
 function TargetNotes({ batch, item }: { readonly batch: Batch; readonly item: FinishedItem }): ReactNode {
   const { t } = useTranslation();
-  const { step, status, outBytes } = item;
+  const { status, outBytes, notes } = item;
+  // Where no picture was changed, the step made no difference.
+  const step = notes.includes("pdfNoImages") || notes.includes("pdfImagesSmall") ? null : item.step;
   const madeWith = step && t("results.step", { step: t(`profiles.${step}`), dpi: STEPS[step].pdfImageDpi });
   return (
     <>

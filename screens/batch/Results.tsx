@@ -18,6 +18,7 @@ import { Page } from "@/components/Page";
 import { Summary } from "@/components/Summary";
 import { hasResult } from "@/engine/batch/model";
 import { canRetry } from "@/engine/batch/workingCopy";
+import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { formatDate, formatSaving, formatSizeChange, joinFacts } from "@/services/formatting";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import type { BatchRecord } from "@/services/history/records";
@@ -95,6 +96,7 @@ function Actions({ batch, items, isFromHistory }: Props): ReactNode {
   const { t } = useTranslation();
   const results = items.filter(hasResult);
   const images = imageResults(items);
+  const selectedId = useSelectedRowId();
   const areSaved = images.every((image) => image.savedToPhotos);
   return (
     <View style={styles.actions}>
@@ -113,7 +115,7 @@ function Actions({ batch, items, isFromHistory }: Props): ReactNode {
           <Button
             icon={Share2Icon}
             label={t(results.length > 1 ? "results.shareAll" : "results.share")}
-            command="share"
+            command={results.some(({ id }) => id === selectedId) ? undefined : "share"}
             onPress={() => share(results)}
             style={styles.half}
           />

@@ -43,6 +43,7 @@ export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
         <Field
           label={t("preview.page")}
           inputMode="numeric"
+          selectTextOnFocus
           value={invalidText ?? String(page)}
           onChangeText={type}
           isInvalid={Boolean(invalidText)}

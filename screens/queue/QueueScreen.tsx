@@ -19,8 +19,10 @@ import { BatchBanner } from "./BatchBanner";
 import { CleanPanel, CompressPanel } from "./Panels";
 import { openerOf, QueuedFile } from "./QueuedFile";
 
-/** The first screen of Compress and of Clean. */
-export function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
+export const CompressScreen = (): ReactNode => <QueueScreen mode="compress" />;
+export const CleanScreen = (): ReactNode => <QueueScreen mode="clean" />;
+
+function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
   const { t } = useTranslation();
   const rows = useQueues((queues) => queues[mode]);
   const isRunning = useRuns((runs) => runs.active !== null);
@@ -59,7 +61,7 @@ export function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
         rows={rows}
         idOf={({ item }) => item.id}
         nameOf={({ item }) => item.name}
-        renderRow={(row, isSelected) => <QueuedFile mode={mode} row={row} isSelected={isSelected} />}
+        renderRow={(row) => <QueuedFile mode={mode} row={row} />}
         onOpen={(row) => openerOf(mode, row)?.()}
         onRemove={({ item }) => removeRow(mode, item.id)}
         header={

@@ -4,15 +4,16 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/Button";
 import { FileCard } from "@/components/FileCard";
-import { MetadataButton, PreviewButton } from "@/components/FileActions";
 import { XIcon } from "@/components/icons";
 import { Notice } from "@/components/Notice";
+import { OpenFileButton } from "@/components/OpenFileButton";
 import { SwipeToRemove } from "@/components/SwipeToRemove";
 import type { Mode } from "@/engine/batch/model";
+import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { formatFacts, formatFoundCategories } from "@/services/formatting";
 import { previewQueued } from "@/services/opening";
 import { showSheet } from "@/services/overlays";
-import { canPreview, isReady, type QueueRow, removeRow, useQueues } from "@/services/queue";
+import { canPreview, isReady, pdfToPreview, type QueueRow, removeRow, useQueues } from "@/services/queue";
 
 /** What a row opens: its metadata in Clean, a PDF's preview in Compress. */
 export function openerOf(mode: Mode, row: QueueRow): (() => void) | undefined {
@@ -23,14 +24,13 @@ export function openerOf(mode: Mode, row: QueueRow): (() => void) | undefined {
 interface Props {
   readonly mode: Mode;
   readonly row: QueueRow;
-  /** The row that ⌘P would preview shows that shortcut. */
-  readonly isSelected: boolean;
 }
 
-export const QueuedFile = memo(function QueuedFile({ mode, row, isSelected }: Props): ReactNode {
+export const QueuedFile = memo(function QueuedFile({ mode, row }: Props): ReactNode {
   const { t } = useTranslation();
   const { item } = row;
-  const isFirstPdf = useQueues((queues) => queues.compress.find(canPreview) === row);
+  const selectedId = useSelectedRowId();
+  const showsShortcut = useQueues(({ compress }) => pdfToPreview(compress, selectedId) === item.id);
   const open = openerOf(mode, row);
   const remove = (): Promise<void> => removeRow(mode, item.id);
   const found = formatFoundCategories(item);
@@ -46,16 +46,14 @@ export const QueuedFile = memo(function QueuedFile({ mode, row, isSelected }: Pr
         }
         onPress={open}
         action={
-          open &&
-          (mode === "clean" ? (
-            <MetadataButton item={item} />
-          ) : (
-            <PreviewButton
-              name={item.name}
+          open && (
+            <OpenFileButton
+              mode={mode}
+              subject={item.name}
               onPress={open}
-              command={isSelected || isFirstPdf ? "preview" : undefined}
+              command={showsShortcut ? "preview" : undefined}
             />
-          ))
+          )
         }
       >
         {mode === "clean" && isReady(row) && (

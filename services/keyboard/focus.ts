@@ -3,7 +3,7 @@ import { create } from "zustand";
 /** The part of a host view that React Native and the browser share. */
 export interface FocusNode {
   compareDocumentPosition(other: never): number;
-  focus(): void;
+  focus(options: { preventScroll: boolean }): void;
   blur(): void;
 }
 
@@ -48,7 +48,8 @@ export function focus(control: Focusable): void {
   const previous = useFocus.getState().focused;
   useFocus.setState({ focused: control });
   if (previous?.isField) previous.node()?.blur();
-  control.node()?.focus();
+  // A browser would otherwise scroll the whole page to a sheet that is still sliding in.
+  control.node()?.focus({ preventScroll: true });
   control.reveal();
 }
 

@@ -33,13 +33,9 @@ function onKey(bindingId: string): void {
 
 /** Keeps the listener's table in step with the app, and acts on its keys. Needs navigation to be ready. */
 export function startShortcuts(): () => void {
-  let sent = "[]";
   const sync = (): void => {
-    const bindings = useKeyboard.getState().isTablet ? bindingsFor(currentSituation()) : [];
-    const serialised = JSON.stringify(bindings);
-    // iPadOS rebuilds its menus on every table.
-    if (serialised !== sent) keyboard.setBindings(bindings);
-    sent = serialised;
+    const isListening = useKeyboard.getState().isTablet && navigationRef.isReady();
+    keyboard.setBindings(isListening ? bindingsFor(currentSituation()) : []);
   };
   i18n.on("languageChanged", sync);
   const stops = [

@@ -4,7 +4,7 @@ import { isFinished } from "../history/records";
 import { recordOf } from "../history/store";
 import { currentRoute, currentTab, isMode, type Route, type Tab } from "../navigation";
 import { useOverlays } from "../overlays";
-import { canPreview, useQueues } from "../queue";
+import { pdfToPreview, useQueues } from "../queue";
 import { useRuns } from "../runs";
 import { type StartBlocker, startBlocker } from "../starting";
 import { isTyping } from "./focus";
@@ -19,7 +19,6 @@ export interface Situation {
   readonly isTyping: boolean;
   readonly batch: "running" | "cancelling" | null;
   readonly startBlocker: StartBlocker | null;
-  /** The selected PDF in Compress, else its first. */
   readonly pdfToPreview: string | null;
   /** The selected result on screen, else all of them. */
   readonly resultsToShare: readonly FinishedItem[];
@@ -34,7 +33,6 @@ export function currentSituation(): Situation {
   const selectedId =
     route.name === "Preview" ? route.params.fileId : useKeyboard.getState().selection[route.key];
 
-  const pdfIds = queues.compress.filter(canPreview).map(({ item }) => item.id);
   const record = route.name === "Batch" ? recordOf(route.params.batchId) : undefined;
   const results = record && isFinished(record) ? record.items.filter(hasResult) : [];
   const selectedResults = results.filter(({ id }) => id === selectedId);
@@ -46,7 +44,7 @@ export function currentSituation(): Situation {
     isTyping: isTyping(),
     batch: active && (active.cancel.isRaised ? "cancelling" : "running"),
     startBlocker: startBlocker(isMode(tab) ? queues[tab] : [], active !== null),
-    pdfToPreview: pdfIds.find((id) => id === selectedId) ?? pdfIds[0] ?? null,
+    pdfToPreview: pdfToPreview(queues.compress, selectedId),
     resultsToShare: selectedResults.length > 0 ? selectedResults : results,
   };
 }

@@ -1,0 +1,97 @@
+import { test as base, expect } from "@playwright/test";
+import * as fs from "node:fs";
+
+export { expect };
+
+export const PHONE = { viewport: { width: 390, height: 844 }, screen: { width: 390, height: 844 } };
+export const TABLET = { viewport: { width: 1180, height: 820 }, screen: { width: 1180, height: 820 } };
+
+/** Playwright takes the screen's size only as a context option. */
+export const sized = ({ viewport, screen }) => ({ viewport, contextOptions: { screen } });
+
+async function listSandbox() {
+  const walk = async (folder, prefix) => {
+    const paths = [];
+    for await (const [name, entry] of folder.entries()) {
+      paths.push(...(entry.kind === "file" ? [prefix + name] : await walk(entry, `${prefix}${name}/`)));
+    }
+    return paths;
+  };
+  return (await walk(await navigator.storage.getDirectory(), "")).sort();
+}
+
+/** Once a key has been pressed, a control's name holds its shortcut too. */
+function withAnyChord(name) {
+  const escaped = name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
+  return new RegExp(`^${escaped.replace(/:|$/, "( (Ctrl\\+|⌘).)?$&")}$`);
+}
+
+function driverFor(page, testInfo) {
+  const button = (name) => page.getByRole("button", { name: withAnyChord(name) });
+  const originals = [];
+  const app = {
+    page,
+    button,
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    row: (name) => page.getByRole("group", { name, exact: true }),
+    tab: (name) => page.getByRole("tab", { name: withAnyChord(name) }),
+    sandbox: () => page.evaluate(listSandbox),
+    originalsAreIntact: () => originals.every(({ path, bytes }) => fs.readFileSync(path).equals(bytes)),
+
+    /** Picks real files from the disk, and waits until they have been checked. */
+    async add(files, openPicker = () => button("Files").click(), checking = "Checking") {
+      const paths = (await Promise.all(files)).map(({ name, bytes }) => {
+        const path = testInfo.outputPath(String(originals.length), name);
+        fs.mkdirSync(testInfo.outputPath(String(originals.length)), { recursive: true });
+        fs.writeFileSync(path, bytes);
+        originals.push({ path, name, bytes });
+        return path;
+      });
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), openPicker()]);
+      await chooser.setFiles(paths);
+      await expect(app.row(originals.at(-paths.length).name).first()).toBeVisible();
+      await expect(app.text(checking)).toHaveCount(0);
+    },
+
+    /** The files that `action` downloads, which is how the browser shares and saves. */
+    async downloads(count, action) {
+      const seen = [];
+      const record = (download) => seen.push(download);
+      page.on("download", record);
+      await action();
+      await expect.poll(() => seen.length).toBe(count);
+      page.off("download", record);
+      return Promise.all(
+        seen.map(async (file) => ({
+          name: file.suggestedFilename(),
+          bytes: fs.readFileSync(await file.path()),
+        })),
+      );
+    },
+
+    async run(start = "Start") {
+      await button(start).click();
+      await expect(button("Done")).toBeVisible({ timeout: 120_000 });
+    },
+  };
+  return app;
+}
+
+/** Opens a fresh install. The test fails if the page throws, logs an error or calls on another host. */
+export const test = base.extend({
+  ...sized(PHONE),
+  app: async ({ page, context, baseURL }, run, testInfo) => {
+    const faults = [];
+    context.on("request", (request) => {
+      const { protocol, origin } = new URL(request.url());
+      if (protocol !== "data:" && origin !== baseURL) faults.push(`request to ${request.url()}`);
+    });
+    page.on("pageerror", (error) => faults.push(error.stack));
+    page.on("console", (message) => message.type() === "error" && faults.push(message.text()));
+    await page.goto("/", { waitUntil: "networkidle" });
+    await expect(page.getByRole("tab")).toHaveCount(4);
+    await page.evaluate(() => new Promise(requestIdleCallback));
+    await run(driverFor(page, testInfo));
+    expect(faults).toEqual([]);
+  },
+});
