@@ -3,6 +3,7 @@ import { defineConfig } from "@playwright/test";
 import { findChromium } from "./tools/chromium.mjs";
 
 const PORT = 8137;
+const executablePath = findChromium();
 
 export default defineConfig({
   testDir: "e2e",
@@ -15,7 +16,15 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     locale: "en-US",
-    launchOptions: { executablePath: findChromium() },
   },
+  projects: [
+    { name: "tests", use: { launchOptions: { executablePath } } },
+    {
+      name: "bench",
+      testMatch: "*.bench.ts",
+      workers: 1,
+      use: { launchOptions: { executablePath, args: ["--js-flags=--jitless"] } },
+    },
+  ],
   webServer: { command: `node e2e/support/serve.mjs ${PORT}`, port: PORT },
 });

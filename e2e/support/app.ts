@@ -38,8 +38,8 @@ function driverFor(page, testInfo) {
     sandbox: () => page.evaluate(listSandbox),
     originalsAreIntact: () => originals.every(({ path, bytes }) => fs.readFileSync(path).equals(bytes)),
 
-    /** Picks real files from the disk, and waits until they have been checked. */
-    async add(files, openPicker = () => button("Files").click(), checking = "Checking") {
+    /** Writes real files to the disk and opens the picker. Gives the call that chooses them. */
+    async pick(files, openPicker = () => button("Files").click()) {
       const paths = (await Promise.all(files)).map(({ name, bytes }) => {
         const path = testInfo.outputPath(String(originals.length), name);
         fs.mkdirSync(testInfo.outputPath(String(originals.length)), { recursive: true });
@@ -48,8 +48,14 @@ function driverFor(page, testInfo) {
         return path;
       });
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), openPicker()]);
-      await chooser.setFiles(paths);
-      await expect(app.row(originals.at(-paths.length).name).first()).toBeVisible();
+      return () => chooser.setFiles(paths);
+    },
+
+    /** Picks files, and waits until they have been checked. */
+    async add(files, openPicker = undefined, checking = "Checking") {
+      const choose = await app.pick(files, openPicker);
+      await choose();
+      await expect(app.row(originals.at(-files.length).name).first()).toBeVisible();
       await expect(app.text(checking)).toHaveCount(0);
     },
 
