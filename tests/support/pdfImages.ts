@@ -111,6 +111,7 @@ export async function imagesIn(bytes) {
       height: Number(entry(stream, "Height")),
       filter: entry(stream, "Filter"),
       space: entry(stream, "ColorSpace"),
+      family: stream.dict.lookup(PDFName.of("ColorSpace"))?.get?.(0).toString(),
       softMask: entry(stream, "SMask"),
       data: Buffer.from(stream.contents),
     }));

@@ -9,7 +9,7 @@ import { type PdfImage, sizeFor } from "./image";
 import { MAX_RESULT_PIXELS } from "./limits";
 import { doubt, unlessRefused } from "./optional";
 import { type Recoded, type Task, using, writeRecoded } from "./recoded";
-import { boxFor, jpegEntries, recodeAsJpeg } from "./toJpeg";
+import { boxFor, EFFORT, jpegEntries, recodeAsJpeg } from "./toJpeg";
 
 /** A JPEG this close to the step's quality would lose more than it saves. */
 const QUALITY_MARGIN = 0.08;
@@ -74,7 +74,7 @@ async function rewrite(image: PdfImage, bare: Stripped): Promise<Recoded | null>
   // Deflate around it has already taken more than this would.
   if (image.bytes < sizeOfStripped(bare) * LEAST_REWRITTEN_SHARE) return null;
   return writeRecoded(image, true, async (sink) => {
-    await writeOptimised(sink, bare, image.doc.job);
+    await writeOptimised(sink, bare, image.doc.job, { effort: EFFORT });
     return { Filter: "DCTDecode" };
   });
 }

@@ -4,7 +4,7 @@ import type { ColourSpace } from "./colourSpace";
 import { type PdfImage, sizeFor } from "./image";
 import { recodeInks } from "./inks";
 import { MAX_RESULT_PIXELS } from "./limits";
-import { unlessRefused } from "./optional";
+import { doubt, unlessRefused } from "./optional";
 import { type Recoded, type Task, using } from "./recoded";
 import { Resampler, type Size } from "./resampler";
 import { isWorthUnpacking, readSampleRows, storedRowBytes } from "./samples";
@@ -17,9 +17,10 @@ const SHRUNK_BYTES_PER_PIXEL = 0.05;
 const WHOLE_BYTES_PER_PIXEL = 0.09;
 /** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
 const PALETTE_SCALE = 0.6;
-/** Between these shares of its plain size, a deflated image is surely continuous in tone. */
+/** Between these shares of its plain size, a deflated image is nearly always continuous in tone. */
 const LEAST_PHOTO_SHARE = 0.35;
 const MOST_PHOTO_SHARE = 0.99;
+const FIRST_ROWS = 48;
 const FIRST_PNG_PREDICTOR = 10;
 
 /** For images in Flate, LZW or no coding at all. Photos become JPEGs; masks and line art never do. */
@@ -28,7 +29,8 @@ export async function recodePixels(image: PdfImage, space: ColourSpace, task: Ta
   const { channels } = space;
   const size = sizeFor(image, task.step);
   if (!mayPay(image, size)) return null;
-  if (isSurelyPhoto(image, space)) return recodePhoto(image, space, size, task);
+  if (weighsAsPhoto(image, space) && (await startsAsPhoto(image, space)))
+    return recodePhoto(image, space, size, task);
 
   const texture = new Texture(channels);
   const resampler = size.width < image.width ? new Resampler(image, size, channels) : null;
@@ -64,12 +66,24 @@ function mayPay(image: PdfImage, size: Size): boolean {
   return saving > image.bytes / 3 && isWorthUnpacking(image, saving);
 }
 
-function isSurelyPhoto(image: PdfImage, { channels, palette }: ColourSpace): boolean {
+function weighsAsPhoto(image: PdfImage, { channels, palette }: ColourSpace): boolean {
   const { filters, bits, bytes, height, isMask } = image;
   const share = bytes / (storedRowBytes(image) * height);
   const isPlain = !isMask && !palette && bits >= 8 && channels < 4;
   const isDeflated = filters.length === 1 && filters[0].name === "FlateDecode";
   return isPlain && isDeflated && share > LEAST_PHOTO_SHARE && share < MOST_PHOTO_SHARE;
+}
+
+/** Very dense print can weigh as much as a photo. */
+async function startsAsPhoto(image: PdfImage, space: ColourSpace): Promise<boolean> {
+  const texture = new Texture(space.channels);
+  let rows = 0;
+  const look = (row: Uint8Array): void => {
+    if (++rows > FIRST_ROWS) throw doubt("seen enough");
+    texture.addRow(row);
+  };
+  await unlessRefused(readSampleRows(image, space, look));
+  return texture.isSmooth;
 }
 
 /** The codec does the resampling. A stream with row filters is already what a PNG holds, so it unpacks that too. */

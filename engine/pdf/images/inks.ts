@@ -11,7 +11,7 @@ import type { PdfImage } from "./image";
 import { doubt } from "./optional";
 import { type Recoded, writeRecoded } from "./recoded";
 import type { Samples } from "./samples";
-import { boxFor, jpegEntries, pngFor } from "./toJpeg";
+import { boxFor, EFFORT, jpegEntries, pngFor } from "./toJpeg";
 
 const INKS = 4;
 /** Version 100, no flags, and the transform that means YCCK (Adobe technical note 5116, section 18). */
@@ -30,7 +30,7 @@ export async function recodeInks(image: PdfImage, samples: Samples, step: Step):
   const planes = await joinThroughCodec(groups, boxFor(samples, step), job);
   if (!planes) throw doubt("the inks cannot be joined");
   return writeRecoded(image, false, async (sink) => {
-    const coding = await encodePlanes(planes, "smallest", job);
+    const coding = await encodePlanes(planes, EFFORT, job);
     await sink.write(concat([START_BYTES, applicationBytes("adobe", YCCK_PAYLOAD), ...coding, END_BYTES]));
     return jpegEntries(image, planes[0], samples);
   });

@@ -62,10 +62,10 @@ export async function writeRecoded(
   return null;
 }
 
-/** Frees a scratch file as soon as `use` has done with it, since a long scan makes thousands. */
-export async function using<T>(job: Job, path: string, use: (path: string) => Promise<T>): Promise<T> {
+/** Frees a scratch file as soon as `work` has done with it, since a long scan makes thousands. */
+export async function using<T>(job: Job, path: string, work: (path: string) => Promise<T>): Promise<T> {
   try {
-    return await use(path);
+    return await work(path);
   } finally {
     await job.discard(path);
   }

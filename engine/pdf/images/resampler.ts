@@ -84,7 +84,9 @@ export class Resampler {
   private addChanges(weightLeft: number): void {
     const { row, above, sums, nextSums, changed, nextChanged } = this;
     for (let at = 0, end = row.length; at < end; at++) {
-      if (row[at] === above[at]) continue;
+      // Past the end both are undefined, which is as good as equal.
+      while (at < end && row[at] === above[at] && row[++at] === above[at] && row[++at] === above[at]) at++;
+      if (at >= end) return;
       const word = row[at];
       const old = above[at];
       const even = word & 0xff00ff;

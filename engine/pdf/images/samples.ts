@@ -65,11 +65,13 @@ function unpack(row: Uint8Array, bits: number, scale: number, samples: Uint8Arra
 
 function lookUp(indexes: Uint8Array, palette: Uint8Array, channels: number, samples: Uint8Array): void {
   const size = palette.length;
-  for (let channel = 0; channel < channels; channel++) {
-    for (let x = 0, at = channel, end = indexes.length; x < end; x++, at += channels) {
-      const entry = indexes[x] * channels + channel;
-      if (entry >= size) throw doubt("an index beyond the palette");
-      samples[at] = palette[entry];
-    }
+  for (let x = 0, at = 0, end = indexes.length; x < end; x++) {
+    let entry = indexes[x] * channels;
+    if (entry >= size) throw doubt("an index beyond the palette");
+    samples[at++] = palette[entry++];
+    if (channels === 1) continue;
+    samples[at++] = palette[entry++];
+    samples[at++] = palette[entry++];
+    if (channels === 4) samples[at++] = palette[entry];
   }
 }

@@ -20,9 +20,11 @@ export class Texture {
 
   /** Largely flat, and what is not is often a hard edge: just what JPEG smears. */
   get isLineArt(): boolean {
-    const flatShare = 1 - this.changes / this.samples;
-    const edgeShare = this.changes > 0 ? this.edges / this.changes : 1;
-    return flatShare >= LEAST_FLAT_SHARE && edgeShare >= LEAST_EDGE_SHARE;
+    return !this.isSmooth && 1 - this.changes / this.samples >= LEAST_FLAT_SHARE;
+  }
+
+  get isSmooth(): boolean {
+    return this.edges < this.changes * LEAST_EDGE_SHARE;
   }
 
   addRow(row: Uint8Array): void {

@@ -44,7 +44,9 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   const colours = new Set<number>();
   let y = 0;
   const rows = rowSink(width * channels, job, (row) => {
-    packPixels(row, channels, pixels.subarray(y * width, ++y * width), isShrunk ? null : colours);
+    const packed = pixels.subarray(y * width, ++y * width);
+    (channels === 1 ? packGreys : packColours)(row, packed);
+    if (!isShrunk) addColours(packed, colours);
     if (colours.size > MAX_COLOURS) throw doubt("too many colours for a palette");
   });
   await copyInto(rows, samples.data);
@@ -66,18 +68,31 @@ function isExact(image: PdfImage, samples: Samples): boolean {
   return samples.width === image.width && image.bits <= 8;
 }
 
-function packPixels(
-  row: Uint8Array,
-  channels: number,
-  pixels: Int32Array,
-  colours: Set<number> | null,
-): void {
-  const step = channels === 1 ? 0 : 1;
-  for (let x = 0, at = 0, left = 0, end = pixels.length; x < end; x++, at += channels) {
-    const pixel = row[at] | (row[at + step] << 8) | (row[at + step + step] << 16) | OPAQUE;
-    pixels[x] = pixel;
-    if (colours && pixel !== left) colours.add((left = pixel));
+/** A row starts on a word boundary, so three words give four pixels. */
+function packColours(row: Uint8Array, pixels: Int32Array): void {
+  const words = new Int32Array(row.buffer, row.byteOffset, row.length >> 2);
+  const opaque = OPAQUE;
+  let x = 0;
+  for (let at = 0, end = pixels.length - 3; x < end;) {
+    const first = words[at++];
+    const second = words[at++];
+    const third = words[at++];
+    pixels[x++] = first | opaque;
+    pixels[x++] = (first >>> 24) | (second << 8) | opaque;
+    pixels[x++] = (second >>> 16) | (third << 16) | opaque;
+    pixels[x++] = (third >> 8) | opaque;
   }
+  for (; x < pixels.length; x++)
+    pixels[x] = row[3 * x] | (row[3 * x + 1] << 8) | (row[3 * x + 2] << 16) | opaque;
+}
+
+function packGreys(row: Uint8Array, pixels: Int32Array): void {
+  for (let x = 0, end = pixels.length; x < end; x++) pixels[x] = (row[x] * 0x010101) | OPAQUE;
+}
+
+function addColours(pixels: Int32Array, colours: Set<number>): void {
+  for (let x = 0, left = 0, end = pixels.length; x < end; x++)
+    if (pixels[x] !== left) colours.add((left = pixels[x]));
 }
 
 /** Stops as soon as the result is too large to be taken. */

@@ -1,5 +1,6 @@
 import { memorySource } from "../../bytes/sources";
 import { sizeOfStripped, writeStripped } from "../../jpeg/clean";
+import type { Effort } from "../../jpeg/coefficients/write";
 import { type Box, type CodecJpeg, runCodec } from "../../jpeg/convert";
 import { stripEmbedded } from "../../jpeg/embedded";
 import { optimise } from "../../jpeg/rewrite";
@@ -23,6 +24,9 @@ import type { Size } from "./resampler";
 
 /** Codecs round the shorter side in their own ways. */
 const SIZE_TOLERANCE_PX = 1.5;
+
+/** A scan has many pages, so half the time is worth the 3% that the best coding would save. */
+export const EFFORT: Effort = "quick";
 
 export function boxFor({ width, height }: Size, step: Step): Box {
   return { maxWidth: width, maxHeight: height, quality: step.jpegQuality };
@@ -51,7 +55,7 @@ export async function recodeAsJpeg(
       const convertedSpace = convertedSpaceOf(image, picture);
       const grey = image.space?.channels === 1 && !convertedSpace;
       if (!grey && picture.header.colourModel !== "ycc") throw doubt("the codec changed the channels");
-      const rewritten = task.isForShow && !grey ? null : await optimise(bare, job, { grey });
+      const rewritten = task.isForShow && !grey ? null : await optimise(bare, job, { grey, effort: EFFORT });
       const channels = picture.header.components.length;
       if (grey && !rewritten && channels > 1) throw doubt("the codec gave no grey");
       await writeStripped(sink, rewritten ?? bare);

@@ -113,6 +113,11 @@ test.each([
     "a reversed palette",
     () => flateObject(GREY, `${indexed("/DeviceRGB", 256, spacedHex(ramp(256, 3)))} /Decode [255 0]`),
   ],
+  ["far more data than it needs", () => flateObject({ ...COLOUR, height: 300 })],
+  [
+    "too little to gain for its unpacking",
+    () => flateObject({ ...COLOUR, width: 3000, height: 3000, data: Buffer.alloc(27e6) }),
+  ],
   ["too few rows", () => flateObject({ ...COLOUR, height: 700 })],
   [
     "too few predicted rows",
@@ -227,15 +232,45 @@ describe("transparency", () => {
 });
 
 describe("line art", () => {
-  test("at the profile's dpi it stays as it is", async () => {
-    const image = flateObject(lineArt(300, 300));
-    expect((await compressed(imagePdf(image))).images[0].data.equals(image.data)).toBe(true);
+  test.each([
+    ["few colours", 0],
+    ["more colours than a palette holds", 1],
+  ])("at the profile's dpi, with %s, it keeps every pixel", async (_title, tint) => {
+    const art = lineArt(299, 300);
+    const tinted = art.data.map((sample, at) =>
+      sample < 255 && at % 3 === 2 ? sample + tint * (at % 31) : sample,
+    );
+    const input = imagePdf(flateObject({ ...art, data: tinted }));
+    const { output, images } = await compressed(input);
+    expect(images).toMatchObject([{ width: 299, filter: "/FlateDecode" }]);
+    expect(images[0].space === "/DeviceRGB").toBe(tint === 1);
+    expect((await renderPage(output, 0, 3)).data.equals((await renderPage(input, 0, 3)).data)).toBe(true);
   });
 
-  test("far above it, it shrinks and stays lossless", async () => {
-    const input = imagePdf(flateObject(lineArt(1200, 1200)));
+  test("its palette is an object of its own, since MuPDF misreads a direct one over an indirect base", async () => {
+    const image = flateObject(lineArt(600, 600), "/ColorSpace 5 0 R");
+    const { images } = await compressed(imagePdf(image, { 5: "[/ICCBased 6 0 R]", 6: profile }));
+    expect(images[0].space).toMatch(/^\d+ 0 R$/);
+    expect(images[0].family).toBe("/Indexed");
+  });
+
+  test.each([
+    ["grey", () => flateObject(lineArt(1000, 1000, 1))],
+    ["RGB", () => flateObject(lineArt(1000, 1000))],
+    ["inverted RGB", () => flateObject(lineArt(1000, 1000), `${RGB} /Decode [1 0 1 0 1 0]`)],
+    [
+      "uncompressed CMYK",
+      () =>
+        stream(
+          "/Subtype /Image /Width 600 /Height 600 /BitsPerComponent 8 /ColorSpace /DeviceCMYK",
+          lineArt(600, 600, 4).data,
+        ),
+    ],
+  ])("far above it, in %s, it shrinks without becoming a JPEG, and only once", async (_title, build) => {
+    const input = imagePdf(build());
     const { output, images } = await compressed(input);
     expect(images).toMatchObject([{ width: 300, filter: "/FlateDecode" }]);
     expect(await colourShift(input, output)).toBeLessThan(12);
+    expect((await compressed(output)).images[0].data.equals(images[0].data)).toBe(true);
   });
 });

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { scanContent } from "@/engine/pdf/images/contentScanner";
 import { FaxEncoder } from "@/engine/pdf/images/faxEncoder";
