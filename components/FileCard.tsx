@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { type Tone, TOUCH_TARGET } from "@/constants/theme";
 import type { FileItem, FileStatus } from "@/engine/batch/model";
+import { formatFacts } from "@/services/formatting";
 
 import { Badge } from "./Badge";
 import { useCardStyle } from "./Card";
@@ -25,7 +26,8 @@ const STATUS_TONES: Record<FileStatus, Tone> = {
 interface Props {
   readonly item: FileItem;
   readonly title?: string;
-  readonly facts: string;
+  /** In place of the type, size and page count. */
+  readonly facts?: string;
   /** In place of the status. */
   readonly badge?: string;
   /** At the top right. */
@@ -38,7 +40,16 @@ interface Props {
 }
 
 export function FileCard(props: Props): ReactNode {
-  const { item, title = item.name, facts, badge, corner, action, onPress, children } = props;
+  const {
+    item,
+    title = item.name,
+    facts = formatFacts(item),
+    badge,
+    corner,
+    action,
+    onPress,
+    children,
+  } = props;
   const card = useCardStyle();
   const { t } = useTranslation();
   const isPdf = item.kind === "pdf";

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { type Colour, type Tone, TONES } from "@/constants/theme";
@@ -14,14 +14,19 @@ interface GlyphProps {
 }
 
 /** Decoration: whatever holds it carries the label. */
-export function Glyph({ icon: Drawing, colour, size = 20, strokeWidth = 2 }: GlyphProps): ReactNode {
+export const Glyph = memo(function Glyph({
+  icon: Drawing,
+  colour,
+  size = 20,
+  strokeWidth = 2,
+}: GlyphProps): ReactNode {
   const color = usePalette()[colour];
   return (
     <View aria-hidden>
       <Drawing color={color} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
 
 interface TileProps {
   readonly icon: Icon;

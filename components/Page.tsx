@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -37,7 +37,7 @@ export function Page({ title, subtitle, actions, children }: Props): ReactNode {
   );
 }
 
-function GradientHeader({
+const GradientHeader = memo(function GradientHeader({
   title,
   subtitle,
 }: {
@@ -54,9 +54,9 @@ function GradientHeader({
       </AppText>
     </Gradient>
   );
-}
+});
 
-function PlainHeader({ title }: { readonly title: string }): ReactNode {
+const PlainHeader = memo(function PlainHeader({ title }: { readonly title: string }): ReactNode {
   const { t } = useTranslation();
   const { card, border } = usePalette();
   const paddingTop = useSafeAreaInsets().top + 6;
@@ -68,7 +68,7 @@ function PlainHeader({ title }: { readonly title: string }): ReactNode {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

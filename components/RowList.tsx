@@ -1,6 +1,6 @@
 import { useRoute } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useContext, useRef } from "react";
+import { type ReactElement, type ReactNode, useCallback, useContext, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GUTTER, RADIUS } from "@/constants/theme";
@@ -14,6 +14,7 @@ import { announce } from "@/services/overlays";
 
 export interface RowListProps<Row> {
   readonly rows: readonly Row[];
+  /** Where the rows change often, keep this and `renderRow` the same, or every row is drawn again. */
   readonly idOf: (row: Row) => string;
   /** What a screen reader says when the arrow keys select a row. */
   readonly nameOf: (row: Row) => string;
@@ -34,7 +35,10 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
     list.current?.scrollToOffset({ offset, animated: false }),
   );
   const routeKey = useRoute().key;
-  const selectedId = useSelectedRowId();
+  const renderItem = useCallback(
+    ({ item }: { readonly item: Row }) => <RowFrame id={idOf(item)}>{renderRow(item)}</RowFrame>,
+    [idOf, renderRow],
+  );
 
   // Read afresh, since a held arrow can repeat faster than the list is drawn.
   const selectedIndex = (): number =>
@@ -69,9 +73,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
           tabIndex={0}
           data={rows}
           keyExtractor={idOf}
-          renderItem={({ item }) => (
-            <RowFrame isSelected={idOf(item) === selectedId}>{renderRow(item)}</RowFrame>
-          )}
+          renderItem={renderItem}
           ListHeaderComponent={header}
           ListHeaderComponentStyle={header && styles.header}
           ListFooterComponent={footer}
@@ -86,13 +88,8 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
 }
 
 /** Tab visits only the selected row's buttons, so that a long list is not in its way. */
-function RowFrame({
-  isSelected,
-  children,
-}: {
-  readonly isSelected: boolean;
-  readonly children: ReactNode;
-}): ReactNode {
+function RowFrame({ id, children }: { readonly id: string; readonly children: ReactNode }): ReactNode {
+  const isSelected = useSelectedRowId() === id;
   const isReachable = useContext(Reachable) && isSelected;
   return (
     <View testID={isSelected ? "selected-row" : undefined} style={[styles.row, useFocusRing(isSelected)]}>

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -39,7 +39,13 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
-function TabButton({ tab, isActive }: { readonly tab: Tab; readonly isActive: boolean }): ReactNode {
+const TabButton = memo(function TabButton({
+  tab,
+  isActive,
+}: {
+  readonly tab: Tab;
+  readonly isActive: boolean;
+}): ReactNode {
   const label = useTranslation().t(`tabs.${tab}`);
   return (
     <Control
@@ -68,7 +74,7 @@ function TabButton({ tab, isActive }: { readonly tab: Tab; readonly isActive: bo
       </View>
     </Control>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 8 },

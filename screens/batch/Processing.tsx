@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
@@ -11,9 +11,11 @@ import { Page } from "@/components/Page";
 import { ProgressBar } from "@/components/ProgressBar";
 import type { FileItem } from "@/engine/batch/model";
 import { usePalette } from "@/hooks/usePalette";
-import { formatFacts } from "@/services/formatting";
 import type { BatchRecord } from "@/services/history/records";
 import { cancelRun, useRuns } from "@/services/runs";
+
+const idOf = (item: FileItem): string => item.id;
+const renderRow = (item: FileItem): ReactNode => <FileCard item={item} />;
 
 export function Processing({ batch, items }: BatchRecord): ReactNode {
   const { t } = useTranslation();
@@ -31,19 +33,15 @@ export function Processing({ batch, items }: BatchRecord): ReactNode {
     <Page title={t("processing.title")} actions={cancel}>
       <ListWithPanel
         rows={items}
-        idOf={(item) => item.id}
+        idOf={idOf}
         nameOf={(item) => item.name}
-        renderRow={(item) => <FileInProgress item={item} />}
+        renderRow={renderRow}
         panel={<OverallProgress items={items} />}
         panelPlace="header"
       />
     </Page>
   );
 }
-
-const FileInProgress = memo(function FileInProgress({ item }: { readonly item: FileItem }): ReactNode {
-  return <FileCard item={item} facts={formatFacts(item)} />;
-});
 
 function OverallProgress({ items }: Pick<BatchRecord, "items">): ReactNode {
   const { t } = useTranslation();

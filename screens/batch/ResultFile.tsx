@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
@@ -13,7 +13,6 @@ import { STEPS } from "@/engine/profiles";
 import { nameInPath } from "@/engine/sandbox";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import {
-  formatFacts,
   formatFoundCategories,
   formatSaving,
   formatSize,
@@ -36,10 +35,10 @@ interface Props {
   readonly item: FileItem;
 }
 
-export function ResultFile({ batch, item }: Props): ReactNode {
+export const ResultFile = memo(function ResultFile({ batch, item }: Props): ReactNode {
   const { t } = useTranslation();
   const isSelected = useSelectedRowId() === item.id;
-  if (!hasResult(item)) return <FileCard item={item} facts={formatFacts(item)} />;
+  if (!hasResult(item)) return <FileCard item={item} />;
   const name = nameInPath(item.outUri);
   const open = openerOf(item);
   const removed = formatFoundCategories(item);
@@ -69,7 +68,7 @@ export function ResultFile({ batch, item }: Props): ReactNode {
       <FileNotes notes={item.notes} />
     </FileCard>
   );
-}
+});
 
 function TargetNotes({ batch, item }: { readonly batch: Batch; readonly item: FinishedItem }): ReactNode {
   const { t } = useTranslation();

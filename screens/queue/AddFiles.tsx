@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -54,7 +54,7 @@ export function AddTiles({ disabled }: Props): ReactNode {
   );
 }
 
-export function AddButtons({ disabled }: Props): ReactNode {
+export const AddButtons = memo(function AddButtons({ disabled }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -72,7 +72,7 @@ export function AddButtons({ disabled }: Props): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 10 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -10,7 +10,7 @@ import { openScreen } from "@/services/navigation";
 import { useRuns } from "@/services/runs";
 
 /** The way back to a batch that the person left while it ran. */
-export function BatchBanner({ mode }: { readonly mode: Mode }): ReactNode {
+export const BatchBanner = memo(function BatchBanner({ mode }: { readonly mode: Mode }): ReactNode {
   const { t } = useTranslation();
   const runningId = useRuns(({ active }) => active?.batchId);
   const openId = useRuns(({ openBatchIds }) => openBatchIds[mode]);
@@ -22,7 +22,7 @@ export function BatchBanner({ mode }: { readonly mode: Mode }): ReactNode {
       <Button look="link" label={t("queue.view")} onPress={() => openScreen("Batch", { batchId })} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -24,7 +24,7 @@ function Section({ title, children }: { readonly title: string; readonly childre
   );
 }
 
-export function CompressPanel(): ReactNode {
+export const CompressPanel = memo(function CompressPanel(): ReactNode {
   const { t } = useTranslation();
   const profile = useSettings((settings) => settings.defaultProfile);
   const targetText = useQueues((queues) => queues.targetText);
@@ -62,9 +62,9 @@ export function CompressPanel(): ReactNode {
       </Section>
     </>
   );
-}
+});
 
-export function CleanPanel(): ReactNode {
+export const CleanPanel = memo(function CleanPanel(): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t("controls.cleanTitle")}>
@@ -77,6 +77,6 @@ export function CleanPanel(): ReactNode {
       <Notice text={t("metadata.nameStays")} />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({ categories: { flexDirection: "row", flexWrap: "wrap", gap: 6 } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +10,7 @@ import { Page } from "@/components/Page";
 import { ScrollArea } from "@/components/ScrollArea";
 import { Summary } from "@/components/Summary";
 import type { Mode } from "@/engine/batch/model";
-import { removeRow, useQueues } from "@/services/queue";
+import { type QueueRow, removeRow, useQueues } from "@/services/queue";
 import { useRuns } from "@/services/runs";
 import { requestStart, startBlocker } from "@/services/starting";
 
@@ -22,10 +22,13 @@ import { openerOf, QueuedFile } from "./QueuedFile";
 export const CompressScreen = (): ReactNode => <QueueScreen mode="compress" />;
 export const CleanScreen = (): ReactNode => <QueueScreen mode="clean" />;
 
+const idOf = ({ item }: QueueRow): string => item.id;
+
 function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
   const { t } = useTranslation();
   const rows = useQueues((queues) => queues[mode]);
   const isRunning = useRuns((runs) => runs.active !== null);
+  const renderRow = useCallback((row: QueueRow) => <QueuedFile mode={mode} row={row} />, [mode]);
   const heading = { title: t(`tabs.${mode}`), subtitle: t(`queue.${mode}.subtitle`) };
 
   if (rows.length === 0) {
@@ -59,9 +62,9 @@ function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
     <Page {...heading} actions={start}>
       <ListWithPanel
         rows={rows}
-        idOf={({ item }) => item.id}
+        idOf={idOf}
         nameOf={({ item }) => item.name}
-        renderRow={(row) => <QueuedFile mode={mode} row={row} />}
+        renderRow={renderRow}
         onOpen={(row) => openerOf(mode, row)?.()}
         onRemove={({ item }) => removeRow(mode, item.id)}
         header={

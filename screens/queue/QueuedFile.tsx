@@ -10,7 +10,7 @@ import { OpenFileButton } from "@/components/OpenFileButton";
 import { SwipeToRemove } from "@/components/SwipeToRemove";
 import type { Mode } from "@/engine/batch/model";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
-import { formatFacts, formatFoundCategories } from "@/services/formatting";
+import { formatFoundCategories } from "@/services/formatting";
 import { previewQueued } from "@/services/opening";
 import { showSheet } from "@/services/overlays";
 import { canPreview, isReady, pdfToPreview, type QueueRow, removeRow, useQueues } from "@/services/queue";
@@ -39,7 +39,6 @@ export const QueuedFile = memo(function QueuedFile({ mode, row }: Props): ReactN
     <SwipeToRemove key={item.id} onRemove={remove}>
       <FileCard
         item={item}
-        facts={formatFacts(item)}
         badge={row.checking ? t("queue.checking") : undefined}
         corner={
           <IconButton icon={XIcon} label={t("queue.removeFile", { name: item.name })} onPress={remove} />
