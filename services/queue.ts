@@ -55,7 +55,6 @@ export function enqueue(mode: Mode, originals: readonly Original[]): Promise<voi
       });
       if (checking.isRaised) await releaseWorkingCopy(host.files, imported);
       else replaceRow(mode, { item: imported, checking: null });
-      await host.pause();
     }
   });
   return imports;

@@ -77,11 +77,11 @@ export function partsOf({ picture, kept, coding }: Stripped): Source[] {
   ];
 }
 
-export function sizeOf(parts: readonly Source[]): number {
+function sizeOf(parts: readonly Source[]): number {
   return parts.reduce((sum, part) => sum + part.size, 0);
 }
 
-export function sizeOfStripped(stripped: Stripped): number {
+function sizeOfStripped(stripped: Stripped): number {
   return sizeOf(partsOf(stripped));
 }
 

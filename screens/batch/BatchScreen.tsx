@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 
+import { useLeaveWhen } from "@/hooks/useLeaveWhen";
 import { isFinished } from "@/services/history/records";
 import { useHistory } from "@/services/history/store";
 import type { ScreenProps } from "@/services/navigation";
@@ -14,10 +15,7 @@ export function BatchScreen({ route }: ScreenProps<"Batch">): ReactNode {
   const { batchId, isFromHistory = false } = route.params;
   const navigation = useNavigation();
   const record = useHistory(({ records }) => records[batchId]);
-  const isDeleted = record === undefined;
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+  useLeaveWhen(record === undefined);
   useEffect(
     () =>
       isFromHistory ? undefined : navigation.addListener("beforeRemove", () => void closeBatch(batchId)),

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,6 +15,7 @@ import type { Job } from "@/engine/job";
 import { estimateSize } from "@/engine/pdf/preview";
 import { PROFILE_IDS, PROFILES, type Step } from "@/engine/profiles";
 import { useJobResult } from "@/hooks/useJobResult";
+import { useLeaveWhen } from "@/hooks/useLeaveWhen";
 import { formatSize } from "@/services/formatting";
 import { useHistory } from "@/services/history/store";
 import { goBack, type ScreenProps } from "@/services/navigation";
@@ -28,14 +28,10 @@ import { ZoomSlider } from "./ZoomSlider";
 
 export function PreviewScreen({ route }: ScreenProps<"Preview">): ReactNode {
   const { fileId, batchId = "" } = route.params;
-  const navigation = useNavigation();
   const queued = useQueues(({ compress }) => compress.find((row) => row.item.id === fileId)?.item);
   const finished = useHistory(({ records }) => records[batchId]?.items.find(({ id }) => id === fileId));
   const item = queued ?? finished;
-  const isGone = item === undefined;
-  useEffect(() => {
-    if (isGone) navigation.goBack();
-  }, [isGone, navigation]);
+  useLeaveWhen(item === undefined);
   return item && <Preview item={item} />;
 }
 

@@ -12,7 +12,7 @@ import {
 } from "@/tests/support/app";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 
 import { allRecords } from "@/services/history/store";
 import { useSettings } from "@/services/settings";
@@ -132,4 +132,16 @@ test("of 1,000 batches, only the rows in view are drawn", async () => {
   await sees("1,000 batches");
   expect(button("Clear all")).toBeEnabled();
   expect(screen.getAllByText(/Clean · 2 files/).length).toBeLessThan(50);
+});
+
+test("a deleted batch's screen leaves its tab, also from under another screen", async () => {
+  const phone = await install({ isTablet: true });
+  await runBatchOf(phone, [photoFile()]);
+  await act(async () => phone.press("?", { command: true }));
+  await openTab(/^History/);
+  await tap(/^Delete the batch/);
+  await tap("Delete");
+  await openTab(/^Compress/);
+  await tap("Back");
+  await sees("Add PDFs or images");
 });

@@ -26,7 +26,7 @@ test("a full disk fails that row, at import too, and the batch goes on", async (
   const small = await photoFile("small.jpg", 64, 64);
   // The picker's own copies are on the disk already.
   const large = await photoFile("large.jpg", 900, 900);
-  const reading = holdCall(host, "pause");
+  const reading = holdCall(host.files, "open");
   phone.willPick([small, large, small]);
   await tap("Files");
   await reading.reached();

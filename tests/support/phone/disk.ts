@@ -4,7 +4,7 @@ import { dirname, join, relative } from "node:path";
 import { pathToFileURL } from "node:url";
 
 /** One real folder stands for the phone's disk. It keeps its place for a test file, as an app's does for a launch. */
-export const ROOT = join(tmpdir(), `phone-${process.pid}-${Math.random().toString(36).slice(2)}`);
+const ROOT = join(tmpdir(), `phone-${process.pid}-${Math.random().toString(36).slice(2)}`);
 export const DOCUMENTS = join(ROOT, "app/Documents");
 export const CACHE = join(ROOT, "app/Library/Caches");
 export const TEMPORARY = join(ROOT, "app/tmp");
@@ -17,7 +17,7 @@ let capacityBytes = Infinity;
 
 export const uriOf = (path) => pathToFileURL(path).href.replace(/[[\]^|]/g, encodeURIComponent);
 
-export function filesUnder(folder) {
+function filesUnder(folder) {
   if (!fs.existsSync(folder)) return [];
   const paths = fs.readdirSync(folder, { recursive: true }).map((path) => join(folder, path));
   return paths.filter((path) => fs.statSync(path).isFile()).sort();
