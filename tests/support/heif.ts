@@ -255,11 +255,12 @@ export async function decodeHeif(bytes, maxPixels = Infinity) {
   for (const image of decoder.decode(bytes)) {
     const [width, height] = [image.get_width(), image.get_height()];
     if (width * height > maxPixels) throw new Error("too large to draw");
-    const drawn = await new Promise((resolve) =>
-      image.display({ data: Buffer.alloc(width * height * 4) }, resolve),
-    );
+    const data = Buffer.alloc(width * height * 4);
+    // With a false crop it draws more than it announced, in a timer where no error can be caught.
+    const set = (row, at = 0) => at + row.length <= data.length && data.set(row, at);
+    const drawn = await new Promise((resolve) => image.display({ data: { set } }, resolve));
     if (!drawn) throw new Error("libheif cannot draw it");
-    pictures.push({ width, height, data: drawn.data });
+    pictures.push({ width, height, data });
   }
   if (pictures.length === 0) throw new Error("libheif finds no picture");
   return pictures;

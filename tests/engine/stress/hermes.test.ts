@@ -1,19 +1,29 @@
 import { canRunHermes, runOnHermes, runOnNode } from "@/tests/support/hermes";
 import { allSamples } from "@/tests/support/samples";
+import { smallFiles } from "@/tests/support/smallFiles";
 
-(canRunHermes ? test : test.skip)("Hermes gives the same rows, names and bytes as Node", async () => {
-  const files = (await allSamples()).map(({ family, bytes }) => ({
-    name: `${family} cafe\u0301 📷 写真`,
-    content: bytes.toString("latin1"),
-  }));
+/** The accent is a character of its own, so the name goes through `normalize`. */
+const fileOf = (bytes) => ({ name: "cafe\u0301 📷 写真", content: bytes.toString("latin1") });
+
+/** Gives the rows of both modes. */
+async function compareOnBoth(contents) {
+  const files = contents.map(fileOf);
   const { outcomes, answers } = await runOnNode(files);
-
-  const kindsDone = (mode) =>
-    outcomes.flatMap(({ [mode]: { row } }) =>
-      row.status === "done" && !row.notes.includes("alreadyOptimal") ? [row.kind] : [],
-    );
-  for (const mode of ["compressed", "cleaned"]) {
-    expect(kindsDone(mode)).toEqual(expect.arrayContaining(["pdf", "jpeg", "png", "heic"]));
-  }
   expect(await runOnHermes(files, answers)).toEqual(outcomes);
+  return outcomes.flatMap(({ compressed, cleaned }) => [compressed.row, cleaned.row]);
+}
+
+(canRunHermes ? describe : describe.skip)("Hermes gives the same rows, names and bytes as Node", () => {
+  test("for every sample of every format", async () => {
+    const rows = await compareOnBoth((await allSamples()).map(({ bytes }) => bytes));
+    const rewritten = rows.filter(
+      ({ status, notes }) => status === "done" && !notes.includes("alreadyOptimal"),
+    );
+    expect(new Set(rewritten.map(({ kind }) => kind))).toEqual(new Set(["pdf", "jpeg", "png", "heic"]));
+  });
+
+  test("for files that are refused", async () => {
+    const halves = Object.values(await smallFiles()).map((bytes) => bytes.subarray(0, bytes.length / 2));
+    expect((await compareOnBoth(halves)).map(({ reason }) => reason)).toEqual(Array(8).fill("cutOff"));
+  });
 });

@@ -1,7 +1,9 @@
 import * as fs from "node:fs";
-import { join } from "node:path";
+import { getHeapStatistics } from "node:v8";
 
 import sharp from "sharp";
+
+import { placeFor } from "@/tools/node/files";
 
 import { clean, compress } from "../engine";
 import { decodeHeif } from "../heif";
@@ -13,7 +15,10 @@ const OUR_FAULTS = ["unexpected", "resultUnreadable", "metadataRemains", "storag
 const MAX_GROWTH_BYTES = 150_000_000;
 const MAX_COMPARED_PIXELS = 1_000_000;
 
-const bytesInUse = () => process.memoryUsage().heapUsed + process.memoryUsage().arrayBuffers;
+function bytesInUse() {
+  const { used_heap_size: heap, external_memory: buffers } = getHeapStatistics();
+  return heap + buffers;
+}
 
 /** What an independent reader sees: a PDF's text by page, or a picture's pixels. Null where it refuses the file. */
 async function viewOf(kind, bytes) {
@@ -32,12 +37,13 @@ function keepsText(before, after) {
   return before.every((text, page) => text.split("\r\n").every((line) => after[page]?.includes(line)));
 }
 
-/** Decoding HEVC takes a process of its own, so the codec is given a JPEG in its place. */
+let standIn;
+
+/** Decoding HEVC takes a process of its own, so every HEIF is answered with the same JPEG. */
 function withoutHevc(host, sandbox) {
   const convert = async (conversion, output) => {
     if (!/\.hei[cf]$/.test(conversion.input)) return host.codec.convert(conversion, output);
-    fs.writeFileSync(join(sandbox, "stand-in.jpg"), await photo(16, 16));
-    return host.codec.convert({ ...conversion, input: "stand-in.jpg" }, output);
+    fs.writeFileSync(placeFor(sandbox, output), await (standIn ??= photo(16, 16)));
   };
   return { ...host, codec: { ...host.codec, convert } };
 }

@@ -68,6 +68,8 @@ export function runOnHermes(files, answers) {
       .then((outcomes) => print(JSON.stringify(outcomes)), (error) => print(JSON.stringify(error.stack)));`;
   return inSandbox((_, sandbox) => {
     fs.writeFileSync(join(sandbox, "script.js"), script);
-    return JSON.parse(execFileSync(HERMES, ["-w", join(sandbox, "script.js")], { maxBuffer: Infinity }));
+    // This version's optimiser gives a catch block the old value of a variable that a closure has set.
+    const words = ["-w", "-O0", join(sandbox, "script.js")];
+    return JSON.parse(execFileSync(HERMES, words, { maxBuffer: Infinity }));
   });
 }
