@@ -81,7 +81,7 @@ function sizeOf(parts: readonly Source[]): number {
   return parts.reduce((sum, part) => sum + part.size, 0);
 }
 
-function sizeOfStripped(stripped: Stripped): number {
+export function sizeOfStripped(stripped: Stripped): number {
   return sizeOf(partsOf(stripped));
 }
 
