@@ -23,7 +23,7 @@ function bytesInUse() {
 /** What an independent reader sees: a PDF's text by page, or a picture's pixels. Null where it refuses the file. */
 async function viewOf(kind, bytes) {
   try {
-    if (kind === "pdf") return (await readPdf(bytes)).texts;
+    if (kind === "pdf") return await readPdf(bytes).then(({ texts }) => (texts.length > 0 ? texts : null));
     if (kind === "heic" || kind === "heif") return (await decodeHeif(bytes, MAX_COMPARED_PIXELS))[0].data;
     const options = { autoOrient: true, ignoreIcc: true, limitInputPixels: MAX_COMPARED_PIXELS };
     return await sharp(bytes, options).raw().toBuffer();
