@@ -9,6 +9,7 @@ import { decode, unpackInto } from "../filters";
 import { MAX_HELD_BYTES } from "../limits";
 import { dictOf, type PdfStream } from "../objects";
 import { SPACE } from "../syntax/scan";
+import { searchOnce } from "./searchedContent";
 
 const JPEG_FILTER = "/DCT";
 const STEP_BYTES = 64 * 1024;
@@ -30,7 +31,7 @@ export async function replaceInlineJpegs(
   stream: PdfStream,
   strip: Strip,
 ): Promise<Source | null> {
-  const mentions = await findJpegFilters(doc, stream);
+  const mentions = await searchOnce(doc, stream, () => findJpegFilters(doc, stream));
   if (mentions.length === 0) return null;
   const content = await decode(doc, stream, MAX_HELD_BYTES);
   const parts: Source[] = [];
