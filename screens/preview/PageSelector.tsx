@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/Button";
 import { Field } from "@/components/Field";
 import { ChevronLeftIcon, ChevronRightIcon } from "@/components/icons";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
+
+const FIELD_WIDTH = 68;
 
 interface Props {
   readonly page: number;
@@ -16,6 +18,7 @@ interface Props {
 
 export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   // Held only while the field holds something that is no page of this file.
   const [invalidText, setInvalidText] = useState<string | null>(null);
   const turn = (by: number): void => {
@@ -47,7 +50,7 @@ export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
           value={invalidText ?? String(page)}
           onChangeText={type}
           isInvalid={Boolean(invalidText)}
-          style={styles.field}
+          style={[styles.field, { width: FIELD_WIDTH * fontScale }]}
         />
         <AppText type="label">{t("preview.pageCount", { count: pageCount })}</AppText>
       </View>
@@ -72,5 +75,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 8,
   },
-  field: { width: 68, paddingHorizontal: 4, textAlign: "center" },
+  field: { paddingHorizontal: 4, textAlign: "center" },
 });
