@@ -21,6 +21,8 @@ export interface Pictures {
 /** The URN that says what an auxiliary picture is for; "" for any other item. */
 export function auxiliaryTypeOf(item: Item): string {
   const auxC = propertyOf(item, "auxC");
+  // Misread, an alpha plane's type would have it removed as unknown.
+  if (auxC && !auxC.includes(0, 4)) throw new Refusal("damaged", "an auxiliary type has no end");
   return auxC ? new FieldReader(auxC.subarray(4)).text() : "";
 }
 

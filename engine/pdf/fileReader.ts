@@ -88,7 +88,8 @@ export class FileReader {
     const { number, generation, end } = objectStartIn(head);
     const { text, hadComments, window, next } = await this.valueAt(offset, end, head);
     const dataStart = matchEnd(STREAM_START, window, next);
-    if (dataStart < 0) {
+    // Packed into an object stream, the bare keyword would make a stream of the dictionary before it.
+    if (dataStart < 0 && text !== "stream") {
       const span = matchEnd(OBJECT_END, window, next);
       return { number, generation, text: text === "endobj" ? "null" : text, span, hadComments };
     }

@@ -5,7 +5,8 @@ export const MAX_OBJECT_NUMBER = 4_000_000;
 export const MAX_XREF_SECTIONS = 4096;
 /** One object, without its stream's data. */
 export const MAX_OBJECT_BYTES = 8 * MB;
-export const MAX_NESTING = 256;
+/** As in PDFium. Far deeper values overflow the stack on Hermes. */
+export const MAX_NESTING = 64;
 /** Merging tools add a level with each file that they append. */
 export const MAX_PAGE_TREE_DEPTH = 4096;
 export const MAX_FILTERS = 8;

@@ -56,7 +56,8 @@ export class KeyRemover {
 
   /** These two give whether they removed anything. */
   private async editValue(value: PDFObject): Promise<boolean> {
-    if (this.doc.job.isDue()) await this.doc.job.checkpoint();
+    // Always awaited: that also unwinds the native stack, which deep nesting overflows on Hermes.
+    await this.doc.job.checkpoint();
     if (value instanceof PDFDict) return this.editDict(value, await roleOf(this.doc, value));
     let hasChanged = false;
     for (const item of value instanceof PDFArray ? value.asArray() : []) {

@@ -69,24 +69,28 @@ export async function scanValue(text: string, start: number, job: Job): Promise<
 
   let kept = "";
   let keptUpTo = start;
-  for (let at = start, depth = 0, step = 1; ; step++) {
+  const closers: string[] = [];
+  for (let at = start, step = 1; ; step++) {
     at = matchEnd(STRUCTURE, text, at);
     if (at < 0) return null;
     const found = text[at - 1];
-    if (found === "[") depth++;
-    else if (found === "]") depth--;
+    let closes = found === "]";
+    if (found === "[") closers.push("]");
     else if (found === "(") at = stringEnd(text, at - 1);
     else if (found === "%") {
       kept += `${text.slice(keptUpTo, at - 1)} `;
       keptUpTo = at = skipBlank(text, at - 1);
-    } else if (text[at] === found) {
-      depth += found === "<" ? 1 : -1;
+    } else if (!closes && text[at] === found) {
+      if (found === "<") closers.push(">");
+      else closes = true;
       at++;
     } else if (found === "<") at = text.indexOf(">", at) + 1;
 
     if (at <= 0) return null;
+    // Viewers recover from crossed brackets in their own ways, which a rewritten object would not repeat.
+    if (closes && closers.pop() !== found) throw new Refusal("damaged", "a bracket closes nothing");
+    const depth = closers.length;
     if (depth === 0) return { text: kept + text.slice(keptUpTo, at), end: at, hadComments: kept !== "" };
-    if (depth < 0) throw new Refusal("damaged", "a bracket closes nothing");
     if (depth > MAX_NESTING) throw new Refusal("tooComplex", "objects nest too deeply");
     if (step % STEPS_PER_LOOK === 0) await job.checkpoint();
   }

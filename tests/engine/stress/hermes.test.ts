@@ -1,4 +1,6 @@
+import { MAX_NESTING } from "@/engine/pdf/limits";
 import { canRunHermes, runOnHermes, runOnNode } from "@/tests/support/hermes";
+import { pagePdf } from "@/tests/support/pdf";
 import { allSamples } from "@/tests/support/samples";
 import { smallFiles } from "@/tests/support/smallFiles";
 
@@ -25,5 +27,11 @@ async function compareOnBoth(contents) {
   test("for files that are refused", async () => {
     const halves = Object.values(await smallFiles()).map((bytes) => bytes.subarray(0, bytes.length / 2));
     expect((await compareOnBoth(halves)).map(({ reason }) => reason)).toEqual(Array(8).fill("cutOff"));
+  });
+
+  test("for the deepest nesting allowed, though its stack is shallower", async () => {
+    const depth = MAX_NESTING - 2;
+    const page = { entries: `/PieceInfo << >> /Deep ${"[".repeat(depth)}${"]".repeat(depth)}` };
+    expect(await compareOnBoth([pagePdf([page])])).toMatchObject([{ status: "done" }, { status: "done" }]);
   });
 });
