@@ -90,6 +90,7 @@ test("after a kill, finished results stay and the rest are failed until Retry", 
   const codec = holdCall(host.codec, "convert", 2);
   await tap("Start");
   await codec.reached();
+  await sees("2 of 3");
   await relaunch();
 
   await sees("The app was closed before this file was finished");

@@ -39,7 +39,8 @@ test.each([
 
 test.each([
   ["one large bomb", [{ content: zeros(20) }]],
-  ["many small bombs", Array(6).fill({ content: zeros(4) })],
+  // Each differs, since identical content is unpacked only once.
+  ["many small bombs", [0, 1, 2, 3, 4, 5].map((index) => ({ content: zeros(4 + index / 8) }))],
 ])("Clean refuses page content that is %s", async (_, pages) => {
   expect(await clean(pagePdf(pages))).toMatchObject({ status: "skipped", reason: "tooComplex" });
 });

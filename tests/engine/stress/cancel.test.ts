@@ -71,6 +71,38 @@ describe.each(["compress", "clean"])("%s", (mode) => {
   });
 });
 
+describe("in a run of photos, whose work overlaps", () => {
+  test("the codec has one at a time, and takes the next before the last is named", async () => {
+    const rig = watchedBatch(await filesOf("jpeg", "heic", "jpeg"));
+    const events = [];
+    const { convert } = rig.host.codec;
+    rig.host.codec.convert = (...call) => {
+      events.push("(");
+      return convert(...call).finally(() => events.push(")"));
+    };
+    await rig.run("compress", { onItem: ({ status }) => void (status === "done" && events.push("done")) });
+    expect(events.join("")).toMatch(/^\(\)\(/);
+    expect(events.join("").replaceAll("done", "")).toBe("()()()");
+  });
+
+  test("cancel at any operation keeps results in order and leaves nothing else", async () => {
+    const files = await filesOf("jpeg", "jpeg", "jpeg");
+    const seen = new Set();
+    for (let n = 1, wasRaised = true; wasRaised; n++) {
+      const rig = watchedBatch(files);
+      const cancel = new CancelFlag();
+      let count = 0;
+      rig.before = (operation) => operation !== "pause" && ++count === n && cancel.raise();
+      const rows = await rig.run("compress", { cancel });
+      await setImmediate();
+      expect({ n, mess: rig.messAfter(rows) }).toEqual({ n, mess: [] });
+      seen.add(rows.map(({ status }) => status[0]).join(""));
+      wasRaised = cancel.isRaised;
+    }
+    expect([...seen]).toEqual(["ccc", "dcc", "ddc", "ddd"]);
+  });
+});
+
 describe.each(["writes its file", "fails"])("an abandoned codec call that later %s", (ending) => {
   test.each(KINDS)("neither delays the cancel of a %s nor disturbs the next batch", async (kind) => {
     const files = await filesOf(kind, "jpeg");
