@@ -68,3 +68,13 @@ export function endsFile(error: unknown): boolean {
     (error instanceof Refusal && (error.reason === "noSpace" || error.reason === "storageFailed"))
   );
 }
+
+/** Gives null where one part of a file is refused, so that the part stays as it is and the file goes on. */
+export async function unlessRefused<T>(work: Promise<T>): Promise<T | null> {
+  try {
+    return await work;
+  } catch (error) {
+    if (error instanceof Refusal && !endsFile(error)) return null;
+    throw error;
+  }
+}

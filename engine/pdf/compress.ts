@@ -2,11 +2,10 @@ import type { PDFRef } from "pdf-lib";
 
 import type { Compressed, CompressSettings } from "../format";
 import type { Job, OpenFile } from "../job";
-import type { CompressNote } from "../outcomes";
+import { type CompressNote, unlessRefused } from "../outcomes";
 import { type Step, stepsToTry } from "../profiles";
 import { PdfDocument } from "./document";
 import { isImage, mayShrink } from "./images/image";
-import { unlessRefused } from "./images/optional";
 import type { Recoded } from "./images/recoded";
 import { recodeImages, replacementOf } from "./images/replace";
 import { type Placement, Survey } from "./images/survey";

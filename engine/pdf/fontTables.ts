@@ -3,9 +3,9 @@ import { PDFNumber } from "pdf-lib";
 import { latin1, readUint, uintBytes } from "../bytes/fields";
 import { concat, MemorySink } from "../bytes/sinks";
 import { memorySource, subSource } from "../bytes/sources";
+import { unlessRefused } from "../outcomes";
 import type { PdfDocument } from "./document";
 import { unpack, unpackInto, withFilters } from "./filters";
-import { unlessRefused } from "./images/optional";
 import { nameOf, type StreamContent } from "./objects";
 
 /**

@@ -1,10 +1,10 @@
 import { PDFRef } from "pdf-lib";
 
 import type { Job, OpenFile } from "../job";
+import { unlessRefused } from "../outcomes";
 import type { Step } from "../profiles";
 import { PdfDocument } from "./document";
 import { estimateResult } from "./images/estimate";
-import { unlessRefused } from "./images/optional";
 import { recodeImages, replacementOf } from "./images/replace";
 import { Survey } from "./images/survey";
 import { pageAt } from "./pages";

@@ -1,10 +1,10 @@
 import { MemorySink } from "../bytes/sinks";
 import { memorySource } from "../bytes/sources";
 import { deflateInto } from "../bytes/zlib";
+import { unlessRefused } from "../outcomes";
 import type { Sink } from "../ports";
 import type { PdfDocument } from "./document";
 import { type Filter, filtersOf, isImageCodec, unpackInto, withFilters } from "./filters";
-import { unlessRefused } from "./images/optional";
 import { dictOf, nameOf, type StreamContent } from "./objects";
 import type { Replacement } from "./walk";
 

@@ -1,7 +1,7 @@
+import { unlessRefused } from "../outcomes";
 import type { PdfDocument } from "./document";
 import { filtersOf } from "./filters";
 import { trimFont } from "./fontTables";
-import { unlessRefused } from "./images/optional";
 import { refuseXfa } from "./inspect";
 import { KeyRemover } from "./metadata/keyRemover";
 import { stripPictures } from "./metadata/pictures";

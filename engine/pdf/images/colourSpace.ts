@@ -3,7 +3,7 @@ import { PDFArray, PDFHexString, type PDFObject, PDFString } from "pdf-lib";
 import type { PdfDocument } from "../document";
 import { decode } from "../filters";
 import { itemsOf, numberIn, PdfStream, textOfName } from "../objects";
-import { doubt } from "./optional";
+import { doubt } from "./doubt";
 
 export interface ColourSpace {
   /** For a palette, those of its entries. */

@@ -3,7 +3,7 @@ import type { Job } from "../../job";
 import { Refusal } from "../../outcomes";
 import { MAX_SAVED_STATES, MAX_USES_PER_STREAM } from "./limits";
 import { IDENTITY, type Matrix, matrixOf, multiply } from "./matrix";
-import { doubt } from "./optional";
+import { doubt } from "./doubt";
 
 /** A named resource that a content stream draws with, and the transformation in force there. */
 export interface Use {

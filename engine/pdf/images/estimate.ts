@@ -1,10 +1,9 @@
-import { Refusal } from "../../outcomes";
+import { Refusal, unlessRefused } from "../../outcomes";
 import type { Step } from "../../profiles";
 import type { PdfDocument } from "../document";
 import { countPages, pageAt } from "../pages";
 import { type StreamHook, writeCompressed } from "../write";
 import { isImage, mayShrink } from "./image";
-import { unlessRefused } from "./optional";
 import { recodeImage } from "./recode";
 import { type Placement, Survey } from "./survey";
 

@@ -3,11 +3,12 @@ import { shrinkCmyk } from "../../jpeg/cmyk";
 import { stripEmbedded } from "../../jpeg/embedded";
 import { type Header, type Picture, readWholePicture } from "../../jpeg/header";
 import { writeOptimised } from "../../jpeg/rewrite";
+import { unlessRefused } from "../../outcomes";
 import { decodeInto } from "../filters";
 import { maxDecodedBytes } from "../limits";
 import { type PdfImage, sizeFor } from "./image";
 import { MAX_RESULT_PIXELS } from "./limits";
-import { doubt, unlessRefused } from "./optional";
+import { doubt } from "./doubt";
 import { type Recoded, type Task, using, writeRecoded } from "./recoded";
 import { boxFor, EFFORT, jpegEntries, recodeAsJpeg } from "./toJpeg";
 

@@ -1,10 +1,11 @@
 import { copyInto } from "../../bytes/sources";
+import { unlessRefused } from "../../outcomes";
 import { writePng, writeStoredPng } from "../../png/write";
 import type { ColourSpace } from "./colourSpace";
 import { type PdfImage, sizeFor } from "./image";
 import { recodeInks } from "./inks";
 import { MAX_RESULT_PIXELS } from "./limits";
-import { doubt, unlessRefused } from "./optional";
+import { doubt } from "./doubt";
 import { type Recoded, type Task, using } from "./recoded";
 import { Resampler, type Size } from "./resampler";
 import { isWorthUnpacking, readSampleRows, storedRowBytes } from "./samples";

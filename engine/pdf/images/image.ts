@@ -6,7 +6,7 @@ import { type Filter, filtersOf, isImageCodec } from "../filters";
 import { nameOf, type PdfStream } from "../objects";
 import { type ColourSpace, readColourSpace } from "./colourSpace";
 import { MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
-import { doubt } from "./optional";
+import { doubt } from "./doubt";
 import type { Size } from "./resampler";
 import type { Placement } from "./survey";
 

@@ -8,7 +8,7 @@ import { applicationBytes, END_BYTES, START_BYTES } from "../../jpeg/markers";
 import { writeStoredPng } from "../../png/write";
 import type { Step } from "../../profiles";
 import type { PdfImage } from "./image";
-import { doubt } from "./optional";
+import { doubt } from "./doubt";
 import { type Recoded, writeRecoded } from "./recoded";
 import type { Samples } from "./samples";
 import { boxFor, EFFORT, jpegEntries, pngFor } from "./toJpeg";

@@ -1,9 +1,9 @@
+import { unlessRefused } from "../../outcomes";
 import type { PdfDocument } from "../document";
 import { recodeBilevel } from "./bilevel";
 import { recodeJpeg } from "./fromJpeg";
 import { recodePixels } from "./fromPixels";
 import { type PdfImage, readImage } from "./image";
-import { unlessRefused } from "./optional";
 import type { Recoded, Task } from "./recoded";
 import type { Placement } from "./survey";
 

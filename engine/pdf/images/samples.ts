@@ -3,7 +3,7 @@ import type { Source } from "../../ports";
 import { decodeInto } from "../filters";
 import type { ColourSpace } from "./colourSpace";
 import type { PdfImage } from "./image";
-import { doubt } from "./optional";
+import { doubt } from "./doubt";
 import type { Size } from "./resampler";
 
 /** A picture's rows of 8-bit samples. */

@@ -1,7 +1,7 @@
 import type { PDFDict, PDFRef } from "pdf-lib";
 
 import { MemorySink } from "../../bytes/sinks";
-import { Refusal } from "../../outcomes";
+import { Refusal, unlessRefused } from "../../outcomes";
 import type { PdfDocument } from "../document";
 import { decodeInto } from "../filters";
 import { nameOf, PdfStream } from "../objects";
@@ -10,7 +10,7 @@ import { scanContent, type Use } from "./contentScanner";
 import { mayShrink, withMasks } from "./image";
 import { MAX_CONTENT_BYTES, MAX_FORM_DEPTH, MAX_FORM_VISITS, maxScannedBytes } from "./limits";
 import { type Matrix, matrixOf, multiply, UNKNOWN } from "./matrix";
-import { doubt, unlessRefused } from "./optional";
+import { doubt } from "./doubt";
 import { CATEGORIES, type Drawable, Resources, type Scope } from "./resources";
 
 /** The largest size at which an image is drawn, along each of its own sides. NaN where that is not known. */

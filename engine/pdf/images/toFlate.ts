@@ -9,7 +9,7 @@ import { OPAQUE } from "../../png/rgba";
 import type { Sink } from "../../ports";
 import { CONTEXT } from "../objects";
 import type { PdfImage } from "./image";
-import { doubt } from "./optional";
+import { doubt } from "./doubt";
 import { type Entries, mostBytes, type Recoded, sampleEntries, writeRecoded } from "./recoded";
 import type { Samples } from "./samples";
 

@@ -10,7 +10,7 @@ import type { NewPng } from "../../png/write";
 import type { Step } from "../../profiles";
 import { dictOf } from "../objects";
 import type { PdfImage } from "./image";
-import { doubt } from "./optional";
+import { doubt } from "./doubt";
 import {
   type Entries,
   mostBytes,

@@ -1,8 +1,8 @@
 import { PDFDict, PDFHexString, PDFString } from "pdf-lib";
 
 import { latin1 } from "../../bytes/fields";
+import { unlessRefused } from "../../outcomes";
 import { unpack } from "../filters";
-import { unlessRefused } from "../images/optional";
 import { nameOf, PdfStream, type PdfValue, textOfName } from "../objects";
 import type { Values } from "../values";
 
