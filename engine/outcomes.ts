@@ -78,3 +78,10 @@ export async function unlessRefused<T>(work: Promise<T>): Promise<T | null> {
     throw error;
   }
 }
+
+/** For a catch around reading a file that we or the codec made: its faults must not be blamed on the original. */
+export function blameOn(reason: Reason): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof Refusal && !endsFile(error) ? new Refusal(reason, error.message) : error;
+  };
+}

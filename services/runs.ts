@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import type { FileItem, Mode } from "@/engine/batch/model";
 import { runBatch } from "@/engine/batch/runBatch";
-import { canRetry, releaseWorkingCopy } from "@/engine/batch/workingCopy";
+import { canRetry, releaseWorkingCopies } from "@/engine/batch/workingCopy";
 import { CancelFlag } from "@/engine/cancelFlag";
 
 import { hapticOutcome } from "./haptics";
@@ -43,7 +43,7 @@ export async function closeBatch(batchId: string): Promise<void> {
     openBatchIds: { ...openBatchIds, [record.batch.mode]: undefined },
   }));
   changeItems(batchId, (item) => ({ ...item, workingCopyUri: "" }));
-  for (const item of record.items) await releaseWorkingCopy(host.files, item);
+  await releaseWorkingCopies(host, record.items);
   await storeRecord(batchId);
 }
 
@@ -63,10 +63,7 @@ export async function run({ batch, items }: BatchRecord): Promise<void> {
     const fileProgress = Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS;
     if (fileProgress > useRuns.getState().fileProgress) useRuns.setState({ fileProgress });
   };
-  await stayActive(async () => {
-    await storeRecord(batch.id);
-    const options = { cancel, signedConfirmed: true, onItem, onProgress, onBug: console.error };
-    const ended = await runBatch(host, batch, items, options);
+  const onStopped = async (ended: readonly FileItem[]): Promise<void> => {
     // A cancel that came as the last file ended has cancelled nothing.
     const state = ended.some((item) => item.status === "cancelled") ? "cancelled" : "done";
     putRecord({ batch: { ...batch, state }, items: ended });
@@ -74,6 +71,17 @@ export async function run({ batch, items }: BatchRecord): Promise<void> {
     announce(t("queue.finished"));
     hapticOutcome(ended.every((item) => item.status !== "failed"));
     if (!(await storeRecord(batch.id))) showToast(t("history.notStored"));
+  };
+  await stayActive(async () => {
+    await storeRecord(batch.id);
+    await runBatch(host, batch, items, {
+      cancel,
+      signedConfirmed: true,
+      onItem,
+      onProgress,
+      onStopped,
+      onBug: console.error,
+    });
   });
 }
 

@@ -10,11 +10,15 @@ const PROGRAMS = ["chromium", "chromium-browser", "google-chrome"];
  * @returns {string} */
 export function findChromium() {
   const folders = (process.env.PATH ?? "").split(delimiter);
-  const onPath = PROGRAMS.flatMap((program) => folders.map((folder) => join(folder, program))).find(existsSync);
+  const onPath = PROGRAMS.flatMap((program) => folders.map((folder) => join(folder, program))).find(
+    existsSync,
+  );
   const found = process.env.CHROMIUM ?? onPath;
   if (found) return found;
   if (!existsSync(chromium.executablePath())) {
-    execFileSync(process.execPath, ["node_modules/@playwright/test/cli.js", "install", "chromium"], { stdio: "inherit" });
+    execFileSync(process.execPath, ["node_modules/@playwright/test/cli.js", "install", "chromium"], {
+      stdio: "inherit",
+    });
   }
   return chromium.executablePath();
 }

@@ -1,6 +1,6 @@
 import { copyInto } from "../bytes/sources";
 import type { Job, OpenFile } from "../job";
-import { endsFile, type Note, Refusal } from "../outcomes";
+import { blameOn, type Note, Refusal } from "../outcomes";
 import { PROFILES } from "../profiles";
 import { FORMATS } from "./formats";
 import { detectKind, type FileKind } from "./kinds";
@@ -43,7 +43,7 @@ export async function cleanFile(item: ValidItem, job: Job): Promise<Draft> {
   const format = FORMATS[item.kind];
   const file = await job.open(await format.clean(await job.open(item.workingCopyUri), job));
   const kind = await readBack(file, item, job);
-  const left = await format.findMetadata(file, job).catch(asUnreadableResult);
+  const left = await format.findMetadata(file, job).catch(blameOn("resultUnreadable"));
   if (left.categories.size > 0) throw new Refusal("metadataRemains", [...left.categories].join());
 
   const findings = item.findings.map((finding) => ({
@@ -60,13 +60,8 @@ function signatureNotes(item: FileItem): Note[] {
 }
 
 async function readBack(result: OpenFile, item: FileItem, job: Job): Promise<FileKind> {
-  const kind = await detectKind(result).catch(asUnreadableResult);
-  const { pageCount = null } = await FORMATS[kind].inspect(result, job).catch(asUnreadableResult);
+  const kind = await detectKind(result).catch(blameOn("resultUnreadable"));
+  const { pageCount = null } = await FORMATS[kind].inspect(result, job).catch(blameOn("resultUnreadable"));
   if (pageCount !== item.pageCount) throw new Refusal("resultUnreadable", "the page count changed");
   return kind;
-}
-
-/** A result that our own reader refuses is our fault, and must not be blamed on the original. */
-function asUnreadableResult(error: unknown): never {
-  throw error instanceof Refusal && !endsFile(error) ? new Refusal("resultUnreadable", error.message) : error;
 }

@@ -1,17 +1,18 @@
 import type { CancelFlag } from "../cancelFlag";
-import { withJob } from "../job";
 import type { Host } from "../ports";
 import { nameInPath, resultsFolderOf } from "../sandbox";
 import { type Attempt, type AttemptOptions, beginAttempt } from "./attempt";
 import { type BugListener, withFailure } from "./failure";
 import { type Batch, type FileItem, hasResult } from "./model";
 import { resultName } from "./resultName";
-import { releaseWorkingCopy } from "./workingCopy";
+import { releaseWorkingCopies, releaseWorkingCopy } from "./workingCopy";
 
 export interface RunOptions extends AttemptOptions {
   readonly cancel: CancelFlag;
   /** Hears of a row when it starts and when it ends. The next file waits for it, so it can store the row. */
   readonly onItem?: (item: FileItem) => void | Promise<void>;
+  /** Hears of all rows once work has stopped. Deleting hundreds of cancelled copies takes longer, so it follows. */
+  readonly onStopped?: (items: readonly FileItem[]) => void | Promise<void>;
   readonly onBug?: BugListener;
 }
 
@@ -46,24 +47,19 @@ export async function runBatch(
   }
   await ahead?.settled;
   await ahead?.job.end();
-  return cancelQueued(host, items);
+
+  const isCancelled = (item: FileItem): boolean => item.status === "queued";
+  const rows = items.map((item): FileItem =>
+    isCancelled(item) ? { ...item, status: "cancelled", workingCopyUri: "" } : item,
+  );
+  await options.onStopped?.(rows);
+  await releaseWorkingCopies(host, items.filter(isCancelled));
+  return rows;
 }
 
 /** PDFs and PNGs hold too much memory to be worked on two at a time. */
 function isQueuedPhoto(item: FileItem | undefined): boolean {
   return item?.status === "queued" && item.kind !== "pdf" && item.kind !== "png";
-}
-
-/** In slices, since deleting hundreds of copies at once would freeze the screen. */
-function cancelQueued(host: Host, items: FileItem[]): Promise<FileItem[]> {
-  return withJob(host, {}, async (job) => {
-    for (const [index, item] of items.entries()) {
-      if (item.status !== "queued") continue;
-      items[index] = await releaseWorkingCopy(host.files, { ...item, status: "cancelled" });
-      await job.checkpoint();
-    }
-    return items;
-  });
 }
 
 /** Retry needs it, and so does Preview, to show a compressed PDF beside its original. */

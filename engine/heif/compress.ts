@@ -1,7 +1,7 @@
 import type { Compressed, CompressSettings } from "../format";
 import type { Job, OpenFile } from "../job";
 import { boxOf, convertToJpeg } from "../jpeg/convert";
-import { type CompressNote, endsFile, Refusal } from "../outcomes";
+import { blameOn, type CompressNote, Refusal } from "../outcomes";
 import type { QualityProfile } from "../profiles";
 import { clean } from "./clean";
 import { colourOf } from "./colour";
@@ -52,11 +52,7 @@ function whatWouldBeLost(heif: Heif, pictures: Pictures, writesHeic: boolean): C
 /** Cleaning the codec's file also proves that it is whole. */
 async function convertToHeic(input: string, profile: QualityProfile, job: Job): Promise<string> {
   const coded = await job.convert({ input, format: "heic", ...boxOf(profile) });
-  try {
-    return await clean(await job.open(coded), job);
-  } catch (error) {
-    throw error instanceof Refusal && !endsFile(error) ? new Refusal("codecFailed", error.message) : error;
-  }
+  return clean(await job.open(coded), job).catch(blameOn("codecFailed"));
 }
 
 function checkShape(original: Size, result: Size, { maxImageLongSide }: QualityProfile): void {

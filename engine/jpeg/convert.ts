@@ -1,5 +1,5 @@
 import type { Job } from "../job";
-import { endsFile, Refusal } from "../outcomes";
+import { blameOn } from "../outcomes";
 import type { Conversion } from "../ports";
 import type { QualityProfile } from "../profiles";
 import { strip } from "./clean";
@@ -16,11 +16,8 @@ export interface CodecJpeg extends Picture {
 /** Runs the codec and checks that its file is whole, since on Android a failed write can pass silently. */
 export async function runCodec(conversion: Box & { readonly input: string }, job: Job): Promise<CodecJpeg> {
   const path = await job.convert({ ...conversion, format: "jpeg" });
-  try {
-    return { ...(await readWholePicture(await job.open(path), job)), path };
-  } catch (error) {
-    throw error instanceof Refusal && !endsFile(error) ? new Refusal("codecFailed", error.message) : error;
-  }
+  const picture = await readWholePicture(await job.open(path), job).catch(blameOn("codecFailed"));
+  return { ...picture, path };
 }
 
 export function boxOf({ maxImageLongSide, jpegQuality }: QualityProfile): Box {

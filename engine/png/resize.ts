@@ -3,7 +3,7 @@ import { memorySource } from "../bytes/sources";
 import { inflate } from "../bytes/zlib";
 import type { Job } from "../job";
 import { isSrgb } from "../metadata/icc";
-import { endsFile, Refusal } from "../outcomes";
+import { blameOn, Refusal } from "../outcomes";
 import { type Bitmap, readBitmap } from "./bitmap";
 import { COLOUR_TYPES } from "./carried";
 import { dataOf, leadingChunk, type Png, readPng } from "./chunks";
@@ -45,17 +45,17 @@ export async function readResized(
       quality: 1,
     });
     await job.discard(input);
-    return readPng(await job.open(output), job).catch(blameCodec);
+    return readPng(await job.open(output), job).catch(blameOn("codecFailed"));
   };
   let resized = await resize(PIXEL_TYPES);
-  const managesColour = !(await isPlainSrgb(resized, job).catch(blameCodec));
+  const managesColour = !(await isPlainSrgb(resized, job).catch(blameOn("codecFailed")));
   if (managesColour && kept.some(({ type }) => COLOUR_TYPES.includes(type))) {
     resized = await resize([...PIXEL_TYPES, ...COLOUR_TYPES]);
   }
   if (Math.max(resized.header.width, resized.header.height) > longSide) {
     throw new Refusal("codecFailed", "not resized");
   }
-  const bitmap = await readBitmap(resized, orientation, job).catch(blameCodec);
+  const bitmap = await readBitmap(resized, orientation, job).catch(blameOn("codecFailed"));
   return managesColour
     ? { bitmap, png: resized, kept: await keptChunks(resized, job) }
     : { bitmap, png, kept };
@@ -68,8 +68,4 @@ async function isPlainSrgb(png: Png, job: Job): Promise<boolean> {
   if (!profile) return true;
   const data = await dataOf(png, profile);
   return isSrgb(await inflate(memorySource(data.subarray(data.indexOf(0) + 2)), MAX_PROFILE_BYTES, job));
-}
-
-function blameCodec(error: unknown): never {
-  throw error instanceof Refusal && !endsFile(error) ? new Refusal("codecFailed", error.message) : error;
 }

@@ -1,4 +1,4 @@
-import { releaseWorkingCopy } from "@/engine/batch/workingCopy";
+import { releaseWorkingCopies } from "@/engine/batch/workingCopy";
 import { resultsFolderOf } from "@/engine/sandbox";
 
 import { t } from "../i18n";
@@ -35,8 +35,12 @@ async function deleteIfConfirmed(batchIds: readonly string[], question: Question
   try {
     // The records go first: files that no record names are swept at the next launch.
     await forgetRecords(batchIds);
-    for (const id of batchIds) await host.files.remove(resultsFolderOf(id));
-    for (const item of items) await releaseWorkingCopy(host.files, item);
+    for (const id of batchIds) {
+      await host.files.remove(resultsFolderOf(id));
+      // Deleting is synchronous on phones, and there may be a thousand batches.
+      await host.pause();
+    }
+    await releaseWorkingCopies(host, items);
     await outbox.clearStaging();
   } catch {
     showToast(t("history.deleteFailed"));

@@ -1,7 +1,7 @@
 import { readUint } from "../../bytes/fields";
 import { subSource } from "../../bytes/sources";
 import type { Job } from "../../job";
-import { endsFile, Refusal } from "../../outcomes";
+import { Refusal, unlessRefused } from "../../outcomes";
 import type { FrameComponent, Picture } from "../header";
 import {
   MAX_REWRITE_BLOCKS,
@@ -27,13 +27,8 @@ interface Tables extends DecodingTables {
 }
 
 /** The coefficients of an 8-bit sequential picture in one scan. Null for any other, and for a faulty one. */
-export async function readPlanes(picture: Picture, job: Job): Promise<Plane[] | null> {
-  try {
-    return await decodePlanes(picture, job);
-  } catch (error) {
-    if (error instanceof Refusal && !endsFile(error)) return null;
-    throw error;
-  }
+export function readPlanes(picture: Picture, job: Job): Promise<Plane[] | null> {
+  return unlessRefused(decodePlanes(picture, job));
 }
 
 async function decodePlanes(picture: Picture, job: Job): Promise<Plane[] | null> {

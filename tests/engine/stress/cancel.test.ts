@@ -61,8 +61,11 @@ describe.each(["compress", "clean"])("%s", (mode) => {
     const cancel = new CancelFlag();
     let finished = 0;
     const onItem = ({ status }) => void (status === "done" && ++finished === 3 && cancel.raise());
-    const rows = await rig.run(mode, { cancel, onItem });
+    const onStopped = jest.fn(() => expect(rig.disk.size).toBeGreaterThan(17));
+    const rows = await rig.run(mode, { cancel, onItem, onStopped });
 
+    // The stop is reported before the cancelled files' copies are deleted.
+    expect(onStopped.mock.calls).toEqual([[rows]]);
     expect(rows.map(({ status }) => status)).toEqual([
       ...Array(3).fill("done"),
       ...Array(17).fill("cancelled"),
