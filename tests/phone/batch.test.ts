@@ -63,14 +63,22 @@ describe.each(PLATFORMS)("a batch on %s", (platform) => {
     const cancel = new (jest.requireActual("@/engine/cancelFlag").CancelFlag)();
     const { convert } = host.codec;
     const calls = [];
+    let release;
+    const firstIsDone = new Promise((resolve) => (release = resolve));
     host.codec.convert = (...words) => {
-      calls.push(convert(...words));
-      if (calls.length === 2) cancel.raise();
+      calls.push(calls.length === 0 ? convert(...words) : firstIsDone.then(() => convert(...words)));
       return calls.at(-1);
     };
+    // The second call begins while the first photo is being finished, and is held until that is done.
+    const onItem = ({ status }) => {
+      if (status !== "done") return;
+      release();
+      cancel.raise();
+    };
     phone.willPick(await Promise.all(["a.jpg", "b.jpg", "c.jpg"].map((name) => photo(name))));
-    const items = await run(await pickers.pickPhotos(), "compress", { cancel });
-    await Promise.all(calls).then(host.pause);
+    const items = await run(await pickers.pickPhotos(), "compress", { cancel, onItem });
+    expect(calls).toHaveLength(2);
+    await Promise.allSettled(calls).then(host.pause);
     expect(items.map(({ status }) => status)).toEqual(["done", "cancelled", "cancelled"]);
     expect([phone.appFiles(), phone.heldPictureCount]).toEqual([resultFiles(items), 0]);
   });
