@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { GUTTER, RADIUS } from "@/constants/theme";
 import { useFocusRing } from "@/hooks/useFocusable";
+import { useGradualRows } from "@/hooks/useGradualRows";
 import { Reveal, useReveal } from "@/hooks/useReveal";
 import { Reachable, useScreenKeys } from "@/hooks/useScreenKeys";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
@@ -34,6 +35,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
   const { frame, onScroll, reveal } = useReveal((offset) =>
     list.current?.scrollToOffset({ offset, animated: false }),
   );
+  const shownRows = useGradualRows(rows);
   const routeKey = useRoute().key;
   const renderItem = useCallback(
     ({ item }: { readonly item: Row }) => <RowFrame id={idOf(item)}>{renderRow(item)}</RowFrame>,
@@ -71,7 +73,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
         <FlashList
           ref={list}
           tabIndex={0}
-          data={rows}
+          data={shownRows}
           keyExtractor={idOf}
           renderItem={renderItem}
           ListHeaderComponent={header}

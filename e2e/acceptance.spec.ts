@@ -140,8 +140,10 @@ test("acceptance 7: Cancel after file 3 of 20 keeps the finished results, and no
   await expect(app.text("3 files are ready")).toBeVisible();
   await expect(app.row("04.pdf")).toContainText("Cancelled");
   await page.mouse.move(200, 500);
-  await page.mouse.wheel(0, 5000);
-  await expect(app.row("20.jpg")).toContainText("Cancelled");
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(app.row("20.jpg")).toContainText("Cancelled", { timeout: 500 });
+  }).toPass();
   await expect
     .poll(app.sandbox)
     .toEqual([1, 2, 3].map((n) => expect.stringMatching(`^results/.*/${n}-compressed.jpg$`)));

@@ -9,6 +9,11 @@ export const TABLET = { viewport: { width: 1180, height: 820 }, screen: { width:
 /** Playwright takes the screen's size only as a context option. */
 export const sized = ({ viewport, screen }) => ({ viewport, contextOptions: { screen } });
 
+/** A list takes in its first rows over several frames. */
+async function letRowsIn() {
+  for (let frame = 0; frame < 24; frame++) await new Promise(requestAnimationFrame);
+}
+
 async function listSandbox() {
   const walk = async (folder, prefix) => {
     const paths = [];
@@ -56,6 +61,7 @@ function driverFor(page, testInfo) {
       const choose = await app.pick(files, openPicker);
       await choose();
       await expect(app.row(originals.at(-files.length).name).first()).toBeVisible();
+      await page.evaluate(letRowsIn);
       await expect(app.text(checking)).toHaveCount(0);
     },
 

@@ -30,7 +30,7 @@ afterEach(() => {
 export const until = (check) => waitFor(check, { timeout: 20_000, interval: 10 });
 export const sees = (text) => until(() => screen.getAllByText(text));
 export const button = (name) => screen.getByRole("button", { name });
-export const tap = (name) => fireEvent.press(button(name));
+export const tap = async (name) => fireEvent.press(await until(() => button(name)));
 export const openTab = (name) => fireEvent.press(screen.getByRole("tab", { name }));
 export const settle = () => act(() => setImmediate());
 
