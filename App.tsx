@@ -12,15 +12,15 @@ import { Overlays } from "@/components/overlays/Overlays";
 import { FONTS } from "@/constants/fonts";
 import { usePalette } from "@/hooks/usePalette";
 import { Tabs } from "@/screens/Tabs";
-import { i18n, languageFor } from "@/services/i18n";
-import { receive } from "@/services/importing";
+import { receive } from "@/services/batch/importing";
 import { startShortcuts } from "@/services/keyboard/shortcuts";
 import { launch } from "@/services/launch";
-import { navigationRef } from "@/services/navigation";
 import { watchSharedFiles } from "@/services/platform/shareIn";
 import { watchLatePurchases } from "@/services/platform/tipStore";
 import { useSettings } from "@/services/settings";
 import { recordTip } from "@/services/tips";
+import { i18n, languageFor } from "@/services/ui/i18n";
+import { navigationRef } from "@/services/ui/navigation";
 
 export function App(): ReactNode {
   const { page } = usePalette();

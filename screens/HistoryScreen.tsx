@@ -3,23 +3,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
-import { AppText } from "@/components/AppText";
-import { Button, IconButton } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Control } from "@/components/Control";
-import { TrashIcon } from "@/components/icons";
+import { AppText } from "@/components/base/AppText";
+import { Button, IconButton } from "@/components/base/Button";
+import { Card } from "@/components/base/Card";
+import { Control } from "@/components/base/Control";
+import { TrashIcon } from "@/components/base/icons";
+import { Page } from "@/components/base/Page";
+import { RowHeading } from "@/components/base/RowHeading";
+import { RowList } from "@/components/base/RowList";
+import { ScrollArea } from "@/components/base/ScrollArea";
+import { Summary } from "@/components/base/Summary";
 import { TAB_ICONS } from "@/components/navigation/TabBar";
-import { Page } from "@/components/Page";
-import { RowHeading } from "@/components/RowHeading";
-import { RowList } from "@/components/RowList";
-import { ScrollArea } from "@/components/ScrollArea";
-import { Summary } from "@/components/Summary";
 import { READING_WIDTH } from "@/constants/theme";
-import { formatDate, formatSize, joinFacts } from "@/services/formatting";
 import { requestClearHistory, requestDeleteBatch } from "@/services/history/deleting";
 import { type BatchRecord, isFinished } from "@/services/history/records";
 import { allRecords, useHistory } from "@/services/history/store";
-import { openScreen } from "@/services/navigation";
+import { formatDate, formatSize, joinFacts } from "@/services/ui/formatting";
+import { openScreen } from "@/services/ui/navigation";
 
 function openDetails({ batch }: BatchRecord): void {
   openScreen("Batch", { batchId: batch.id, isFromHistory: true });

@@ -3,8 +3,8 @@ import type { FunctionComponent, ReactNode } from "react";
 
 import { Stack } from "@/components/navigation/Stack";
 import { TabBar } from "@/components/navigation/TabBar";
-import { isMode, type Tab, TABS } from "@/services/navigation";
 import { useSettings } from "@/services/settings";
+import { isMode, type Tab, TABS } from "@/services/ui/navigation";
 
 import { BatchScreen } from "./batch/BatchScreen";
 import { HistoryScreen } from "./HistoryScreen";

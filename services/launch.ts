@@ -1,14 +1,14 @@
 import type { InitialState } from "@react-navigation/native";
 
+import { openBatch, useRuns } from "./batch/runs";
 import { recoverAndSweep } from "./history/recovery";
 import { loadHistory } from "./history/store";
-import { i18n, languageFor, t } from "./i18n";
-import { isMode, TABS } from "./navigation";
-import { showToast } from "./overlays";
 import { host } from "./platform/host";
-import { openBatch, useRuns } from "./runs";
 import { useSettings } from "./settings";
 import { useTips } from "./tips";
+import { i18n, languageFor, t } from "./ui/i18n";
+import { isMode, TABS } from "./ui/navigation";
+import { showToast } from "./ui/overlays";
 
 /** Loads what is stored and tidies up, behind the splash. Gives the screens to open with. */
 export async function launch(): Promise<InitialState> {

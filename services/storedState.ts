@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
-import { t } from "./i18n";
-import { showToast } from "./overlays";
+import { t } from "./ui/i18n";
+import { showToast } from "./ui/overlays";
 
 /** Raise it only together with a tested migration: what people stored must open in every later release. */
 export const FORMAT_VERSION = 1;

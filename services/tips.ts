@@ -1,9 +1,9 @@
-import { hapticOutcome } from "./haptics";
-import { t } from "./i18n";
-import { showToast } from "./overlays";
 import { tipStore } from "./platform/tipStore";
 import type { TipProduct } from "./platform/types";
 import { createStoredState } from "./storedState";
+import { hapticOutcome } from "./ui/haptics";
+import { t } from "./ui/i18n";
+import { showToast } from "./ui/overlays";
 
 const STORE_TIMEOUT_MS = 10_000;
 

@@ -5,14 +5,14 @@ import { StyleSheet, View } from "react-native";
 
 import { READING_WIDTH } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { switchTab, type Tab, TABS } from "@/services/navigation";
+import { switchTab, type Tab, TABS } from "@/services/ui/navigation";
 
-import { AppText } from "../AppText";
-import { Control } from "../Control";
-import { Glyph } from "../Glyph";
-import { Gradient } from "../Gradient";
-import { ClockIcon, EllipsisIcon, type Icon, ShieldCheckIcon, ShrinkIcon } from "../icons";
-import { KeyHint } from "../KeyHint";
+import { AppText } from "../base/AppText";
+import { Control } from "../base/Control";
+import { Glyph } from "../base/Glyph";
+import { Gradient } from "../base/Gradient";
+import { ClockIcon, EllipsisIcon, type Icon, ShieldCheckIcon, ShrinkIcon } from "../base/icons";
+import { KeyHint } from "../keyboard/KeyHint";
 
 export const TAB_ICONS: Record<Tab, Icon> = {
   compress: ShrinkIcon,

@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { RADIUS } from "@/constants/theme";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
 import { moveFocus } from "@/services/keyboard/focus";
-import type { OpenDialog } from "@/services/overlays";
+import type { OpenDialog } from "@/services/ui/overlays";
 
-import { AppText } from "../AppText";
-import { Button } from "../Button";
-import { Card } from "../Card";
+import { AppText } from "../base/AppText";
+import { Button } from "../base/Button";
+import { Card } from "../base/Card";
 import { Scrim } from "./Scrim";
 
 export function Dialog({ title, message, confirmLabel, isDestructive, answer }: OpenDialog): ReactNode {

@@ -8,14 +8,14 @@ import { RADIUS, READING_WIDTH } from "@/constants/theme";
 import { type FileItem, hasResult, type MetadataFinding } from "@/engine/batch/model";
 import { usePalette } from "@/hooks/usePalette";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
-import { showSheet } from "@/services/overlays";
+import { showSheet } from "@/services/ui/overlays";
 
-import { AppText } from "../AppText";
-import { Badge } from "../Badge";
-import { IconButton } from "../Button";
-import { FileNotes } from "../FileNotes";
-import { XIcon } from "../icons";
-import { Notice } from "../Notice";
+import { AppText } from "../base/AppText";
+import { Badge } from "../base/Badge";
+import { IconButton } from "../base/Button";
+import { XIcon } from "../base/icons";
+import { Notice } from "../base/Notice";
+import { FileNotes } from "../files/FileNotes";
 import { Scrim } from "./Scrim";
 
 const close = (): void => showSheet(null);

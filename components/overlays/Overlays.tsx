@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 
 import { Reachable } from "@/hooks/useScreenKeys";
-import { closeTopOverlay, useOverlays } from "@/services/overlays";
+import { closeTopOverlay, useOverlays } from "@/services/ui/overlays";
 
 import { Dialog } from "./Dialog";
 import { MetadataSheet } from "./MetadataSheet";

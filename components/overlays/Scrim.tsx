@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { usePalette } from "@/hooks/usePalette";
-import { closeTopOverlay } from "@/services/overlays";
+import { closeTopOverlay } from "@/services/ui/overlays";
 
 /** For fingers only: keys and screen readers have the overlay's own buttons. */
 export function Scrim(): ReactNode {

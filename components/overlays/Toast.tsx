@@ -4,11 +4,11 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { RADIUS } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { useOverlays } from "@/services/overlays";
+import { useOverlays } from "@/services/ui/overlays";
 
-import { AppText } from "../AppText";
-import { Glyph } from "../Glyph";
-import { CircleCheckIcon } from "../icons";
+import { AppText } from "../base/AppText";
+import { Glyph } from "../base/Glyph";
+import { CircleCheckIcon } from "../base/icons";
 
 export function Toast(): ReactNode {
   const toast = useOverlays((overlays) => overlays.toast);

@@ -4,12 +4,12 @@ import type { Compressed, CompressSettings } from "../format";
 import type { Job, OpenFile } from "../job";
 import { type CompressNote, unlessRefused } from "../outcomes";
 import { type Step, stepsToTry } from "../profiles";
-import { PdfDocument } from "./document";
 import { isImage, mayShrink } from "./images/image";
-import type { Recoded } from "./images/recoded";
+import { type Placement, Survey } from "./images/placement/survey";
+import type { Recoded } from "./images/recode/recoded";
 import { recodeImages, replacementOf } from "./images/replace";
-import { type Placement, Survey } from "./images/survey";
-import { forEachPage } from "./pages";
+import { PdfDocument } from "./read/document";
+import { forEachPage } from "./read/pages";
 import { type StreamHook, writeCompressed } from "./write";
 
 type Placements = ReadonlyMap<PDFRef, Placement>;

@@ -4,9 +4,9 @@ import type { Facts } from "../format";
 import type { Job } from "../job";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
-import { PdfDocument } from "./document";
 import { nameOf } from "./objects";
-import { countPages } from "./pages";
+import { PdfDocument } from "./read/document";
+import { countPages } from "./read/pages";
 
 /** A field without one of these has no signature in or below it, and need not be parsed. */
 const MAY_LEAD_TO_SIGNATURE = /\/Kids|\/V\s*(?:\d|<<)|#/;

@@ -1,7 +1,7 @@
 import { latin1 } from "../bytes/fields";
 import { unlessRefused } from "../outcomes";
-import type { PdfDocument } from "./document";
-import { unpack } from "./filters";
+import type { PdfDocument } from "./read/document";
+import { unpack } from "./read/filters";
 
 const STEP_BYTES = 64 * 1024;
 const PDF_A_PART = /pdfaid:part\s*(?:=\s*["']|>)\s*(\d)/;

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 
 import { useLeaveWhen } from "@/hooks/useLeaveWhen";
+import { closeBatch } from "@/services/batch/runs";
 import { isFinished } from "@/services/history/records";
 import { useHistory } from "@/services/history/store";
-import type { ScreenProps } from "@/services/navigation";
-import { closeBatch } from "@/services/runs";
+import type { ScreenProps } from "@/services/ui/navigation";
 
 import { Processing } from "./Processing";
 import { Results } from "./Results";

@@ -2,17 +2,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { FileCard } from "@/components/FileCard";
-import { ListWithPanel } from "@/components/ListWithPanel";
-import { Page } from "@/components/Page";
-import { ProgressBar } from "@/components/ProgressBar";
+import { AppText } from "@/components/base/AppText";
+import { Button } from "@/components/base/Button";
+import { Card } from "@/components/base/Card";
+import { ListWithPanel } from "@/components/base/ListWithPanel";
+import { Page } from "@/components/base/Page";
+import { ProgressBar } from "@/components/base/ProgressBar";
+import { FileCard } from "@/components/files/FileCard";
 import type { FileItem } from "@/engine/batch/model";
 import { usePalette } from "@/hooks/usePalette";
+import { cancelRun, useRuns } from "@/services/batch/runs";
 import type { BatchRecord } from "@/services/history/records";
-import { cancelRun, useRuns } from "@/services/runs";
 
 const idOf = (item: FileItem): string => item.id;
 const renderRow = (item: FileItem): ReactNode => <FileCard item={item} />;

@@ -1,27 +1,27 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
-import { IconButton } from "@/components/Button";
-import { FileCard } from "@/components/FileCard";
-import { FileNotes } from "@/components/FileNotes";
-import { Share2Icon } from "@/components/icons";
-import { Notice } from "@/components/Notice";
-import { OpenFileButton } from "@/components/OpenFileButton";
+import { AppText } from "@/components/base/AppText";
+import { IconButton } from "@/components/base/Button";
+import { Share2Icon } from "@/components/base/icons";
+import { Notice } from "@/components/base/Notice";
+import { FileCard } from "@/components/files/FileCard";
+import { FileNotes } from "@/components/files/FileNotes";
+import { OpenFileButton } from "@/components/files/OpenFileButton";
 import { type Batch, type FileItem, type FinishedItem, hasResult } from "@/engine/batch/model";
 import { STEPS } from "@/engine/profiles";
 import { nameInPath } from "@/engine/sandbox";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
+import { previewResult } from "@/services/batch/openPreview";
+import { share } from "@/services/batch/sending";
 import {
   formatFoundCategories,
   formatSaving,
   formatSize,
   formatSizeChange,
   joinFacts,
-} from "@/services/formatting";
-import { previewResult } from "@/services/opening";
-import { showSheet } from "@/services/overlays";
-import { share } from "@/services/sending";
+} from "@/services/ui/formatting";
+import { showSheet } from "@/services/ui/overlays";
 
 /** What a row opens: a cleaned file's metadata, or a compressed PDF's preview. */
 export function openerOf(item: FileItem): (() => void) | undefined {

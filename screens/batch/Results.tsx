@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
+import { AppText } from "@/components/base/AppText";
+import { Button } from "@/components/base/Button";
 import {
   CheckIcon,
   DownloadIcon,
@@ -11,20 +11,20 @@ import {
   Share2Icon,
   TrashIcon,
   TriangleAlertIcon,
-} from "@/components/icons";
-import { ListWithPanel } from "@/components/ListWithPanel";
-import { Notice } from "@/components/Notice";
-import { Page } from "@/components/Page";
-import { Summary } from "@/components/Summary";
+} from "@/components/base/icons";
+import { ListWithPanel } from "@/components/base/ListWithPanel";
+import { Notice } from "@/components/base/Notice";
+import { Page } from "@/components/base/Page";
+import { Summary } from "@/components/base/Summary";
 import { hasResult } from "@/engine/batch/model";
 import { canRetry } from "@/engine/batch/workingCopy";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
-import { formatDate, formatSaving, formatSizeChange, joinFacts } from "@/services/formatting";
+import { retryFailed, useRuns } from "@/services/batch/runs";
+import { imageResults, saveImagesToPhotos, share } from "@/services/batch/sending";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import type { BatchRecord } from "@/services/history/records";
-import { goBack } from "@/services/navigation";
-import { retryFailed, useRuns } from "@/services/runs";
-import { imageResults, saveImagesToPhotos, share } from "@/services/sending";
+import { formatDate, formatSaving, formatSizeChange, joinFacts } from "@/services/ui/formatting";
+import { goBack } from "@/services/ui/navigation";
 
 import { openerOf, ResultFile } from "./ResultFile";
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Articles } from "@/components/Articles";
-import { Page } from "@/components/Page";
-import { ScrollArea } from "@/components/ScrollArea";
-import { ShortcutList } from "@/components/ShortcutList";
+import { Articles } from "@/components/base/Articles";
+import { Page } from "@/components/base/Page";
+import { ScrollArea } from "@/components/base/ScrollArea";
+import { ShortcutList } from "@/components/keyboard/ShortcutList";
 import { useKeyboard } from "@/services/keyboard/state";
-import type { ScreenProps } from "@/services/navigation";
+import type { ScreenProps } from "@/services/ui/navigation";
 
 export function HelpScreen({ route }: ScreenProps<"Help">): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/Card";
-import { Choices } from "@/components/Choices";
-import { Page } from "@/components/Page";
-import { ScrollArea } from "@/components/ScrollArea";
+import { Card } from "@/components/base/Card";
+import { Choices } from "@/components/base/Choices";
+import { Page } from "@/components/base/Page";
+import { ScrollArea } from "@/components/base/ScrollArea";
 import { LANGUAGE_CODES, LANGUAGES } from "@/locales";
 import { useSettings } from "@/services/settings";
 

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
-import { Control, type ControlProps } from "@/components/Control";
-import { Glyph, GlyphTile } from "@/components/Glyph";
+import { AppText } from "@/components/base/AppText";
+import { Card } from "@/components/base/Card";
+import { Control, type ControlProps } from "@/components/base/Control";
+import { Glyph, GlyphTile } from "@/components/base/Glyph";
 import {
   ChevronRightIcon,
   CircleQuestionMarkIcon,
@@ -14,12 +14,12 @@ import {
   KeyboardIcon,
   LanguagesIcon,
   LockIcon,
-} from "@/components/icons";
-import { KeyHint } from "@/components/KeyHint";
-import { Page } from "@/components/Page";
-import { ScrollArea } from "@/components/ScrollArea";
+} from "@/components/base/icons";
+import { Page } from "@/components/base/Page";
+import { ScrollArea } from "@/components/base/ScrollArea";
+import { KeyHint } from "@/components/keyboard/KeyHint";
 import { useKeyboard } from "@/services/keyboard/state";
-import { openScreen } from "@/services/navigation";
+import { openScreen } from "@/services/ui/navigation";
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();

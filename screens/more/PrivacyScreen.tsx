@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Articles } from "@/components/Articles";
-import { Page } from "@/components/Page";
-import { ScrollArea } from "@/components/ScrollArea";
+import { Articles } from "@/components/base/Articles";
+import { Page } from "@/components/base/Page";
+import { ScrollArea } from "@/components/base/ScrollArea";
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { PdfPage } from "@/components/PdfPage";
+import { AppText } from "@/components/base/AppText";
+import { PdfPage } from "@/components/files/PdfPage";
 import { RADIUS } from "@/constants/theme";
 import type { Job } from "@/engine/job";
 import { extractPage } from "@/engine/pdf/preview";

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { IconButton } from "@/components/Button";
-import { Field } from "@/components/Field";
-import { ChevronLeftIcon, ChevronRightIcon } from "@/components/icons";
+import { AppText } from "@/components/base/AppText";
+import { IconButton } from "@/components/base/Button";
+import { Field } from "@/components/base/Field";
+import { ChevronLeftIcon, ChevronRightIcon } from "@/components/base/icons";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
 
 const FIELD_WIDTH = 68;

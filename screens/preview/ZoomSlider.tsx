@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/base/AppText";
 import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import { usePalette } from "@/hooks/usePalette";

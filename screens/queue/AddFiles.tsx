@@ -2,16 +2,16 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Control } from "@/components/Control";
-import { Glyph } from "@/components/Glyph";
-import { Gradient } from "@/components/Gradient";
-import { FolderOpenIcon, ImagesIcon } from "@/components/icons";
-import { KeyHint } from "@/components/KeyHint";
+import { AppText } from "@/components/base/AppText";
+import { Button } from "@/components/base/Button";
+import { Control } from "@/components/base/Control";
+import { Glyph } from "@/components/base/Glyph";
+import { Gradient } from "@/components/base/Gradient";
+import { FolderOpenIcon, ImagesIcon } from "@/components/base/icons";
+import { KeyHint } from "@/components/keyboard/KeyHint";
 import { RADIUS } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
-import { pick } from "@/services/importing";
+import { pick } from "@/services/batch/importing";
 
 const SOURCES = [
   { picker: "pickFiles", title: "queue.files", icon: FolderOpenIcon, gradient: "teal", command: "import" },

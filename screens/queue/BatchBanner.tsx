@@ -2,12 +2,12 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
+import { AppText } from "@/components/base/AppText";
+import { Button } from "@/components/base/Button";
+import { Card } from "@/components/base/Card";
 import type { Mode } from "@/engine/batch/model";
-import { openScreen } from "@/services/navigation";
-import { useRuns } from "@/services/runs";
+import { useRuns } from "@/services/batch/runs";
+import { openScreen } from "@/services/ui/navigation";
 
 /** The way back to a batch that the person left while it ran. */
 export const BatchBanner = memo(function BatchBanner({ mode }: { readonly mode: Mode }): ReactNode {

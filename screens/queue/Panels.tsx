@@ -2,15 +2,15 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
-import { Card } from "@/components/Card";
-import { Choices } from "@/components/Choices";
-import { Field } from "@/components/Field";
-import { Notice } from "@/components/Notice";
+import { AppText } from "@/components/base/AppText";
+import { Badge } from "@/components/base/Badge";
+import { Card } from "@/components/base/Card";
+import { Choices } from "@/components/base/Choices";
+import { Field } from "@/components/base/Field";
+import { Notice } from "@/components/base/Notice";
 import { CATEGORIES } from "@/engine/format";
 import { parseTargetMb, PROFILE_IDS } from "@/engine/profiles";
-import { useQueues } from "@/services/queue";
+import { useQueues } from "@/services/batch/queue";
 import { useSettings } from "@/services/settings";
 
 function Section({ title, children }: { readonly title: string; readonly children: ReactNode }): ReactNode {

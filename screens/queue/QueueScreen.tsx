@@ -2,17 +2,17 @@ import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
-import { ShieldCheckIcon, ZapIcon } from "@/components/icons";
-import { ListWithPanel } from "@/components/ListWithPanel";
+import { Button } from "@/components/base/Button";
+import { ShieldCheckIcon, ZapIcon } from "@/components/base/icons";
+import { ListWithPanel } from "@/components/base/ListWithPanel";
+import { Page } from "@/components/base/Page";
+import { ScrollArea } from "@/components/base/ScrollArea";
+import { Summary } from "@/components/base/Summary";
 import { TAB_ICONS } from "@/components/navigation/TabBar";
-import { Page } from "@/components/Page";
-import { ScrollArea } from "@/components/ScrollArea";
-import { Summary } from "@/components/Summary";
 import type { Mode } from "@/engine/batch/model";
-import { type QueueRow, removeRow, useQueues } from "@/services/queue";
-import { useRuns } from "@/services/runs";
-import { requestStart, startBlocker } from "@/services/starting";
+import { type QueueRow, removeRow, useQueues } from "@/services/batch/queue";
+import { requestStart, startBlocker } from "@/services/batch/requestStart";
+import { useRuns } from "@/services/batch/runs";
 
 import { AddButtons, AddTiles } from "./AddFiles";
 import { BatchBanner } from "./BatchBanner";

@@ -1,19 +1,26 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
-import { IconButton } from "@/components/Button";
-import { FileCard } from "@/components/FileCard";
-import { XIcon } from "@/components/icons";
-import { Notice } from "@/components/Notice";
-import { OpenFileButton } from "@/components/OpenFileButton";
-import { SwipeToRemove } from "@/components/SwipeToRemove";
+import { AppText } from "@/components/base/AppText";
+import { IconButton } from "@/components/base/Button";
+import { XIcon } from "@/components/base/icons";
+import { Notice } from "@/components/base/Notice";
+import { FileCard } from "@/components/files/FileCard";
+import { OpenFileButton } from "@/components/files/OpenFileButton";
+import { SwipeToRemove } from "@/components/files/SwipeToRemove";
 import type { Mode } from "@/engine/batch/model";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
-import { formatFoundCategories } from "@/services/formatting";
-import { previewQueued } from "@/services/opening";
-import { showSheet } from "@/services/overlays";
-import { canPreview, isReady, pdfToPreview, type QueueRow, removeRow, useQueues } from "@/services/queue";
+import { previewQueued } from "@/services/batch/openPreview";
+import {
+  canPreview,
+  isReady,
+  pdfToPreview,
+  type QueueRow,
+  removeRow,
+  useQueues,
+} from "@/services/batch/queue";
+import { formatFoundCategories } from "@/services/ui/formatting";
+import { showSheet } from "@/services/ui/overlays";
 
 /** What a row opens: its metadata in Clean, a PDF's preview in Compress. */
 export function openerOf(mode: Mode, row: QueueRow): (() => void) | undefined {

@@ -1,10 +1,10 @@
 import { releaseWorkingCopies } from "@/engine/batch/workingCopy";
 import { resultsFolderOf } from "@/engine/sandbox";
 
-import { t } from "../i18n";
-import { confirm, type Question, showToast, useOverlays } from "../overlays";
 import { host } from "../platform/host";
 import { outbox } from "../platform/outbox";
+import { t } from "../ui/i18n";
+import { confirm, type Question, showToast, useOverlays } from "../ui/overlays";
 import { isFinished } from "./records";
 import { allRecords, forgetRecords, recordOf, useHistory } from "./store";
 

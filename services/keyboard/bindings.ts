@@ -1,5 +1,5 @@
-import { t } from "../i18n";
 import type { KeyBinding } from "../platform/types";
+import { t } from "../ui/i18n";
 import { type Command, COMMANDS } from "./commands";
 import { type Move, MOVES } from "./moves";
 import type { Situation } from "./situation";

@@ -1,11 +1,11 @@
-import { pick } from "../importing";
-import { goBack, isMode, openScreen, switchTab, type Tab, TABS } from "../navigation";
-import { previewQueued } from "../opening";
-import { closeTopOverlay } from "../overlays";
+import { pick } from "../batch/importing";
+import { previewQueued } from "../batch/openPreview";
+import { requestStart, type StartBlocker } from "../batch/requestStart";
+import { cancelRun } from "../batch/runs";
+import { share } from "../batch/sending";
 import type { KeyBinding } from "../platform/types";
-import { cancelRun } from "../runs";
-import { share } from "../sending";
-import { requestStart, type StartBlocker } from "../starting";
+import { goBack, isMode, openScreen, switchTab, type Tab, TABS } from "../ui/navigation";
+import { closeTopOverlay } from "../ui/overlays";
 import { clearFocus } from "./focus";
 import type { Situation } from "./situation";
 

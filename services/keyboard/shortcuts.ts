@@ -1,11 +1,11 @@
+import { useQueues } from "../batch/queue";
+import { useRuns } from "../batch/runs";
 import { useHistory } from "../history/store";
-import { i18n, t } from "../i18n";
-import { navigationRef } from "../navigation";
-import { announce, showSheet, showToast, useOverlays } from "../overlays";
 import { device } from "../platform/device";
 import { keyboard } from "../platform/keyboard";
-import { useQueues } from "../queue";
-import { useRuns } from "../runs";
+import { i18n, t } from "../ui/i18n";
+import { navigationRef } from "../ui/navigation";
+import { announce, showSheet, showToast, useOverlays } from "../ui/overlays";
 import { bindingsFor, commandBindingId, moveBindingId } from "./bindings";
 import { type Command, COMMANDS } from "./commands";
 import { useFocus } from "./focus";

@@ -1,12 +1,12 @@
 import { type FinishedItem, hasResult } from "@/engine/batch/model";
 
+import { pdfToPreview, useQueues } from "../batch/queue";
+import { type StartBlocker, startBlocker } from "../batch/requestStart";
+import { useRuns } from "../batch/runs";
 import { isFinished } from "../history/records";
 import { recordOf } from "../history/store";
-import { currentRoute, currentTab, isMode, type Route, type Tab } from "../navigation";
-import { useOverlays } from "../overlays";
-import { pdfToPreview, useQueues } from "../queue";
-import { useRuns } from "../runs";
-import { type StartBlocker, startBlocker } from "../starting";
+import { currentRoute, currentTab, isMode, type Route, type Tab } from "../ui/navigation";
+import { useOverlays } from "../ui/overlays";
 import { isTyping } from "./focus";
 import { useKeyboard } from "./state";
 

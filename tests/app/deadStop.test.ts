@@ -4,12 +4,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { hasResult } from "@/engine/batch/model";
 import { canRetry } from "@/engine/batch/workingCopy";
+import { enqueue, takeRows, useQueues } from "@/services/batch/queue";
+import { run } from "@/services/batch/runs";
 import { recoverAndSweep } from "@/services/history/recovery";
 import { allRecords, loadHistory } from "@/services/history/store";
 import { host } from "@/services/platform/host";
 import { pickers } from "@/services/platform/pickers";
-import { enqueue, takeRows, useQueues } from "@/services/queue";
-import { run } from "@/services/runs";
 import { gpsPhotoFile, screenshotFile, textFile } from "@/tests/support/everydayFiles";
 
 const OPERATIONS = [

@@ -1,7 +1,7 @@
 import { STATUS_OF_REASON } from "@/engine/outcomes";
 import { LANGUAGE_CODES, LANGUAGES } from "@/locales";
-import { formatDate, formatSaving, formatSize } from "@/services/formatting";
-import { i18n, languageFor, t } from "@/services/i18n";
+import { formatDate, formatSaving, formatSize } from "@/services/ui/formatting";
+import { i18n, languageFor, t } from "@/services/ui/i18n";
 
 function flatten(tree, prefix = "") {
   return Object.entries(tree).flatMap(([key, value]) =>

@@ -18,12 +18,12 @@ import {
 
 import { act } from "@testing-library/react-native";
 
+import { useQueues } from "@/services/batch/queue";
+import { requestStart } from "@/services/batch/requestStart";
+import { cancelRun } from "@/services/batch/runs";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import { allRecords } from "@/services/history/store";
 import { outbox } from "@/services/platform/outbox";
-import { useQueues } from "@/services/queue";
-import { cancelRun } from "@/services/runs";
-import { requestStart } from "@/services/starting";
 import { photoFile, signedFile, textFile } from "@/tests/support/everydayFiles";
 
 const statuses = () => allRecords().map(({ items }) => items.map((item) => item.status));

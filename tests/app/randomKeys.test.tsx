@@ -6,8 +6,8 @@ import { View } from "react-native";
 import { hasResult } from "@/engine/batch/model";
 import { isFinished } from "@/services/history/records";
 import { allRecords } from "@/services/history/store";
-import { useOverlays } from "@/services/overlays";
 import { pickers } from "@/services/platform/pickers";
+import { useOverlays } from "@/services/ui/overlays";
 import { photoFile, signedFile, textFile } from "@/tests/support/everydayFiles";
 import { randomFrom } from "@/tests/support/pdfImages";
 

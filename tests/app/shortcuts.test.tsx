@@ -17,12 +17,12 @@ import {
 import { act } from "@testing-library/react-native";
 
 import { newItem } from "@/engine/batch/model";
+import { useQueues } from "@/services/batch/queue";
+import { run, useRuns } from "@/services/batch/runs";
 import { allRecords } from "@/services/history/store";
-import { currentRoute, currentTab } from "@/services/navigation";
-import { useOverlays } from "@/services/overlays";
-import { useQueues } from "@/services/queue";
-import { run, useRuns } from "@/services/runs";
 import { useSettings } from "@/services/settings";
+import { currentRoute, currentTab } from "@/services/ui/navigation";
+import { useOverlays } from "@/services/ui/overlays";
 import { photoFile, signedFile, textFile } from "@/tests/support/everydayFiles";
 
 const TABLET = { platform: "android", isTablet: true };

@@ -4,8 +4,8 @@ import { join } from "node:path";
 import plist from "@expo/plist";
 import { AndroidConfig, XML } from "expo/config-plugins";
 
-import { allOf, filesIn, PROJECT, runTool, temporaryFolder, textOf } from "./expo";
 import { dependencies } from "../../package.json";
+import { allOf, filesIn, PROJECT, runTool, temporaryFolder, textOf } from "./expo";
 
 const LANGUAGES = ["en", "es", "fr", "de", "pt-BR", "it"];
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";

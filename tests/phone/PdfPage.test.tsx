@@ -2,7 +2,7 @@ import { newPhone } from "@/tests/support/phone";
 
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
-import { PdfPage } from "@/components/PdfPage";
+import { PdfPage } from "@/components/files/PdfPage";
 
 const props = { path: "scratch/1.pdf", width: 300, height: 400, zoom: 5, label: "Original page" };
 const viewer = () => screen.getByRole("image", { name: "Original page" }).children[0];

@@ -6,14 +6,14 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { setImmediate } from "node:timers/promises";
 
 import { App } from "@/App";
+import { useQueues } from "@/services/batch/queue";
+import { useRuns } from "@/services/batch/runs";
 import { useHistory } from "@/services/history/store";
 import { useFocus } from "@/services/keyboard/focus";
 import { useKeyboard } from "@/services/keyboard/state";
-import { useOverlays } from "@/services/overlays";
 import { device } from "@/services/platform/device";
 import { host } from "@/services/platform/host";
-import { useQueues } from "@/services/queue";
-import { useRuns } from "@/services/runs";
+import { useOverlays } from "@/services/ui/overlays";
 
 export { screen };
 

@@ -1,8 +1,8 @@
 import { PDFArray, PDFHexString, type PDFObject, PDFString } from "pdf-lib";
 
-import type { PdfDocument } from "../document";
-import { decode } from "../filters";
 import { itemsOf, numberIn, PdfStream, textOfName } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { decode } from "../read/filters";
 import { doubt } from "./doubt";
 
 export interface ColourSpace {

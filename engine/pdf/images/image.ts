@@ -1,14 +1,14 @@
 import { PDFArray, PDFBool } from "pdf-lib";
 
 import type { Step } from "../../profiles";
-import type { PdfDocument } from "../document";
-import { type Filter, filtersOf, isImageCodec } from "../filters";
 import { nameOf, type PdfStream } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { type Filter, filtersOf, isImageCodec } from "../read/filters";
 import { type ColourSpace, readColourSpace } from "./colourSpace";
-import { MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
 import { doubt } from "./doubt";
-import type { Size } from "./resampler";
-import type { Placement } from "./survey";
+import { MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
+import type { Placement } from "./placement/survey";
+import type { Size } from "./recode/resampler";
 
 const POINTS_PER_INCH = 72;
 /** Resampling blurs, so it must take away more than this. It also leaves our own results alone. */

@@ -1,10 +1,10 @@
 import type { PDFRef } from "pdf-lib";
 
-import type { PdfDocument } from "../document";
+import type { PdfDocument } from "../read/document";
 import type { Replacement } from "../write";
+import type { Placement } from "./placement/survey";
 import { recodeImage } from "./recode";
-import type { Recoded, Task } from "./recoded";
-import type { Placement } from "./survey";
+import type { Recoded, Task } from "./recode/recoded";
 
 /**
  * Recodes images into scratch files. The codec works on one while the one before is being finished here.

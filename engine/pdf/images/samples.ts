@@ -1,10 +1,10 @@
 import { type RowListener, rowSink } from "../../bytes/rows";
 import type { Source } from "../../ports";
-import { decodeInto } from "../filters";
+import { decodeInto } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
-import type { PdfImage } from "./image";
 import { doubt } from "./doubt";
-import type { Size } from "./resampler";
+import type { PdfImage } from "./image";
+import type { Size } from "./recode/resampler";
 
 /** A picture's rows of 8-bit samples. */
 export interface Samples extends Size {

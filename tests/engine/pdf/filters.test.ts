@@ -3,7 +3,7 @@ import { deflateSync } from "node:zlib";
 import { PDFRef } from "pdf-lib";
 
 import { MemorySink } from "@/engine/bytes/sinks";
-import { decodeInto } from "@/engine/pdf/filters";
+import { decodeInto } from "@/engine/pdf/read/filters";
 import { bytesOf, flateStream, stream, textPdf } from "@/tests/support/pdf";
 import { ascii85, lzw } from "@/tests/support/pdfSamples";
 

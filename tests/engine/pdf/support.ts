@@ -1,8 +1,8 @@
 import { PDFDocument } from "pdf-lib";
 
 import { memorySource } from "@/engine/bytes/sources";
-import { PdfDocument } from "@/engine/pdf/document";
 import { inspect } from "@/engine/pdf/inspect";
+import { PdfDocument } from "@/engine/pdf/read/document";
 import { writeCompressed, writePage } from "@/engine/pdf/write";
 import { inJob } from "@/tests/support/engine";
 import { bytesOf } from "@/tests/support/pdf";

@@ -3,8 +3,8 @@ import { canRetry } from "@/engine/batch/workingCopy";
 import { Job } from "@/engine/job";
 import { Refusal } from "@/engine/outcomes";
 import { requestFor } from "@/tests/support/engine";
-import { smallFiles } from "@/tests/support/smallFiles";
 import { buildPng } from "@/tests/support/png";
+import { smallFiles } from "@/tests/support/smallFiles";
 import { digest, watchedBatch } from "@/tests/support/watchedBatch";
 
 const NEEDS_SPACE = ["copy", "create", "write", "rename", "convert"];

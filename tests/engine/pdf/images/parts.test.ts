@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
-import { scanContent } from "@/engine/pdf/images/contentScanner";
-import { FaxEncoder } from "@/engine/pdf/images/faxEncoder";
-import { Resampler } from "@/engine/pdf/images/resampler";
+import { scanContent } from "@/engine/pdf/images/placement/contentScanner";
+import { FaxEncoder } from "@/engine/pdf/images/recode/faxEncoder";
+import { Resampler } from "@/engine/pdf/images/recode/resampler";
 
 import { inJob } from "../../../support/engine";
 import { bytesOf, renderPage, stream } from "../../../support/pdf";

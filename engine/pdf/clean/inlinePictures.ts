@@ -1,0 +1,128 @@
+import { latin1, latin1Bytes, readUint } from "../../bytes/fields";
+import { joinedSource } from "../../bytes/joinedSource";
+import { memorySource, subSource } from "../../bytes/sources";
+import { readPicture } from "../../jpeg/header";
+import { Refusal } from "../../outcomes";
+import type { Source } from "../../ports";
+import { MAX_HELD_BYTES } from "../limits";
+import { dictOf, type PdfStream } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { decode, unpackInto } from "../read/filters";
+import { SPACE } from "../read/syntax/scan";
+import { searchOnce } from "./searchedContent";
+
+const JPEG_FILTER = "/DCT";
+const STEP_BYTES = 64 * 1024;
+/** Room for an inline image's dictionary on either side of its filter's name. */
+const DICTIONARY_BYTES = 1024;
+const IMAGE_START = new RegExp(`^[^]*\\bBI(?=${SPACE}*/)`);
+const DATA_START = new RegExp(`\\bID${SPACE}`);
+const ASCII_FILTER = /\/(A85|AHx|ASCII85Decode|ASCIIHexDecode)\b/;
+const OTHER_FILTER = /\/(?:Fl|LZW|RL|FlateDecode|LZWDecode|RunLengthDecode)\b/;
+const LENGTH_ENTRY = /\/(?:L|Length)\s+\d+/;
+const GREATER_THAN = 0x3e;
+
+/** Gives the same source where there is nothing to change. */
+type Strip = (jpeg: Source) => Promise<Source>;
+
+/** Decoded page content with each inline JPEG (ISO 32000-1, 8.9.7) passed through `strip`; null if none changed. */
+export async function replaceInlineJpegs(
+  doc: PdfDocument,
+  stream: PdfStream,
+  strip: Strip,
+): Promise<Source | null> {
+  const mentions = await searchOnce(doc, stream, () => findJpegFilters(doc, stream));
+  if (mentions.length === 0) return null;
+  const content = await decode(doc, stream, MAX_HELD_BYTES);
+  const parts: Source[] = [];
+  let copiedUpTo = 0;
+  for (const mention of mentions) {
+    await doc.job.checkpoint();
+    const from = Math.max(copiedUpTo, mention - DICTIONARY_BYTES);
+    const start = IMAGE_START.exec(latin1(content, from, mention));
+    const idKeyword = start && DATA_START.exec(latin1(content, mention, mention + DICTIONARY_BYTES));
+    if (!start || !idKeyword) continue;
+    const dictStart = from + start[0].length;
+    const dataStart = mention + idKeyword.index + idKeyword[0].length;
+    const image = await replaceImage(
+      doc,
+      latin1(content, dictStart, dataStart),
+      content.subarray(dataStart),
+      strip,
+    );
+    if (!image) continue;
+    parts.push(memorySource(content.subarray(copiedUpTo, dictStart)), image.written);
+    copiedUpTo = dataStart + image.dataBytes;
+  }
+  return parts.length > 0 ? joinedSource([...parts, memorySource(content.subarray(copiedUpTo))]) : null;
+}
+
+/** Where the decoded content names the filter. Almost none does, so it is searched without being held. */
+async function findJpegFilters(doc: PdfDocument, stream: PdfStream): Promise<number[]> {
+  const offsets: number[] = [];
+  let carried = "";
+  let total = 0;
+  const write = async (bytes: Uint8Array): Promise<void> => {
+    for (let start = 0; start < bytes.length; start += STEP_BYTES) {
+      const text = carried + latin1(bytes, start, start + STEP_BYTES);
+      for (let at = text.indexOf(JPEG_FILTER); at >= 0; at = text.indexOf(JPEG_FILTER, at + 1)) {
+        offsets.push(total + start + at - carried.length);
+      }
+      carried = text.slice(1 - JPEG_FILTER.length);
+      if (doc.job.isDue()) await doc.job.checkpoint();
+    }
+    total += bytes.length;
+  };
+  // Viewers draw damaged content as far as it decodes, and so far it has been searched.
+  await unpackInto({ write }, doc, stream, Infinity).catch((error: unknown) => {
+    if (!(error instanceof Refusal && error.reason === "damaged")) throw error;
+  });
+  return offsets;
+}
+
+/** Gives the dictionary and data to write, and how many bytes of `rest` were the old data. */
+async function replaceImage(
+  doc: PdfDocument,
+  dictText: string,
+  rest: Uint8Array,
+  strip: Strip,
+): Promise<{ written: Source; dataBytes: number } | null> {
+  if (OTHER_FILTER.test(dictText)) throw new Refusal("unsupportedStructure", "a packed inline JPEG");
+  const asciiFilter = ASCII_FILTER.exec(dictText)?.[1];
+  let jpeg = memorySource(rest);
+  let dataBytes: number;
+  if (asciiFilter) {
+    dataBytes = asciiEnd(rest, asciiFilter);
+    const text = { dict: dictOf({ Filter: asciiFilter }), data: subSource(jpeg, 0, dataBytes) };
+    jpeg = memorySource(await decode(doc, text, MAX_HELD_BYTES));
+  } else {
+    // Text that only looks like an inline image has no start marker, after at most a second line-end byte.
+    if (![0, 1].some((at) => readUint(rest, at, 2) === 0xffd8)) return null;
+    dataBytes = (await readPicture(jpeg, doc.job)).end ?? 0;
+    jpeg = subSource(jpeg, 0, dataBytes);
+  }
+  const bare = await strip(jpeg);
+  if (bare === jpeg) return null;
+  const data = asciiFilter ? await inHex(bare, doc) : bare;
+  const newDict = dictText.replace(ASCII_FILTER, "/AHx").replace(LENGTH_ENTRY, `/L ${data.size}`);
+  return { written: joinedSource([memorySource(latin1Bytes(newDict)), data]), dataBytes };
+}
+
+/** Just past ">", which in ASCII85 ends the data only after "~". */
+function asciiEnd(bytes: Uint8Array, filter: string): number {
+  return bytes.indexOf(GREATER_THAN, filter.includes("85") ? bytes.indexOf("~".charCodeAt(0)) : 0) + 1;
+}
+
+/** The image stays text, since readers find the end of binary inline data only by guessing. */
+async function inHex(source: Source, doc: PdfDocument): Promise<Source> {
+  const digits = latin1Bytes("0123456789abcdef");
+  const hex = new Uint8Array(2 * source.size + 1).fill(GREATER_THAN);
+  for (let start = 0, out = 0; start < source.size; start += STEP_BYTES) {
+    for (const byte of await source.read(start, STEP_BYTES)) {
+      hex[out++] = digits[byte >> 4];
+      hex[out++] = digits[byte & 15];
+    }
+    await doc.job.checkpoint();
+  }
+  return memorySource(hex);
+}

@@ -1,0 +1,114 @@
+import { PDFHexString } from "pdf-lib";
+
+import { rowSink } from "../../../bytes/rows";
+import { copyInto } from "../../../bytes/sources";
+import { deflateInto } from "../../../bytes/zlib";
+import { filteringSink } from "../../../png/filters";
+import { MAX_COLOURS, quantise } from "../../../png/quantise";
+import { OPAQUE } from "../../../png/rgba";
+import type { Sink } from "../../../ports";
+import { CONTEXT } from "../../objects";
+import { doubt } from "../doubt";
+import type { PdfImage } from "../image";
+import type { Samples } from "../samples";
+import { type Entries, mostBytes, type Recoded, sampleEntries, writeRecoded } from "./recoded";
+
+const LEVEL = 5;
+const PNG_PREDICTOR = 15;
+/** Resampling makes thousands of in-between colours along edges. They may move by about this much, of 255. */
+const EDGE_TOLERANCE = 3;
+/** A palette is chosen with the whole picture in memory, at four bytes a pixel. */
+const MOST_PALETTE_PIXELS = 12_000_000;
+
+/** Every sample as it is, behind PNG's row filters. */
+export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recoded | null> {
+  const { width, channels, data } = samples;
+  const shape = { rowBytes: width * channels, pixelBytes: channels };
+  const DecodeParms = { Predictor: PNG_PREDICTOR, Colors: channels, Columns: width };
+  return writeDeflated(image, samples, { DecodeParms }, (plain) =>
+    copyInto(filteringSink(plain, shape, image.doc.job), data),
+  );
+}
+
+/** Line art in a palette, which takes a third of the bytes. At its own size it keeps every colour, or stays. */
+export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<Recoded | null> {
+  const { job } = image.doc;
+  const { width, height, channels } = samples;
+  const isShrunk = !isExact(image, samples);
+  if (channels === 4 || image.hasDecode || width * height > MOST_PALETTE_PIXELS) {
+    return isShrunk ? recodeAsFlate(image, samples) : null;
+  }
+  if (!isShrunk && (channels === 1 || image.space?.palette)) return null;
+
+  const pixels = new Int32Array(width * height);
+  const colours = new Set<number>();
+  let y = 0;
+  const rows = rowSink(width * channels, job, (row) => {
+    const packed = pixels.subarray(y * width, ++y * width);
+    (channels === 1 ? packGreys : packColours)(row, packed);
+    if (!isShrunk) addColours(packed, colours);
+    if (colours.size > MAX_COLOURS) throw doubt("too many colours for a palette");
+  });
+  await copyInto(rows, samples.data);
+  const fidelity = { exactColours: isShrunk ? 0 : MAX_COLOURS, tolerance: EDGE_TOLERANCE };
+  const { palette, nextRow } = await quantise({ width, height, pixels }, fidelity, job);
+  const lookup = palette.flatMap((pixel) => [pixel, pixel >> 8, pixel >> 16].slice(0, channels));
+  const hex = PDFHexString.of(lookup.map((sample) => (sample & 255).toString(16).padStart(2, "0")).join(""));
+  // As an object of its own: MuPDF takes a direct palette over an indirect base for the base itself.
+  const ColorSpace = image.doc.add(CONTEXT.obj(["Indexed", image.space?.base, palette.length - 1, hex]));
+  return writeDeflated(image, samples, { ColorSpace, Decode: undefined }, async (plain) => {
+    for (let row = 0; row < height; row++) {
+      await plain.write(nextRow());
+      await job.checkpoint();
+    }
+  });
+}
+
+function isExact(image: PdfImage, samples: Samples): boolean {
+  return samples.width === image.width && image.bits <= 8;
+}
+
+/** A row starts on a word boundary, so three words give four pixels. */
+function packColours(row: Uint8Array, pixels: Int32Array): void {
+  const words = new Int32Array(row.buffer, row.byteOffset, row.length >> 2);
+  const opaque = OPAQUE;
+  let x = 0;
+  for (let at = 0, end = pixels.length - 3; x < end;) {
+    const first = words[at++];
+    const second = words[at++];
+    const third = words[at++];
+    pixels[x++] = first | opaque;
+    pixels[x++] = (first >>> 24) | (second << 8) | opaque;
+    pixels[x++] = (second >>> 16) | (third << 16) | opaque;
+    pixels[x++] = (third >> 8) | opaque;
+  }
+  for (; x < pixels.length; x++)
+    pixels[x] = row[3 * x] | (row[3 * x + 1] << 8) | (row[3 * x + 2] << 16) | opaque;
+}
+
+function packGreys(row: Uint8Array, pixels: Int32Array): void {
+  for (let x = 0, end = pixels.length; x < end; x++) pixels[x] = (row[x] * 0x010101) | OPAQUE;
+}
+
+function addColours(pixels: Int32Array, colours: Set<number>): void {
+  for (let x = 0, left = 0, end = pixels.length; x < end; x++)
+    if (pixels[x] !== left) colours.add((left = pixels[x]));
+}
+
+/** Stops as soon as the result is too large to be taken. */
+function writeDeflated(
+  image: PdfImage,
+  samples: Samples,
+  entries: Entries,
+  fill: (plain: Sink) => Promise<void>,
+): Promise<Recoded | null> {
+  const isLossless = isExact(image, samples);
+  return writeRecoded(image, isLossless, async (sink) => {
+    const write = (bytes: Uint8Array): Promise<void> => {
+      if (sink.size > mostBytes(image, isLossless)) throw doubt("nothing to gain");
+      return sink.write(bytes);
+    };
+    await deflateInto({ write }, LEVEL, image.doc.job, fill);
+    return { ...sampleEntries(image, samples), ...entries, Filter: "FlateDecode" };
+  });
+}

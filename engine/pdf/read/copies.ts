@@ -1,0 +1,106 @@
+import type { PDFRef } from "pdf-lib";
+
+import { latin1 } from "../../bytes/fields";
+import type { Job } from "../../job";
+import type { Source } from "../../ports";
+import { nameOf, type StoredObject } from "../objects";
+import type { PdfDocument } from "./document";
+import { formatStreamDict } from "./syntax/format";
+import { replaceReferences } from "./syntax/references";
+
+/** Objects that mean the same wherever they stand: fonts and their parts, graphics states, colour spaces. */
+const SHAREABLE =
+  /\/Type\s*\/(?:Font|FontDescriptor|Encoding|ExtGState)\b|^\[\s*(?:\/(?:ICCBased|Indexed|Separation|DeviceN|Cal|Lab)|\d[\d\s.[\]]*\]$)|^[\d/(]/;
+const LONGEST_SHAREABLE = 32 * 1024;
+const MOST_DEPTH = 12;
+const MOST_KEY_BYTES = 16 * 1024 * 1024;
+const SAMPLE_BYTES = 24;
+const COMPARE_BYTES = 128 * 1024;
+
+interface Original {
+  readonly number: number;
+  readonly data?: Source;
+}
+
+/** Finds objects that are exact copies of one met earlier, down through what they refer to. */
+export class Copies {
+  private readonly doc: PdfDocument;
+  private readonly firsts = new Map<number, number>();
+  private readonly originals = new Map<string, Original>();
+  private keyBytes = 0;
+
+  constructor(doc: PdfDocument) {
+    this.doc = doc;
+  }
+
+  /** The first object met that is the same as this one; often itself. The answer never changes. */
+  async firstOf(ref: PDFRef): Promise<PDFRef> {
+    const isThere = this.doc.generationOf(ref.objectNumber) === ref.generationNumber;
+    return isThere ? this.doc.refTo(await this.firstNumberOf(ref.objectNumber)) : ref;
+  }
+
+  async firstNumberOf(number: number, depth = 0): Promise<number> {
+    const known = this.firsts.get(number);
+    if (known || depth > MOST_DEPTH) return known ?? number;
+    // Set first, so that a loop of references ends here.
+    this.firsts.set(number, number);
+    const object = await this.doc.read(number);
+    if (!object || !this.isShareable(object)) return number;
+
+    const data = object.stream?.data;
+    const key = await this.keyOf(object, depth);
+    const original = this.originals.get(key);
+    if (!original) {
+      if ((this.keyBytes += key.length) < MOST_KEY_BYTES) this.originals.set(key, { number, data });
+      return number;
+    }
+    if (data && original.data && !(await areEqual(data, original.data, this.doc.job))) return number;
+    this.firsts.set(number, original.number);
+    return original.number;
+  }
+
+  private isShareable({ text, stream }: StoredObject): boolean {
+    if (text.length > LONGEST_SHAREABLE) return false;
+    if (!stream) return SHAREABLE.test(text);
+    // Some viewers fill in a field by overwriting its appearance stream, which would change every sharer.
+    return !(stream.dict.has(nameOf("BBox")) && this.doc.catalog.has(nameOf("AcroForm")));
+  }
+
+  /** Equal for equal objects. For streams it only picks the candidate, whose every byte is then compared. */
+  private async keyOf({ text, stream }: StoredObject, depth: number): Promise<string> {
+    const { doc } = this;
+    const key = await replaceReferences(
+      stream ? formatStreamDict(stream.dict) : text,
+      doc.job,
+      async (reference) =>
+        doc.generationOf(reference.number) === reference.generation
+          ? `${await this.firstNumberOf(reference.number, depth + 1)} R`
+          : "null",
+    );
+    if (!stream) return key;
+    const { data } = stream;
+    const middle = await data.read(Math.floor(data.size / 2), SAMPLE_BYTES);
+    const end = await data.read(Math.max(0, data.size - SAMPLE_BYTES), SAMPLE_BYTES);
+    return `${key} ${data.size} ${latin1(middle)}${latin1(end)}`;
+  }
+}
+
+async function areEqual(one: Source, other: Source, job: Job): Promise<boolean> {
+  for (let offset = 0; offset < one.size; offset += COMPARE_BYTES) {
+    await job.checkpoint();
+    if (!areSameBytes(await one.read(offset, COMPARE_BYTES), await other.read(offset, COMPARE_BYTES)))
+      return false;
+  }
+  return true;
+}
+
+/** Four bytes at a time, on aligned copies. */
+function areSameBytes(one: Uint8Array, other: Uint8Array): boolean {
+  const [words, otherWords] = [one, other].map((bytes) => {
+    const aligned = new Int32Array(Math.ceil(bytes.length / 4));
+    new Uint8Array(aligned.buffer).set(bytes);
+    return aligned;
+  });
+  for (let i = 0, end = words.length; i < end; i++) if (words[i] !== otherWords[i]) return false;
+  return true;
+}

@@ -1,0 +1,118 @@
+import { type PDFObject, PDFRef } from "pdf-lib";
+
+import { Refusal } from "../../outcomes";
+import { MAX_HELD_BYTES, maxDecodedBytes } from "../limits";
+import { numberIn, type StoredObject } from "../objects";
+import { type FileReader, objectStartIn } from "./fileReader";
+import { ObjectStream } from "./objectStreams";
+import type { Values } from "./values";
+import type { XrefEntries } from "./xref/entries";
+
+/** Fetches unparsed objects by number, and keeps account of which parts of the file it has had to read. */
+export class ObjectStore {
+  /** The bytes of all the objects read so far, each counted once. */
+  bytesRead = 0;
+  private hadComments = false;
+  private packedUnread = 0;
+  private readonly wasRead: Uint8Array;
+  private readonly reader: FileReader;
+  private readonly entries: XrefEntries;
+  private readonly values: Values;
+  /** Oldest first. */
+  private readonly unpacked = new Map<number, ObjectStream>();
+  private heldBytes = 0;
+  private unpackedBytes = 0;
+  /** Objects that wait for their /Length or their object stream. One met again needs itself. */
+  private readonly waiting = new Set<number>();
+
+  constructor(reader: FileReader, entries: XrefEntries, values: Values) {
+    this.reader = reader;
+    this.entries = entries;
+    this.values = values;
+    this.wasRead = new Uint8Array(entries.size);
+  }
+
+  /** Whether the objects read so far had comments, or share object streams with objects that were not read. */
+  get hasPassedOverData(): boolean {
+    return this.hadComments || this.packedUnread > 0;
+  }
+
+  async read(number: number): Promise<StoredObject | undefined> {
+    const entry = this.entries.find(number);
+    if (!entry) return undefined;
+    if (entry.container === undefined) {
+      const object = await this.reader.objectAt(entry.offset, (length) => this.lengthOf(number, length));
+      checkIdentity(object, number, entry.generation);
+      if (this.markRead(number, object.hadComments)) this.bytesRead += object.span;
+      return object;
+    }
+    if (this.reader.job.isDue()) await this.reader.job.checkpoint();
+    const container = this.unpacked.get(entry.container) ?? (await this.unpack(entry.container));
+    const object = await container.read(number, this.values);
+    if (this.markRead(number, object.hadComments)) this.packedUnread--;
+    return object;
+  }
+
+  /** Refuses a table with a false entry, also for an object that nothing uses: the rest cannot be trusted. */
+  async checkUnreadEntries(): Promise<void> {
+    for (let number = this.wasRead.indexOf(0); number >= 0; number = this.wasRead.indexOf(0, number + 1)) {
+      const entry = this.entries.find(number);
+      if (entry && entry.container === undefined) {
+        checkIdentity(objectStartIn(await this.reader.textAt(entry.offset, 128)), number, entry.generation);
+      } else if (this.reader.job.isDue()) await this.reader.job.checkpoint();
+    }
+  }
+
+  private markRead(number: number, hadComments: boolean): boolean {
+    if (this.wasRead[number]) return false;
+    this.wasRead[number] = 1;
+    if (hadComments) this.hadComments = true;
+    return true;
+  }
+
+  private async lengthOf(number: number, length: PDFObject | undefined): Promise<number | undefined> {
+    if (!(length instanceof PDFRef)) return numberIn(length);
+    // A length that leads to further streams is no length, and the stream is measured instead.
+    if (this.waiting.has(number) || this.waiting.size > 4) return undefined;
+    this.waiting.add(number);
+    try {
+      return numberIn(await this.values.resolve(length));
+    } finally {
+      this.waiting.delete(number);
+    }
+  }
+
+  private async unpack(number: number): Promise<ObjectStream> {
+    const isFirstTime = !this.wasRead[number];
+    const stream = this.entries.find(number)?.container === undefined && (await this.read(number))?.stream;
+    if (!stream || this.waiting.has(-number)) throw new Refusal("brokenXref", "not an object stream");
+    this.waiting.add(-number);
+    const container = await ObjectStream.unpack(this.values, stream).finally(() =>
+      this.waiting.delete(-number),
+    );
+    if (isFirstTime) this.packedUnread += container.offsets.size;
+
+    this.unpackedBytes += container.text.length;
+    if (this.unpackedBytes > maxDecodedBytes(this.reader.source.size)) {
+      throw new Refusal("tooComplex", "object streams unpack past their limit");
+    }
+    this.heldBytes += container.text.length;
+    for (const [oldest, { text }] of this.unpacked) {
+      if (this.heldBytes <= MAX_HELD_BYTES) break;
+      this.unpacked.delete(oldest);
+      this.heldBytes -= text.length;
+    }
+    this.unpacked.set(number, container);
+    return container;
+  }
+}
+
+function checkIdentity(
+  found: { number: number; generation: number },
+  number: number,
+  generation: number,
+): void {
+  if (found.number !== number || found.generation !== generation) {
+    throw new Refusal("brokenXref", `object ${number} is not at its offset`);
+  }
+}

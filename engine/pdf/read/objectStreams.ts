@@ -1,0 +1,50 @@
+import { latin1 } from "../../bytes/fields";
+import { Refusal } from "../../outcomes";
+import { MAX_HELD_BYTES } from "../limits";
+import type { StreamContent } from "../objects";
+import { unpackInto } from "./filters";
+import { matchAt, scanValue, type ScannedValue, skipBlank, SPACE, STEPS_PER_LOOK } from "./syntax/scan";
+import type { Values } from "./values";
+
+const NUMBER_AND_OFFSET = new RegExp(`${SPACE}*(\\d+)${SPACE}+(\\d+)`, "y");
+
+/** An unpacked object stream (ISO 32000-1, 7.5.7). */
+export class ObjectStream {
+  readonly text: string;
+  /** By object number. */
+  readonly offsets: ReadonlyMap<number, number>;
+
+  private constructor(text: string, offsets: ReadonlyMap<number, number>) {
+    this.text = text;
+    this.offsets = offsets;
+  }
+
+  static async unpack(values: Values, stream: StreamContent): Promise<ObjectStream> {
+    const count = await values.number(stream.dict, "N");
+    const first = await values.number(stream.dict, "First");
+    if (count === undefined || first === undefined) throw new Refusal("brokenXref", "not an object stream");
+    const parts: string[] = [];
+    const sink = { write: async (bytes: Uint8Array) => void parts.push(latin1(bytes)) };
+    await unpackInto(sink, values, stream, MAX_HELD_BYTES);
+    const text = parts.join("");
+
+    const offsets = new Map<number, number>();
+    for (let index = 1, at = 0; index <= count; index++) {
+      const pair =
+        matchAt(NUMBER_AND_OFFSET, text, at) ?? matchAt(NUMBER_AND_OFFSET, text, skipBlank(text, at));
+      if (!pair) throw new Refusal("damaged", "an object stream lists too few objects");
+      offsets.set(Number(pair[1]), first + Number(pair[2]));
+      at = pair.index + pair[0].length;
+      if (index % STEPS_PER_LOOK === 0) await values.job.checkpoint();
+    }
+    return new ObjectStream(text, offsets);
+  }
+
+  async read(number: number, values: Values): Promise<ScannedValue> {
+    const offset = this.offsets.get(number);
+    if (offset === undefined) throw new Refusal("brokenXref", "an object is not in its object stream");
+    const value = await scanValue(this.text, skipBlank(this.text, offset), values.job);
+    if (!value) throw new Refusal("damaged", "an object has no end");
+    return value;
+  }
+}

@@ -1,0 +1,66 @@
+import { PDFDict, type PDFObject } from "pdf-lib";
+
+import { dictOf, nameOf } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { pageAt } from "../read/pages";
+
+const PAGE_KEYS = ["Resources", "MediaBox", "CropBox", "Rotate", "UserUnit", "Contents", "Group"];
+/** What leads from an annotation to other pages, fields and annotations. */
+const LINKING_KEYS = [
+  "P",
+  "Parent",
+  "Kids",
+  "Dest",
+  "A",
+  "AA",
+  "PA",
+  "Popup",
+  "IRT",
+  "Data",
+  "FS",
+  "Sound",
+  "Movie",
+];
+/** What a widget may inherit and needs for drawing (ISO 32000-1, 12.7.3). */
+const FIELD_KEYS = ["FT", "Ff", "V", "DA", "Q", "Opt", "MaxLen"];
+const MOST_FIELD_LEVELS = 32;
+
+/** The trailer of a document that holds only what draws one page. */
+export async function onePageTrailer(doc: PdfDocument, index: number): Promise<PDFDict> {
+  const { dict } = await pageAt(doc, index);
+  const annotations: PDFObject[] = [];
+  for (const object of await doc.list(dict, "Annots")) {
+    const annotation = await doc.resolve(object);
+    if (annotation instanceof PDFDict) annotations.push(doc.add(await standingAlone(doc, annotation)));
+  }
+
+  const tree = dictOf({ Type: "Pages", Count: 1 });
+  const treeRef = doc.add(tree);
+  const page = dictOf({ ...pick(dict, PAGE_KEYS), Type: "Page", Parent: treeRef, Annots: annotations });
+  tree.set(nameOf("Kids"), tree.context.obj([doc.add(page)]));
+  const form = await doc.dict(doc.catalog, "AcroForm");
+  const catalog = dictOf({
+    ...pick(doc.catalog, ["OCProperties", "OutputIntents"]),
+    Type: "Catalog",
+    Pages: treeRef,
+    AcroForm: form && { ...pick(form, ["DA", "DR", "Q", "NeedAppearances"]), Fields: [] },
+  });
+  return dictOf({ Root: doc.add(catalog) });
+}
+
+async function standingAlone(doc: PdfDocument, annotation: PDFDict): Promise<PDFDict> {
+  let field: PDFDict | undefined = annotation;
+  for (let level = 0; level < MOST_FIELD_LEVELS && (field = await doc.dict(field, "Parent")); level++) {
+    for (const [key, value] of Object.entries(pick(field, FIELD_KEYS))) {
+      if (value && !annotation.has(nameOf(key))) annotation.set(nameOf(key), value);
+    }
+  }
+  // A signature's value leads back to the catalog.
+  const isSignatureField = (await doc.name(annotation, "FT")) === "Sig";
+  for (const key of isSignatureField ? [...LINKING_KEYS, "V"] : LINKING_KEYS) annotation.delete(nameOf(key));
+  return annotation;
+}
+
+function pick(dict: PDFDict, keys: readonly string[]): Record<string, PDFObject | undefined> {
+  return Object.fromEntries(keys.map((key) => [key, dict.get(nameOf(key))]));
+}

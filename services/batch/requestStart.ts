@@ -1,0 +1,63 @@
+import type { Batch, FileItem, Mode } from "@/engine/batch/model";
+import { parseTargetMb } from "@/engine/profiles";
+
+import { newId } from "../ids";
+import { useSettings } from "../settings";
+import { t } from "../ui/i18n";
+import { goHome, openScreen } from "../ui/navigation";
+import { confirm, showToast } from "../ui/overlays";
+import { isReady, type QueueRow, takeRows, useQueues } from "./queue";
+import { run, useRuns } from "./runs";
+
+const MOST_NAMES_IN_DIALOG = 5;
+
+export type StartBlocker = "batchRunning" | "stillChecking" | "nothingQueued";
+
+export function startBlocker(rows: readonly QueueRow[], isRunning: boolean): StartBlocker | null {
+  if (isRunning) return "batchRunning";
+  if (rows.some((row) => row.checking)) return "stillChecking";
+  return rows.some(isReady) ? null : "nothingQueued";
+}
+
+/** Start and Remove, from the button or the shortcut. */
+export async function requestStart(mode: Mode): Promise<void> {
+  const { [mode]: rows, targetText } = useQueues.getState();
+  if (startBlocker(rows, useRuns.getState().active !== null)) return;
+  const targetBytes = mode === "compress" ? parseTargetMb(targetText) : null;
+  if (targetBytes === undefined) return showToast(t("controls.targetInvalid"));
+
+  const signed = rows.filter((row) => isReady(row) && row.item.isSigned).map((row) => row.item);
+  if (signed.length > 0 && !(await confirmBreakingSignatures(signed))) return;
+
+  const batch: Batch = {
+    id: newId(),
+    mode,
+    createdAt: new Date().toISOString(),
+    profile: mode === "compress" ? useSettings.getState().defaultProfile : null,
+    targetBytes,
+    state: "draft",
+    totalInBytes: 0,
+    totalOutBytes: 0,
+  };
+  // Only the rows that the dialog was about: a file shared in meanwhile has not been confirmed.
+  const askedIds = rows.map(({ item }) => item.id);
+  const items = takeRows(mode, askedIds)
+    .filter(({ item }) => item.status !== "rejected")
+    .map(({ item }) => ({ ...item, batchId: batch.id }));
+  if (mode === "compress") useQueues.setState({ targetText: "" });
+
+  const finished = run({ batch, items });
+  goHome(mode);
+  openScreen("Batch", { batchId: batch.id });
+  await finished;
+}
+
+function confirmBreakingSignatures(signed: readonly FileItem[]): Promise<boolean> {
+  const names = signed.slice(0, MOST_NAMES_IN_DIALOG).map((item) => item.name);
+  if (signed.length > names.length) names.push("…");
+  return confirm({
+    title: t("signedDialog.title"),
+    message: t("signedDialog.message", { count: signed.length, names: names.join(", ") }),
+    confirmLabel: t("signedDialog.confirm"),
+  });
+}
