@@ -1,12 +1,12 @@
 import { gpsPhotoFile, photoFile, scanFile, signedFile, textFile } from "../tests/support/everydayFiles";
 import { expect, sized, TABLET, test } from "./support/app";
 
-const MOST_TABS = 20;
+const MAX_TABS = 20;
 
 /** Presses Tab until the control has the focus, and checks that it shows. */
 async function tabTo(page, control) {
   const isFocused = () => control.evaluate((node) => node === document.activeElement);
-  for (let count = 0; count < MOST_TABS && !(await isFocused()); count++) await page.keyboard.press("Tab");
+  for (let count = 0; count < MAX_TABS && !(await isFocused()); count++) await page.keyboard.press("Tab");
   await expect(control).toBeFocused();
   await expect(control).toHaveCSS("outline-width", "3px");
   await expect(control).toBeInViewport();

@@ -26,12 +26,12 @@ export const STEPS: Record<StepId, Step> = {
   floor: { id: "floor", jpegQuality: 0.4, pdfImageDpi: 72 },
 };
 
-const MOST_TRIES = 3;
+const MAX_TRIES = 3;
 
 /** The profile itself, and with a target the two steps below it. */
 export function stepsToTry(profile: ProfileId, hasTarget: boolean): Step[] {
   const first = PROFILE_IDS.indexOf(profile);
-  return Object.values(STEPS).slice(first, first + (hasTarget ? MOST_TRIES : 1));
+  return Object.values(STEPS).slice(first, first + (hasTarget ? MAX_TRIES : 1));
 }
 
 export const BYTES_PER_MB = 1_000_000;

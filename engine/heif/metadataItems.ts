@@ -4,10 +4,10 @@ import { memorySource } from "../bytes/sources";
 import type { MetadataReport } from "../format";
 import type { Job } from "../job";
 import { buildExif, EXIF_PREFIX, readDrawing } from "../metadata/drawing";
-import { sortExif } from "../metadata/exif";
-import { gainMapXmp, sortGainMapXmp } from "../metadata/gainMapXmp";
-import { sortPhotoshop } from "../metadata/iptc";
-import { sortXmp } from "../metadata/xmp";
+import { classifyExif } from "../metadata/exif";
+import { gainMapXmp, classifyGainMapXmp } from "../metadata/gainMapXmp";
+import { classifyPhotoshop } from "../metadata/iptc";
+import { classifyXmp } from "../metadata/xmp";
 import type { Source } from "../ports";
 import { LIMITS } from "./limits";
 import { type Item, targetsOf } from "./model";
@@ -26,7 +26,7 @@ export interface Needs {
  * Reports an item that is not drawn. Gives the drawing values that it holds, as the bytes of a new item of its
  * type, or null when it holds none. `needs` is null for an item that describes nothing that stays.
  */
-export async function sortItem(
+export async function classifyItem(
   file: Source,
   item: Item,
   needs: Needs | null,
@@ -39,11 +39,11 @@ export async function sortItem(
     return null;
   }
   const bytes = await readItem(file, item, LIMITS.metadataBytes);
-  if (item.type === "Exif") return sortExifItem(bytes, needs, report);
+  if (item.type === "Exif") return classifyExifItem(bytes, needs, report);
   const parameters = isXmp && needs?.hasGainMap ? gainMapXmp(bytes) : null;
-  if (parameters) sortGainMapXmp(bytes, report);
-  else if (isXmp) await sortXmp(memorySource(bytes), report, job);
-  else sortPhotoshop(bytes, report);
+  if (parameters) classifyGainMapXmp(bytes, report);
+  else if (isXmp) await classifyXmp(memorySource(bytes), report, job);
+  else classifyPhotoshop(bytes, report);
   return parameters;
 }
 
@@ -53,14 +53,14 @@ function isPreview(item: Item): boolean {
 }
 
 /** The item starts with the offset of its TIFF header (ISO 23008-12, A.2.1), which some writers leave out. */
-function sortExifItem(bytes: Uint8Array, needs: Needs | null, report: MetadataReport): Uint8Array | null {
+function classifyExifItem(bytes: Uint8Array, needs: Needs | null, report: MetadataReport): Uint8Array | null {
   const isTiffAt = (at: number): boolean => hasText(bytes, "MM\0*", at) || hasText(bytes, "II*\0", at);
   const usualStart = 4 + EXIF_PREFIX.length;
   const start = [4 + readUint(bytes, 0, 4), usualStart, 4, EXIF_PREFIX.length, 0].find(isTiffAt);
   if (start === undefined || start > usualStart) report.categories.add("xmp");
   if (start === undefined) return null;
   const block = bytes.subarray(start);
-  sortExif(block, report);
+  classifyExif(block, report);
   if (!needs) return null;
 
   const { orientation, isAdobeRgb, appleHdr } = readDrawing(block);

@@ -4,11 +4,11 @@ import type { Source } from "../ports";
 import type { Box } from "./boxes";
 import { colourOf } from "./colour";
 import { isTurned } from "./geometry";
-import { sortItem } from "./metadataItems";
+import { classifyItem } from "./metadataItems";
 import { type Association, type Group, type Heif, type Item, type Reference, targetsOf } from "./model";
 import { NEEDING_REFERENCES, type Pictures } from "./pictures";
 import { categoryOfProperty, cleanProperty } from "./properties";
-import { sortStrayBytes } from "./strayBytes";
+import { classifyStrayBytes } from "./strayBytes";
 
 /** "thmb" is between drawn items only where the primary picture is itself a thumbnail. */
 const KEPT_REFERENCES = [...NEEDING_REFERENCES, "auxl", "prem", "base", "thmb"];
@@ -36,7 +36,7 @@ export async function planClean(file: Source, heif: Heif, pictures: Pictures, jo
   if (hasGainMap) report.notes.add("gainMapStays");
 
   const isDrawn = (id: number): boolean => drawn.has(heif.items.get(id) as Item);
-  const cleanedProperties = await sortProperties(heif, report, job);
+  const cleanedProperties = await classifyProperties(heif, report, job);
   const tiles = new Set([...heif.items.values()].flatMap((item) => targetsOf(item, "dimg")));
   const items: KeptItem[] = [];
   for (const item of heif.items.values()) {
@@ -50,7 +50,7 @@ export async function planClean(file: Source, heif: Heif, pictures: Pictures, jo
       items.push({ ...item, associations, references: keptReferences(item, KEPT_REFERENCES, isDrawn) });
     } else if (!tiles.has(item.id)) {
       const references = keptReferences(item, ["cdsc"], isDrawn);
-      const newBytes = await sortItem(file, item, references.length > 0 ? needs : null, report, job);
+      const newBytes = await classifyItem(file, item, references.length > 0 ? needs : null, report, job);
       if (newBytes) items.push({ ...item, associations: [], references, newBytes });
     }
   }
@@ -59,7 +59,7 @@ export async function planClean(file: Source, heif: Heif, pictures: Pictures, jo
   const groups = heif.groups
     .map((group) => ({ ...group, members: group.members.filter(isDrawn) }))
     .filter(({ type, members }) => KEPT_GROUPS.includes(type) && members.length > 1);
-  await sortStrayBytes(file, heif, report, job);
+  await classifyStrayBytes(file, heif, report, job);
   return { items, groups, report };
 }
 
@@ -70,7 +70,11 @@ function keptReferences(item: Item, types: readonly string[], isDrawn: (id: numb
 }
 
 /** Gives each property's cleaned form, or null. */
-async function sortProperties(heif: Heif, report: MetadataReport, job: Job): Promise<Map<Box, Box | null>> {
+async function classifyProperties(
+  heif: Heif,
+  report: MetadataReport,
+  job: Job,
+): Promise<Map<Box, Box | null>> {
   const used = new Set<Box>();
   for (const item of heif.items.values()) for (const { property } of item.associations) used.add(property);
   const cleaned = new Map<Box, Box | null>();

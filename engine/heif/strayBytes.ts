@@ -2,7 +2,7 @@ import { hasText } from "../bytes/fields";
 import { subSource } from "../bytes/sources";
 import type { MetadataReport } from "../format";
 import type { Job } from "../job";
-import { sortXmp } from "../metadata/xmp";
+import { classifyXmp } from "../metadata/xmp";
 import type { Source } from "../ports";
 import { isBlank, type Span } from "./boxes";
 import { LIMITS } from "./limits";
@@ -13,7 +13,7 @@ const SCAN_BYTES = 64 * 1024;
 const XMP_UUID = "\xbe\x7a\xcf\xcb\x97\xa9\x42\xe8\x9c\x71\x99\x94\x91\xe3\xaf\xac";
 
 /** Reports what no item holds: vendors' boxes, motion video, trailers, and what editors leave in the stores. */
-export async function sortStrayBytes(
+export async function classifyStrayBytes(
   file: Source,
   heif: Heif,
   report: MetadataReport,
@@ -21,7 +21,7 @@ export async function sortStrayBytes(
 ): Promise<void> {
   for (const { type, start, length } of heif.regions) {
     const isXmp = type === "xml " || (type === "uuid" && hasText(await file.read(start, 16), XMP_UUID));
-    if (isXmp) await sortXmp(subSource(file, start, Math.min(length, LIMITS.metadataBytes)), report, job);
+    if (isXmp) await classifyXmp(subSource(file, start, Math.min(length, LIMITS.metadataBytes)), report, job);
   }
   if (report.categories.has("xmp")) return;
 

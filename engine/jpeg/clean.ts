@@ -4,7 +4,7 @@ import type { Drawing } from "../metadata/drawing";
 import type { Sink, Source } from "../ports";
 import { type ExtraPicture, findExtraPictures } from "./extraPictures";
 import type { Header, Picture } from "./header";
-import { type Keeping, type Kept, keptBytes, keptSegments } from "./keep";
+import { type Keeping, type KeptSegment, keptBytes, keptSegments } from "./keep";
 import { applicationBytes, END_BYTES, START_BYTES } from "./markers";
 import { mpfPayload } from "./mpf";
 import { headerSegments, type Segment, sourceOf } from "./segments";
@@ -12,7 +12,7 @@ import { headerSegments, type Segment, sourceOf } from "./segments";
 /** A picture and what stays of its application segments. */
 export interface Stripped {
   readonly picture: Picture;
-  readonly kept: readonly Kept[];
+  readonly kept: readonly KeptSegment[];
   /** Tables and scans to write in place of the picture's own. */
   readonly coding?: readonly Uint8Array[];
 }

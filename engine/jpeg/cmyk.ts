@@ -5,7 +5,7 @@ import { writeStripped } from "./clean";
 import { blocksPerMcu, MAX_MCU_BLOCKS, type Plane } from "./coefficients/plane";
 import { readPlanes } from "./coefficients/read";
 import { encodePlanes } from "./coefficients/write";
-import { type Box, runCodec } from "./convert";
+import { type CodecRequest, runCodec } from "./convert";
 import { stripEmbedded } from "./embedded";
 import type { Picture } from "./header";
 
@@ -13,7 +13,7 @@ import type { Picture } from "./header";
  * Shrinks a CMYK or YCCK picture with no colour conversion: its channels pass through the codec as grey pictures
  * (a YCCK's first three as one colour picture) and are joined again. Null where that cannot be done.
  */
-export async function shrinkInks(picture: Picture, box: Box, job: Job): Promise<Plane[] | null> {
+export async function shrinkInks(picture: Picture, box: CodecRequest, job: Job): Promise<Plane[] | null> {
   const groups = await splitToFiles(picture, job);
   const planes = groups && (await joinThroughCodec(groups, box, job));
   return planes && planes.map((plane, index) => ({ ...plane, id: picture.header.components[index].id }));
@@ -23,7 +23,7 @@ export async function shrinkInks(picture: Picture, box: Box, job: Job): Promise<
 export async function shrinkCmyk(
   sink: Sink,
   picture: Picture,
-  box: Box,
+  box: CodecRequest,
   job: Job,
 ): Promise<{ width: number; height: number } | null> {
   const planes = await shrinkInks(picture, box, job);
@@ -36,15 +36,15 @@ export async function shrinkCmyk(
 }
 
 /** A scratch picture that carries one channel as grey, or three as colour. */
-export interface Group {
+export interface InkGroup {
   readonly path: string;
   readonly channelCount: number;
 }
 
 /** Takes each file through the codec, discards it, and gives all their channels as one picture's, numbered from 1. */
 export async function joinThroughCodec(
-  groups: readonly Group[],
-  box: Box,
+  groups: readonly InkGroup[],
+  box: CodecRequest,
   job: Job,
 ): Promise<Plane[] | null> {
   const joined: Plane[] = [];
@@ -70,11 +70,11 @@ function numbered(planes: readonly Plane[]): Plane[] {
 }
 
 /** All files are written first, so that the large original's coefficients are not held while the codec runs. */
-async function splitToFiles(picture: Picture, job: Job): Promise<Group[] | null> {
+async function splitToFiles(picture: Picture, job: Job): Promise<InkGroup[] | null> {
   const { colourModel, components } = picture.header;
   const planes = components.length === 4 ? await readPlanes(picture, job) : null;
   if (!planes) return null;
-  const groups: Group[] = [];
+  const groups: InkGroup[] = [];
   for (const group of colourModel === "ycck"
     ? [planes.slice(0, 3), [planes[3]]]
     : planes.map((each) => [each])) {
@@ -85,7 +85,11 @@ async function splitToFiles(picture: Picture, job: Job): Promise<Group[] | null>
   return groups;
 }
 
-async function throughCodec({ path, channelCount }: Group, box: Box, job: Job): Promise<Plane[] | null> {
+async function throughCodec(
+  { path, channelCount }: InkGroup,
+  box: CodecRequest,
+  job: Job,
+): Promise<Plane[] | null> {
   const result = await runCodec({ ...box, input: path }, job);
   const { colourModel, profile } = result.header;
   // A codec that converts to its own profile leaves greys as they are, but not colours.

@@ -14,12 +14,12 @@ const ENTRY_BYTES: Record<number, ((rest: Uint8Array) => number) | undefined> = 
 };
 /** A restart interval, a number of lines, or an arithmetic coder's condition. */
 const OTHER_ENTRY_BYTES = 2;
-const MOST_ENTRIES: Record<number, number | undefined> = {
+const MAX_ENTRIES: Record<number, number | undefined> = {
   [MARKER.scan]: 1,
   [MARKER.restartInterval]: 1,
   [MARKER.lineCount]: 1,
 };
-const MOST_TABLES = 32;
+const MAX_TABLES = 32;
 
 /** These segments are copied as they are, so one whose length takes in other bytes must not pass as clean. */
 export async function checkCodingSegments(layout: Layout, job: Job): Promise<void> {
@@ -27,7 +27,7 @@ export async function checkCodingSegments(layout: Layout, job: Job): Promise<voi
     if (segment.kind !== "table" && segment.kind !== "scan") continue;
     const payload = await payloadOf(layout, segment);
     let at = 0;
-    for (let left = MOST_ENTRIES[segment.marker] ?? MOST_TABLES; left > 0 && at < payload.length; left--) {
+    for (let left = MAX_ENTRIES[segment.marker] ?? MAX_TABLES; left > 0 && at < payload.length; left--) {
       at += ENTRY_BYTES[segment.marker]?.(payload.subarray(at)) ?? OTHER_ENTRY_BYTES;
     }
     if (at !== payload.length) throw new Refusal("damaged", "a table or scan header has a false length");

@@ -6,7 +6,7 @@ import { strip } from "./clean";
 import { type Picture, readWholePicture } from "./header";
 import { writeOptimised } from "./rewrite";
 
-export type Box = Pick<Conversion, "maxWidth" | "maxHeight" | "quality">;
+export type CodecRequest = Pick<Conversion, "maxWidth" | "maxHeight" | "quality">;
 
 export interface CodecJpeg extends Picture {
   /** Its scratch file, to discard once it has been read. */
@@ -14,13 +14,16 @@ export interface CodecJpeg extends Picture {
 }
 
 /** Runs the codec and checks that its file is whole, since on Android a failed write can pass silently. */
-export async function runCodec(conversion: Box & { readonly input: string }, job: Job): Promise<CodecJpeg> {
+export async function runCodec(
+  conversion: CodecRequest & { readonly input: string },
+  job: Job,
+): Promise<CodecJpeg> {
   const path = await job.convert({ ...conversion, format: "jpeg" });
   const picture = await readWholePicture(await job.open(path), job).catch(blameOn("codecFailed"));
   return { ...picture, path };
 }
 
-export function boxOf({ maxImageLongSide, jpegQuality }: QualityProfile): Box {
+export function boxOf({ maxImageLongSide, jpegQuality }: QualityProfile): CodecRequest {
   return { maxWidth: maxImageLongSide, maxHeight: maxImageLongSide, quality: jpegQuality };
 }
 

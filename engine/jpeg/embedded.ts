@@ -3,7 +3,7 @@ import type { Job } from "../job";
 import type { Source } from "../ports";
 import { strip, type Stripped } from "./clean";
 import { findExtraPictures } from "./extraPictures";
-import { sortPlan } from "./findings";
+import { classifyPlan } from "./findings";
 import { type Picture, readPicture } from "./header";
 
 /** A JPEG as a PDF needs it. The PDF gives the orientation and the colour space, and draws no gain map. */
@@ -12,9 +12,9 @@ export function stripEmbedded(picture: Picture, keepsProfile = false): Promise<S
 }
 
 /** Reports what `stripEmbedded` leaves out, apart from drawing values. */
-export async function sortEmbedded(source: Source, report: MetadataReport, job: Job): Promise<void> {
+export async function classifyEmbedded(source: Source, report: MetadataReport, job: Job): Promise<void> {
   const picture = await readPicture(source, job);
   const extras = await findExtraPictures(picture, job);
   if (extras.some((extra) => extra.role === "gainMap")) report.categories.add("xmp");
-  await sortPlan({ main: await stripEmbedded(picture), gainMap: null, extras }, report, job);
+  await classifyPlan({ main: await stripEmbedded(picture), gainMap: null, extras }, report, job);
 }

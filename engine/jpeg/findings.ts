@@ -2,11 +2,11 @@ import { latin1 } from "../bytes/fields";
 import { memorySource, subSource } from "../bytes/sources";
 import type { MetadataReport } from "../format";
 import type { Job } from "../job";
-import { sortExif } from "../metadata/exif";
-import { sortGainMapXmp } from "../metadata/gainMapXmp";
-import { sortPhotoshop } from "../metadata/iptc";
+import { classifyExif } from "../metadata/exif";
+import { classifyGainMapXmp } from "../metadata/gainMapXmp";
+import { classifyPhotoshop } from "../metadata/iptc";
 import { SLICE_BYTES } from "../metadata/limits";
-import { sortXmp } from "../metadata/xmp";
+import { classifyXmp } from "../metadata/xmp";
 import type { Source } from "../ports";
 import { type CleanPlan, isCoding, type Stripped } from "./clean";
 import { exifBlockOf } from "./header";
@@ -14,21 +14,26 @@ import { JFIF_DENSITY_BYTES } from "./keep";
 import { payloadOf, type Segment } from "./segments";
 
 /** Reports what the plan leaves out: in the main picture, in the pictures after it, and around them. */
-export async function sortPlan(plan: CleanPlan, report: MetadataReport, job: Job): Promise<void> {
+export async function classifyPlan(plan: CleanPlan, report: MetadataReport, job: Job): Promise<void> {
   const { main, gainMap, extras } = plan;
   const { source, end } = main.picture;
-  await sortSegments(main, extras.length > 0, report, job);
+  await classifySegments(main, extras.length > 0, report, job);
   let at = end ?? source.size;
   for (const { picture, role, start, end: extraEnd } of extras) {
-    await sortUnknown(subSource(source, at, start - at), report, job);
+    await classifyUnknown(subSource(source, at, start - at), report, job);
     if (role !== "gainMap") report.categories.add(role === "preview" ? "thumbnail" : "xmp");
-    await sortSegments(role === "gainMap" && gainMap ? gainMap : { picture, kept: [] }, true, report, job);
+    await classifySegments(
+      role === "gainMap" && gainMap ? gainMap : { picture, kept: [] },
+      true,
+      report,
+      job,
+    );
     at = extraEnd;
   }
-  await sortUnknown(subSource(source, at, source.size), report, job);
+  await classifyUnknown(subSource(source, at, source.size), report, job);
 }
 
-async function sortSegments(
+async function classifySegments(
   stripped: Stripped,
   isIndexExplained: boolean,
   report: MetadataReport,
@@ -37,12 +42,12 @@ async function sortSegments(
   for (const segment of stripped.picture.segments) {
     if (isCoding(segment) || (segment.kind === "mpf" && isIndexExplained)) continue;
     if (segment.kind === "profile" && stripped.picture.header.profile) continue;
-    await sortSegment(stripped, segment, report, job);
+    await classifySegment(stripped, segment, report, job);
     await job.checkpoint();
   }
 }
 
-async function sortSegment(
+async function classifySegment(
   { picture, kept }: Stripped,
   segment: Segment,
   report: MetadataReport,
@@ -52,14 +57,14 @@ async function sortSegment(
   const payload = (): Promise<Uint8Array> => payloadOf(picture, segment);
   switch (segment.kind) {
     case "exif":
-      return sortExif(await exifBlockOf(picture, segment), report);
+      return classifyExif(await exifBlockOf(picture, segment), report);
     case "photoshop":
-      return sortPhotoshop(await payload(), report);
+      return classifyPhotoshop(await payload(), report);
     case "xmp":
     case "extendedXmp":
       return stays
-        ? sortGainMapXmp(await payload(), report)
-        : sortXmp(memorySource(await payload()), report, job);
+        ? classifyGainMapXmp(await payload(), report)
+        : classifyXmp(memorySource(await payload()), report, job);
     case "jfifThumbnail":
       return void report.categories.add("thumbnail");
     case "jfif": {
@@ -70,13 +75,13 @@ async function sortSegment(
     }
     default: {
       const start = segment.payloadStart + (stays?.length ?? 0);
-      return sortUnknown(subSource(picture.source, start, segment.payloadEnd - start), report, job);
+      return classifyUnknown(subSource(picture.source, start, segment.payloadEnd - start), report, job);
     }
   }
 }
 
 /** Padding says nothing. */
-async function sortUnknown(bytes: Source, report: MetadataReport, job: Job): Promise<void> {
+async function classifyUnknown(bytes: Source, report: MetadataReport, job: Job): Promise<void> {
   for (let at = 0; at < bytes.size && !report.categories.has("xmp"); at += SLICE_BYTES) {
     if (/[^\0\xff\r\n ]/.test(latin1(await bytes.read(at, SLICE_BYTES)))) report.categories.add("xmp");
     await job.checkpoint();

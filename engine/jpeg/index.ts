@@ -3,7 +3,7 @@ import { isSideways } from "../metadata/drawing";
 import { Refusal } from "../outcomes";
 import { planClean, writeStripped } from "./clean";
 import { compressJpeg } from "./compress";
-import { sortPlan } from "./findings";
+import { classifyPlan } from "./findings";
 import { readHeader, readWholePicture } from "./header";
 
 export const jpeg: Format = {
@@ -20,7 +20,7 @@ export const jpeg: Format = {
     const { profile, drawing } = picture.header;
     const plan = await planClean(picture, job);
     const report = emptyReport();
-    await sortPlan(plan, report, job);
+    await classifyPlan(plan, report, job);
     if (profile || drawing.isAdobeRgb) report.notes.add("profileStays");
     if (drawing.orientation !== 1) report.notes.add("orientationStays");
     if (plan.gainMap) report.notes.add("gainMapStays");

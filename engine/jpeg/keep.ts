@@ -23,17 +23,17 @@ export interface Keeping {
 }
 
 /** An application segment of the result, and the original that it stands for. */
-export interface Kept {
+export interface KeptSegment {
   readonly kind: Application;
   readonly payload: Uint8Array;
   readonly original?: Segment;
 }
 
-export const keptBytes = ({ kind, payload }: Kept): Uint8Array => applicationBytes(kind, payload);
+export const keptBytes = ({ kind, payload }: KeptSegment): Uint8Array => applicationBytes(kind, payload);
 
 /** The allow-list. */
-export async function keptSegments(picture: Picture, keeping: Keeping): Promise<Kept[]> {
-  const kept: Kept[] = [];
+export async function keptSegments(picture: Picture, keeping: Keeping): Promise<KeptSegment[]> {
+  const kept: KeptSegment[] = [];
   const keep = async (
     original: Segment | undefined,
     trim: (payload: Uint8Array) => Uint8Array,

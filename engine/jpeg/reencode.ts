@@ -3,7 +3,7 @@ import { isSrgb } from "../metadata/icc";
 import { drawingToKeep, strip, type Stripped, writeStripped } from "./clean";
 import { shrinkInks } from "./cmyk";
 import { encodePlanes } from "./coefficients/write";
-import { type Box, runCodec } from "./convert";
+import { type CodecRequest, runCodec } from "./convert";
 import type { Picture } from "./header";
 import { optimise } from "./rewrite";
 
@@ -11,7 +11,7 @@ import { optimise } from "./rewrite";
  * The picture at the box's size and quality, or null where its colours would not survive. Codecs disagree on a grey
  * or CMYK profile and on Exif's Adobe RGB hint. So they get the bare samples, and those are put back on the result.
  */
-export async function reencode(picture: Picture, box: Box, job: Job): Promise<Stripped | null> {
+export async function reencode(picture: Picture, box: CodecRequest, job: Job): Promise<Stripped | null> {
   const { colourModel, components, profile } = picture.header;
   if (components.length === 4 && profile) return reencodeInks(picture, box, job);
   if (colourModel === "grey") return reencodeGrey(picture, box, job);
@@ -23,14 +23,14 @@ export async function reencode(picture: Picture, box: Box, job: Job): Promise<St
   return (await optimise(bare, job)) ?? bare;
 }
 
-async function reencodeInks(picture: Picture, box: Box, job: Job): Promise<Stripped | null> {
+async function reencodeInks(picture: Picture, box: CodecRequest, job: Job): Promise<Stripped | null> {
   const planes = await shrinkInks(picture, box, job);
   if (!planes) return null;
   const stripped = await strip(picture, { profile: true, drawing: drawingToKeep(picture.header) });
   return { ...stripped, coding: await encodePlanes(planes, "smallest", job) };
 }
 
-async function reencodeGrey(picture: Picture, box: Box, job: Job): Promise<Stripped | null> {
+async function reencodeGrey(picture: Picture, box: CodecRequest, job: Job): Promise<Stripped | null> {
   const bare = await strip(await throughCodec(picture, false, box, job), { profile: false, drawing: {} });
   const luma = await optimise(bare, job, { grey: true });
   const { kept } = await strip(picture, { profile: true, drawing: {} });
@@ -41,7 +41,12 @@ async function reencodeGrey(picture: Picture, box: Box, job: Job): Promise<Strip
 }
 
 /** The codec gets a stripped copy, which every codec reads the same way whatever else the original holds. */
-async function throughCodec(picture: Picture, withProfile: boolean, box: Box, job: Job): Promise<Picture> {
+async function throughCodec(
+  picture: Picture,
+  withProfile: boolean,
+  box: CodecRequest,
+  job: Job,
+): Promise<Picture> {
   const { orientation } = picture.header.drawing;
   const plain = await strip(picture, { profile: withProfile, drawing: { orientation } });
   const input = await job.write("jpg", (sink) => writeStripped(sink, plain));

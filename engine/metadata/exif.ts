@@ -2,10 +2,10 @@ import { hasText, latin1 } from "../bytes/fields";
 import type { Category, MetadataReport } from "../format";
 import { appleHdrNote, openExif } from "./drawing";
 import { categoryOfGpsTag, categoryOfTag, TAG } from "./exifTags";
-import { sortIptc, sortPhotoshop } from "./iptc";
+import { classifyIptc, classifyPhotoshop } from "./iptc";
 import { SLICE_BYTES } from "./limits";
 import { type Entry, entryOf, type Ifd, type Tiff, TIFF_HEADER, TYPE } from "./tiff";
-import { sortXmpSlice } from "./xmp";
+import { classifyXmpSlice } from "./xmp";
 
 const CANON_OWNER_TAG = 0x0009;
 const COMMENT_ENCODING_BYTES = 8;
@@ -13,7 +13,7 @@ const COMMENT_ENCODING_BYTES = 8;
 const SAMPLE_BYTES = 64;
 
 /** Takes a block with or without its "Exif" prefix. One made by `buildExif` has no category. */
-export function sortExif(block: Uint8Array, report: MetadataReport): void {
+export function classifyExif(block: Uint8Array, report: MetadataReport): void {
   const tiff = openExif(block);
   const main = tiff.firstIfd();
   const exif = tiff.subIfd(main, TAG.exifIfd);
@@ -36,9 +36,9 @@ export function sortExif(block: Uint8Array, report: MetadataReport): void {
   const nested = (ifd: Ifd, tag: number): Uint8Array | undefined =>
     entryOf(ifd, tag)?.value.subarray(0, SLICE_BYTES);
   const [xmp, iptc, photoshop] = [TAG.xmp, TAG.iptc, TAG.photoshop].map((tag) => nested(main, tag));
-  if (xmp) sortXmpSlice(xmp, report);
-  if (iptc) sortIptc(iptc, report);
-  if (photoshop) sortPhotoshop(photoshop, report);
+  if (xmp) classifyXmpSlice(xmp, report);
+  if (iptc) classifyIptc(iptc, report);
+  if (photoshop) classifyPhotoshop(photoshop, report);
   const makerNote = nested(exif, TAG.makerNote);
   if (makerNote && latin1(makerNote).includes("\xff\xd8\xff\xdb")) report.categories.add("thumbnail");
 }

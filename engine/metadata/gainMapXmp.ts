@@ -1,7 +1,7 @@
 import { latin1, latin1Bytes } from "../bytes/fields";
 import type { MetadataReport } from "../format";
 import { MAX_GAIN_MAP_XMP_BYTES } from "./limits";
-import { sortXmpSlice, xmpProperties, type XmpProperty } from "./xmp";
+import { classifyXmpSlice, xmpProperties, type XmpProperty } from "./xmp";
 
 const NUMBER = /^[+-]?(\d{1,12}\.?\d{0,24}|\.\d{1,24})(e[+-]?\d{1,3})?$/i;
 const numbers = (...names: string[]): Record<string, RegExp> =>
@@ -110,7 +110,7 @@ function directoryItem(semantic: string, more: string): string {
 }
 
 /** Sorts what `gainMapXmp` leaves out of a packet. Its own results have no category. */
-export function sortGainMapXmp(packet: Uint8Array, report: MetadataReport): void {
+export function classifyGainMapXmp(packet: Uint8Array, report: MetadataReport): void {
   const slice = packet.subarray(0, MAX_GAIN_MAP_XMP_BYTES);
   const properties = xmpProperties(slice);
   const { kept } = readParameters(properties);
@@ -120,6 +120,6 @@ export function sortGainMapXmp(packet: Uint8Array, report: MetadataReport): void
     each.name !== "xmptk" &&
     !DIRECTORY_VALUE.test(`${each.name}=${each.value}`);
   if (slice.length < packet.length || properties.some(isDropped) || latin1(slice).includes("<!")) {
-    sortXmpSlice(slice, report);
+    classifyXmpSlice(slice, report);
   }
 }

@@ -1,7 +1,7 @@
 import { hasText, latin1, readUint } from "../bytes/fields";
 import type { Category, MetadataReport } from "../format";
 import { SLICE_BYTES } from "./limits";
-import { sortXmpSlice } from "./xmp";
+import { classifyXmpSlice } from "./xmp";
 
 const TAG_MARKER = 0x1c;
 const MAX_RECORDS = 5000;
@@ -24,7 +24,7 @@ const RESOURCES: Record<number, Category | undefined> = {
 };
 
 /** Sorts bare IPTC datasets. */
-export function sortIptc(block: Uint8Array, report: MetadataReport): void {
+export function classifyIptc(block: Uint8Array, report: MetadataReport): void {
   report.categories.add("xmp");
   let at = block.indexOf(TAG_MARKER);
   for (let count = 0; block[at] === TAG_MARKER && count < MAX_RECORDS; count++) {
@@ -38,8 +38,8 @@ export function sortIptc(block: Uint8Array, report: MetadataReport): void {
 }
 
 /** Sorts "8BIM" resources, with or without the "Photoshop 3.0" prefix, or else bare IPTC datasets. */
-export function sortPhotoshop(block: Uint8Array, report: MetadataReport): void {
-  if (block[0] === TAG_MARKER) return sortIptc(block, report);
+export function classifyPhotoshop(block: Uint8Array, report: MetadataReport): void {
+  if (block[0] === TAG_MARKER) return classifyIptc(block, report);
   report.categories.add("xmp");
   const bodies = new Map<number, Uint8Array>();
   let at = latin1(block, 0, 32).indexOf("8BIM");
@@ -53,7 +53,7 @@ export function sortPhotoshop(block: Uint8Array, report: MetadataReport): void {
   for (const [id, body] of bodies) {
     const category = RESOURCES[id];
     if (category) report.categories.add(category);
-    if (id === IPTC_RESOURCE) sortIptc(body, report);
-    if (id === XMP_RESOURCE) sortXmpSlice(body, report);
+    if (id === IPTC_RESOURCE) classifyIptc(body, report);
+    if (id === XMP_RESOURCE) classifyXmpSlice(body, report);
   }
 }

@@ -52,7 +52,7 @@ export function xmpProperties(packet: Uint8Array): XmpProperty[] {
 }
 
 /** Sorts a packet, or a piece of one, of up to `SLICE_BYTES`. */
-export function sortXmpSlice(slice: Uint8Array, report: MetadataReport): void {
+export function classifyXmpSlice(slice: Uint8Array, report: MetadataReport): void {
   report.categories.add("xmp");
   const values = xmpProperties(slice).filter((property) => property.prefix !== "xmlns");
   for (const name of new Set(values.map((property) => property.name))) {
@@ -61,10 +61,10 @@ export function sortXmpSlice(slice: Uint8Array, report: MetadataReport): void {
 }
 
 /** Sorts a packet of any size. A packet always counts as "xmp" itself. */
-export async function sortXmp(packet: Source, report: MetadataReport, job: Job): Promise<void> {
+export async function classifyXmp(packet: Source, report: MetadataReport, job: Job): Promise<void> {
   report.categories.add("xmp");
   for (let at = 0; at < packet.size; at += STEP_BYTES) {
-    sortXmpSlice(await packet.read(at, STEP_BYTES + OVERLAP_BYTES), report);
+    classifyXmpSlice(await packet.read(at, STEP_BYTES + OVERLAP_BYTES), report);
     await job.checkpoint();
   }
 }

@@ -14,7 +14,7 @@ import { type StreamHook, writeCompressed } from "./write";
 
 type Placements = ReadonlyMap<PDFRef, Placement>;
 
-interface Attempt {
+interface StepResult {
   readonly path: string;
   readonly bytes: number;
   readonly step: Step;
@@ -31,7 +31,7 @@ export async function compress(file: OpenFile, settings: CompressSettings, job: 
   const steps = stepsToTry(profile.id, targetBytes !== null);
   let placements: Promise<Placements> | undefined;
   const findOnce = (): Promise<Placements> => (placements ??= findPlacements(doc));
-  const tryStep = (index: number): Promise<Attempt> =>
+  const tryStep = (index: number): Promise<StepResult> =>
     attempt(doc, steps[index], findOnce, (fraction) => {
       job.progress = Math.max(job.progress, (index + fraction) / steps.length);
     });
@@ -60,7 +60,7 @@ async function attempt(
   step: Step,
   findOnce: () => Promise<Placements>,
   onProgress: (fraction: number) => void,
-): Promise<Attempt> {
+): Promise<StepResult> {
   let [written, imageBytes, recodedBytes] = [0, 0, 0];
   const report = (): void =>
     onProgress(

@@ -33,14 +33,14 @@ export interface StoredObject {
 }
 
 const names = new Map<string, PDFName>();
-const MOST_NAMES_REMEMBERED = 4096;
+const MAX_NAMES_REMEMBERED = 4096;
 
 /** Takes a name as written, without its slash. pdf-lib alone would corrupt a lower-case escape such as #2f. */
 export function nameOf(written: string): PDFName {
   let name = names.get(written);
   if (!name) {
     name = PDFName.of(written.replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
-    if (names.size >= MOST_NAMES_REMEMBERED) names.clear();
+    if (names.size >= MAX_NAMES_REMEMBERED) names.clear();
     names.set(written, name);
   }
   return name;

@@ -2,12 +2,12 @@ import { readUint, uintBytes } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import { isSideways } from "../metadata/drawing";
 import { dataOf, leadingChunk, type Png } from "./chunks";
-import type { Kept } from "./kept";
+import type { KeptChunk } from "./kept";
 import type { NewChunk } from "./write";
 
 export const COLOUR_TYPES = ["iCCP", "sRGB", "gAMA", "cHRM", "cICP"];
 
-async function contentsOf(png: Png, chunks: readonly Kept[]): Promise<NewChunk[]> {
+async function contentsOf(png: Png, chunks: readonly KeptChunk[]): Promise<NewChunk[]> {
   const contents: NewChunk[] = [];
   for (const chunk of chunks) {
     contents.push({ type: chunk.type, data: chunk.newData ?? (await dataOf(png, chunk)) });
@@ -16,13 +16,13 @@ async function contentsOf(png: Png, chunks: readonly Kept[]): Promise<NewChunk[]
 }
 
 /** One that follows the picture has no effect, and must not gain one by being moved ahead of it. */
-export function colourChunks(png: Png, kept: readonly Kept[]): Promise<NewChunk[]> {
+export function colourChunks(png: Png, kept: readonly KeptChunk[]): Promise<NewChunk[]> {
   const inForce = kept.filter(({ type }) => COLOUR_TYPES.includes(type) && leadingChunk(png, type));
   return contentsOf(png, inForce);
 }
 
 /** Only some viewers turn a picture by an eXIf that follows it, so that one stays for each to decide. */
-export function lateOrientation(png: Png, kept: readonly Kept[]): Promise<NewChunk[]> {
+export function lateOrientation(png: Png, kept: readonly KeptChunk[]): Promise<NewChunk[]> {
   const late = kept.filter(({ type }) => type === "eXIf" && !leadingChunk(png, type));
   return contentsOf(png, late);
 }
@@ -30,7 +30,7 @@ export function lateOrientation(png: Png, kept: readonly Kept[]): Promise<NewChu
 /** Keeps the size in print, and the half size at which a Retina screenshot is shown. */
 export async function density(
   png: Png,
-  kept: readonly Kept[],
+  kept: readonly KeptChunk[],
   orientation: number,
   scale: number,
 ): Promise<NewChunk[]> {

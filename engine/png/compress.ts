@@ -13,7 +13,7 @@ import { MAX_COLOURS, quantise } from "./quantise";
 import { readResized } from "./resize";
 
 /** A picture is not altered for a gain of a few percent. */
-const LEAST_GAIN = 0.05;
+const MIN_GAIN = 0.05;
 const TOLERANCES: Record<ProfileId, number> = { high: 1, balanced: 1.9, small: 3 };
 /** More than the greys that the tightest tolerance leaves. */
 const EXACT_GREYS = 128;
@@ -57,7 +57,7 @@ export async function compress(png: Png, profile: QualityProfile, job: Job): Pro
     job,
     showCounting,
   );
-  const maxBytes = png.file.size * (1 - LEAST_GAIN);
+  const maxBytes = png.file.size * (1 - MIN_GAIN);
   return { path: await writeIndexed(indexed, { chunks, lateChunks, hasGreyProfile, maxBytes }, job) };
 }
 

@@ -5,11 +5,11 @@ import { Refusal } from "../outcomes";
 import { CRC_BYTES, HEAD_BYTES, type Png } from "./chunks";
 import { hasRightCrc } from "./crc";
 import { SIGNATURE } from "./header";
-import type { Kept } from "./kept";
+import type { KeptChunk } from "./kept";
 import { writeChunk } from "./write";
 
 /** Neither fflate nor a phone's codec tells of a flipped bit, and a result would hide it under fresh checksums. */
-export async function checkIntact(png: Png, chunks: readonly Kept[], job: Job): Promise<void> {
+export async function checkIntact(png: Png, chunks: readonly KeptChunk[], job: Job): Promise<void> {
   for (const chunk of chunks) {
     if (!chunk.newData && !(await hasRightCrc(png.file, chunk, job))) {
       throw new Refusal("damaged", `bad CRC in ${chunk.type}`);
@@ -18,7 +18,7 @@ export async function checkIntact(png: Png, chunks: readonly Kept[], job: Job): 
 }
 
 /** Writes a scratch PNG of just these chunks, and gives its path. */
-export function copyChunks({ file }: Png, chunks: readonly Kept[], job: Job): Promise<string> {
+export function copyChunks({ file }: Png, chunks: readonly KeptChunk[], job: Job): Promise<string> {
   return job.write("png", async (sink) => {
     await sink.write(latin1Bytes(SIGNATURE));
     for (const { type, start, size, newData } of chunks) {

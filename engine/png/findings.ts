@@ -1,10 +1,10 @@
 import { emptyReport, type MetadataReport } from "../format";
 import type { Job } from "../job";
-import { sortExif } from "../metadata/exif";
+import { classifyExif } from "../metadata/exif";
 import { dataOf, type Png } from "./chunks";
 import { keptChunks } from "./kept";
 import { MAX_SORTED_BLOCKS, MAX_SORTED_BYTES } from "./limits";
-import { type Budget, sortText } from "./text";
+import { type Budget, classifyText } from "./text";
 
 const TEXT_TYPES = ["tEXt", "zTXt", "iTXt"];
 /** ImageMagick wrote "exIf" before the chunk was registered. */
@@ -23,8 +23,8 @@ export async function findMetadata(png: Png, job: Job): Promise<MetadataReport> 
     if (kept && type === "eXIf") report.notes.add("orientationStays");
 
     if (EXIF_TYPES.includes(type) && budget.blocks-- > 0) {
-      sortExif(await dataOf(png, chunk, MAX_SORTED_BYTES), report);
-    } else if (TEXT_TYPES.includes(type)) await sortText(png, chunk, budget, report, job);
+      classifyExif(await dataOf(png, chunk, MAX_SORTED_BYTES), report);
+    } else if (TEXT_TYPES.includes(type)) await classifyText(png, chunk, budget, report, job);
     else if (type === "tIME") report.categories.add("dates");
     else if (!kept || (kept.newData && chunk.size > 0)) report.categories.add("xmp");
     if (job.isDue()) await job.checkpoint();

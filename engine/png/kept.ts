@@ -15,7 +15,7 @@ const STOCK_PROFILE_NAME = /^(icc|icm|icc profile|_|sRGB( IEC61966-2\.1)?|Displa
 const FRAME_CONTROL_BYTES = 26;
 
 /** A chunk that stays in a cleaned file. */
-export interface Kept extends Chunk {
+export interface KeptChunk extends Chunk {
   /** What is written in place of its own data. */
   readonly newData?: Uint8Array;
 }
@@ -33,11 +33,11 @@ export function isAnimated(png: Png): boolean {
 }
 
 /** The allow-list, in file order. Viewers ignore a repeated or misshapen chunk, so it could only carry hidden data. */
-export async function keptChunks(png: Png, job: Job): Promise<Kept[]> {
+export async function keptChunks(png: Png, job: Job): Promise<KeptChunk[]> {
   const sizes = settingSizes(png.header);
   const frameTypes = isAnimated(png) ? ["IDAT", "fcTL", "fdAT"] : ["IDAT"];
   const seen = new Set<string>();
-  const kept: Kept[] = [];
+  const kept: KeptChunk[] = [];
   for (const chunk of png.chunks) {
     const { type, size } = chunk;
     if (job.isDue()) await job.checkpoint();
@@ -70,13 +70,13 @@ export async function orientationIn(png: Png, exif: Chunk | undefined): Promise<
   return exif ? readDrawing(await dataOf(png, exif, MAX_SORTED_BYTES)).orientation : 1;
 }
 
-async function orientationOnly(png: Png, chunk: Chunk): Promise<Kept[]> {
+async function orientationOnly(png: Png, chunk: Chunk): Promise<KeptChunk[]> {
   const newData = buildExif({ orientation: await orientationIn(png, chunk) });
   return newData ? [{ ...chunk, newData }] : [];
 }
 
 /** A profile's name is free text, such as its owner's display or a path. */
-async function namelessProfile(png: Png, chunk: Chunk, job: Job): Promise<Kept[]> {
+async function namelessProfile(png: Png, chunk: Chunk, job: Job): Promise<KeptChunk[]> {
   if (chunk.size > MAX_PROFILE_BYTES) throw new Refusal("tooComplex", "huge colour profile");
   const data = await dataOf(png, chunk);
   const nameEnd = data.subarray(0, MAX_NAME_BYTES + 1).indexOf(0);

@@ -8,7 +8,7 @@ import { type Bitmap, readBitmap } from "./bitmap";
 import { COLOUR_TYPES } from "./carried";
 import { dataOf, leadingChunk, type Png, readPng } from "./chunks";
 import { copyChunks } from "./copy";
-import { type Kept, keptChunks } from "./kept";
+import { type KeptChunk, keptChunks } from "./kept";
 import { MAX_PROFILE_BYTES } from "./limits";
 
 const PIXEL_TYPES = ["IHDR", "PLTE", "tRNS", "IDAT", "IEND"];
@@ -19,7 +19,7 @@ const SRGB_CODE_POINTS = "\x01\x0d";
 interface Decoded {
   readonly bitmap: Bitmap;
   readonly png: Png;
-  readonly kept: readonly Kept[];
+  readonly kept: readonly KeptChunk[];
 }
 
 /**
@@ -29,7 +29,7 @@ interface Decoded {
  */
 export async function readResized(
   png: Png,
-  kept: readonly Kept[],
+  kept: readonly KeptChunk[],
   orientation: number,
   longSide: number,
   job: Job,

@@ -4,10 +4,10 @@ import { memorySource, subSource } from "../bytes/sources";
 import { inflateInto } from "../bytes/zlib";
 import type { Category, MetadataReport } from "../format";
 import type { Job } from "../job";
-import { sortExif } from "../metadata/exif";
-import { sortPhotoshop } from "../metadata/iptc";
+import { classifyExif } from "../metadata/exif";
+import { classifyPhotoshop } from "../metadata/iptc";
 import { SLICE_BYTES } from "../metadata/limits";
-import { sortXmp } from "../metadata/xmp";
+import { classifyXmp } from "../metadata/xmp";
 import { endsFile } from "../outcomes";
 import type { Source } from "../ports";
 import { type Chunk, dataOf, type Png } from "./chunks";
@@ -35,7 +35,7 @@ export interface Budget {
 }
 
 /** Sorts a tEXt, zTXt or iTXt chunk. It always gives a category. */
-export async function sortText(
+export async function classifyText(
   png: Png,
   chunk: Chunk,
   budget: Budget,
@@ -50,12 +50,12 @@ export async function sortText(
     return;
   }
   const text = await textOf(png, chunk, lead, budget, job);
-  if (!profileType) return sortXmp(text, report, job);
+  if (!profileType) return classifyXmp(text, report, job);
 
   const block = await rawProfileIn(text, job);
-  if (profileType === "xmp" || hasText(block, "http:")) await sortXmp(memorySource(block), report, job);
-  else if (profileType === "iptc" || profileType === "8bim") sortPhotoshop(block, report);
-  else sortExif(block, report);
+  if (profileType === "xmp" || hasText(block, "http:")) await classifyXmp(memorySource(block), report, job);
+  else if (profileType === "iptc" || profileType === "8bim") classifyPhotoshop(block, report);
+  else classifyExif(block, report);
   report.categories.add("xmp");
 }
 

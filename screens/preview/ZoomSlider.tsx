@@ -8,8 +8,8 @@ import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import { usePalette } from "@/hooks/usePalette";
 
-const LEAST_ZOOM = 1;
-const MOST_ZOOM = 5;
+const MIN_ZOOM = 1;
+const MAX_ZOOM = 5;
 const ZOOM_STEP = 0.5;
 
 interface Props {
@@ -21,20 +21,19 @@ export function ZoomSlider({ zoom, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { brand, fieldBorder } = usePalette();
   const { ref, ring } = useFocusable({
-    onPress: () => onChange(zoom < MOST_ZOOM ? Math.floor(zoom) + 1 : LEAST_ZOOM),
-    onAdjust: (direction) =>
-      onChange(Math.max(LEAST_ZOOM, Math.min(MOST_ZOOM, zoom + direction * ZOOM_STEP))),
+    onPress: () => onChange(zoom < MAX_ZOOM ? Math.floor(zoom) + 1 : MIN_ZOOM),
+    onAdjust: (direction) => onChange(Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom + direction * ZOOM_STEP))),
   });
   return (
     <View ref={ref} collapsable={false} tabIndex={-1} style={[styles.row, ring]}>
       <AppText type="label">{t("preview.zoom")}</AppText>
       <Slider
         aria-label={t("preview.zoom")}
-        aria-valuemin={LEAST_ZOOM}
-        aria-valuemax={MOST_ZOOM}
+        aria-valuemin={MIN_ZOOM}
+        aria-valuemax={MAX_ZOOM}
         aria-valuenow={zoom}
-        minimumValue={LEAST_ZOOM}
-        maximumValue={MOST_ZOOM}
+        minimumValue={MIN_ZOOM}
+        maximumValue={MAX_ZOOM}
         step={ZOOM_STEP}
         value={zoom}
         onValueChange={onChange}

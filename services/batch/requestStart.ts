@@ -9,7 +9,7 @@ import { confirm, showToast } from "../ui/overlays";
 import { isReady, type QueueRow, takeRows, useQueues } from "./queue";
 import { run, useRuns } from "./runs";
 
-const MOST_NAMES_IN_DIALOG = 5;
+const MAX_NAMES_IN_DIALOG = 5;
 
 export type StartBlocker = "batchRunning" | "stillChecking" | "nothingQueued";
 
@@ -53,7 +53,7 @@ export async function requestStart(mode: Mode): Promise<void> {
 }
 
 function confirmBreakingSignatures(signed: readonly FileItem[]): Promise<boolean> {
-  const names = signed.slice(0, MOST_NAMES_IN_DIALOG).map((item) => item.name);
+  const names = signed.slice(0, MAX_NAMES_IN_DIALOG).map((item) => item.name);
   if (signed.length > names.length) names.push("…");
   return confirm({
     title: t("signedDialog.title"),

@@ -1,7 +1,7 @@
 import { endRunSymbol, LONGEST_END_RUN, SymbolList } from "./symbols";
 
 /** A coefficient can follow an end run and three runs of sixteen zeros. */
-const MOST_SYMBOLS_EACH = 5;
+const MAX_SYMBOLS_EACH = 5;
 
 /** A range of zigzag indexes. */
 export interface Band {
@@ -28,7 +28,7 @@ export class BandScan {
     if (this.endRun + blocksWide > LONGEST_END_RUN) this.finish();
     const { counts } = list;
     const count = coefficients.length;
-    const items = list.makeRoom(MOST_SYMBOLS_EACH * count);
+    const items = list.makeRoom(MAX_SYMBOLS_EACH * count);
     const lowest = first << 14;
     const highest = last << 14;
     // Added to the position after a coefficient, this gives the first block that is not complete.

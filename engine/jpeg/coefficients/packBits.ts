@@ -3,7 +3,7 @@ import { BARE_BITS, type SymbolList } from "./symbols";
 
 const STEP_SYMBOLS = 32 * 1024;
 /** A code and its extra bits make four bytes at most. */
-const MOST_BYTES_EACH = 4;
+const MAX_BYTES_EACH = 4;
 const WORD_BITS = 16;
 
 /** A scan's coded data, in pieces. `codes` comes from `buildOptimalTable`. */
@@ -27,7 +27,7 @@ class BitPacker {
 
   constructor(codes: Int32Array, mostSymbols: number) {
     this.codes = codes;
-    this.words = new DataView(new ArrayBuffer(MOST_BYTES_EACH * mostSymbols));
+    this.words = new DataView(new ArrayBuffer(MAX_BYTES_EACH * mostSymbols));
     for (let symbol = 0; symbol <= BARE_BITS; symbol++) {
       const code = codes[symbol];
       if (code === 0 && symbol < BARE_BITS) continue;

@@ -2,7 +2,7 @@ import { BLOCK_SIZE } from "../quantisation";
 import { BARE_BITS, endRunSymbol, LONGEST_END_RUN, SymbolList } from "./symbols";
 
 /** A coefficient can bring three runs of sixteen zeros, itself, its corrections and an end run. */
-const MOST_SYMBOLS_EACH = 8;
+const MAX_SYMBOLS_EACH = 8;
 
 /**
  * Codes the lowest bit of every AC coefficient as a scan of its own (T.81, G.1.2.3), and collects the higher bits
@@ -31,7 +31,7 @@ export class RefinementScan {
     const { list, blocksWide, halved } = this;
     const { counts } = list;
     const count = coefficients.length;
-    const items = list.makeRoom(MOST_SYMBOLS_EACH * count + 1);
+    const items = list.makeRoom(MAX_SYMBOLS_EACH * count + 1);
     if (this.endRun + blocksWide > LONGEST_END_RUN) {
       this.finish();
       this.endSlot = list.length++;

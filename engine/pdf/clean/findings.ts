@@ -2,7 +2,7 @@ import { PDFDict, type PDFRef } from "pdf-lib";
 
 import { memorySource } from "../../bytes/sources";
 import type { Category, MetadataReport } from "../../format";
-import { sortXmp } from "../../metadata/xmp";
+import { classifyXmp } from "../../metadata/xmp";
 import { unlessRefused } from "../../outcomes";
 import { PdfStream, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
@@ -11,7 +11,7 @@ import { firstThatHolds, PRIVATE_KEYS } from "./keys";
 import { isBlank, isUntypedXml, isXmp } from "./recognise";
 
 /** Older revisions mostly repeat what the nearest ones say. */
-const MOST_EARLIER_REVISIONS = 8;
+const MAX_EARLIER_REVISIONS = 8;
 const INFO_KEYS = /\/(?:Author|Producer|Creator|CreationDate|ModDate)\b/;
 const STRUCTURAL_TRAILER_KEYS =
   /^\/(?:Root|Info|Size|Prev|XRefStm|Type|W|Index|Length|Filter|DecodeParms|DL)$/;
@@ -27,42 +27,42 @@ export class Findings {
     this.report = report;
   }
 
-  async sortRemoved(value: PdfValue, categories: readonly Category[]): Promise<void> {
+  async classifyRemoved(value: PdfValue, categories: readonly Category[]): Promise<void> {
     if (isBlank(value)) return;
     for (const category of categories) this.report.categories.add(category);
     if (value instanceof PdfStream && (isXmp(value) || (await isUntypedXml(value, this.doc))))
-      await this.sortPacket(value);
+      await this.classifyPacket(value);
     if (value instanceof PDFDict && value.keys().some((key) => INFO_KEYS.test(key.asString()))) {
-      await this.sortInfo(value);
+      await this.classifyInfo(value);
     }
   }
 
   /** The info dictionary, the file identifier and whatever else a program has put in the trailer. */
-  async sortTrailer(): Promise<void> {
+  async classifyTrailer(): Promise<void> {
     const { doc } = this;
-    await this.sortInfo(await doc.dict(doc.trailer, "Info"));
+    await this.classifyInfo(await doc.dict(doc.trailer, "Info"));
     if (doc.trailer.keys().some((key) => !STRUCTURAL_TRAILER_KEYS.test(key.asString()))) {
       this.report.categories.add("xmp");
     }
   }
 
   /** An editor that "removes" the author by appending a revision leaves it here. */
-  async sortEarlierRevisions(): Promise<void> {
+  async classifyEarlierRevisions(): Promise<void> {
     let revision: PdfDocument | null = this.doc;
-    for (let count = 0; count < MOST_EARLIER_REVISIONS; count++) {
+    for (let count = 0; count < MAX_EARLIER_REVISIONS; count++) {
       revision = await unlessRefused<PdfDocument | null>(revision.openEarlierRevision());
       if (!revision) return;
-      await unlessRefused(new Findings(revision, this.report).sortDocumentLevel());
+      await unlessRefused(new Findings(revision, this.report).classifyDocumentLevel());
     }
   }
 
-  private async sortDocumentLevel(): Promise<void> {
-    await this.sortTrailer();
+  private async classifyDocumentLevel(): Promise<void> {
+    await this.classifyTrailer();
     const xmp = await this.doc.stream(this.doc.catalog, "Metadata");
-    if (xmp) await this.sortPacket(xmp);
+    if (xmp) await this.classifyPacket(xmp);
   }
 
-  private async sortInfo(info: PDFDict | undefined): Promise<void> {
+  private async classifyInfo(info: PDFDict | undefined): Promise<void> {
     for (const [name, object] of info?.entries() ?? []) {
       const value = await this.doc.resolve(object);
       if (!value || isBlank(value)) continue;
@@ -77,10 +77,10 @@ export class Findings {
     }
   }
 
-  private async sortPacket(stream: PdfStream): Promise<void> {
+  private async classifyPacket(stream: PdfStream): Promise<void> {
     if (this.sortedXmp.has(stream.ref)) return;
     this.sortedXmp.add(stream.ref);
     const packet = await unlessRefused(unpack(this.doc, stream));
-    if (packet) await sortXmp(memorySource(packet), this.report, this.doc.job);
+    if (packet) await classifyXmp(memorySource(packet), this.report, this.doc.job);
   }
 }

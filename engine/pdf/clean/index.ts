@@ -38,17 +38,17 @@ export async function findMetadata(file: Source, job: Job): Promise<MetadataRepo
   const doc = await PdfDocument.open(file, job);
   const findings = new Findings(doc, emptyReport());
   const { report } = findings;
-  await findings.sortTrailer();
+  await findings.classifyTrailer();
   if ((await claimedStandard(doc))?.name === "PDF/A") report.notes.add("pdfA");
   await walk(doc, cleaningPlan(doc, findings));
   await doc.store.checkUnreadEntries();
   if (doc.hasUnreadData) report.categories.add("xmp");
-  await findings.sortEarlierRevisions();
+  await findings.classifyEarlierRevisions();
   return report;
 }
 
 function cleaningPlan(doc: PdfDocument, findings?: Findings): WalkPlan {
-  const remover = new KeyRemover(doc, "all", findings?.sortRemoved.bind(findings));
+  const remover = new KeyRemover(doc, "all", findings?.classifyRemoved.bind(findings));
   return {
     trailer: dictOf({ Root: doc.trailer.get(nameOf("Root")) }),
     // Pictures that differ only in their metadata would merge on a second cleaning, which must change nothing.
@@ -60,7 +60,7 @@ function cleaningPlan(doc: PdfDocument, findings?: Findings): WalkPlan {
     },
     async editStream(stream, key) {
       if (stream.dict.get(nameOf("Type")) === nameOf("Metadata")) {
-        await findings?.sortRemoved(stream, ["xmp"]);
+        await findings?.classifyRemoved(stream, ["xmp"]);
         return "omit";
       }
       await remover.editStreamDict(stream.dict);

@@ -4,8 +4,8 @@ import { memorySource, subSource } from "../../bytes/sources";
 import type { MetadataReport } from "../../format";
 import { LONG_HEADER_BYTES, readBoxHeader } from "../../heif/boxes";
 import type { Job } from "../../job";
-import { sortExif } from "../../metadata/exif";
-import { sortXmp } from "../../metadata/xmp";
+import { classifyExif } from "../../metadata/exif";
+import { classifyXmp } from "../../metadata/xmp";
 import { Refusal } from "../../outcomes";
 import type { Source } from "../../ports";
 import { MAX_PICTURE_PARTS } from "../limits";
@@ -43,7 +43,7 @@ export async function stripJpeg2000(picture: Source, job: Job, report?: Metadata
       hasCodestream = true;
       hasBlanked ||= codestream !== body;
     } else if (DRAWING_BOXES.has(header.type)) parts.push(head, body);
-    else if (report) await sortBox(body, report, job);
+    else if (report) await classifyBox(body, report, job);
     at += head.size + body.size;
   }
   // Such as one in fragments, which is found by offsets that dropping a box would break.
@@ -76,8 +76,8 @@ async function withBlankComments(codestream: Source, report?: MetadataReport): P
     : codestream;
 }
 
-async function sortBox(body: Source, report: MetadataReport, job: Job): Promise<void> {
+async function classifyBox(body: Source, report: MetadataReport, job: Job): Promise<void> {
   const isExif = hasText(await body.read(0, EXIF_UUID.length), EXIF_UUID);
-  if (isExif) sortExif(await body.read(EXIF_UUID.length, LONGEST_EXIF_BYTES), report);
-  else await sortXmp(body, report, job);
+  if (isExif) classifyExif(await body.read(EXIF_UUID.length, LONGEST_EXIF_BYTES), report);
+  else await classifyXmp(body, report, job);
 }

@@ -3,8 +3,8 @@ import { PDFDict, PDFName } from "pdf-lib";
 import type { Category } from "../../format";
 import { isSignature } from "../inspect";
 import { nameOf, type PdfValue } from "../objects";
+import type { DictReader } from "../read/dictReader";
 import { REGULAR } from "../read/syntax/scan";
-import type { Values } from "../read/values";
 import { hasEditorData, isPicturePath, isText, isUntypedXml, isXmp } from "./recognise";
 
 /**
@@ -18,7 +18,7 @@ export interface PrivateKey {
   readonly categories: readonly Category[];
   /** Compress drops it too, for its size. */
   readonly isBulky?: boolean;
-  holds(role: Role, value: PdfValue, values: Values): Promise<boolean> | boolean;
+  holds(role: Role, value: PdfValue, dicts: DictReader): Promise<boolean> | boolean;
 }
 
 const isKnown = (role: Role, value: PdfValue): boolean => role !== "other" && !(value instanceof PDFName);
@@ -32,13 +32,13 @@ export const PRIVATE_KEYS: readonly PrivateKey[] = [
     key: /^Metadata$/,
     categories: ["xmp"],
     isBulky: true,
-    holds: (role, value, values) => isKnown(role, value) || isXmp(value) || isUntypedXml(value, values),
+    holds: (role, value, dicts) => isKnown(role, value) || isXmp(value) || isUntypedXml(value, dicts),
   },
   {
     key: /^PieceInfo$/,
     categories: ["xmp"],
     isBulky: true,
-    holds: (role, value, values) => isKnown(role, value) || hasEditorData(value, values),
+    holds: (role, value, dicts) => isKnown(role, value) || hasEditorData(value, dicts),
   },
   { key: /^Thumb$/, categories: ["thumbnail"], isBulky: true, holds: (role) => role === "page" },
   { key: /^(Author|Copyright)$/, categories: ["author"], holds: isAnyText },
@@ -86,21 +86,21 @@ export async function firstThatHolds(
   rules: readonly PrivateKey[],
   role: Role,
   value: PdfValue,
-  values: Values,
+  dicts: DictReader,
 ): Promise<PrivateKey | undefined> {
-  for (const rule of rules) if (await rule.holds(role, value, values)) return rule;
+  for (const rule of rules) if (await rule.holds(role, value, dicts)) return rule;
   return undefined;
 }
 
-export async function roleOf(values: Values, dict: PDFDict): Promise<Role> {
+export async function roleOf(dicts: DictReader, dict: PDFDict): Promise<Role> {
   const has = (key: string): boolean => dict.has(nameOf(key));
-  const type = has("Type") ? await values.name(dict, "Type") : undefined;
-  const subtype = has("Subtype") ? await values.name(dict, "Subtype") : undefined;
+  const type = has("Type") ? await dicts.name(dict, "Type") : undefined;
+  const subtype = has("Subtype") ? await dicts.name(dict, "Subtype") : undefined;
   if (subtype && (type === "Annot" || has("Rect")))
     return subtype === "Widget" || has("FT") ? "widget" : "comment";
   if (type === "Metadata" && subtype === "XML") return "figureInfo";
   // InDesign and Distiller mark a placed file with its name, its info and its XMP.
-  if (has("Title") && dict.keys().every(isInfoKey) && isText(await values.get(dict, "Title")))
+  if (has("Title") && dict.keys().every(isInfoKey) && isText(await dicts.get(dict, "Title")))
     return "figureInfo";
   if (isSignature(dict)) return "signature";
   const looksLikePage = has("Parent") && (type ? type === "Page" : has("Contents") || has("MediaBox"));

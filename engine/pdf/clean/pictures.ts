@@ -3,7 +3,7 @@ import { MemorySink } from "../../bytes/sinks";
 import { memorySource } from "../../bytes/sources";
 import type { MetadataReport } from "../../format";
 import { partsOf } from "../../jpeg/clean";
-import { sortEmbedded, stripEmbedded } from "../../jpeg/embedded";
+import { classifyEmbedded, stripEmbedded } from "../../jpeg/embedded";
 import { readPicture } from "../../jpeg/header";
 import type { Source } from "../../ports";
 import { MAX_HELD_BYTES } from "../limits";
@@ -31,7 +31,7 @@ export async function stripPictures(
 ): Promise<StreamContent | null> {
   const stripJpeg = async (jpeg: Source): Promise<Source> => {
     if (report) {
-      await sortEmbedded(jpeg, report, doc.job);
+      await classifyEmbedded(jpeg, report, doc.job);
       return jpeg;
     }
     const bare = joinedSource(partsOf(await stripEmbedded(await readPicture(jpeg, doc.job), keepsProfile)));

@@ -3,8 +3,8 @@ import { PDFDict, PDFHexString, PDFString } from "pdf-lib";
 import { latin1 } from "../../bytes/fields";
 import { unlessRefused } from "../../outcomes";
 import { nameOf, PdfStream, type PdfValue, textOfName } from "../objects";
+import type { DictReader } from "../read/dictReader";
 import { unpack } from "../read/filters";
-import type { Values } from "../read/values";
 
 const LONGEST_SHORT_CHARS = 2048;
 const BLANK = /^(?:\xfe\xff|\xff\xfe|\xef\xbb\xbf)?[\0\s]*$/;
@@ -31,16 +31,16 @@ export function isXmp(value: PdfValue): boolean {
 }
 
 /** Distiller gives a figure's XMP no type. Only its text tells it from a glyph that is called Metadata. */
-export async function isUntypedXml(value: PdfValue, values: Values): Promise<boolean> {
+export async function isUntypedXml(value: PdfValue, dicts: DictReader): Promise<boolean> {
   if (!(value instanceof PdfStream) || value.dict.has(nameOf("Subtype"))) return false;
-  const bytes = await unlessRefused(unpack(values, value));
+  const bytes = await unlessRefused(unpack(dicts, value));
   return bytes !== null && XML_START.test(latin1(bytes, 0, LONGEST_SHORT_CHARS));
 }
 
 /** The shape of a page-piece dictionary (ISO 32000-1, 14.5). */
-export async function hasEditorData(value: PdfValue, values: Values): Promise<boolean> {
+export async function hasEditorData(value: PdfValue, dicts: DictReader): Promise<boolean> {
   for (const object of value instanceof PDFDict ? value.values() : []) {
-    const data = await values.resolve(object);
+    const data = await dicts.resolve(object);
     if (data instanceof PDFDict && ["Private", "LastModified"].some((key) => data.has(nameOf(key))))
       return true;
   }

@@ -3,8 +3,8 @@ import type { PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { filtersOf } from "../read/filters";
 
-const MOST_STREAM_BYTES = 256 * 1024;
-const MOST_REMEMBERED_BYTES = 8 * 1024 * 1024;
+const MAX_STREAM_BYTES = 256 * 1024;
+const MAX_REMEMBERED_BYTES = 8 * 1024 * 1024;
 
 const fruitless = new Set<string>();
 let rememberedBytes = 0;
@@ -21,13 +21,13 @@ export async function searchOnce<Found>(
   const { size } = stream.data;
   const [filter, ...others] = await filtersOf(doc, stream);
   const isPlainlyDeflated = filter?.name === "FlateDecode" && !filter.parms && others.length === 0;
-  if (!isPlainlyDeflated || size > MOST_STREAM_BYTES) return search();
+  if (!isPlainlyDeflated || size > MAX_STREAM_BYTES) return search();
 
   const content = latin1(await stream.data.read(0, size));
   if (fruitless.has(content)) return [];
   const found = await search();
   if (found.length > 0) return found;
-  if (rememberedBytes + size > MOST_REMEMBERED_BYTES) {
+  if (rememberedBytes + size > MAX_REMEMBERED_BYTES) {
     fruitless.clear();
     rememberedBytes = 0;
   }

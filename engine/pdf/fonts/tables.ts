@@ -19,7 +19,7 @@ const RECORD_BYTES = 16;
 const HEAD_BYTES = 1536;
 const SHORTEST_BYTES = 8 * 1024;
 /** What stays must be deflated anew, which is the slow part. */
-const MOST_KEPT = 0.88;
+const MAX_KEPT = 0.88;
 
 interface Table {
   readonly tag: string;
@@ -39,7 +39,7 @@ export async function trimFont(doc: PdfDocument, stream: StreamContent): Promise
   const has = (wanted: string): boolean => tables.some(({ tag }) => tag === wanted);
   // PDFium finds the upright forms for vertical writing in GSUB.
   const kept = tables.filter(({ tag }) => !UNREAD.test(tag) || (tag === "GSUB" && has("vhea")));
-  if (!has("glyf") || bytesOf(kept) > bytesOf(tables) * MOST_KEPT) return null;
+  if (!has("glyf") || bytesOf(kept) > bytesOf(tables) * MAX_KEPT) return null;
 
   const whole = await unlessRefused(unpack(doc, stream));
   if (

@@ -23,7 +23,7 @@ const CHANNELS: Record<string, number | undefined> = {
   CalRGB: 3,
   DeviceCMYK: 4,
 };
-const MOST_PALETTE_STREAM_BYTES = 64 * 1024;
+const MAX_PALETTE_STREAM_BYTES = 64 * 1024;
 
 /** Refuses any space whose samples cannot be averaged, or coded as a picture's are. */
 export async function readColourSpace(doc: PdfDocument, object: PDFObject | undefined): Promise<ColourSpace> {
@@ -61,7 +61,7 @@ async function partsOf(doc: PdfDocument, object: PDFObject | undefined): Promise
 
 async function bytesOf(doc: PdfDocument, object: PDFObject | undefined): Promise<Uint8Array> {
   const value = await doc.resolve(object);
-  if (value instanceof PdfStream) return decode(doc, value, MOST_PALETTE_STREAM_BYTES);
+  if (value instanceof PdfStream) return decode(doc, value, MAX_PALETTE_STREAM_BYTES);
   // pdf-lib misreads spaces among hex digits, and a line that is continued over CR LF.
   if (value instanceof PDFHexString) return PDFHexString.of(value.asString().replace(/\s/g, "")).asBytes();
   if (!(value instanceof PDFString)) throw doubt("no palette");

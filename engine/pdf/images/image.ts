@@ -14,8 +14,8 @@ const POINTS_PER_INCH = 72;
 /** Resampling blurs, so it must take away more than this. It also leaves our own results alone. */
 const LARGEST_USEFUL_SCALE = 0.85;
 /** Thinner than this, an image is a rule or a gradient strip that viewers stretch. */
-const LEAST_SIDE_PX = 16;
-const LEAST_STREAM_BYTES = 2048;
+const MIN_SIDE_PX = 16;
+const MIN_STREAM_BYTES = 2048;
 
 export interface PdfImage extends Size, Placement {
   readonly doc: PdfDocument;
@@ -39,7 +39,7 @@ export async function isImage(doc: PdfDocument, stream: PdfStream): Promise<bool
 
 /** A quick look, which spares reading the content of pages that hold nothing to gain. */
 export async function mayShrink(doc: PdfDocument, stream: PdfStream): Promise<boolean> {
-  if (stream.data.size < LEAST_STREAM_BYTES) return false;
+  if (stream.data.size < MIN_STREAM_BYTES) return false;
   const codec = (await filtersOf(doc, stream)).find(isImageCodec);
   return !codec || codec.name === "DCTDecode";
 }
@@ -89,7 +89,7 @@ export function sizeFor(image: PdfImage, step: Step): Size {
   const { width, height, widthPt, heightPt } = image;
   const scale = Math.max(
     (Math.max(widthPt / width, heightPt / height) * step.pdfImageDpi) / POINTS_PER_INCH,
-    LEAST_SIDE_PX / Math.min(width, height),
+    MIN_SIDE_PX / Math.min(width, height),
   );
   if (image.hasMatte || !(scale <= LARGEST_USEFUL_SCALE)) return { width, height };
   // Producers round their matrices, which must not cost an exact half its exactness.

@@ -15,14 +15,14 @@ export interface Samples extends Size {
 /** Some producers leave a few bytes, or rows, after the last row. */
 const SPARE_BYTES = 64 * 1024;
 /** Unpacking more than this takes too long. It also keeps bombs out. */
-const MOST_BYTES_READ_PER_BYTE_SAVED = 100;
+const MAX_BYTES_READ_PER_BYTE_SAVED = 100;
 
 export function storedRowBytes({ width, bits, space }: PdfImage): number {
   return Math.ceil((width * bits * (!space || space.palette ? 1 : space.channels)) / 8);
 }
 
 export function isWorthUnpacking(image: PdfImage, hopedSavingBytes: number): boolean {
-  return storedRowBytes(image) * image.height < hopedSavingBytes * MOST_BYTES_READ_PER_BYTE_SAVED;
+  return storedRowBytes(image) * image.height < hopedSavingBytes * MAX_BYTES_READ_PER_BYTE_SAVED;
 }
 
 /** Gives each row as it is stored. Refuses an image that has too few, since viewers fill the rest differently. */

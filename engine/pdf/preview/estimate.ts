@@ -7,13 +7,13 @@ import type { PdfDocument } from "../read/document";
 import { countPages, pageAt } from "../read/pages";
 import { type StreamHook, writeCompressed } from "../write";
 
-const MOST_PAGES_SAMPLED = 24;
-const MOST_IMAGES_SAMPLED = 8;
+const MAX_PAGES_SAMPLED = 24;
+const MAX_IMAGES_SAMPLED = 8;
 /** Fewer images are sampled where they are large. */
 const SAMPLE_BYTES = 3_000_000;
 /** Past either of these, the rest of the file is guessed instead of written. */
-const MOST_OBJECTS_WRITTEN = 4000;
-const MOST_BYTES_WRITTEN = 8_000_000;
+const MAX_OBJECTS_WRITTEN = 4000;
+const MAX_BYTES_WRITTEN = 8_000_000;
 /** What rewriting usually leaves of text, fonts and structure. */
 const USUAL_REST_SHARE = 0.85;
 
@@ -27,7 +27,7 @@ interface Parts {
 /** Recodes a sample of the images for real, and takes the others to shrink as much. */
 export async function estimateResult(doc: PdfDocument, step: Step): Promise<number> {
   const pageCount = await countPages(doc);
-  const sampleCount = Math.min(pageCount, MOST_PAGES_SAMPLED);
+  const sampleCount = Math.min(pageCount, MAX_PAGES_SAMPLED);
   const survey = new Survey(doc);
   for (let sample = 0; sample < sampleCount; sample++) {
     const page = await pageAt(doc, Math.floor(((sample + 0.5) * pageCount) / sampleCount));
@@ -57,10 +57,10 @@ async function measureParts(doc: PdfDocument): Promise<Parts> {
       imageBytes += stream.data.size;
       return "omit";
     }
-    giveUpIf((otherBytes += stream.data.size) > MOST_BYTES_WRITTEN);
+    giveUpIf((otherBytes += stream.data.size) > MAX_BYTES_WRITTEN);
     return null;
   };
-  const path = await writeCompressed(doc, hook, () => giveUpIf(++objects > MOST_OBJECTS_WRITTEN));
+  const path = await writeCompressed(doc, hook, () => giveUpIf(++objects > MAX_OBJECTS_WRITTEN));
   const { size } = await doc.job.open(path);
   await doc.job.discard(path);
   return { imageBytes, restBytes: size };
@@ -71,7 +71,7 @@ async function shareLeftOf(doc: PdfDocument, images: Placement[], step: Step): P
   const total = totalBytes(images);
   if (total === 0) return 1;
   images.sort((one, other) => other.stream.data.size - one.stream.data.size);
-  let samplesLeft = Math.min(Math.ceil(SAMPLE_BYTES / images[0].stream.data.size), MOST_IMAGES_SAMPLED);
+  let samplesLeft = Math.min(Math.ceil(SAMPLE_BYTES / images[0].stream.data.size), MAX_IMAGES_SAMPLED);
   let [unsampledBytes, passedBytes, estimate] = [total, 0, 0];
   for (const image of images) {
     const { size } = image.stream.data;

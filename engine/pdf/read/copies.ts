@@ -12,12 +12,12 @@ import { replaceReferences } from "./syntax/references";
 const SHAREABLE =
   /\/Type\s*\/(?:Font|FontDescriptor|Encoding|ExtGState)\b|^\[\s*(?:\/(?:ICCBased|Indexed|Separation|DeviceN|Cal|Lab)|\d[\d\s.[\]]*\]$)|^[\d/(]/;
 const LONGEST_SHAREABLE = 32 * 1024;
-const MOST_DEPTH = 12;
-const MOST_KEY_BYTES = 16 * 1024 * 1024;
+const MAX_DEPTH = 12;
+const MAX_KEY_BYTES = 16 * 1024 * 1024;
 const SAMPLE_BYTES = 24;
 const COMPARE_BYTES = 128 * 1024;
 
-interface Original {
+interface FirstCopy {
   readonly number: number;
   readonly data?: Source;
 }
@@ -26,7 +26,7 @@ interface Original {
 export class Copies {
   private readonly doc: PdfDocument;
   private readonly firsts = new Map<number, number>();
-  private readonly originals = new Map<string, Original>();
+  private readonly firsts = new Map<string, FirstCopy>();
   private keyBytes = 0;
 
   constructor(doc: PdfDocument) {
@@ -41,7 +41,7 @@ export class Copies {
 
   async firstNumberOf(number: number, depth = 0): Promise<number> {
     const known = this.firsts.get(number);
-    if (known || depth > MOST_DEPTH) return known ?? number;
+    if (known || depth > MAX_DEPTH) return known ?? number;
     // Set first, so that a loop of references ends here.
     this.firsts.set(number, number);
     const object = await this.doc.read(number);
@@ -49,9 +49,9 @@ export class Copies {
 
     const data = object.stream?.data;
     const key = await this.keyOf(object, depth);
-    const original = this.originals.get(key);
+    const original = this.firsts.get(key);
     if (!original) {
-      if ((this.keyBytes += key.length) < MOST_KEY_BYTES) this.originals.set(key, { number, data });
+      if ((this.keyBytes += key.length) < MAX_KEY_BYTES) this.firsts.set(key, { number, data });
       return number;
     }
     if (data && original.data && !(await areEqual(data, original.data, this.doc.job))) return number;

@@ -7,22 +7,22 @@ import { Refusal } from "../../outcomes";
 import type { Source } from "../../ports";
 import { dictOf, PdfStream, type PdfValue, type StoredObject, type StreamContent } from "../objects";
 import { Copies } from "./copies";
+import { DictReader } from "./dictReader";
 import { FileReader } from "./fileReader";
 import { ObjectStore } from "./objectStore";
 import { formatValue } from "./syntax/format";
 import { parseValue } from "./syntax/parse";
-import { Values } from "./values";
 import { readXref, type Xref } from "./xref";
 
 const HEAD_BYTES = 8192 + 64;
 /** The version, and the comment of a few bytes above 127 that marks a file as binary (ISO 32000-1, 7.5.2). */
 const HEADER = /%PDF-(\d(?:\.\d)?)\s*(?:%.?[\x80-\xff]{3}.{0,12}[\r\n]\s*)?/;
-const MOST_HOPS = 8;
+const MAX_HOPS = 8;
 /** No object in use has this generation, so a dangling reference in the file never finds an added object. */
 const ADDED_GENERATION = 65535;
 
 /** A PDF that stays in its file. Objects are read and parsed each time that they are asked for. */
-export class PdfDocument extends Values {
+export class PdfDocument extends DictReader {
   readonly trailer: PDFDict;
   readonly copies = new Copies(this);
   readonly store: ObjectStore;
@@ -94,7 +94,7 @@ export class PdfDocument extends Values {
   override async resolve(object: PDFObject | undefined): Promise<PdfValue | undefined> {
     let value = object;
     for (let hops = 0; value instanceof PDFRef; hops++) {
-      const isThere = hops < MOST_HOPS && this.generationOf(value.objectNumber) === value.generationNumber;
+      const isThere = hops < MAX_HOPS && this.generationOf(value.objectNumber) === value.generationNumber;
       const stored = isThere ? await this.read(value.objectNumber) : undefined;
       if (stored?.stream) return new PdfStream(value, stored.stream);
       value = stored && (await parseValue(stored.text, this.job));

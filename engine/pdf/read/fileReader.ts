@@ -11,7 +11,7 @@ import { parseValue } from "./syntax/parse";
 import { matchAt, matchEnd, scanValue, skipBlank, skipSpaces, SPACE } from "./syntax/scan";
 
 const BLOCK_BYTES = 32 * 1024;
-const MOST_BLOCKS = 128;
+const MAX_BLOCKS = 128;
 const FIRST_LOOK_BYTES = 512;
 /** Enough to see the keyword that follows a value. */
 const KEYWORD_BYTES = 32;
@@ -124,7 +124,7 @@ export class FileReader {
 
   private async loadBlock(start: number): Promise<Uint8Array> {
     const block = await this.source.read(start, BLOCK_BYTES);
-    if (this.blocks.size >= MOST_BLOCKS) this.blocks.delete(this.blocks.keys().next().value as number);
+    if (this.blocks.size >= MAX_BLOCKS) this.blocks.delete(this.blocks.keys().next().value as number);
     this.blocks.set(start, block);
     return block;
   }

@@ -9,8 +9,8 @@ import { Refusal } from "../../outcomes";
 import type { Sink, Source } from "../../ports";
 import { FREE_EXPANSION_BYTES, MAX_EXPANSION, MAX_FILTERS, MAX_HELD_BYTES } from "../limits";
 import { CONTEXT, dictOf, nameOf, type StreamContent, textOfName } from "../objects";
+import type { DictReader } from "./dictReader";
 import { withPredictorUndone } from "./predictor";
-import type { Values } from "./values";
 
 /** ISO 32000-1, 7.4.1, with the short names of 8.9.7, which producers also use outside inline images. */
 const FULL_NAMES = new Map([
@@ -38,17 +38,17 @@ export function isImageCodec(filter: Filter): boolean {
 }
 
 /** In the order of decoding. Refuses with "unknownFilter". */
-export async function filtersOf(values: Values, { dict }: StreamContent): Promise<Filter[]> {
-  const written = await values.list(dict, "Filter");
+export async function filtersOf(dicts: DictReader, { dict }: StreamContent): Promise<Filter[]> {
+  const written = await dicts.list(dict, "Filter");
   if (written.length === 0) return [];
   if (written.length > MAX_FILTERS) throw new Refusal("tooComplex", "too many filters");
-  const allParms = await values.list(dict, "DecodeParms");
+  const allParms = await dicts.list(dict, "DecodeParms");
   const filters: Filter[] = [];
   for (const [index, object] of written.entries()) {
-    const given = textOfName(await values.resolve(object)) ?? "";
+    const given = textOfName(await dicts.resolve(object)) ?? "";
     const name = FULL_NAMES.get(given) ?? given;
     if (!KNOWN_FILTERS.has(name)) throw new Refusal("unknownFilter", given);
-    const parms = await values.resolve(allParms[index]);
+    const parms = await dicts.resolve(allParms[index]);
     // In a file that is not encrypted, the only crypt filter is Identity.
     if (name !== "Crypt") filters.push({ name, parms: parms instanceof PDFDict ? parms : undefined });
   }
@@ -61,15 +61,15 @@ export async function filtersOf(values: Values, { dict }: StreamContent): Promis
  */
 export async function decodeInto(
   sink: Sink,
-  values: Values,
+  dicts: DictReader,
   stream: StreamContent,
   maxBytes: number,
 ): Promise<Filter | undefined> {
-  const filters = await filtersOf(values, stream);
+  const filters = await filtersOf(dicts, stream);
   const codec = filters.find(isImageCodec);
   await applyFilters(
     sink,
-    values,
+    dicts,
     stream.data,
     codec ? filters.slice(0, filters.indexOf(codec)) : filters,
     maxBytes,
@@ -77,9 +77,13 @@ export async function decodeInto(
   return codec;
 }
 
-export async function decode(values: Values, stream: StreamContent, maxBytes: number): Promise<Uint8Array> {
+export async function decode(
+  dicts: DictReader,
+  stream: StreamContent,
+  maxBytes: number,
+): Promise<Uint8Array> {
   const sink = new MemorySink();
-  await decodeInto(sink, values, stream, maxBytes);
+  await decodeInto(sink, dicts, stream, maxBytes);
   return sink.bytes();
 }
 
@@ -89,33 +93,25 @@ export async function decode(values: Values, stream: StreamContent, maxBytes: nu
  */
 export async function unpackInto(
   sink: Sink,
-  values: Values,
+  dicts: DictReader,
   stream: StreamContent,
   maxBytes: number,
 ): Promise<void> {
   const read = (offset: number, length: number): Promise<Uint8Array> => {
     const earned = Math.min(length, stream.data.size - offset) * MAX_EXPANSION;
-    values.unpackAllowance = Math.max(
-      earned,
-      Math.min(values.unpackAllowance + earned, FREE_EXPANSION_BYTES),
-    );
+    dicts.unpackAllowance = Math.max(earned, Math.min(dicts.unpackAllowance + earned, FREE_EXPANSION_BYTES));
     return stream.data.read(offset, length);
   };
   const write = async (bytes: Uint8Array): Promise<void> => {
-    if ((values.unpackAllowance -= bytes.length) < 0) throw new Refusal("tooComplex", "a decompression bomb");
+    if ((dicts.unpackAllowance -= bytes.length) < 0) throw new Refusal("tooComplex", "a decompression bomb");
     await sink.write(bytes);
   };
-  await decodeInto(
-    { write },
-    values,
-    { dict: stream.dict, data: { size: stream.data.size, read } },
-    maxBytes,
-  );
+  await decodeInto({ write }, dicts, { dict: stream.dict, data: { size: stream.data.size, read } }, maxBytes);
 }
 
-export async function unpack(values: Values, stream: StreamContent): Promise<Uint8Array> {
+export async function unpack(dicts: DictReader, stream: StreamContent): Promise<Uint8Array> {
   const sink = new MemorySink();
-  await unpackInto(sink, values, stream, MAX_HELD_BYTES);
+  await unpackInto(sink, dicts, stream, MAX_HELD_BYTES);
   return sink.bytes();
 }
 
@@ -141,7 +137,7 @@ export function withFilters(dict: PDFDict, filters: readonly Filter[]): PDFDict 
 /** Takes off the given filters, none of which is an image codec. */
 async function applyFilters(
   sink: Sink,
-  values: Values,
+  dicts: DictReader,
   data: Source,
   [filter, ...later]: readonly Filter[],
   maxBytes: number,
@@ -152,15 +148,15 @@ async function applyFilters(
   }
   if (later.length > 0) {
     const between = new MemorySink();
-    await applyFilters(between, values, data, [filter], MAX_HELD_BYTES);
-    return applyFilters(sink, values, memorySource(between.bytes()), later, maxBytes);
+    await applyFilters(between, dicts, data, [filter], MAX_HELD_BYTES);
+    return applyFilters(sink, dicts, memorySource(between.bytes()), later, maxBytes);
   }
   if (data.size === 0) return;
   const predicts = filter.name === "FlateDecode" || filter.name === "LZWDecode";
-  await withPredictorUndone(sink, values, predicts ? filter.parms : undefined, async (target, overhead) =>
+  await withPredictorUndone(sink, dicts, predicts ? filter.parms : undefined, async (target, overhead) =>
     filter.name === "FlateDecode"
-      ? inflateInto(target, await withLastBlock(data), maxBytes * overhead, values.job)
-      : decodeRareFilter(target, values, data, filter, maxBytes * overhead),
+      ? inflateInto(target, await withLastBlock(data), maxBytes * overhead, dicts.job)
+      : decodeRareFilter(target, dicts, data, filter, maxBytes * overhead),
   );
 }
 
@@ -175,7 +171,7 @@ async function withLastBlock(data: Source): Promise<Source> {
 /** LZW, run-length and the two ASCII filters. pdf-lib's decoders hold both their input and their output. */
 async function decodeRareFilter(
   sink: Sink,
-  values: Values,
+  dicts: DictReader,
   data: Source,
   { name, parms }: Filter,
   maxBytes: number,
@@ -183,7 +179,7 @@ async function decodeRareFilter(
   if (data.size > MAX_HELD_BYTES) throw new Refusal("tooComplex", "a stream is too long");
   const dict = dictOf({
     Filter: name,
-    DecodeParms: { EarlyChange: await values.number(parms, "EarlyChange") },
+    DecodeParms: { EarlyChange: await dicts.number(parms, "EarlyChange") },
   });
   const bytes = await data.read(0, data.size);
   // Some producers write PostScript's opening mark, which pdf-lib would take for the end.
@@ -195,6 +191,6 @@ async function decodeRareFilter(
     total += piece.length;
     if (total > Math.min(maxBytes, MAX_HELD_BYTES)) throw new Refusal("tooComplex", "decodes past its limit");
     await sink.write(piece);
-    await values.job.checkpoint();
+    await dicts.job.checkpoint();
   }
 }

@@ -3,9 +3,9 @@ import { type PDFObject, PDFRef } from "pdf-lib";
 import { Refusal } from "../../outcomes";
 import { MAX_HELD_BYTES, maxDecodedBytes } from "../limits";
 import { numberIn, type StoredObject } from "../objects";
+import type { DictReader } from "./dictReader";
 import { type FileReader, objectStartIn } from "./fileReader";
 import { ObjectStream } from "./objectStreams";
-import type { Values } from "./values";
 import type { XrefEntries } from "./xref/entries";
 
 /** Fetches unparsed objects by number, and keeps account of which parts of the file it has had to read. */
@@ -17,7 +17,7 @@ export class ObjectStore {
   private readonly wasRead: Uint8Array;
   private readonly reader: FileReader;
   private readonly entries: XrefEntries;
-  private readonly values: Values;
+  private readonly dicts: DictReader;
   /** Oldest first. */
   private readonly unpacked = new Map<number, ObjectStream>();
   private heldBytes = 0;
@@ -25,10 +25,10 @@ export class ObjectStore {
   /** Objects that wait for their /Length or their object stream. One met again needs itself. */
   private readonly waiting = new Set<number>();
 
-  constructor(reader: FileReader, entries: XrefEntries, values: Values) {
+  constructor(reader: FileReader, entries: XrefEntries, dicts: DictReader) {
     this.reader = reader;
     this.entries = entries;
-    this.values = values;
+    this.dicts = dicts;
     this.wasRead = new Uint8Array(entries.size);
   }
 
@@ -48,7 +48,7 @@ export class ObjectStore {
     }
     if (this.reader.job.isDue()) await this.reader.job.checkpoint();
     const container = this.unpacked.get(entry.container) ?? (await this.unpack(entry.container));
-    const object = await container.read(number, this.values);
+    const object = await container.read(number, this.dicts);
     if (this.markRead(number, object.hadComments)) this.packedUnread--;
     return object;
   }
@@ -76,7 +76,7 @@ export class ObjectStore {
     if (this.waiting.has(number) || this.waiting.size > 4) return undefined;
     this.waiting.add(number);
     try {
-      return numberIn(await this.values.resolve(length));
+      return numberIn(await this.dicts.resolve(length));
     } finally {
       this.waiting.delete(number);
     }
@@ -87,7 +87,7 @@ export class ObjectStore {
     const stream = this.entries.find(number)?.container === undefined && (await this.read(number))?.stream;
     if (!stream || this.waiting.has(-number)) throw new Refusal("brokenXref", "not an object stream");
     this.waiting.add(-number);
-    const container = await ObjectStream.unpack(this.values, stream).finally(() =>
+    const container = await ObjectStream.unpack(this.dicts, stream).finally(() =>
       this.waiting.delete(-number),
     );
     if (isFirstTime) this.packedUnread += container.offsets.size;

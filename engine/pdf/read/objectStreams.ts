@@ -2,9 +2,9 @@ import { latin1 } from "../../bytes/fields";
 import { Refusal } from "../../outcomes";
 import { MAX_HELD_BYTES } from "../limits";
 import type { StreamContent } from "../objects";
+import type { DictReader } from "./dictReader";
 import { unpackInto } from "./filters";
 import { matchAt, scanValue, type ScannedValue, skipBlank, SPACE, STEPS_PER_LOOK } from "./syntax/scan";
-import type { Values } from "./values";
 
 const NUMBER_AND_OFFSET = new RegExp(`${SPACE}*(\\d+)${SPACE}+(\\d+)`, "y");
 
@@ -19,13 +19,13 @@ export class ObjectStream {
     this.offsets = offsets;
   }
 
-  static async unpack(values: Values, stream: StreamContent): Promise<ObjectStream> {
-    const count = await values.number(stream.dict, "N");
-    const first = await values.number(stream.dict, "First");
+  static async unpack(dicts: DictReader, stream: StreamContent): Promise<ObjectStream> {
+    const count = await dicts.number(stream.dict, "N");
+    const first = await dicts.number(stream.dict, "First");
     if (count === undefined || first === undefined) throw new Refusal("brokenXref", "not an object stream");
     const parts: string[] = [];
     const sink = { write: async (bytes: Uint8Array) => void parts.push(latin1(bytes)) };
-    await unpackInto(sink, values, stream, MAX_HELD_BYTES);
+    await unpackInto(sink, dicts, stream, MAX_HELD_BYTES);
     const text = parts.join("");
 
     const offsets = new Map<number, number>();
@@ -35,15 +35,15 @@ export class ObjectStream {
       if (!pair) throw new Refusal("damaged", "an object stream lists too few objects");
       offsets.set(Number(pair[1]), first + Number(pair[2]));
       at = pair.index + pair[0].length;
-      if (index % STEPS_PER_LOOK === 0) await values.job.checkpoint();
+      if (index % STEPS_PER_LOOK === 0) await dicts.job.checkpoint();
     }
     return new ObjectStream(text, offsets);
   }
 
-  async read(number: number, values: Values): Promise<ScannedValue> {
+  async read(number: number, dicts: DictReader): Promise<ScannedValue> {
     const offset = this.offsets.get(number);
     if (offset === undefined) throw new Refusal("brokenXref", "an object is not in its object stream");
-    const value = await scanValue(this.text, skipBlank(this.text, offset), values.job);
+    const value = await scanValue(this.text, skipBlank(this.text, offset), dicts.job);
     if (!value) throw new Refusal("damaged", "an object has no end");
     return value;
   }

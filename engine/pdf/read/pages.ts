@@ -8,7 +8,7 @@ import type { PdfDocument } from "./document";
 /** ISO 32000-1, 7.7.3.4. */
 const INHERITED = ["Resources", "MediaBox", "CropBox", "Rotate"].map(nameOf);
 /** Up to this many pages are counted one by one; beyond it the tree's own /Count is believed, to answer at once. */
-const MOST_PAGES_COUNTED = 200;
+const MAX_PAGES_COUNTED = 200;
 
 export interface Page {
   readonly ref: PDFRef;
@@ -39,7 +39,7 @@ export async function forEachPage(
 
 export async function countPages(doc: PdfDocument): Promise<number> {
   const stated = (await doc.number((await readRoot(doc)).dict, "Count")) ?? 0;
-  if (Number.isInteger(stated) && stated > MOST_PAGES_COUNTED && stated <= MAX_OBJECT_NUMBER) return stated;
+  if (Number.isInteger(stated) && stated > MAX_PAGES_COUNTED && stated <= MAX_OBJECT_NUMBER) return stated;
   let count = 0;
   await forEachPage(doc, async () => void count++);
   if (count === 0) throw new Refusal("damaged", "no pages");

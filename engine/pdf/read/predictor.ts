@@ -4,7 +4,7 @@ import { rowSink } from "../../bytes/rows";
 import { Refusal } from "../../outcomes";
 import { unfilteringSink } from "../../png/filters";
 import type { Sink } from "../../ports";
-import type { Values } from "./values";
+import type { DictReader } from "./dictReader";
 
 const TIFF_PREDICTOR = 2;
 const FIRST_PNG_PREDICTOR = 10;
@@ -17,15 +17,15 @@ const BATCH_BYTES = 32 * 1024;
  */
 export async function withPredictorUndone(
   sink: Sink,
-  values: Values,
+  dicts: DictReader,
   parms: PDFDict | undefined,
   fill: (predicted: Sink, overhead: number) => Promise<void>,
 ): Promise<void> {
-  const predictor = (parms && (await values.number(parms, "Predictor"))) ?? 1;
+  const predictor = (parms && (await dicts.number(parms, "Predictor"))) ?? 1;
   if (predictor <= 1) return fill(sink, 1);
-  const colours = (await values.number(parms, "Colors")) ?? 1;
-  const bits = (await values.number(parms, "BitsPerComponent")) ?? 8;
-  const columns = (await values.number(parms, "Columns")) ?? 1;
+  const colours = (await dicts.number(parms, "Colors")) ?? 1;
+  const bits = (await dicts.number(parms, "BitsPerComponent")) ?? 8;
+  const columns = (await dicts.number(parms, "Columns")) ?? 1;
   const rowBytes = Math.ceil((colours * bits * columns) / 8);
   const isSound =
     [colours, bits, columns].every((value) => Number.isInteger(value) && value > 0) && bits <= 16;
@@ -33,14 +33,14 @@ export async function withPredictorUndone(
     throw new Refusal("damaged", "a predictor's rows have no shape");
 
   // A cross-reference stream has very many rows of a few bytes.
-  const batches = rowSink(Math.max(rowBytes, BATCH_BYTES), values.job, (batch) => sink.write(batch));
+  const batches = rowSink(Math.max(rowBytes, BATCH_BYTES), dicts.job, (batch) => sink.write(batch));
   if (predictor >= FIRST_PNG_PREDICTOR) {
     const shape = { rowBytes, pixelBytes: Math.ceil((colours * bits) / 8) };
-    await fill(unfilteringSink(shape, values.job, batches.write), 1 + 2 / rowBytes);
+    await fill(unfilteringSink(shape, dicts.job, batches.write), 1 + 2 / rowBytes);
   } else if (predictor === TIFF_PREDICTOR && 16 % bits === 0) {
     const undo = bits === 8 ? addLeftBytes : addLeftSamples;
     await fill(
-      rowSink(rowBytes, values.job, (row) => batches.write(undo(new Uint8Array(row), colours, bits))),
+      rowSink(rowBytes, dicts.job, (row) => batches.write(undo(new Uint8Array(row), colours, bits))),
       1,
     );
   } else throw new Refusal("damaged", "an unknown predictor");

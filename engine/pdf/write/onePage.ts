@@ -23,7 +23,7 @@ const LINKING_KEYS = [
 ];
 /** What a widget may inherit and needs for drawing (ISO 32000-1, 12.7.3). */
 const FIELD_KEYS = ["FT", "Ff", "V", "DA", "Q", "Opt", "MaxLen"];
-const MOST_FIELD_LEVELS = 32;
+const MAX_FIELD_LEVELS = 32;
 
 /** The trailer of a document that holds only what draws one page. */
 export async function onePageTrailer(doc: PdfDocument, index: number): Promise<PDFDict> {
@@ -50,7 +50,7 @@ export async function onePageTrailer(doc: PdfDocument, index: number): Promise<P
 
 async function standingAlone(doc: PdfDocument, annotation: PDFDict): Promise<PDFDict> {
   let field: PDFDict | undefined = annotation;
-  for (let level = 0; level < MOST_FIELD_LEVELS && (field = await doc.dict(field, "Parent")); level++) {
+  for (let level = 0; level < MAX_FIELD_LEVELS && (field = await doc.dict(field, "Parent")); level++) {
     for (const [key, value] of Object.entries(pick(field, FIELD_KEYS))) {
       if (value && !annotation.has(nameOf(key))) annotation.set(nameOf(key), value);
     }

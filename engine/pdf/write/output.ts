@@ -8,11 +8,11 @@ import type { Sink, Source } from "../../ports";
 const TEXT_STEP_BYTES = 32 * 1024;
 /** A viewer unpacks a whole object stream to reach one object, so they stay small. */
 const PACK_BYTES = 128 * 1024;
-const MOST_PACKED = 2000;
+const MAX_PACKED = 2000;
 /** A bare reference may not stand in an object stream (ISO 32000-1, 7.5.7), and validators seek signatures in the file. */
 const STAYS_UNPACKED = /^\d+ 0 R$|\/ByteRange/;
 
-export interface Layout {
+export interface OutputStyle {
   readonly version: string;
   /** Object streams and a cross-reference stream, or else a classic table. */
   readonly isPacked: boolean;
@@ -22,7 +22,7 @@ export interface Layout {
 export class Output {
   private readonly sink: ScratchSink;
   private readonly job: Job;
-  private readonly layout: Layout;
+  private readonly layout: OutputStyle;
   /** By object number: an offset, or the number of an object stream. */
   private readonly places = [0];
   /** By object number: the index in its object stream, or -1. */
@@ -30,7 +30,7 @@ export class Output {
   private pack: { number: number; text: string }[] = [];
   private packBytes = 0;
 
-  constructor(sink: ScratchSink, job: Job, layout: Layout) {
+  constructor(sink: ScratchSink, job: Job, layout: OutputStyle) {
     this.sink = sink;
     this.job = job;
     this.layout = layout;
@@ -51,7 +51,7 @@ export class Output {
   async write(number: number, text: string, data?: Source): Promise<void> {
     if (!data && this.layout.isPacked && !STAYS_UNPACKED.test(text)) {
       this.packBytes += text.length;
-      if (this.pack.push({ number, text }) >= MOST_PACKED || this.packBytes >= PACK_BYTES)
+      if (this.pack.push({ number, text }) >= MAX_PACKED || this.packBytes >= PACK_BYTES)
         await this.writePack();
       return;
     }

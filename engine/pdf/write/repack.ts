@@ -17,7 +17,7 @@ const SHORTEST_DEFLATED_BYTES = 512;
 const LONGEST_HELD_BYTES = 1024 * 1024;
 /** Many producers mark sound deflate as "fastest". Once this much has been redone, it goes on only if it pays. */
 const TRIAL_BYTES = 32 * 1024;
-const LEAST_GAIN = 0.06;
+const MIN_GAIN = 0.06;
 const DYNAMIC_BLOCK = 2;
 
 /** Deflates streams that are stored raw, in ASCII, LZW or run lengths, or weakly deflated. Nothing is lost. */
@@ -98,6 +98,6 @@ export class Repacker {
     const [, flags, blockStart] = await data.read(0, 3);
     const isWeak =
       ((blockStart >> 1) & 3) !== DYNAMIC_BLOCK || (flags >> 6 < 2 && !dict.has(nameOf("Width")));
-    return isWeak && (this.redoneBytes < TRIAL_BYTES || this.savedBytes > this.redoneBytes * LEAST_GAIN);
+    return isWeak && (this.redoneBytes < TRIAL_BYTES || this.savedBytes > this.redoneBytes * MIN_GAIN);
   }
 }

@@ -5,7 +5,7 @@ import type { PdfDocument } from "../read/document";
 import { filtersOf } from "../read/filters";
 import { formatStreamDict, formatValue } from "../read/syntax/format";
 import { keyBefore, type Reference, replaceReferences } from "../read/syntax/references";
-import { type Layout, Output } from "./output";
+import { type OutputStyle, Output } from "./output";
 
 export interface Replacement extends StreamContent {
   /** Runs once the data has been written. */
@@ -32,7 +32,7 @@ interface Reached {
 }
 
 /** Writes what is reachable as one fresh revision, and gives the scratch file's path. */
-export function rewrite(doc: PdfDocument, plan: WalkPlan, layout: Layout): Promise<string> {
+export function rewrite(doc: PdfDocument, plan: WalkPlan, layout: OutputStyle): Promise<string> {
   return doc.job.write("pdf", async (sink) => {
     const output = new Output(sink, doc.job, layout);
     await output.start();

@@ -4,7 +4,7 @@ import { MemorySink } from "@/engine/bytes/sinks";
 import { memorySource } from "@/engine/bytes/sources";
 import { emptyReport } from "@/engine/format";
 import { writeStripped } from "@/engine/jpeg/clean";
-import { sortEmbedded, stripEmbedded } from "@/engine/jpeg/embedded";
+import { classifyEmbedded, stripEmbedded } from "@/engine/jpeg/embedded";
 import { readPicture } from "@/engine/jpeg/header";
 import { MAX_SCANS, MAX_SEGMENTS } from "@/engine/jpeg/limits";
 import { clean, compress, inJob } from "@/tests/support/engine";
@@ -87,7 +87,7 @@ test("a PDF's JPEG is stripped even with junk before it and no end marker", asyn
   );
   const [sink, report] = [new MemorySink(), emptyReport()];
   await inJob(async (job) => {
-    await sortEmbedded(source, report, job);
+    await classifyEmbedded(source, report, job);
     await writeStripped(sink, await stripEmbedded(await readPicture(source, job)));
   });
   expect(report.categories).toContain("location");

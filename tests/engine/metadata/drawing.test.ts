@@ -2,8 +2,8 @@ import sharp from "sharp";
 
 import { emptyReport } from "@/engine/format";
 import { buildExif, readDrawing } from "@/engine/metadata/drawing";
-import { sortExif } from "@/engine/metadata/exif";
-import { gainMapXmp, sortGainMapXmp } from "@/engine/metadata/gainMapXmp";
+import { classifyExif } from "@/engine/metadata/exif";
+import { gainMapXmp, classifyGainMapXmp } from "@/engine/metadata/gainMapXmp";
 import { isSrgb } from "@/engine/metadata/icc";
 import { ascii, exifBlock, richExif, short, xmpPacket } from "@/tests/support/exif";
 import { builtInProfile, exifSegment, photo, withSegments } from "@/tests/support/jpeg";
@@ -27,7 +27,7 @@ test("a rebuilt Exif block keeps its drawing values and has nothing to report", 
   expect(drawing.appleHdr).not.toBeNull();
   expect(readDrawing(block)).toEqual(drawing);
   expect(text(block)).not.toContain("SECRET");
-  expect(categories(sortExif, block)).toEqual([]);
+  expect(categories(classifyExif, block)).toEqual([]);
 });
 
 test("an upright picture, or one with an impossible orientation, needs no Exif", () => {
@@ -38,7 +38,7 @@ test("an upright picture, or one with an impossible orientation, needs no Exif",
 test("a block whose header viewers reject gives no orientation, but is still reported", () => {
   const block = richExif({ orientation: 6 }).fill(43, 3, 4);
   expect(readDrawing(block).orientation).toBe(1);
-  expect(categories(sortExif, block)).toContain("location");
+  expect(categories(classifyExif, block)).toContain("location");
 });
 
 test.each([
@@ -68,8 +68,8 @@ describe("a gain map's XMP", () => {
   });
 
   test("reports what it drops, and nothing once rebuilt", () => {
-    expect(categories(sortGainMapXmp, packet)).toEqual(["author", "device", "xmp"]);
-    expect(categories(sortGainMapXmp, gainMapXmp(packet, 1234))).toEqual([]);
+    expect(categories(classifyGainMapXmp, packet)).toEqual(["author", "device", "xmp"]);
+    expect(categories(classifyGainMapXmp, gainMapXmp(packet, 1234))).toEqual([]);
     expect(gainMapXmp(gainMapXmp(packet))).toEqual(gainMapXmp(packet));
   });
 

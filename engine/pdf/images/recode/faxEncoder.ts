@@ -2,7 +2,7 @@ import { BLACK_RUNS, type Code, END_OF_LINE, HORIZONTAL, PASS, VERTICAL, WHITE_R
 
 const LONGEST_CODED_RUN = 2560;
 /** No mode spends more than this on a pixel. */
-const MOST_BYTES_PER_PIXEL = 2;
+const MAX_BYTES_PER_PIXEL = 2;
 /** The coder looks this far past a row's last change. */
 const END_MARKS = 3;
 
@@ -19,7 +19,7 @@ export class FaxEncoder {
 
   constructor(width: number) {
     this.width = width;
-    this.output = new Uint8Array(width * MOST_BYTES_PER_PIXEL + 16);
+    this.output = new Uint8Array(width * MAX_BYTES_PER_PIXEL + 16);
     this.changes = new Int32Array(width + 8 + END_MARKS);
     this.changesAbove = new Int32Array(this.changes.length).fill(width);
   }

@@ -10,11 +10,11 @@ import { doubt } from "../doubt";
 import { type PdfImage, sizeFor } from "../image";
 import { MAX_RESULT_PIXELS } from "../limits";
 import { type Recoded, type Task, using, writeRecoded } from "./recoded";
-import { boxFor, EFFORT, jpegEntries, recodeAsJpeg } from "./toJpeg";
+import { codecRequestFor, EFFORT, jpegEntries, recodeAsJpeg } from "./toJpeg";
 
 /** A JPEG this close to the step's quality would lose more than it saves. */
 const QUALITY_MARGIN = 0.08;
-const LEAST_REWRITTEN_SHARE = 0.75;
+const MIN_REWRITTEN_SHARE = 0.75;
 
 export async function recodeJpeg(image: PdfImage, task: Task): Promise<Recoded | null> {
   const { doc, stream, filters } = image;
@@ -60,7 +60,7 @@ async function reencode(image: PdfImage, bare: Stripped, task: Task): Promise<Re
   if (size.width * size.height > MAX_RESULT_PIXELS) return null;
   if (image.space?.channels === 4) {
     return writeRecoded(image, false, async (sink) => {
-      const written = await shrinkCmyk(sink, picture, boxFor(size, task.step), job);
+      const written = await shrinkCmyk(sink, picture, codecRequestFor(size, task.step), job);
       if (!written) throw doubt("the inks cannot be parted");
       return jpegEntries(image, written, size);
     });
@@ -73,7 +73,7 @@ async function reencode(image: PdfImage, bare: Stripped, task: Task): Promise<Re
 async function rewrite(image: PdfImage, bare: Stripped): Promise<Recoded | null> {
   if (bare.picture.header.coding !== "sequential" || image.isMask) return null;
   // Deflate around it has already taken more than this would.
-  if (image.bytes < sizeOfStripped(bare) * LEAST_REWRITTEN_SHARE) return null;
+  if (image.bytes < sizeOfStripped(bare) * MIN_REWRITTEN_SHARE) return null;
   return writeRecoded(image, true, async (sink) => {
     await writeOptimised(sink, bare, image.doc.job, { effort: EFFORT });
     return { Filter: "DCTDecode" };

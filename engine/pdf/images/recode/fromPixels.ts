@@ -19,8 +19,8 @@ const WHOLE_BYTES_PER_PIXEL = 0.09;
 /** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
 const PALETTE_SCALE = 0.6;
 /** Between these shares of its plain size, a deflated image is nearly always continuous in tone. */
-const LEAST_PHOTO_SHARE = 0.35;
-const MOST_PHOTO_SHARE = 0.99;
+const MIN_PHOTO_SHARE = 0.35;
+const MAX_PHOTO_SHARE = 0.99;
 const FIRST_ROWS = 48;
 const FIRST_PNG_PREDICTOR = 10;
 
@@ -72,7 +72,7 @@ function weighsAsPhoto(image: PdfImage, { channels, palette }: ColourSpace): boo
   const share = bytes / (storedRowBytes(image) * height);
   const isPlain = !isMask && !palette && bits >= 8 && channels < 4;
   const isDeflated = filters.length === 1 && filters[0].name === "FlateDecode";
-  return isPlain && isDeflated && share > LEAST_PHOTO_SHARE && share < MOST_PHOTO_SHARE;
+  return isPlain && isDeflated && share > MIN_PHOTO_SHARE && share < MAX_PHOTO_SHARE;
 }
 
 /** Very dense print can weigh as much as a photo. */

@@ -2,7 +2,7 @@ import { rowSink } from "../../../bytes/rows";
 import { concat } from "../../../bytes/sinks";
 import { copyInto } from "../../../bytes/sources";
 import type { Job } from "../../../job";
-import { type Group, joinThroughCodec } from "../../../jpeg/cmyk";
+import { type InkGroup, joinThroughCodec } from "../../../jpeg/cmyk";
 import { encodePlanes } from "../../../jpeg/coefficients/write";
 import { applicationBytes, END_BYTES, START_BYTES } from "../../../jpeg/markers";
 import { writeStoredPng } from "../../../png/write";
@@ -11,7 +11,7 @@ import { doubt } from "../doubt";
 import type { PdfImage } from "../image";
 import type { Samples } from "../samples";
 import { type Recoded, writeRecoded } from "./recoded";
-import { boxFor, EFFORT, jpegEntries, pngFor } from "./toJpeg";
+import { codecRequestFor, EFFORT, jpegEntries, pngFor } from "./toJpeg";
 
 const INKS = 4;
 /** Version 100, no flags, and the transform that means YCCK (Adobe technical note 5116, section 18). */
@@ -27,7 +27,7 @@ export async function recodeInks(image: PdfImage, samples: Samples, step: Step):
     await writeGroup(samples, 3, takeColours, job),
     await writeGroup(samples, 1, takeBlack, job),
   ];
-  const planes = await joinThroughCodec(groups, boxFor(samples, step), job);
+  const planes = await joinThroughCodec(groups, codecRequestFor(samples, step), job);
   if (!planes) throw doubt("the inks cannot be joined");
   return writeRecoded(image, false, async (sink) => {
     const coding = await encodePlanes(planes, EFFORT, job);
@@ -41,7 +41,7 @@ async function writeGroup(
   channelCount: number,
   take: (inks: Uint8Array, taken: Uint8Array) => Uint8Array,
   job: Job,
-): Promise<Group> {
+): Promise<InkGroup> {
   const taken = new Uint8Array(samples.width * channelCount);
   const path = await writeStoredPng(pngFor(samples, channelCount), job, (rows) => {
     const inkRows = rowSink(samples.width * INKS, job, (inks) => rows.write(take(inks, taken)));

@@ -26,11 +26,11 @@ export interface Task {
 export type Entries = Parameters<typeof dictOf>[0];
 
 /** Losing detail has to save at least a fifth. */
-const MOST_LOSSY_SHARE = 0.8;
+const MAX_LOSSY_SHARE = 0.8;
 const CODING_KEYS = ["Filter", "DecodeParms", "DL"].map(nameOf);
 
 export function mostBytes(image: PdfImage, isLossless: boolean): number {
-  return image.bytes * (isLossless ? 1 : MOST_LOSSY_SHARE);
+  return image.bytes * (isLossless ? 1 : MAX_LOSSY_SHARE);
 }
 
 /** For an image that is now 8-bit samples of its base colour space. A palette's /Decode no longer applies. */

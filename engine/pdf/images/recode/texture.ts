@@ -2,9 +2,9 @@
 const ROW_STEP = 5;
 const BYTE_STEP = 7;
 /** Of 255, between neighbours. */
-const LEAST_EDGE = 32;
-const LEAST_FLAT_SHARE = 0.35;
-const LEAST_EDGE_SHARE = 0.2;
+const MIN_EDGE = 32;
+const MIN_FLAT_SHARE = 0.35;
+const MIN_EDGE_SHARE = 0.2;
 
 /** Tells line art from photos, by how each pixel differs from the one before it. */
 export class Texture {
@@ -20,11 +20,11 @@ export class Texture {
 
   /** Largely flat, and what is not is often a hard edge: just what JPEG smears. */
   get isLineArt(): boolean {
-    return !this.isSmooth && 1 - this.changes / this.samples >= LEAST_FLAT_SHARE;
+    return !this.isSmooth && 1 - this.changes / this.samples >= MIN_FLAT_SHARE;
   }
 
   get isSmooth(): boolean {
-    return this.edges < this.changes * LEAST_EDGE_SHARE;
+    return this.edges < this.changes * MIN_EDGE_SHARE;
   }
 
   addRow(row: Uint8Array): void {
@@ -34,7 +34,7 @@ export class Texture {
       const change = row[at] - row[at - channels];
       if (change === 0) continue;
       this.changes++;
-      if (change >= LEAST_EDGE || change <= -LEAST_EDGE) this.edges++;
+      if (change >= MIN_EDGE || change <= -MIN_EDGE) this.edges++;
     }
     this.samples += row.length / BYTE_STEP;
   }

@@ -18,7 +18,7 @@ const PNG_PREDICTOR = 15;
 /** Resampling makes thousands of in-between colours along edges. They may move by about this much, of 255. */
 const EDGE_TOLERANCE = 3;
 /** A palette is chosen with the whole picture in memory, at four bytes a pixel. */
-const MOST_PALETTE_PIXELS = 12_000_000;
+const MAX_PALETTE_PIXELS = 12_000_000;
 
 /** Every sample as it is, behind PNG's row filters. */
 export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recoded | null> {
@@ -35,7 +35,7 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   const { job } = image.doc;
   const { width, height, channels } = samples;
   const isShrunk = !isExact(image, samples);
-  if (channels === 4 || image.hasDecode || width * height > MOST_PALETTE_PIXELS) {
+  if (channels === 4 || image.hasDecode || width * height > MAX_PALETTE_PIXELS) {
     return isShrunk ? recodeAsFlate(image, samples) : null;
   }
   if (!isShrunk && (channels === 1 || image.space?.palette)) return null;

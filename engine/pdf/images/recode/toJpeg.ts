@@ -1,7 +1,7 @@
 import { memorySource } from "../../../bytes/sources";
 import { sizeOfStripped, writeStripped } from "../../../jpeg/clean";
 import type { Effort } from "../../../jpeg/coefficients/write";
-import { type Box, type CodecJpeg, runCodec } from "../../../jpeg/convert";
+import { type CodecRequest, type CodecJpeg, runCodec } from "../../../jpeg/convert";
 import { stripEmbedded } from "../../../jpeg/embedded";
 import { optimise } from "../../../jpeg/rewrite";
 import { isSrgb } from "../../../metadata/icc";
@@ -28,7 +28,7 @@ const SIZE_TOLERANCE_PX = 1.5;
 /** A scan has many pages, so half the time is worth the 3% that the best coding would save. */
 export const EFFORT: Effort = "quick";
 
-export function boxFor({ width, height }: Size, step: Step): Box {
+export function codecRequestFor({ width, height }: Size, step: Step): CodecRequest {
   return { maxWidth: width, maxHeight: height, quality: step.jpegQuality };
 }
 
@@ -44,7 +44,9 @@ export async function recodeAsJpeg(
   task: Task,
 ): Promise<Recoded | null> {
   const { job } = image.doc;
-  const picture = await using(job, input, () => runCodec({ ...boxFor(size, task.step), input }, job));
+  const picture = await using(job, input, () =>
+    runCodec({ ...codecRequestFor(size, task.step), input }, job),
+  );
   task.onCodecFree?.();
   return using(job, picture.path, () =>
     writeRecoded(image, false, async (sink) => {

@@ -3,8 +3,8 @@ import type { Job } from "../../../job";
 import { Refusal } from "../../../outcomes";
 import { MAX_HELD_BYTES, maxDecodedBytes } from "../../limits";
 import type { StreamContent } from "../../objects";
+import { DictReader } from "../dictReader";
 import { decode } from "../filters";
-import { Values } from "../values";
 import type { Subsection, XrefEntry } from "./entries";
 
 const IN_FILE = 1;
@@ -12,11 +12,11 @@ const IN_OBJECT_STREAM = 2;
 
 /** Reads a cross-reference stream (ISO 32000-1, 7.5.8), all of whose dictionary's values are direct. */
 export async function readXrefStream(stream: StreamContent, job: Job): Promise<Subsection[]> {
-  const values = new Values(job);
-  const widths = (await values.numbers(stream.dict, "W")) ?? [];
-  const ranges = (await values.numbers(stream.dict, "Index")) ?? [
+  const dicts = new DictReader(job);
+  const widths = (await dicts.numbers(stream.dict, "W")) ?? [];
+  const ranges = (await dicts.numbers(stream.dict, "Index")) ?? [
     0,
-    (await values.number(stream.dict, "Size")) ?? -1,
+    (await dicts.number(stream.dict, "Size")) ?? -1,
   ];
   const [typeBytes, placeBytes, generationBytes] = widths;
   const isCount = (value: number): boolean => Number.isInteger(value) && value >= 0;
@@ -26,7 +26,7 @@ export async function readXrefStream(stream: StreamContent, job: Job): Promise<S
   if (widths.some((width) => width > 8)) throw new Refusal("brokenXref", "an entry's field is too wide");
 
   const maxBytes = Math.min(MAX_HELD_BYTES, maxDecodedBytes(stream.data.size));
-  const bytes = await decode(values, stream, maxBytes);
+  const bytes = await decode(dicts, stream, maxBytes);
   const entryBytes = typeBytes + placeBytes + generationBytes;
   const entryAt = (at: number): XrefEntry | null => {
     const type = typeBytes ? readUint(bytes, at, typeBytes) : IN_FILE;

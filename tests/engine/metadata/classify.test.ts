@@ -2,9 +2,9 @@ import * as fc from "fast-check";
 
 import { memorySource } from "@/engine/bytes/sources";
 import { emptyReport } from "@/engine/format";
-import { sortExif } from "@/engine/metadata/exif";
-import { sortPhotoshop } from "@/engine/metadata/iptc";
-import { sortXmp } from "@/engine/metadata/xmp";
+import { classifyExif } from "@/engine/metadata/exif";
+import { classifyPhotoshop } from "@/engine/metadata/iptc";
+import { classifyXmp } from "@/engine/metadata/xmp";
 import { inJob } from "@/tests/support/engine";
 import {
   ascii,
@@ -29,7 +29,7 @@ function sorted(sort, block) {
 const sortedXmp = (packet) =>
   inJob(async (job) => {
     const report = emptyReport();
-    await sortXmp(memorySource(packet), report, job);
+    await classifyXmp(memorySource(packet), report, job);
     return [...report.categories].sort();
   });
 
@@ -38,8 +38,8 @@ describe("Exif", () => {
     "a camera's block is sorted whatever its byte order (little-endian: %s)",
     (littleEndian) => {
       const categories = ["author", "dates", "device", "location", "software", "thumbnail"];
-      expect(sorted(sortExif, richExif({ littleEndian }))).toEqual(categories);
-      expect(sorted(sortExif, withExifPrefix(richExif({ littleEndian })))).toEqual(categories);
+      expect(sorted(classifyExif, richExif({ littleEndian }))).toEqual(categories);
+      expect(sorted(classifyExif, withExifPrefix(richExif({ littleEndian })))).toEqual(categories);
     },
   );
 
@@ -72,12 +72,12 @@ describe("Exif", () => {
       ["author", "device"],
     ],
   ])("%s", (_, parts, categories) => {
-    expect(sorted(sortExif, exifBlock(parts))).toEqual(categories);
+    expect(sorted(classifyExif, exifBlock(parts))).toEqual(categories);
   });
 
   test("bytes that no entry points to are reported", () => {
     const block = Buffer.concat([exifBlock({ main: [short(0x0112, 6)] }), Buffer.from("an old value")]);
-    expect(sorted(sortExif, block)).toEqual(["xmp"]);
+    expect(sorted(classifyExif, block)).toEqual(["xmp"]);
   });
 });
 
@@ -107,7 +107,7 @@ describe("XMP", () => {
 test("Photoshop resources are sorted with the IPTC inside them", () => {
   const iptc = iptcBlock({ 55: "20240102", 80: "Ann", 90: " " });
   const block = photoshopBlock({ 0x03ed: Buffer.alloc(3), 0x0404: iptc, 0x040c: Buffer.alloc(9) });
-  expect(sorted(sortPhotoshop, block)).toEqual(["author", "dates", "thumbnail", "xmp"]);
+  expect(sorted(classifyPhotoshop, block)).toEqual(["author", "dates", "thumbnail", "xmp"]);
 });
 
 test("a damaged block never throws", () => {
@@ -116,7 +116,7 @@ test("a damaged block never throws", () => {
   const property = fc.property(fc.constantFrom(...blocks), edits, fc.nat(), (block, changes, cut) => {
     const bytes = Buffer.from(block);
     for (const [at, value] of changes) bytes[at % bytes.length] = value;
-    for (const sort of [sortExif, sortPhotoshop]) {
+    for (const sort of [classifyExif, classifyPhotoshop]) {
       expect(() => sort(bytes.subarray(0, 1 + (cut % (2 * bytes.length))), emptyReport())).not.toThrow();
     }
   });

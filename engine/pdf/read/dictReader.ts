@@ -7,7 +7,7 @@ import { itemsOf, nameOf, numberIn, PdfStream, type PdfValue, textOfName } from 
 type Owner = PDFDict | undefined;
 
 /** Typed look-ups in dictionaries. Each gives undefined for what is absent, null or of another type. */
-export class Values {
+export class DictReader {
   readonly job: Job;
   /** How many more bytes `unpackInto` may give before it must have read more. */
   unpackAllowance = FREE_EXPANSION_BYTES;
