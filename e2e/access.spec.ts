@@ -1,7 +1,7 @@
 import axe from "axe-core";
 
-import de from "../locales/de.json";
-import en from "../locales/en.json";
+import de from "../locales/de";
+import en from "../locales/en";
 import { gpsPhotoFile, plainPictureFile, scanFile, signedFile } from "../tests/support/everydayFiles";
 import { expect, PHONE, sized, TABLET, test } from "./support/app";
 

@@ -6,12 +6,12 @@ import { fr as frenchDates } from "date-fns/locale/fr";
 import { it as italianDates } from "date-fns/locale/it";
 import { ptBR as portugueseDates } from "date-fns/locale/pt-BR";
 
-import de from "./de.json";
-import en from "./en.json";
-import es from "./es.json";
-import fr from "./fr.json";
-import it from "./it.json";
-import pt from "./pt-BR.json";
+import de from "./de";
+import en from "./en";
+import es from "./es";
+import fr from "./fr";
+import it from "./it";
+import pt from "./pt-BR";
 
 interface LanguagePack {
   /** In the language itself, so that it can be found from any other. */
