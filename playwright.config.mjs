@@ -2,7 +2,7 @@ import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./tools/chromium.mjs";
 
-const PORT = 8137;
+const PORT = Number(process.env.E2E_PORT ?? 8137);
 const executablePath = findChromium();
 
 export default defineConfig({

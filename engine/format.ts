@@ -1,6 +1,6 @@
 import type { Job, OpenFile } from "./job";
 import type { CompressNote, SafetyNote } from "./outcomes";
-import type { QualityProfile, StepId } from "./profiles";
+import type { QualityProfile, StepUsed } from "./profiles";
 
 export const CATEGORIES = ["location", "device", "dates", "author", "software", "xmp", "thumbnail"] as const;
 /** "xmp" is XMP/Embedded: it also takes whatever removable data fits no other category. */
@@ -29,7 +29,7 @@ export interface Compressed {
   /** A closed scratch file, or null to keep the original bytes. The runner drops one that is not smaller. */
   readonly path: string | null;
   readonly notes?: readonly CompressNote[];
-  readonly step?: StepId;
+  readonly step?: StepUsed;
 }
 
 /** Every call throws `Refusal` for a file that it cannot handle. */

@@ -1,6 +1,7 @@
 import { BufferedSink } from "./bytes/sinks";
 import { windowed } from "./bytes/sources";
 import { CancelFlag } from "./cancelFlag";
+import { inTurn } from "./codecQueue";
 import { endsFile, Refusal } from "./outcomes";
 import type { Closable, Conversion, Host, Sink, Source } from "./ports";
 import { SCRATCH_FOLDER } from "./sandbox";
@@ -94,12 +95,18 @@ export class Job {
     return path;
   }
 
-  /** Runs the codec into a new scratch file. Cancel abandons the call, and its late file is deleted. */
+  /**
+   * Runs the codec into a new scratch file, after every call that was asked for earlier, by any job. Cancel abandons
+   * the call, and its late file is deleted.
+   */
   async convert(conversion: Conversion): Promise<string> {
     this.cancel.check();
     this.onProgress?.(this.progress);
     const path = this.newScratchPath(conversion.format);
-    const call = this.host.codec.convert(conversion, path).finally(() => this.converting.delete(path));
+    const call = inTurn(this.host.codec, async () => {
+      this.cancel.check();
+      await this.host.codec.convert(conversion, path);
+    }).finally(() => this.converting.delete(path));
     this.converting.set(path, call);
     try {
       await this.cancel.race(call);

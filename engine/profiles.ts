@@ -21,6 +21,15 @@ export const PROFILES: Record<ProfileId, QualityProfile> = {
   small: { id: "small", jpegQuality: 0.5, maxImageLongSide: 1600, pdfImageDpi: 100 },
 };
 
+/** How a PDF's images were recoded, as Results tells it. */
+export interface StepUsed {
+  readonly dpi: number;
+  /** Of the sharp print layer, where any page was layered. */
+  readonly printDpi: number | null;
+  /** A target made it go lower than the chosen profile. */
+  readonly isBelowProfile: boolean;
+}
+
 export const STEPS: Record<StepId, Step> = {
   ...PROFILES,
   floor: { id: "floor", jpegQuality: 0.4, pdfImageDpi: 72 },

@@ -1,6 +1,6 @@
 import type { Category } from "../format";
 import type { Note, Reason } from "../outcomes";
-import type { ProfileId, StepId } from "../profiles";
+import type { ProfileId, StepUsed } from "../profiles";
 import type { FileKind } from "./kinds";
 
 export type Mode = "compress" | "clean";
@@ -58,8 +58,8 @@ export interface FileItem {
   readonly outUri: string | null;
   readonly outBytes: number | null;
   readonly savedToPhotos: boolean;
-  /** The ladder step that made a PDF's result. */
-  readonly step: StepId | null;
+  /** The step that made a PDF's result. */
+  readonly step: StepUsed | null;
   readonly notes: readonly Note[];
   /** Empty in Compress. */
   readonly findings: readonly MetadataFinding[];

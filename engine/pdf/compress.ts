@@ -44,7 +44,8 @@ export async function compress(file: OpenFile, settings: CompressSettings, job: 
     await job.discard((isBetter ? best : next).path);
     if (isBetter) best = next;
   }
-  return { path: best.path, step: best.step.id, notes: best.notes };
+  const step = { dpi: best.step.pdfImageDpi, printDpi: null, isBelowProfile: best.step !== steps[0] };
+  return { path: best.path, step, notes: best.notes };
 }
 
 /** None where the pages are too tangled to follow: one missed use could be an image's largest. */

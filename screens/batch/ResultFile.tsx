@@ -9,7 +9,6 @@ import { FileCard } from "@/components/files/FileCard";
 import { FileNotes } from "@/components/files/FileNotes";
 import { OpenFileButton } from "@/components/files/OpenFileButton";
 import { type Batch, type FileItem, type FinishedItem, hasResult } from "@/engine/batch/model";
-import { STEPS } from "@/engine/profiles";
 import { nameInPath } from "@/engine/sandbox";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { previewResult } from "@/services/batch/openPreview";
@@ -75,7 +74,8 @@ function TargetNotes({ batch, item }: { readonly batch: Batch; readonly item: Fi
   const { status, outBytes, notes } = item;
   // Where no picture was changed, the step made no difference.
   const step = notes.includes("pdfNoImages") || notes.includes("pdfImagesSmall") ? null : item.step;
-  const madeWith = step && t("results.step", { step: t(`profiles.${step}`), dpi: STEPS[step].pdfImageDpi });
+  const madeWith =
+    step && t("results.step", { step: t(`profiles.${batch.profile ?? "balanced"}`), dpi: step.dpi });
   return (
     <>
       {status === "targetMissed" && batch.targetBytes !== null && (
@@ -88,7 +88,7 @@ function TargetNotes({ batch, item }: { readonly batch: Batch; readonly item: Fi
         />
       )}
       {madeWith &&
-        (step === batch.profile ? (
+        (!step.isBelowProfile ? (
           <Notice text={madeWith} />
         ) : (
           <Notice tone="warning" text={`${madeWith}. ${t("results.belowProfile")}`} />

@@ -1,8 +1,9 @@
 import { PDFRef } from "pdf-lib";
 
+import type { CompressSettings } from "../../format";
 import type { Job, OpenFile } from "../../job";
 import { unlessRefused } from "../../outcomes";
-import type { Step } from "../../profiles";
+import type { Step, StepUsed } from "../../profiles";
 import { Survey } from "../images/placement/survey";
 import { recodeImages, replacementOf } from "../images/replace";
 import { PdfDocument } from "../read/document";
@@ -30,6 +31,24 @@ export async function extractPage(
   return writePage(doc, pageNumber - 1, async ({ ref }) =>
     unused.has(ref) ? "omit" : replacementOf(doc, recoded?.get(ref)),
   );
+}
+
+/** What Start is expected to make of a file. */
+export interface Forecast {
+  /** To be given to `extractPage`. */
+  readonly step: Step;
+  readonly used: StepUsed;
+  /** Never above the original's. */
+  readonly bytes: number;
+  /** Null without a target. */
+  readonly fitsTarget: boolean | null;
+}
+
+export async function forecast(file: OpenFile, settings: CompressSettings, job: Job): Promise<Forecast> {
+  const { profile, targetBytes } = settings;
+  const bytes = await estimateSize(file, profile, job);
+  const used = { dpi: profile.pdfImageDpi, printDpi: null, isBelowProfile: false };
+  return { step: profile, used, bytes, fitsTarget: targetBytes === null ? null : bytes <= targetBytes };
 }
 
 /** In bytes, and never above the original's. */

@@ -26,7 +26,7 @@ interface FirstCopy {
 export class Copies {
   private readonly doc: PdfDocument;
   private readonly firsts = new Map<number, number>();
-  private readonly firsts = new Map<string, FirstCopy>();
+  private readonly firstsByKey = new Map<string, FirstCopy>();
   private keyBytes = 0;
 
   constructor(doc: PdfDocument) {
@@ -49,9 +49,9 @@ export class Copies {
 
     const data = object.stream?.data;
     const key = await this.keyOf(object, depth);
-    const original = this.firsts.get(key);
+    const original = this.firstsByKey.get(key);
     if (!original) {
-      if ((this.keyBytes += key.length) < MAX_KEY_BYTES) this.firsts.set(key, { number, data });
+      if ((this.keyBytes += key.length) < MAX_KEY_BYTES) this.firstsByKey.set(key, { number, data });
       return number;
     }
     if (data && original.data && !(await areEqual(data, original.data, this.doc.job))) return number;
