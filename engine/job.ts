@@ -3,7 +3,7 @@ import { windowed } from "./bytes/sources";
 import { CancelFlag } from "./cancelFlag";
 import { inTurn } from "./codecQueue";
 import { endsFile, Refusal } from "./outcomes";
-import type { Closable, Conversion, Host, Sink, Source } from "./ports";
+import type { Closable, Conversion, Host, Sink, Source, Zlib, ZlibStream } from "./ports";
 import { SCRATCH_FOLDER } from "./sandbox";
 
 /** About one frame: long enough that pausing costs little, short enough that touches feel immediate. */
@@ -37,6 +37,7 @@ export class Job {
   private readonly cancel: CancelFlag;
   private readonly onProgress: JobOptions["onProgress"];
   private readonly handles = new Map<Closable, string>();
+  private readonly streams = new Set<ZlibStream>();
   private readonly scratch = new Set<string>();
   private readonly converting = new Map<string, Promise<void>>();
   /** Long past, so that the first checkpoint pauses: a run of quick jobs would otherwise never do so. */
@@ -116,6 +117,24 @@ export class Job {
     return path;
   }
 
+  /** Lends a zlib stream to `work`, and frees it when that or the job ends. */
+  async withZlib<Stream extends ZlibStream>(
+    open: (zlib: Zlib) => Stream,
+    work: (stream: Stream) => Promise<void>,
+  ): Promise<void> {
+    const stream = open(this.host.zlib);
+    this.streams.add(stream);
+    try {
+      await work(stream);
+    } finally {
+      if (this.streams.delete(stream)) stream.release();
+    }
+  }
+
+  crc32(bytes: Uint8Array): number {
+    return this.host.zlib.crc32(bytes);
+  }
+
   /** Frees a scratch file, and any handle on it, before the job ends. */
   async discard(path: string): Promise<void> {
     await this.closeHandles(path);
@@ -135,6 +154,8 @@ export class Job {
   async end(): Promise<void> {
     const remove = (path: string): Promise<void> => this.host.files.remove(path).catch(ignore);
     for (const [path, call] of this.converting) void call.catch(ignore).then(() => remove(path));
+    for (const stream of this.streams) stream.release();
+    this.streams.clear();
     for (const handle of this.handles.keys()) await handle.close().catch(ignore);
     for (const path of this.scratch) {
       await remove(path);

@@ -2,6 +2,7 @@
 export interface Host {
   readonly files: Files;
   readonly codec: Codec;
+  readonly zlib: Zlib;
   /** Lets touches, keys and drawing through. */
   pause(): Promise<void>;
 }
@@ -68,4 +69,28 @@ export interface Codec {
   readonly writesHeic: boolean;
   /** Makes missing folders. A full disk is `Refusal("noSpace")`. */
   convert(conversion: Conversion, output: string): Promise<void>;
+}
+
+/** Calls are synchronous, so the caller keeps each one short by the size of what it passes. */
+export interface ZlibStream {
+  /**
+   * Gives up to `maxBytes` of output, and `input` may be reused afterwards. While it gives that many, call again with
+   * no input: only a shorter answer means that all input has been taken. `isLast` tells a deflater to finish.
+   */
+  push(input: Uint8Array, isLast: boolean, maxBytes: number): Uint8Array;
+  release(): void;
+}
+
+export interface Inflater extends ZlibStream {
+  /** Whether the last block is over. Ask after a short answer. */
+  hasEnded(): boolean;
+}
+
+/** The platform's zlib. The same input may deflate to other bytes on another platform. */
+export interface Zlib {
+  /** Takes bare deflate blocks (RFC 1951). Bad data throws, and that call's output is lost. */
+  inflater(): Inflater;
+  /** Gives a zlib stream with its header and checksum (RFC 1950). Levels run from 0 to 9. */
+  deflater(level: number): ZlibStream;
+  crc32(bytes: Uint8Array): number;
 }

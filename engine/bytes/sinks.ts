@@ -1,17 +1,22 @@
-import type { Job } from "../job";
 import type { Sink } from "../ports";
 
 const BUFFER_BYTES = 256 * 1024;
+
+/** The part of a job that slices time. */
+interface Slicer {
+  isDue(): boolean;
+  checkpoint(): Promise<void>;
+}
 
 /** Gathers small writes, since each real write is a native call on a phone. */
 export class BufferedSink implements Sink {
   size = 0;
   private readonly target: Sink;
-  private readonly job: Job;
+  private readonly job: Slicer;
   private readonly buffer = new Uint8Array(BUFFER_BYTES);
   private used = 0;
 
-  constructor(target: Sink, job: Job) {
+  constructor(target: Sink, job: Slicer) {
     this.target = target;
     this.job = job;
   }

@@ -2,6 +2,7 @@ import type { AppHost } from "./types";
 import { codec } from "./web/codec";
 import { files } from "./web/files";
 import { loadLibraries } from "./web/libraries";
+import { zlib } from "./web/zlib";
 
 const channel = new MessageChannel();
 const paused: (() => void)[] = [];
@@ -21,6 +22,7 @@ loadLibraries().catch(() => undefined);
 export const host: AppHost = {
   files,
   codec,
+  zlib,
   pause,
   // The browser's adapters make no copy outside the sandbox.
   sweepStrayCopies: async () => undefined,

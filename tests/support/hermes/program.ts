@@ -3,6 +3,7 @@ import { CancelFlag } from "@/engine/cancelFlag";
 import { withJob } from "@/engine/job";
 import { estimateSize, extractPage } from "@/engine/pdf/preview";
 import { PROFILES } from "@/engine/profiles";
+import { zlib } from "@/services/platform/web/zlib";
 import { runFiles } from "@/tools/node/runFiles";
 
 import { memoryFiles, memoryOriginal } from "../memoryDisk";
@@ -17,6 +18,7 @@ function memoryHost(disk, convert) {
       },
     },
     files: memoryFiles(disk),
+    zlib,
   };
 }
 
