@@ -54,7 +54,19 @@ export interface Device {
 }
 
 export type NamedKey =
-  "Escape" | "Enter" | "Tab" | "Space" | "Delete" | "ArrowUp" | "ArrowDown" | "ArrowLeft" | "ArrowRight";
+  | "Escape"
+  | "Enter"
+  | "Tab"
+  | "Space"
+  | "Delete"
+  | "ArrowUp"
+  | "ArrowDown"
+  | "ArrowLeft"
+  | "ArrowRight"
+  | "PageUp"
+  | "PageDown"
+  | "Home"
+  | "End";
 
 /** One row of the table that the native listeners look keys up in. */
 export interface KeyBinding {
