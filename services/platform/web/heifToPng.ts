@@ -11,15 +11,18 @@ import { writeStoredPng } from "@/engine/png/write";
 
 import { decodeHeif } from "./libheif";
 import { convertToSrgb } from "./primaries";
+import { zlib } from "./zlib";
 
 const PROFILE_SPACE_AT = 16;
 
 /** On a thread of its own there is nothing to pause for, and the one file is written to memory. */
 function jobWritingTo(sink: MemorySink): Job {
-  const job: Pick<Job, "isDue" | "checkpoint" | "write"> = {
+  const job: Pick<Job, "isDue" | "checkpoint" | "write" | "withZlib" | "crc32"> = {
     isDue: () => false,
     checkpoint: async () => undefined,
     write: (extension, fill) => fill(sink).then(() => extension),
+    withZlib: (open, work) => work(open(zlib)),
+    crc32: zlib.crc32,
   };
   return job as Job;
 }

@@ -13,6 +13,7 @@ import { approveLate, hardwareKeyboard, keepAwake, phoneSupport, press, tipStore
 import { mediaLibrary, nativeShare, sharing } from "./outgoing";
 import { imageManipulator } from "./pictures";
 import { events, resetState, state, subscribe } from "./state";
+import { zlibStreams } from "./zlib";
 
 const STAND_INS = {
   [join(dirname(require.resolve("expo-file-system")), "ExpoFileSystem")]: nativeFileSystem,
@@ -27,6 +28,7 @@ const STAND_INS = {
   "@/modules/hardware-keyboard": hardwareKeyboard,
   "@/modules/phone-support": phoneSupport,
   "@/modules/tip-store": tipStore,
+  "@/modules/zlib-streams": zlibStreams,
 };
 for (const [name, standIn] of Object.entries(STAND_INS)) jest.doMock(name, () => standIn);
 afterAll(removeDisk);
