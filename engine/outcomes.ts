@@ -34,7 +34,7 @@ export type CompressNote =
   | "heicToJpeg"
   | "pdfNoImages"
   | "pdfImagesSmall"
-  | "keepsLocation";
+  | "metadataOnly";
 
 /** What a file holds that cleaning affects, or leaves on purpose. */
 export type SafetyNote =
@@ -45,9 +45,14 @@ export type SafetyNote =
   | "profileStays"
   | "orientationStays"
   | "gainMapStays"
+  | "croppedPartsStay"
+  | "locationHidden"
   | "locationMayBeHidden";
 
-export type Note = CompressNote | SafetyNote | "alreadyClean" | "signatureBroken";
+/** No new result gets these. They are true of the results that History may still hold. */
+type RetiredNote = "keepsLocation";
+
+export type Note = CompressNote | SafetyNote | RetiredNote | "alreadyClean" | "signatureBroken";
 
 /** An ordinary outcome for a file that cannot be handled. `detail` is for developers and is never shown. */
 export class Refusal extends Error {
