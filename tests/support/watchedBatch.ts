@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 
 import { hasResult } from "@/engine/batch/model";
 import { runFiles } from "@/tools/node/runFiles";
+import { nodeZlib } from "@/tools/node/zlib";
 
 import { codecAnswer } from "./codecAnswer";
 import { requestFor } from "./engine";
@@ -60,7 +61,12 @@ export function watchedBatch(files) {
   const rig = {
     disk,
     before: () => undefined,
-    host: { files: watched, codec: { writesHeic: false, convert }, pause: () => before("pause") },
+    host: {
+      files: watched,
+      codec: { writesHeic: false, convert },
+      zlib: nodeZlib,
+      pause: () => before("pause"),
+    },
     run: (mode, options) => runFiles(rig.host, originals, requestFor(mode, options)),
     /** What a person would see of a row. */
     outcomeOf: ({ status, reason, notes, findings, outUri, outBytes }) => ({
