@@ -18,6 +18,10 @@ export interface Facts {
 export interface MetadataReport {
   readonly categories: Set<Category>;
   readonly notes: Set<SafetyNote>;
+  /** The names of a PDF's attached files that cannot be cleaned. */
+  readonly keptAttachments: Set<string>;
+  /** A position's entries hold only zeros, as Android leaves them, and some cameras with no fix. */
+  hasBlankPosition: boolean;
 }
 
 export interface CompressSettings {
@@ -45,5 +49,5 @@ export interface Format {
 }
 
 export function emptyReport(): MetadataReport {
-  return { categories: new Set(), notes: new Set() };
+  return { categories: new Set(), notes: new Set(), keptAttachments: new Set(), hasBlankPosition: false };
 }
