@@ -22,6 +22,8 @@ export interface JobOptions {
   readonly cancel?: CancelFlag;
   /** From 0 to 1. Called at most once a slice. */
   readonly onProgress?: (fraction: number) => void;
+  /** Hears why a PDF's image stayed as it is. For developers; never shown or stored. */
+  readonly onImageKept?: (reason: string, bytes: number) => void;
 }
 
 let scratchCount = 0;
@@ -31,6 +33,7 @@ const ignore = (): void => undefined;
 /** One piece of work on one file. It slices time, and owns every handle and scratch file that the work makes. */
 export class Job {
   readonly writesHeic: boolean;
+  readonly onImageKept: JobOptions["onImageKept"];
   /** Set it freely, from 0 to 1: it is reported when the job next pauses. */
   progress = 0;
   private readonly host: Host;
@@ -46,6 +49,7 @@ export class Job {
   constructor(host: Host, options: JobOptions) {
     this.host = host;
     this.writesHeic = host.codec.writesHeic;
+    this.onImageKept = options.onImageKept;
     this.cancel = options.cancel ?? new CancelFlag();
     this.onProgress = options.onProgress;
   }
