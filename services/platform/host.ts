@@ -4,8 +4,8 @@ import { codec } from "./phone/codec";
 import { discardCachedCopies, discardPickerInbox } from "./phone/copies";
 import { files } from "./phone/files";
 import { discardUnfinishedShares } from "./phone/iosShares";
+import { zlib } from "./phone/zlib";
 import type { AppHost } from "./types";
-import { zlib } from "./web/zlib";
 
 export const host: AppHost = {
   files,
