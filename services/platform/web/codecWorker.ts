@@ -1,7 +1,12 @@
+import type { Libheif } from "@/engine/codec/heif/libheif";
+import { heifToPng } from "@/engine/codec/heif/toPng";
+import { fitted } from "@/engine/codec/size";
 import { heifKindOf } from "@/engine/heif/brands";
 import type { Conversion } from "@/engine/ports";
 
-import { heifToPng } from "./heifToPng";
+import { zlib } from "./zlib";
+
+declare function require(name: "libheif-js/wasm-bundle"): Libheif;
 
 export interface CodecRequest {
   readonly conversion: Conversion;
@@ -13,17 +18,17 @@ export type CodecReply = { picture: Blob; isReusable: boolean } | { error: strin
 async function convert({ conversion, file }: CodecRequest): Promise<CodecReply> {
   const bytes = new Uint8Array(await file.arrayBuffer());
   const isHeif = heifKindOf(bytes) !== null;
-  const picture = await redraw(new Blob([isHeif ? await heifToPng(bytes) : bytes]), conversion);
+  const readable = isHeif ? await heifToPng(bytes, require("libheif-js/wasm-bundle"), zlib) : bytes;
+  const picture = await redraw(new Blob([readable]), conversion);
   // Only ending the worker frees libheif's memory.
   return { picture, isReusable: !isHeif };
 }
 
 /** Decoding turns the picture upright, and drawing converts it to sRGB. */
-async function redraw(file: Blob, { format, maxWidth, maxHeight, quality }: Conversion): Promise<Blob> {
+async function redraw(file: Blob, { format, quality, ...bounds }: Conversion): Promise<Blob> {
   const picture = await createImageBitmap(file);
   try {
-    const scale = Math.min(1, maxWidth / picture.width, maxHeight / picture.height);
-    const [width, height] = [picture.width, picture.height].map((px) => Math.max(1, Math.round(px * scale)));
+    const { width, height } = fitted(picture, bounds);
     const canvas = new OffscreenCanvas(width, height);
     // This keeps the canvas off the GPU, whose textures are smaller than a large scan.
     const context = canvas.getContext("2d", { willReadFrequently: true });

@@ -10,8 +10,8 @@ interface Plane {
   readonly data: Uint8Array;
 }
 
-/** The calls that we use; the package's own types do not cover them. */
-interface Libheif {
+/** The calls of libheif-js that we use; the package's own types do not cover them. */
+export interface Libheif {
   readonly heif_error_Ok: unknown;
   readonly heif_colorspace_RGB: unknown;
   readonly heif_chroma_interleaved_RGB: unknown;
@@ -27,8 +27,6 @@ interface Libheif {
   ): Promise<Failure & { channels: Plane[] }>;
 }
 
-declare function require(name: string): Libheif;
-
 export interface Pixels {
   readonly width: number;
   readonly height: number;
@@ -38,8 +36,7 @@ export interface Pixels {
 }
 
 /** Crops, turns and mirrors. Frees nothing: WebAssembly memory never shrinks, so the caller ends its thread. */
-export async function decodeHeif(file: Uint8Array, itemId: number): Promise<Pixels> {
-  const libheif = require("libheif-js/wasm-bundle");
+export async function decodeHeif(libheif: Libheif, file: Uint8Array, itemId: number): Promise<Pixels> {
   const checked = <T extends Failure>(result: T): T => {
     if (result.code && result.code !== libheif.heif_error_Ok) throw new Error(result.message);
     return result;
