@@ -12,6 +12,7 @@ import { documentPicker, imagePicker, shareIn, shareIntent } from "./incoming";
 import { approveLate, hardwareKeyboard, keepAwake, phoneSupport, press, tipStore } from "./modules";
 import { mediaLibrary, nativeShare, sharing } from "./outgoing";
 import { imageManipulator } from "./pictures";
+import { turnAt } from "./scheduler";
 import { events, resetState, state, subscribe } from "./state";
 import { zlibStreams } from "./zlib";
 
@@ -32,6 +33,7 @@ const STAND_INS = {
 };
 for (const [name, standIn] of Object.entries(STAND_INS)) jest.doMock(name, () => standIn);
 afterAll(removeDisk);
+globalThis.requestIdleCallback = (callback) => void turnAt("idle").then(callback);
 
 function showScreen() {
   const [width, height] = state.isTablet ? [820, 1180] : [390, 844];

@@ -1,5 +1,6 @@
 import { pathOf } from "./fileSystem";
 import { encodeHeic } from "./pictures";
+import { turnAt } from "./scheduler";
 import { events, isAndroid, later, state, subscribe } from "./state";
 
 const iosSupport = {
@@ -33,15 +34,21 @@ export const hardwareKeyboard = {
 
 let keyTimeMs = 0;
 
-/** Presses a key `afterMs` after the last one. Gives whether the app's table took it. */
-export function press(key, { command = false, shift = false, afterMs = 1000 } = {}) {
+/**
+ * Presses a key `afterMs` after the last one. Gives whether the app's table took it. It arrives at once, or with
+ * `isQueued` when the scheduler lets it: Expo sends events at a lower priority than its answers on iOS.
+ */
+export function press(key, { command = false, shift = false, afterMs = 1000, isQueued = false } = {}) {
   keyTimeMs += afterMs;
   const binding = state.bindings.find(
     (row) => row.key === key && row.command === command && (key.length === 1 || row.shift === shift),
   );
   // iPadOS does not deliver a command that is greyed in its menu.
   if (!binding || (!isAndroid() && binding.title !== null && !binding.enabled)) return false;
-  events.emit("keyboard.onKey", { id: binding.id, timeMs: keyTimeMs });
+  const event = { id: binding.id, timeMs: keyTimeMs };
+  const deliver = () => events.emit("keyboard.onKey", event);
+  if (isQueued) void turnAt(isAndroid() ? "immediate" : "normal").then(deliver);
+  else deliver();
   return true;
 }
 

@@ -1,8 +1,8 @@
 import { EventEmitter } from "node:events";
 import { join } from "node:path";
-import { setImmediate } from "node:timers/promises";
 
 import { freeBytes, OUTSIDE, put } from "./disk";
+import { turnAt } from "./scheduler";
 
 const fresh = () => ({
   platform: "ios",
@@ -51,9 +51,9 @@ export function subscribe(name, listener) {
   return { remove: () => events.off(name, listener) };
 }
 
-/** An asynchronous native call answers in a later task. */
+/** An asynchronous native call answers in a later task, of the highest priority. */
 export async function later(work = () => undefined) {
-  await setImmediate();
+  await turnAt("immediate");
   return work();
 }
 
