@@ -1,28 +1,14 @@
-import { execFile } from "node:child_process";
-import { existsSync } from "node:fs";
-import { dirname, join } from "node:path";
-import { promisify } from "node:util";
-
-import type Sharp from "sharp";
-
-import { heifKindOf } from "@/engine/heif/brands";
-import type { Codec } from "@/engine/ports";
+import { evenedOut } from "@/engine/codec";
+import type { Codec, Files, Host } from "@/engine/ports";
 
 import { nodeFiles } from "./files";
+import { chosenPhoneModel, type PhoneModel, resized } from "./phoneModels";
+import { encode, openPicture, readableFile } from "./sharp";
 
-const HEAD_BYTES = 1024;
-
-/** Searched for, since this file runs both from its own folder and from a bundle's. */
-function toolRunner(folder: string = __dirname): string {
-  const runner = join(folder, "tools/run.mjs");
-  return existsSync(runner) || dirname(folder) === folder ? runner : toolRunner(dirname(folder));
-}
-
-/** sharp reads no HEVC, and libheif needs WebAssembly, which an interpreted process lacks. */
-async function decodeHeif(path: string): Promise<Buffer> {
-  const words = [toolRunner(), "decode-heif", path];
-  const run = promisify(execFile)(process.execPath, words, { encoding: "buffer", maxBuffer: Infinity });
-  return (await run).stdout;
+/** Through the file port, which tells a full disk from other faults. */
+async function save(files: Files, path: string, bytes: Buffer): Promise<void> {
+  const sink = await files.create(path);
+  await sink.write(bytes).finally(sink.close);
 }
 
 /** sharp, held to what a phone's codec offers. */
@@ -31,34 +17,34 @@ export function nodeCodec(sandbox: string): Codec {
   return {
     writesHeic: false,
     async convert({ input, format, maxWidth, maxHeight, quality }, output) {
-      const source = await files.open(input);
-      const isHeif = heifKindOf(await source.read(0, HEAD_BYTES).finally(source.close)) !== null;
-      const path = join(sandbox, input);
-      const decoded = isHeif ? await decodeHeif(path) : path;
-      // Loaded at the first use, since Clean never needs it. Jest cannot run `import()`.
-      // eslint-disable-next-line @typescript-eslint/no-require-imports
-      const sharp: typeof Sharp = require("sharp");
-      sharp.cache(false);
-      const picture = sharp(decoded, {
-        autoOrient: true,
-        failOn: "error",
-        limitInputPixels: false,
-        unlimited: true,
-      })
-        .resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true })
-        .toColourspace("srgb");
-      const encoded =
-        format === "png"
-          ? picture.png({ compressionLevel: 6 })
-          : picture.jpeg({
-              quality: Math.round(quality * 100),
-              chromaSubsampling: "4:2:0",
-              optimiseCoding: false,
-            });
-      const bytes = await encoded.toBuffer();
-      // Through the file port, which tells a full disk from other faults.
-      const sink = await files.create(output);
-      await sink.write(bytes).finally(sink.close);
+      const picture = openPicture(await readableFile(files, sandbox, input));
+      picture.resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true });
+      const jpeg = { quality: Math.round(quality * 100), optimiseCoding: false };
+      await save(files, output, await encode(picture, format, jpeg));
     },
   };
+}
+
+function modelledCodec(model: PhoneModel, sandbox: string, ports: Omit<Host, "codec">): Codec {
+  return evenedOut(
+    {
+      writesHeic: false,
+      skipsPixels: model.skipsPixels,
+      async convert(conversion, output, resizes) {
+        const decoded = await model.decode(
+          await readableFile(ports.files, sandbox, conversion.input),
+          conversion,
+        );
+        const pixels = (resizes?.(decoded) ?? []).reduce(resized, decoded);
+        await save(ports.files, output, await model.encode(pixels, conversion.format, conversion.quality));
+      },
+    },
+    ports,
+  );
+}
+
+/** With PHONE_CODEC set, a model of that phone's codec, driven as the app drives it. */
+export function chosenCodec(sandbox: string, ports: Omit<Host, "codec">): Codec {
+  const model = chosenPhoneModel();
+  return model ? modelledCodec(model, sandbox, ports) : nodeCodec(sandbox);
 }

@@ -3,7 +3,9 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
 
 import { hasText } from "@/engine/bytes/fields";
-import type { Codec, Conversion } from "@/engine/ports";
+import type { RawCodec } from "@/engine/codec";
+import type { Resizes } from "@/engine/codec/averaging";
+import type { Conversion } from "@/engine/ports";
 import { IosSupport } from "@/modules/phone-support";
 
 import { namingFullDisk } from "./faults";
@@ -19,10 +21,17 @@ const OUTPUTS = {
 async function manipulate(
   { input, maxWidth, maxHeight, quality }: Conversion,
   format: SaveFormat,
+  resizes?: Resizes,
 ): Promise<string> {
-  // Bounds given here shrink while decoding; `resize` would hold the whole picture first.
+  // Bounds given here shrink while decoding.
   const context = ImageManipulator.manipulate(sandboxUri(input), { maxWidth, maxHeight });
   try {
+    if (resizes) {
+      const decoded = await context.renderAsync();
+      const size = { width: decoded.width, height: decoded.height };
+      decoded.release();
+      for (const step of resizes(size)) context.resize(step);
+    }
     const image = await context.renderAsync();
     const saved = await image.saveAsync({ format, compress: quality }).finally(() => image.release());
     return saved.uri;
@@ -40,7 +49,7 @@ async function endsWith(uri: string, ending: string): Promise<boolean> {
   }
 }
 
-async function convert(conversion: Conversion, output: string): Promise<void> {
+async function convert(conversion: Conversion, output: string, resizes?: Resizes): Promise<void> {
   const { input, format, maxWidth, maxHeight, quality } = conversion;
   let savedUri: string | undefined;
   try {
@@ -49,7 +58,7 @@ async function convert(conversion: Conversion, output: string): Promise<void> {
       await IosSupport.encodeHeic(sandboxUri(input), target.uri, maxWidth, maxHeight, quality);
       return;
     }
-    savedUri = await manipulate(conversion, OUTPUTS[format].saveFormat);
+    savedUri = await manipulate(conversion, OUTPUTS[format].saveFormat, resizes);
     // On Android a failed write is not reported: the file just stops.
     if (!(await endsWith(savedUri, OUTPUTS[format].ending))) throw new Error("The codec's file is cut off");
     await new File(savedUri).move(target, { overwrite: true });
@@ -60,7 +69,10 @@ async function convert(conversion: Conversion, output: string): Promise<void> {
   }
 }
 
-export const codec: Codec = {
+export const codec: RawCodec = {
+  get skipsPixels() {
+    return Platform.OS === "android";
+  },
   get writesHeic() {
     return Platform.OS === "ios" && IosSupport.writesHeic;
   },

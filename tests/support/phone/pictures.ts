@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import * as fs from "node:fs";
 import { join } from "node:path";
 
-import sharp from "sharp";
+import { chosenPhoneModel, PHONE_MODELS, resized } from "@/tools/node/phoneModels";
 
 import { CACHE, freeBytes, put, uriOf } from "./disk";
 import { pathOf } from "./fileSystem";
@@ -13,12 +13,11 @@ function held(object) {
   return { ...object, release: () => void state.heldPictureCount-- };
 }
 
-async function save(input, { maxWidth, maxHeight }, { format, compress }) {
+const model = () => chosenPhoneModel() ?? PHONE_MODELS[state.platform];
+
+async function save(pixels, { format, compress }) {
   const path = join(CACHE, "ImageManipulator", `${randomUUID()}.${format}`);
-  const bytes = await sharp(input, { autoOrient: true })
-    .resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true })
-    .toFormat(format, format === "jpeg" ? { quality: Math.trunc(compress * 100), optimiseCoding: false } : {})
-    .toBuffer();
+  const bytes = await model().encode(pixels, format, compress);
   // Android's Bitmap.compress reports a failed write in a result that the library ignores.
   if (!isAndroid()) needRoom(bytes.length);
   return { uri: uriOf(put(path, bytes.subarray(0, freeBytes()))) };
@@ -30,8 +29,18 @@ export const imageManipulator = {
   ImageManipulator: {
     manipulate(uri, bounds) {
       const input = fs.readFileSync(pathOf(uri));
-      const image = () => held({ saveAsync: (options) => save(input, bounds, options) });
-      return held({ renderAsync: () => later(image) });
+      const sizes = [];
+      let pixels;
+      async function render() {
+        pixels ??= await model().decode(input, bounds);
+        const image = (pixels = sizes.splice(0).reduce(resized, pixels));
+        return held({
+          width: image.width,
+          height: image.height,
+          saveAsync: (options) => save(image, options),
+        });
+      }
+      return held({ resize: (size) => void sizes.push(size), renderAsync: () => later(render) });
     },
   },
 };
