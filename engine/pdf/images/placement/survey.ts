@@ -8,10 +8,10 @@ import { decodeInto } from "../../read/filters";
 import { doubt } from "../doubt";
 import { mayShrink, withMasks } from "../image";
 import { MAX_CONTENT_BYTES, MAX_FORM_DEPTH, MAX_FORM_VISITS, maxScannedBytes } from "../limits";
-import { appearancesOn } from "./appearances";
-import { scanContent, type Use } from "./contentScanner";
-import { type Matrix, matrixOf, multiply, UNKNOWN } from "./matrix";
-import { CATEGORIES, type Drawable, Resources, type Scope } from "./resources";
+import { appearancesOn } from "../../content/appearances";
+import { scanContent, type Use } from "../../content/scanner";
+import { type Matrix, matrixOf, multiply, UNKNOWN } from "../../content/matrix";
+import { CATEGORIES, type Drawable, Resources, type Scope } from "../../content/resources";
 
 /** The largest size at which an image is drawn, along each of its own sides. NaN where that is not known. */
 export interface Placement {

@@ -1,7 +1,7 @@
 import { PDFDict } from "pdf-lib";
 
-import { PdfStream } from "../../objects";
-import type { PdfDocument } from "../../read/document";
+import { PdfStream } from "../objects";
+import type { PdfDocument } from "../read/document";
 import { type Matrix, matrixOf } from "./matrix";
 
 export interface Appearance {

@@ -1,8 +1,8 @@
-import { latin1 } from "../../../bytes/fields";
-import type { Job } from "../../../job";
-import { Refusal } from "../../../outcomes";
-import { doubt } from "../doubt";
-import { MAX_SAVED_STATES, MAX_USES_PER_STREAM } from "../limits";
+import { latin1 } from "../../bytes/fields";
+import type { Job } from "../../job";
+import { Refusal } from "../../outcomes";
+import { doubt } from "../images/doubt";
+import { MAX_SAVED_STATES, MAX_USES_PER_STREAM } from "../images/limits";
 import { IDENTITY, type Matrix, matrixOf, multiply } from "./matrix";
 
 /** A named resource that a content stream draws with, and the transformation in force there. */

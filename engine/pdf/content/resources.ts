@@ -1,10 +1,10 @@
 import { PDFDict, type PDFName, type PDFObject, PDFRef } from "pdf-lib";
 
-import { nameOf, PdfStream } from "../../objects";
-import type { PdfDocument } from "../../read/document";
-import { isImage, mayShrink, withMasks } from "../image";
-import { MAX_FORM_DEPTH } from "../limits";
-import type { Use } from "./contentScanner";
+import { nameOf, PdfStream } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { isImage, mayShrink, withMasks } from "../images/image";
+import { MAX_FORM_DEPTH } from "../images/limits";
+import type { Use } from "./scanner";
 
 export const CATEGORIES: readonly Use["category"][] = ["XObject", "Pattern", "ExtGState"];
 
