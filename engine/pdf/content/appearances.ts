@@ -1,8 +1,10 @@
 import { PDFDict } from "pdf-lib";
 
-import { PdfStream } from "../objects";
+import { nameOf, PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { type Matrix, matrixOf } from "./matrix";
+import { type Matrix, matrixOf, sidesOf } from "./matrix";
+
+const ICONS = ["I", "RI", "IX"].map(nameOf);
 
 export interface Appearance {
   readonly form: PdfStream;
@@ -10,19 +12,29 @@ export interface Appearance {
   readonly matrix: Matrix;
 }
 
-/** Every look of every annotation: normal, hovered and pressed, in each of its states. */
-export async function appearancesOn(doc: PdfDocument, page: PDFDict): Promise<Appearance[]> {
-  const appearances: Appearance[] = [];
+export async function annotationsOn(doc: PdfDocument, page: PDFDict): Promise<PDFDict[]> {
+  const annotations: PDFDict[] = [];
   for (const item of await doc.list(page, "Annots")) {
     const annotation = await doc.resolve(item);
-    if (!(annotation instanceof PDFDict)) continue;
-    for (const entry of (await doc.dict(annotation, "AP"))?.values() ?? []) {
-      const look = await doc.resolve(entry);
-      for (const state of look instanceof PDFDict ? look.values() : [entry]) {
-        const form = state === entry ? look : await doc.resolve(state);
-        if (form instanceof PdfStream)
-          appearances.push({ form, matrix: await fitting(doc, form, annotation) });
-      }
+    if (annotation instanceof PDFDict) annotations.push(annotation);
+  }
+  return annotations;
+}
+
+/** Every look: normal, hovered and pressed, in each of its states; a button's icons; a redaction's overlay. */
+export async function appearancesOf(doc: PdfDocument, annotation: PDFDict): Promise<Appearance[]> {
+  const icons = await doc.dict(annotation, "MK");
+  const entries = [
+    ...((await doc.dict(annotation, "AP"))?.values() ?? []),
+    ...ICONS.map((key) => icons?.get(key)),
+    annotation.get(nameOf("RO")),
+  ];
+  const appearances: Appearance[] = [];
+  for (const entry of entries) {
+    const look = entry && (await doc.resolve(entry));
+    for (const state of look instanceof PDFDict ? look.values() : [entry]) {
+      const form = state === entry ? look : await doc.resolve(state);
+      if (form instanceof PdfStream) appearances.push({ form, matrix: await fitting(doc, form, annotation) });
     }
   }
   return appearances;
@@ -33,8 +45,4 @@ async function fitting(doc: PdfDocument, form: PdfStream, annotation: PDFDict): 
   const [boxWidth, boxHeight] = sidesOf(await doc.numbers(form.dict, "BBox"));
   const [a, b, c, d] = matrixOf(await doc.numbers(form.dict, "Matrix")).map(Math.abs);
   return [width / (a * boxWidth + c * boxHeight), 0, 0, height / (b * boxWidth + d * boxHeight)];
-}
-
-function sidesOf([left, bottom, right, top]: readonly number[] = []): [number, number] {
-  return [Math.abs(right - left), Math.abs(top - bottom)];
 }

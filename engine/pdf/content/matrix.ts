@@ -15,3 +15,8 @@ export function multiply(inner: Matrix, outer: Matrix): Matrix {
 export function matrixOf(numbers: readonly number[] = IDENTITY): Matrix {
   return [numbers[0], numbers[1], numbers[2], numbers[3]];
 }
+
+/** Of a rectangle. */
+export function sidesOf([left, bottom, right, top]: readonly number[] = []): [number, number] {
+  return [Math.abs(right - left), Math.abs(top - bottom)];
+}

@@ -1,83 +1,110 @@
-import { PDFDict, type PDFName, type PDFObject, PDFRef } from "pdf-lib";
+import { PDFDict, type PDFObject, PDFRef } from "pdf-lib";
 
+import { isImage } from "../images/image";
 import { nameOf, PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { isImage, mayShrink, withMasks } from "../images/image";
-import { MAX_FORM_DEPTH } from "../images/limits";
-import type { Use } from "./scanner";
+import { Effect, type EffectChange, effectChangeOf, isTransfer } from "./effects";
+import { type Matrix, matrixOf, UNKNOWN } from "./matrix";
+import { perDocument } from "./perDocument";
+import type { Category } from "./scanner";
 
-export const CATEGORIES: readonly Use["category"][] = ["XObject", "Pattern", "ExtGState"];
+export const CATEGORIES: readonly Category[] = ["XObject", "Pattern", "ExtGState", "Font"];
 
 /** What a content stream can draw by name. */
-export type Scope = Record<Use["category"], PDFDict | undefined>;
+export type Scope = Partial<Record<Category, PDFDict>>;
 
-/** An image, or a stream of content: a form, a tiling pattern or a soft mask's group. */
-export interface Drawable {
-  readonly stream: PdfStream;
-  readonly isImage: boolean;
+/** Content that is read as one: a page's, a form, a tiling pattern, a mask's group, or a Type 3 font's glyphs. */
+export interface Drawing {
+  readonly streams: readonly PDFObject[];
+  readonly scope: Scope | undefined;
+  readonly matrix: Matrix;
+  /** Those that hold for all of it. */
+  readonly effects: number;
 }
+
+/** What a name leads to. A graphics state may have all but the image. */
+export interface Resource {
+  readonly image?: PdfStream;
+  readonly drawing?: Drawing;
+  readonly font?: PDFDict;
+  readonly change?: EffectChange;
+}
+
+export const resourcesOf = perDocument((doc) => new Resources(doc));
 
 /** Looks up what content draws with, and remembers it, since pages share most of it. */
 export class Resources {
   private readonly doc: PdfDocument;
-  private readonly scopes = new WeakMap<PDFObject, Scope>();
-  private readonly drawables = new Map<PDFRef, Drawable | null>();
-  private readonly answers = new WeakMap<Scope, boolean>();
+  private readonly dicts = new Map<PDFRef, PDFDict | undefined>();
+  private readonly known: Record<Category, WeakMap<PDFObject, Resource>> = {
+    XObject: new WeakMap(),
+    Pattern: new WeakMap(),
+    ExtGState: new WeakMap(),
+    Font: new WeakMap(),
+  };
 
   constructor(doc: PdfDocument) {
     this.doc = doc;
   }
 
-  async scopeOf(owner: PDFDict): Promise<Scope | undefined> {
-    const { doc } = this;
-    const key = owner.get(nameOf("Resources"));
-    if (!key || this.scopes.has(key)) return key && this.scopes.get(key);
-    const dict = await doc.dict(owner, "Resources");
-    const scope = {
-      XObject: await doc.dict(dict, "XObject"),
-      Pattern: await doc.dict(dict, "Pattern"),
-      ExtGState: await doc.dict(dict, "ExtGState"),
-    };
-    this.scopes.set(key, scope);
+  async scopeOf(owner: PDFDict | undefined, key = "Resources"): Promise<Scope | undefined> {
+    const dict = await this.sharedDict(owner, key);
+    if (!dict) return undefined;
+    const scope: Scope = {};
+    for (const category of CATEGORIES) scope[category] = await this.sharedDict(dict, category);
     return scope;
   }
 
-  async find(scope: Scope, category: Use["category"], name: PDFName): Promise<Drawable | null> {
-    const object = scope[category]?.get(name);
-    return object instanceof PDFRef ? this.drawableAt(object) : this.read(object);
+  /** `object` is an entry in that category's list. */
+  async at(category: Category, object: PDFObject): Promise<Resource> {
+    let resource = this.known[category].get(object);
+    if (!resource) this.known[category].set(object, (resource = await this.read(category, object)));
+    return resource;
   }
 
-  async drawableAt(ref: PDFRef): Promise<Drawable | null> {
-    if (!this.drawables.has(ref)) this.drawables.set(ref, await this.read(ref));
-    return this.drawables.get(ref) ?? null;
+  async drawingOf({ ref, dict }: PdfStream, effects: number): Promise<Drawing> {
+    const matrix = matrixOf(await this.doc.numbers(dict, "Matrix"));
+    return { streams: [ref], scope: await this.scopeOf(dict), matrix, effects };
   }
 
-  /** Whether content with these resources could draw an image that may shrink, at any depth. */
-  async reachShrinkable(scope: Scope, depth = 0): Promise<boolean> {
-    const known = this.answers.get(scope);
-    if (known !== undefined || depth > MAX_FORM_DEPTH) return known ?? true;
-    // Forms often share their page's resources. Meeting these again on the way, err towards reading.
-    this.answers.set(scope, true);
-    for (const category of CATEGORIES) {
-      for (const name of scope[category]?.keys() ?? []) {
-        await this.doc.job.checkpoint();
-        const drawable = await this.find(scope, category, name);
-        for (const image of drawable?.isImage ? await withMasks(this.doc, drawable.stream) : []) {
-          if (await mayShrink(this.doc, image)) return true;
-        }
-        const inner = drawable?.isImage === false && (await this.scopeOf(drawable.stream.dict));
-        if (inner && inner !== scope && (await this.reachShrinkable(inner, depth + 1))) return true;
-      }
-    }
-    this.answers.set(scope, false);
-    return false;
+  private async sharedDict(owner: PDFDict | undefined, key: string): Promise<PDFDict | undefined> {
+    const entry = owner?.get(nameOf(key));
+    if (!(entry instanceof PDFRef)) return entry instanceof PDFDict ? entry : undefined;
+    if (!this.dicts.has(entry)) this.dicts.set(entry, await this.doc.dict(owner, key));
+    return this.dicts.get(entry);
   }
 
-  private async read(object: PDFObject | undefined): Promise<Drawable | null> {
+  private async read(category: Category, object: PDFObject): Promise<Resource> {
     const { doc } = this;
     const value = await doc.resolve(object);
-    const stream = value instanceof PDFDict ? await doc.stream(await doc.dict(value, "SMask"), "G") : value;
-    if (!(stream instanceof PdfStream)) return null;
-    return { stream, isImage: await isImage(doc, stream) };
+    if (value instanceof PdfStream) {
+      if (await isImage(doc, value)) return { image: value };
+      return { drawing: await this.drawingOf(value, category === "XObject" ? 0 : Effect.indirect) };
+    }
+    if (!(value instanceof PDFDict) || category === "XObject") return {};
+    if (category === "Font") return this.readFont(value);
+    // A shading pattern has a graphics state of its own.
+    const state = category === "Pattern" ? await doc.dict(value, "ExtGState") : value;
+    return state ? this.readState(state) : {};
+  }
+
+  private async readFont(font: PDFDict): Promise<Resource> {
+    const streams = (await this.doc.dict(font, "CharProcs"))?.values();
+    if (!streams) return { font };
+    return {
+      drawing: { streams, scope: await this.scopeOf(font), matrix: UNKNOWN, effects: Effect.indirect },
+    };
+  }
+
+  private async readState(state: PDFDict): Promise<Resource> {
+    const { doc } = this;
+    const change = await effectChangeOf(doc, state);
+    const [fontEntry] = await doc.list(state, "Font");
+    const ofFont = fontEntry && (await this.at("Font", fontEntry));
+    const softMask = await doc.dict(state, "SMask");
+    const group = await doc.stream(softMask, "G");
+    if (!group) return { ...ofFont, change };
+    const effects = Effect.masking | ((await isTransfer(doc, softMask, "TR")) ? Effect.transfer : 0);
+    return { ...ofFont, change, drawing: await this.drawingOf(group, effects) };
   }
 }

@@ -1,148 +1,169 @@
-import { latin1 } from "../../bytes/fields";
 import type { Job } from "../../job";
 import { Refusal } from "../../outcomes";
-import { doubt } from "../images/doubt";
-import { MAX_SAVED_STATES, MAX_USES_PER_STREAM } from "../images/limits";
+import { doubt } from "../doubt";
+import { REGULAR, SPACE } from "../read/syntax/scan";
+import { landmarksFor, lex, type Listener } from "./lexer";
+import { MAX_SAVED_STATES, MAX_STATES_IN_FORCE, MAX_STRINGS_PER_STREAM, MAX_USES_PER_STREAM } from "./limits";
 import { IDENTITY, type Matrix, matrixOf, multiply } from "./matrix";
 
-/** A named resource that a content stream draws with, and the transformation in force there. */
+export type Category = "XObject" | "ExtGState" | "Pattern" | "Font";
+
+/** Each is quicker to read for than both. */
+export type Purpose = "pictures" | "text";
+
+/** A named resource that a content stream draws with. Names are as written, escapes included, without the slash. */
 export interface Use {
-  readonly category: "XObject" | "ExtGState" | "Pattern";
-  /** As written, escapes included, without the slash. */
+  readonly category: Category;
   readonly name: string;
+  /** For pictures: the transformation in force. */
   readonly matrix: Matrix;
+  /** For pictures: the graphics state dictionaries that may be in force, in the order that they were set. */
+  readonly states: Iterable<string>;
 }
 
-const WINDOW_BYTES = 16 * 1024;
-/** Room for six long numbers, or a name of the greatest length. */
-const OPERAND_BYTES = 256;
-const LONGEST_OPERATOR = 3;
+export interface Content {
+  /** Each distinct one. */
+  readonly uses: readonly Use[];
+  readonly hasInlineImage: boolean;
+  /** For pictures: whether it paints anything itself, other than a first fill and invisible text. */
+  readonly hasMarks: boolean;
+  /** For text: every string as written, by the name of the font in force. Null stands for a font set elsewhere. */
+  readonly strings: ReadonlyMap<string | null, ReadonlySet<string>>;
+}
 
-/** Plain strings are matched whole, so that most text is skipped natively. */
-const LANDMARK = /\([^()\\]*\)|[(%qQ]|cm|Do|gs|scn|SCN|ID/g;
-const NAME_OPERAND = /\/([^\0\t\n\f\r ()<>[\]{}/%]*)[\0\t\n\f\r ]+$/;
+interface State {
+  matrix: Matrix;
+  states: readonly string[];
+  font: string | null;
+  hidesText: boolean;
+}
+
+const RESOURCE_OPERATORS = "[qQ]|Do|gs|scn|SCN|Tf";
+const FOR_TEXT = landmarksFor(RESOURCE_OPERATORS);
+const FOR_PICTURES = landmarksFor(`${RESOURCE_OPERATORS}|cm`);
+const UNTIL_A_MARK = landmarksFor(`${RESOURCE_OPERATORS}|cm`, "[fBb]\\*|sh|T[jJr]|[fFBbSs'\"]");
+
+const NAME_OPERAND = new RegExp(`/(${REGULAR}*)${SPACE}+$`, "y");
+const FONT_OPERANDS = new RegExp(`/(${REGULAR}*)${SPACE}+[-+.\\d]+${SPACE}+$`, "y");
 const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
-/** Samples may hold "EI" by chance, but are then seldom followed by text alone. */
-const AFTER_INLINE_IMAGE = /^EI(?:$|[\0\t\n\f\r ][\t\n\f\r -~]*\0?$)/;
+const INVISIBLE_MODE = /\b3\s+$/;
+const FILL = /^[fF]/;
+const SHOWS_TEXT = /^[T'"]/;
 
-const IS_REGULAR = new Uint8Array(256).fill(1);
-for (const separator of "\0\t\n\f\r ()<>[]{}/%") IS_REGULAR[separator.charCodeAt(0)] = 0;
-
-const [OPEN, CLOSE, BACKSLASH, SLASH, LINE_FEED, RETURN, LETTER_E, LETTER_I] = [..."()\\/\n\rEI"].map(
-  (character) => character.charCodeAt(0),
-);
-
-/** Finds each distinct use. Refuses a stream that viewers might read in different ways. */
-export async function scanContent(content: Uint8Array, job: Job): Promise<Use[]> {
-  const scanner = new Scanner(content);
-  for (let at = 0; at < content.length; at = scanner.scanWindow(at)) await job.checkpoint();
-  return [...scanner.uses.values()];
+/** Refuses a stream that viewers might read in different ways. */
+export async function scanContent(content: Uint8Array, purpose: Purpose, job: Job): Promise<Content> {
+  const scanner = new Scanner(purpose);
+  await lex(content, scanner, job);
+  const { uses, hasInlineImage, hasMarks, strings } = scanner;
+  return { uses: [...uses.values()], hasInlineImage, hasMarks, strings };
 }
 
-class Scanner {
+class Scanner implements Listener {
+  landmarks: RegExp;
+  hasInlineImage = false;
+  hasMarks = false;
   readonly uses = new Map<string, Use>();
-  private readonly content: Uint8Array;
-  private readonly saved: Matrix[] = [];
-  private matrix = IDENTITY;
-  /** Takes over inside a string, comment or inline image. Gives where it stopped. */
-  private skip: ((from: number, end: number) => number) | null = null;
-  private openParentheses = 0;
+  readonly strings = new Map<string | null, Set<string>>();
+  readonly onString: Listener["onString"];
+  private readonly purpose: Purpose;
+  private readonly saved: State[] = [];
+  private state: State = { matrix: IDENTITY, states: [], font: null, hidesText: false };
+  private readonly allStates = new Set<string>();
+  private isBlank = true;
+  private stringCount = 0;
 
-  constructor(content: Uint8Array) {
-    this.content = content;
+  constructor(purpose: Purpose) {
+    this.purpose = purpose;
+    this.landmarks = purpose === "text" ? FOR_TEXT : UNTIL_A_MARK;
+    this.onString = purpose === "text" ? this.addString : undefined;
   }
 
-  /** Gives the start of the next window. */
-  scanWindow(start: number): number {
-    const end = Math.min(start + WINDOW_BYTES, this.content.length);
-    const text = latin1(this.content, start, end + LONGEST_OPERATOR);
-    let at = start;
-    while (at < end) {
-      if (this.skip) {
-        at = this.skip(at, end);
-        continue;
-      }
-      LANDMARK.lastIndex = at - start;
-      const match = LANDMARK.exec(text);
-      if (!match || start + match.index >= end) return end;
-      at = start + LANDMARK.lastIndex;
-      const word = match[0];
-      if (word === "(") {
-        this.openParentheses = 1;
-        this.skip = this.skipString;
-      } else if (word === "%") this.skip = this.skipComment;
-      else if (word[0] !== "(" && this.isOperator(start + match.index, at))
-        this.run(word, start + match.index);
-    }
-    return at;
-  }
-
-  private isOperator(start: number, end: number): boolean {
-    const { content } = this;
-    let wordStart = start;
-    while (IS_REGULAR[content[wordStart - 1]] && start - wordStart < OPERAND_BYTES) wordStart--;
-    if (content[wordStart - 1] === SLASH) return false;
-    if (wordStart < start || IS_REGULAR[content[end]]) throw doubt("an operator runs into its neighbour");
-    return true;
-  }
-
-  private run(operator: string, at: number): void {
-    if (operator === "q") this.saved.push(this.matrix);
-    else if (operator === "Q") this.matrix = this.saved.pop() ?? this.matrix;
-    else if (operator === "ID") this.skip = this.skipInlineImage;
-    else if (operator === "cm") this.matrix = multiply(matrixAtEndOf(this.textBefore(at)), this.matrix);
-    else if (operator === "Do") this.addUse("XObject", at);
-    else this.addUse(operator === "gs" ? "ExtGState" : "Pattern", at);
-    if (this.uses.size > MAX_USES_PER_STREAM || this.saved.length > MAX_SAVED_STATES) {
-      throw new Refusal("tooComplex", "too many placements");
+  onOperator(operator: string, before: string): void {
+    const { state } = this;
+    switch (operator) {
+      case "q":
+        if (this.saved.push({ ...state }) > MAX_SAVED_STATES) throw new Refusal("tooComplex", "saved states");
+        return;
+      case "Q":
+        this.state = this.saved.pop() ?? state;
+        return;
+      case "cm":
+        state.matrix = multiply(matrixAtEndOf(before), state.matrix);
+        return;
+      case "Do":
+        return this.drawObject(nameAtEndOf(before, NAME_OPERAND));
+      case "gs":
+        return this.setState(nameAtEndOf(before, NAME_OPERAND));
+      case "Tf":
+        state.font = nameAtEndOf(before, FONT_OPERANDS);
+        return this.addSetting("Font", state.font);
+      case "scn":
+      case "SCN":
+        return this.addSetting("Pattern", nameAtEndOf(before, NAME_OPERAND));
+      case "Tr":
+        state.hidesText = INVISIBLE_MODE.test(before);
+        return;
+      default:
+        return this.paint(operator);
     }
   }
 
-  private addUse(category: Use["category"], at: number): void {
-    const name = NAME_OPERAND.exec(this.textBefore(at))?.[1];
-    if (name === undefined) {
-      if (category === "Pattern") return;
-      throw doubt("a name is missing");
-    }
+  private drawObject(name: string | null): void {
+    if (name === null) throw doubt("a name is missing");
+    const { matrix, states } = this.state;
+    this.isBlank = false;
+    this.addUse(`${name}/${matrix.join()}/${states.join("/")}`, {
+      category: "XObject",
+      name,
+      matrix,
+      states,
+    });
+  }
+
+  private setState(name: string | null): void {
+    if (name === null) throw doubt("a name is missing");
+    this.addSetting("ExtGState", name);
+    this.allStates.add(name);
+    const { state } = this;
+    if (this.purpose === "text" || state.states[state.states.length - 1] === name) return;
+    state.states = [...state.states.filter((earlier) => earlier !== name), name];
+    if (state.states.length > MAX_STATES_IN_FORCE) throw new Refusal("tooComplex", "graphics states");
+  }
+
+  /** A font, pattern or graphics state paints later, under any of the states. */
+  private addSetting(category: Category, name: string | null): void {
+    if (name === null) return;
     // A pattern is laid out in the stream's own space, wherever it is used (ISO 32000-1, 8.7.2).
-    const matrix = category === "Pattern" ? IDENTITY : this.matrix;
-    this.uses.set(`${category}/${name}/${matrix.join()}`, { category, name, matrix });
+    const matrix = category === "ExtGState" ? this.state.matrix : IDENTITY;
+    const key = `/${category}/${name}/${matrix === IDENTITY ? "" : matrix.join()}`;
+    this.addUse(key, { category, name, matrix, states: this.allStates });
   }
 
-  private textBefore(at: number): string {
-    return latin1(this.content, Math.max(0, at - OPERAND_BYTES), at);
+  private addUse(key: string, use: Use): void {
+    if (this.uses.set(key, use).size > MAX_USES_PER_STREAM) throw new Refusal("tooComplex", "placements");
   }
 
-  private skipString(from: number, end: number): number {
-    for (let at = from; at < end; at++) {
-      const byte = this.content[at];
-      if (byte === BACKSLASH && ++at === end) return end + 1;
-      if (byte === OPEN) this.openParentheses++;
-      else if (byte === CLOSE && --this.openParentheses === 0) return this.resumeAt(at + 1);
-    }
-    return end;
+  private paint(operator: string): void {
+    if (operator === "ID") this.hasInlineImage = true;
+    if (this.purpose === "text" || (SHOWS_TEXT.test(operator) && this.state.hidesText)) return;
+    this.hasMarks ||= !(this.isBlank && FILL.test(operator));
+    this.isBlank = false;
+    if (this.hasMarks) this.landmarks = FOR_PICTURES;
   }
 
-  private skipComment(from: number, end: number): number {
-    for (let at = from; at < end; at++) {
-      if (this.content[at] === LINE_FEED || this.content[at] === RETURN) return this.resumeAt(at);
-    }
-    return end;
+  private addString(written: string): void {
+    const { font } = this.state;
+    let shown = this.strings.get(font);
+    if (!shown) this.strings.set(font, (shown = new Set()));
+    if (shown.has(written)) return;
+    shown.add(written);
+    if (++this.stringCount > MAX_STRINGS_PER_STREAM) throw new Refusal("tooComplex", "strings");
   }
+}
 
-  private skipInlineImage(from: number, end: number): number {
-    const { content } = this;
-    for (let at = from; at < end; at++) {
-      if (content[at] !== LETTER_E || content[at + 1] !== LETTER_I) continue;
-      if (AFTER_INLINE_IMAGE.test(latin1(content, at, at + 10))) return this.resumeAt(at + 2);
-    }
-    return end;
-  }
-
-  private resumeAt(at: number): number {
-    this.skip = null;
-    return at;
-  }
+function nameAtEndOf(text: string, operands: RegExp): string | null {
+  operands.lastIndex = Math.max(0, text.lastIndexOf("/"));
+  return operands.exec(text)?.[1] ?? null;
 }
 
 function matrixAtEndOf(text: string): Matrix {

@@ -1,163 +1,130 @@
 import type { PDFDict, PDFRef } from "pdf-lib";
 
-import { MemorySink } from "../../../bytes/sinks";
-import { Refusal, unlessRefused } from "../../../outcomes";
-import { nameOf, PdfStream } from "../../objects";
+import { Effect } from "../../content/effects";
+import { sidesOf } from "../../content/matrix";
+import { Reach } from "../../content/reach";
+import type { Resource, Scope } from "../../content/resources";
+import type { Content } from "../../content/scanner";
+import { ContentWalk, type Setting, unitOf, type Visitor } from "../../content/walk";
+import type { PdfStream } from "../../objects";
 import type { PdfDocument } from "../../read/document";
-import { decodeInto } from "../../read/filters";
-import { doubt } from "../doubt";
 import { mayShrink, withMasks } from "../image";
-import { MAX_CONTENT_BYTES, MAX_FORM_DEPTH, MAX_FORM_VISITS, maxScannedBytes } from "../limits";
-import { appearancesOn } from "../../content/appearances";
-import { scanContent, type Use } from "../../content/scanner";
-import { type Matrix, matrixOf, multiply, UNKNOWN } from "../../content/matrix";
-import { CATEGORIES, type Drawable, Resources, type Scope } from "../../content/resources";
+import type { PageSize, Placement } from "./placement";
 
-/** The largest size at which an image is drawn, along each of its own sides. NaN where that is not known. */
-export interface Placement {
-  readonly stream: PdfStream;
-  readonly widthPt: number;
-  readonly heightPt: number;
-  /** Whether it is anywhere used for transparency. */
-  readonly isMask: boolean;
+export type { Placement };
+
+/** Of each side of the page. A picture may also overhang by as much. */
+const MIN_COVER = 0.9;
+
+interface Drawn {
+  readonly image: PdfStream;
+  readonly setting: Setting;
 }
 
-/** Where a content stream is drawn. */
-interface Setting {
-  readonly matrix: Matrix;
-  /** Innermost first: viewers look outwards for a name that a form's own resources lack. */
-  readonly scopes: readonly Scope[];
-  readonly isMask: boolean;
-  readonly depth: number;
-}
-
-const BETWEEN_STREAMS = Uint8Array.of(10);
-
-/** Follows pages' content to every image that it draws. */
-export class Survey {
+/** Follows pages' content to every image that it draws. It passes over content that can draw none that may shrink. */
+export class Survey implements Visitor {
+  readonly purpose = "pictures";
   /** Of the images that may shrink, by the first of each set of identical streams: the one that gets written. */
   readonly placements = new Map<PDFRef, Placement>();
-  /** Images and forms. */
-  readonly drawn = new Set<PDFRef>();
   private readonly doc: PdfDocument;
-  private readonly resources: Resources;
-  private readonly readsAll: boolean;
-  private readonly usesOfForms = new Map<PDFRef, Use[] | null>();
-  private readonly visits = new Map<string, Scope | undefined>();
-  private visitCount = 0;
-  private scannedBytes = 0;
+  private readonly walk: ContentWalk;
+  private readonly reach: Reach;
+  /** The page's one picture, until something else shows beside it. */
+  private candidate: Drawn | null = null;
+  private mayBeSole = false;
+  private isPageRead = false;
 
-  /** Unless it `readsAll`, it passes over content that can draw no image that may shrink. */
+  readonly drawn = new Set<PDFRef>();
+  private readonly readsAll: boolean;
+
   constructor(doc: PdfDocument, { readsAll = false } = {}) {
-    this.doc = doc;
     this.readsAll = readsAll;
-    this.resources = new Resources(doc);
+    this.doc = doc;
+    this.walk = new ContentWalk(doc, this);
+    this.reach = new Reach(doc, async ({ image }) => {
+      for (const stream of image ? await withMasks(doc, image) : [])
+        if (await mayShrink(doc, stream)) return true;
+      return false;
+    });
   }
 
   async addPage(page: PDFDict): Promise<void> {
+    [this.mayBeSole, this.isPageRead] = [true, false];
+    await this.walk.addPage(page);
+    const { candidate } = this;
+    this.candidate = null;
+    if (!candidate) return;
+    const solePage = this.mayBeSole ? await this.pageFilledBy(candidate, page) : null;
+    await this.place(candidate, solePage);
+    // A form that holds the picture may come again on a page that shows more.
+    if (solePage) this.walk.forgetVisits();
+  }
+
+  async wants(scope: Scope): Promise<boolean> {
+    const isWanted =
+      this.readsAll || (await this.reach.mayPass(scope)) || (this.isPageRead && this.mayBeSole);
+    this.mayBeSole &&= isWanted;
+    return isWanted;
+  }
+
+  onContent(content: Content | null): void {
+    this.isPageRead = true;
+    this.mayBeSole &&= content?.hasMarks === false;
+  }
+
+  onRepeat(): void {
+    this.mayBeSole = false;
+  }
+
+  async onUse({ image, drawing }: Resource, setting: Setting): Promise<void> {
+    if (image || drawing) this.drawn.add((image?.ref ?? drawing?.streams[0]) as PDFRef);
+    if (!image) return;
+    this.mayBeSole &&= !this.candidate && !(setting.effects & (Effect.indirect | Effect.masking));
+    if (this.mayBeSole) this.candidate = { image, setting };
+    else await this.place({ image, setting }, null);
+  }
+
+  private async pageFilledBy({ setting }: Drawn, page: PDFDict): Promise<PageSize | null> {
     const { doc } = this;
-    const unit = Math.max(1, (await doc.number(page, "UserUnit")) ?? 1);
-    const scope = await this.resources.scopeOf(page);
-    const setting: Setting = {
-      matrix: [unit, 0, 0, unit],
-      scopes: scope ? [scope] : [],
-      isMask: false,
-      depth: 0,
-    };
-    if (scope && (await this.isWorthReading(scope))) {
-      const contents: PdfStream[] = [];
-      for (const item of await doc.list(page, "Contents")) {
-        const stream = await doc.resolve(item);
-        if (stream instanceof PdfStream) contents.push(stream);
-      }
-      await this.follow(await this.usesIn(contents), setting);
-    }
-    for (const { form, matrix } of await appearancesOn(doc, page)) {
-      await this.addForm(form, { ...setting, matrix: multiply(matrix, setting.matrix) });
-    }
+    const unit = await unitOf(doc, page);
+    const media = sidesOf(await doc.numbers(page, "MediaBox"));
+    const crop = sidesOf((await doc.numbers(page, "CropBox")) ?? [0, 0, ...media]);
+    const [widthPt, heightPt] = media.map((side, at) => Math.min(side, crop[at]) * unit);
+    const [a, b, c, d] = setting.matrix.map(Math.abs);
+    const fills = (share: number): boolean => share >= MIN_COVER && share <= 1 / MIN_COVER;
+    return fills(Math.max(a, c) / widthPt) && fills(Math.max(b, d) / heightPt) ? { widthPt, heightPt } : null;
   }
 
-  private async isWorthReading(scope: Scope): Promise<boolean> {
-    return this.readsAll || this.resources.reachShrinkable(scope);
-  }
-
-  /** Content that cannot be read might draw any of its resources at any size. */
-  private async follow(uses: readonly Use[] | null, setting: Setting): Promise<void> {
-    for (const { category, name, matrix } of uses ?? everyUseOf(setting.scopes[0])) {
-      await this.doc.job.checkpoint();
-      const scope = setting.scopes.find((candidate) => candidate[category]?.has(nameOf(name)));
-      const drawable: Drawable | null = scope
-        ? await this.resources.find(scope, category, nameOf(name))
-        : null;
-      if (!drawable) continue;
-      this.drawn.add(drawable.stream.ref);
-      const isMask = setting.isMask || category === "ExtGState";
-      const inner = { ...setting, matrix: multiply(matrix, setting.matrix), isMask };
-      await (drawable.isImage ? this.addImage(drawable.stream, inner) : this.addForm(drawable.stream, inner));
-    }
-  }
-
-  private async addForm(form: PdfStream, { matrix, scopes, isMask, depth }: Setting): Promise<void> {
-    const own = await this.resources.scopeOf(form.dict);
-    const scope = own ?? scopes[0];
-    if (!scope || !(await this.isWorthReading(scope))) return;
-    const visit = `${form.ref.objectNumber} ${matrix.join()} ${isMask}`;
-    if (this.visits.get(visit) === scope) return;
-    this.visits.set(visit, scope);
-    if (depth > MAX_FORM_DEPTH || ++this.visitCount > MAX_FORM_VISITS)
-      throw new Refusal("tooComplex", "forms");
-
-    if (!this.usesOfForms.has(form.ref)) this.usesOfForms.set(form.ref, await this.usesIn([form]));
-    await this.follow(this.usesOfForms.get(form.ref) ?? null, {
-      matrix: multiply(matrixOf(await this.doc.numbers(form.dict, "Matrix")), matrix),
-      scopes: own ? [own, ...scopes] : scopes,
-      isMask,
-      depth: depth + 1,
-    });
-  }
-
-  private async addImage(image: PdfStream, { matrix, isMask }: Setting): Promise<void> {
+  private async place({ image, setting }: Drawn, page: PageSize | null): Promise<void> {
+    const [a, b, c, d] = setting.matrix;
     for (const stream of await withMasks(this.doc, image)) {
-      await this.place(stream, matrix, isMask || stream !== image);
+      if (!(await mayShrink(this.doc, stream))) continue;
+      const effects = setting.effects | (stream === image ? 0 : Effect.masking);
+      const use: Placement = {
+        stream,
+        widthPt: Math.hypot(a, b),
+        heightPt: Math.hypot(c, d),
+        isMask: (effects & Effect.masking) !== 0,
+        hasTransfer: (effects & Effect.transfer) !== 0,
+        isPlain: effects === 0,
+        solePage: page,
+      };
+      const ref = await this.doc.copies.firstOf(stream.ref);
+      this.placements.set(ref, merged(use, this.placements.get(ref)));
     }
-  }
-
-  private async place(stream: PdfStream, [a, b, c, d]: Matrix, isMask: boolean): Promise<void> {
-    if (!(await mayShrink(this.doc, stream))) return;
-    const ref = await this.doc.copies.firstOf(stream.ref);
-    const before = this.placements.get(ref);
-    this.placements.set(ref, {
-      stream,
-      widthPt: Math.max(Math.hypot(a, b), before?.widthPt ?? 0),
-      heightPt: Math.max(Math.hypot(c, d), before?.heightPt ?? 0),
-      isMask: isMask || before?.isMask === true,
-    });
-  }
-
-  private async usesIn(streams: readonly PdfStream[]): Promise<Use[] | null> {
-    const { doc } = this;
-    if (this.scannedBytes > maxScannedBytes(doc.fileBytes)) throw new Refusal("tooComplex", "content");
-    const content = new MemorySink();
-    const read = async (): Promise<Use[]> => {
-      for (const stream of streams) {
-        const maxBytes = Math.min(MAX_CONTENT_BYTES - content.size, maxScannedBytes(stream.data.size));
-        if (await decodeInto(content, doc, stream, maxBytes)) throw doubt("a filter");
-        await content.write(BETWEEN_STREAMS);
-      }
-      return scanContent(content.bytes(), doc.job);
-    };
-    const uses = await unlessRefused(read());
-    this.scannedBytes += content.size;
-    return uses;
   }
 }
 
-function everyUseOf(scope: Scope): Use[] {
-  return CATEGORIES.flatMap((category) =>
-    (scope[category]?.keys() ?? []).map((key) => ({
-      category,
-      name: key.asString().slice(1),
-      matrix: UNKNOWN,
-    })),
-  );
+function merged(use: Placement, other = use): Placement {
+  const isSamePage =
+    use.solePage?.widthPt === other.solePage?.widthPt && use.solePage?.heightPt === other.solePage?.heightPt;
+  return {
+    stream: use.stream,
+    widthPt: Math.max(use.widthPt, other.widthPt),
+    heightPt: Math.max(use.heightPt, other.heightPt),
+    isMask: use.isMask || other.isMask,
+    hasTransfer: use.hasTransfer || other.hasTransfer,
+    isPlain: use.isPlain && other.isPlain,
+    solePage: isSamePage ? use.solePage : null,
+  };
 }

@@ -1,0 +1,42 @@
+import { latin1 } from "../../bytes/fields";
+import { unlessRefused } from "../../outcomes";
+import type { PdfDocument } from "../read/document";
+import { forEachPage } from "../read/pages";
+import { perDocument } from "./perDocument";
+import { Reach } from "./reach";
+import { readersOf } from "./reader";
+import { type Drawing, resourcesOf } from "./resources";
+
+const STEP_BYTES = 64 * 1024;
+const IMAGE_START = /BI\s*\//;
+const OVERLAP_BYTES = 16;
+
+/** Whether a page, form or pattern holds an image in its content (ISO 32000-1, 8.9.7). Glyphs do not count. */
+export const hasInlineImage = perDocument(async (doc: PdfDocument): Promise<boolean> => {
+  let isFound = false;
+  const search = async (streams: Drawing["streams"]): Promise<boolean> =>
+    (isFound ||= await holdsInlineImage(doc, streams));
+  const reach = new Reach(
+    doc,
+    ({ drawing }, category) => category !== "Font" && !!drawing && search(drawing.streams),
+  );
+  await unlessRefused(
+    forEachPage(doc, async ({ dict }) => {
+      if (await search(await doc.list(dict, "Contents"))) return;
+      await reach.mayPass({ ...(await resourcesOf(doc).scopeOf(dict)), Font: undefined });
+    }),
+  );
+  return isFound;
+});
+
+/** Almost no content mentions one, and a search is far quicker than a scan. */
+async function holdsInlineImage(doc: PdfDocument, streams: Drawing["streams"]): Promise<boolean> {
+  const reader = readersOf(doc).pictures;
+  const content = await reader.decode(streams);
+  for (let at = 0; content && at < content.length; at += STEP_BYTES) {
+    await doc.job.checkpoint();
+    if (!IMAGE_START.test(latin1(content, at, at + STEP_BYTES + OVERLAP_BYTES))) continue;
+    return (await reader.read(streams))?.hasInlineImage ?? true;
+  }
+  return false;
+}
