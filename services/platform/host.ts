@@ -1,19 +1,18 @@
-import { PhoneSupport } from "@/modules/phone-support";
+import { evenedOut } from "@/engine/codec";
 
 import { codec } from "./phone/codec";
 import { discardCachedCopies, discardPickerInbox } from "./phone/copies";
 import { files } from "./phone/files";
 import { discardUnfinishedShares } from "./phone/iosShares";
+import { pause } from "./phone/pause";
 import { zlib } from "./phone/zlib";
 import type { AppHost } from "./types";
 
+const ports = { files, zlib, pause };
+
 export const host: AppHost = {
-  files,
-  codec,
-  zlib,
-  // React Native's setImmediate is a microtask, which lets no touch through, and its timers stop while an
-  // Android app is in the background. A native call's answer queues behind the events that are waiting.
-  pause: () => PhoneSupport.pause(),
+  ...ports,
+  codec: evenedOut(codec, ports),
   async sweepStrayCopies() {
     discardCachedCopies();
     discardPickerInbox();
