@@ -16,6 +16,7 @@ module.exports = {
       roots: ["<rootDir>/tests/app", "<rootDir>/tests/phone"],
       resolver: "react-native-reanimated/jest/resolver.js",
       setupFiles: ["react-native-gesture-handler/jestSetup", "./tests/support/appSetup.js"],
+      setupFilesAfterEnv: ["./tests/support/viewTree.js"],
       moduleNameMapper: {
         ...alias,
         "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",

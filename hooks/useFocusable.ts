@@ -1,79 +1,78 @@
-import { type RefObject, useContext, useLayoutEffect, useRef, useState } from "react";
+import { createContext, type RefObject, useContext, useLayoutEffect, useRef, useState } from "react";
 import type { ViewInstance, ViewStyle } from "react-native";
 
-import {
-  type Direction,
-  focus,
-  type Focusable,
-  registerFocusable,
-  useFocus,
-} from "@/services/keyboard/focus";
-import { showsKeyHints, useKeyboard } from "@/services/keyboard/state";
+import { markFocus, registerFocusable, settleFocusSoon, useFocus } from "@/services/keyboard/focus";
+import type { Focusable, FocusTraits, Layer } from "@/services/keyboard/focusOrder";
+import type { Direction } from "@/services/keyboard/keys";
+import { useKeyboard, usesKeys } from "@/services/keyboard/state";
 
 import { useLatest } from "./useLatest";
 import { usePalette } from "./usePalette";
-import { Reveal } from "./useReveal";
 import { Reachable } from "./useScreenKeys";
+import { NearestScroller } from "./useScroller";
 
-interface Options {
-  readonly isField?: boolean;
-  readonly disabled?: boolean;
-  /** Takes the focus when it appears, as a dialog's safe choice does. */
-  readonly isDefault?: boolean;
+export const NearestLayer = createContext<Layer | null>(null);
+export const NearestList = createContext<Focusable | null>(null);
+/** Scrolled into view together with a control inside it, so that its title and warning show too. */
+export const NearestCard = createContext<RefObject<ViewInstance | null> | null>(null);
+
+interface Options extends Partial<FocusTraits> {
+  /** Return and Space. */
   readonly onPress?: () => void;
   readonly onAdjust?: (direction: Direction) => void;
 }
 
 interface FocusableView<Node> {
   readonly ref: RefObject<Node | null>;
+  readonly control: Focusable;
   readonly ring: ViewStyle | undefined;
   readonly isFocused: boolean;
+  /** A tap, a click or a screen reader moves the focus too. */
   onFocus(): void;
-  onBlur(): void;
-  reveal(): void;
 }
 
 export function useFocusRing(isShown: boolean): ViewStyle | undefined {
   const { brand } = usePalette();
-  const usesKeys = useKeyboard(showsKeyHints);
-  return isShown && usesKeys
-    ? { outlineColor: brand, outlineWidth: 3, outlineOffset: 2, outlineStyle: "solid" }
-    : undefined;
+  if (!useKeyboard(usesKeys)) return undefined;
+  // A ring of no width keeps a browser from drawing a second one of its own.
+  return { outlineColor: brand, outlineWidth: isShown ? 3 : 0, outlineOffset: 2, outlineStyle: "solid" };
 }
 
 /** Puts a view in the Tab order while it is reachable and enabled. */
 export function useFocusable<Node extends ViewInstance = ViewInstance>(
   options: Options,
 ): FocusableView<Node> {
-  const { isField = false, disabled = false, isDefault = false } = options;
+  const { onPress, onAdjust, keys, disabled, isDefault } = options;
   const ref = useRef<Node>(null);
-  const latest = useLatest({ ...options, revealNode: useContext(Reveal) });
+  const scroller = useContext(NearestScroller);
+  const card = useContext(NearestCard);
+  const traits = useLatest<FocusTraits>({
+    name: "",
+    isInView: (scrolledBy) => scroller?.shows(ref.current, scrolledBy) ?? true,
+    reveal: () => scroller?.reveal(ref.current, card?.current),
+    ...options,
+    keys: { press: onPress, horizontal: onAdjust, ...keys },
+  });
+  const layer = useContext(NearestLayer);
+  const list = useContext(NearestList);
   const [control] = useState((): Focusable => ({
-    isField,
+    layer,
+    list,
+    traits: () => traits.current,
     node: () => ref.current,
-    press: () => latest.current.onPress?.(),
-    adjust(direction) {
-      latest.current.onAdjust?.(direction);
-      return latest.current.onAdjust !== undefined;
-    },
-    reveal: () => ref.current && latest.current.revealNode(ref.current),
   }));
-  const isInOrder = useContext(Reachable) && !disabled;
-  useLayoutEffect(() => {
-    if (!isInOrder) return undefined;
-    const unregister = registerFocusable(control);
-    if (isDefault) focus(control);
-    return unregister;
-  }, [control, isInOrder, isDefault]);
+  const isReachable = useContext(Reachable);
+  useLayoutEffect(() => (isReachable ? registerFocusable(control) : undefined), [control, isReachable]);
+  useLayoutEffect(settleFocusSoon, [disabled, isDefault]);
 
   const isFocused = useFocus(({ focused }) => focused === control);
   return {
     ref,
+    control,
     isFocused,
     ring: useFocusRing(isFocused),
-    reveal: control.reveal,
-    // A tap on a field, a click or a screen reader moves the focus too.
-    onFocus: () => isInOrder && useFocus.setState({ focused: control }),
-    onBlur: () => isField && useFocus.getState().focused === control && useFocus.setState({ focused: null }),
+    onFocus() {
+      if (isReachable && !disabled && useFocus.getState().focused !== control) markFocus(control);
+    },
   };
 }

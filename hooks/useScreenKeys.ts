@@ -1,14 +1,15 @@
 import { createContext, useContext, useLayoutEffect } from "react";
 
-import { offerScreenKeys, type ScreenKeys } from "@/services/keyboard/moves";
+import { type Keys, type KeysRank, offerKeys } from "@/services/keyboard/keys";
 
 import { useLatest } from "./useLatest";
 
 /** False for whatever a screen, sheet or dialog covers: keys must not reach it. */
 export const Reachable = createContext(true);
 
-export function useScreenKeys(keys: ScreenKeys): void {
+/** The keys that the focused control has no use for. */
+export function useScreenKeys(keys: Keys, rank: KeysRank = "screen"): void {
   const isReachable = useContext(Reachable);
   const latest = useLatest(keys);
-  useLayoutEffect(() => (isReachable ? offerScreenKeys(latest) : undefined), [isReachable, latest]);
+  useLayoutEffect(() => (isReachable ? offerKeys(latest, rank) : undefined), [isReachable, latest, rank]);
 }

@@ -23,13 +23,18 @@ interface ButtonProps extends ControlProps {
   readonly icon?: Icon;
 }
 
+/** A screen's main button has the focus when it opens. */
 export function Button({ look = "main", icon, style, ...control }: ButtonProps): ReactNode {
   const palette = usePalette();
   const { fill, ink, edge } = LOOKS[look];
   const isFilled = fill !== "transparent";
   const colours = { backgroundColor: palette[fill], borderColor: palette[edge] };
   return (
-    <Control {...control} style={[styles.button, isFilled && styles.filled, colours, style]}>
+    <Control
+      isDefault={look === "main"}
+      {...control}
+      style={[styles.button, isFilled && styles.filled, colours, style]}
+    >
       {icon && <Glyph icon={icon} colour={look === "outline" ? "brand" : ink} size={isFilled ? 20 : 18} />}
       <AppText type={fill === edge && isFilled ? "button" : "label"} colour={ink} centred>
         {control.label}

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
-import { View, type ViewProps, type ViewStyle } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { View, type ViewInstance, type ViewProps, type ViewStyle } from "react-native";
 
 import { RADIUS } from "@/constants/theme";
+import { NearestCard } from "@/hooks/useFocusable";
 import { usePalette } from "@/hooks/usePalette";
 
 export function useCardStyle(): ViewStyle {
@@ -10,5 +11,10 @@ export function useCardStyle(): ViewStyle {
 }
 
 export function Card({ style, ...view }: ViewProps): ReactNode {
-  return <View {...view} style={[useCardStyle(), { padding: 16, gap: 10 }, style]} />;
+  const ref = useRef<ViewInstance>(null);
+  return (
+    <NearestCard value={ref}>
+      <View ref={ref} {...view} style={[useCardStyle(), { padding: 16, gap: 10 }, style]} />
+    </NearestCard>
+  );
 }

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePalette } from "@/hooks/usePalette";
+import { stepFocus } from "@/services/keyboard/focus";
+import type { Direction } from "@/services/keyboard/keys";
 import { hapticSelection } from "@/services/ui/haptics";
 
 import { AppText } from "./AppText";
@@ -22,17 +24,26 @@ interface Props<Value> {
   readonly onChoose: (value: Value) => void;
   /** Side by side, as a segmented control. */
   readonly inRow?: boolean;
+  /** The chosen one has the focus when the screen opens. */
+  readonly isDefault?: boolean;
 }
 
-export function Choices<Value>({ label, choices, chosen, onChoose, inRow }: Props<Value>): ReactNode {
+export function Choices<Value>(props: Props<Value>): ReactNode {
+  const { label, choices, chosen, onChoose, inRow, isDefault } = props;
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, inRow && styles.row]}>
-      {choices.map(({ value, title, hint }) => {
+      {choices.map(({ value, title, hint }, index) => {
         const isChosen = value === chosen;
         const colours = {
           backgroundColor: palette.inset,
           borderColor: palette[isChosen ? "brand" : "inset"],
+        };
+        const chooseNext = (direction: Direction): void => {
+          const next = choices[index + direction];
+          if (!next) return;
+          stepFocus(direction);
+          onChoose(next.value);
         };
         return (
           <Control
@@ -40,6 +51,9 @@ export function Choices<Value>({ label, choices, chosen, onChoose, inRow }: Prop
             role="radio"
             aria-checked={isChosen}
             label={hint ? `${title}, ${hint}` : title}
+            isDefault={isDefault && isChosen}
+            repeats
+            keys={{ horizontal: chooseNext, vertical: inRow ? undefined : chooseNext }}
             onPress={() => {
               hapticSelection();
               onChoose(value);

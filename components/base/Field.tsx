@@ -1,25 +1,34 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from "react-native";
 
 import { RADIUS, TOUCH_TARGET, TYPE } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import { usePalette } from "@/hooks/usePalette";
+import { leaveField, revealFocus, useFocus } from "@/services/keyboard/focus";
 
 interface Props extends TextInputProps {
   readonly label: string;
   readonly isInvalid?: boolean;
+  /** Escape puts back the text that it had when it got the focus. */
+  readonly revertsOnEscape?: boolean;
 }
 
-export function Field({ label, isInvalid, style, ...input }: Props): ReactNode {
+export function Field({ label, isInvalid, revertsOnEscape, style, ...input }: Props): ReactNode {
   const palette = usePalette();
-  const { ref, ring, isFocused, onFocus, onBlur, reveal } = useFocusable<TextInputInstance>({
-    isField: true,
+  const textAtFocus = useRef("");
+  const { ref, control, ring, isFocused, onFocus } = useFocusable<TextInputInstance>({
+    name: label,
+    kind: "field",
+    onFocus: () => (textAtFocus.current = input.value ?? ""),
+    keys: { revert: () => revertsOnEscape && input.onChangeText?.(textAtFocus.current) },
   });
   useEffect(() => {
     if (!isFocused) return undefined;
-    const subscription = Keyboard.addListener("keyboardDidShow", reveal);
+    // Typing can change the warning under it.
+    revealFocus();
+    const subscription = Keyboard.addListener("keyboardDidShow", revealFocus);
     return () => subscription.remove();
-  }, [isFocused, reveal]);
+  }, [isFocused, input.value]);
 
   const borderColor = palette[isInvalid ? "error" : isFocused ? "brand" : "fieldBorder"];
   return (
@@ -31,7 +40,7 @@ export function Field({ label, isInvalid, style, ...input }: Props): ReactNode {
       autoComplete="off"
       autoCorrect={false}
       onFocus={onFocus}
-      onBlur={onBlur}
+      onBlur={() => useFocus.getState().focused === control && leaveField()}
       {...input}
       style={[
         styles.field,

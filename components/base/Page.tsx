@@ -37,6 +37,11 @@ export function Page({ title, subtitle, actions, children }: Props): ReactNode {
   );
 }
 
+/** Below the status bar, and below the controls in the corner of an iPadOS window. */
+function useHeaderTop(): number {
+  return useSafeAreaInsets({ cornerAdaptation: "vertical" }).top;
+}
+
 const GradientHeader = memo(function GradientHeader({
   title,
   subtitle,
@@ -45,7 +50,7 @@ const GradientHeader = memo(function GradientHeader({
   readonly subtitle: string;
 }): ReactNode {
   return (
-    <Gradient name="header" style={[styles.gradientHeader, { marginTop: useSafeAreaInsets().top + 8 }]}>
+    <Gradient name="header" style={[styles.gradientHeader, { marginTop: useHeaderTop() + 8 }]}>
       <AppText type="appTitle" colour="onColour" role="heading">
         {title}
       </AppText>
@@ -59,7 +64,7 @@ const GradientHeader = memo(function GradientHeader({
 const PlainHeader = memo(function PlainHeader({ title }: { readonly title: string }): ReactNode {
   const { t } = useTranslation();
   const { card, border } = usePalette();
-  const paddingTop = useSafeAreaInsets().top + 6;
+  const paddingTop = useHeaderTop() + 6;
   return (
     <View style={[styles.plainHeader, { backgroundColor: card, borderColor: border, paddingTop }]}>
       <IconButton icon={ArrowLeftIcon} colour="text" label={t("common.back")} onPress={goBack} />

@@ -6,6 +6,7 @@ import type { Tone } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { GlyphTile } from "./Glyph";
 import type { Icon } from "./icons";
+import { LongName } from "./LongName";
 
 interface Props {
   readonly icon: Icon;
@@ -20,9 +21,7 @@ export function RowHeading({ icon, tone, title, facts }: Props): ReactNode {
     <View style={styles.heading}>
       <GlyphTile icon={icon} tone={tone} />
       <View style={styles.words}>
-        <AppText type="label" numberOfLines={2}>
-          {title}
-        </AppText>
+        <LongName name={title} />
         {facts !== "" && (
           <AppText type="facts" colour="supporting">
             {facts}

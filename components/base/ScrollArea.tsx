@@ -1,14 +1,13 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from "react-native";
 
-import { GUTTER, READING_WIDTH } from "@/constants/theme";
-import { Reveal, useReveal } from "@/hooks/useReveal";
+import { GUTTER, RADIUS, READING_WIDTH } from "@/constants/theme";
+import { useFocusable } from "@/hooks/useFocusable";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
-
-const ARROW_SCROLL_DISTANCE = 80;
+import { NearestScroller, useScroller } from "@/hooks/useScroller";
 
 interface Props {
-  /** Beside a list, which then has the arrow keys. */
+  /** Beside a list, which has the arrow keys. So where it overflows, it is a stop in the Tab order. */
   readonly isSidePanel?: boolean;
   /** Not held to a reading width. */
   readonly isFullWidth?: boolean;
@@ -16,18 +15,23 @@ interface Props {
 }
 
 export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): ReactNode {
-  const scroller = useRef<ScrollViewInstance>(null);
-  const { frame, onScroll, scrollBy, reveal } = useReveal((y) =>
-    scroller.current?.scrollTo({ y, animated: false }),
-  );
-  useScreenKeys(isSidePanel ? {} : { vertical: (direction) => scrollBy(direction * ARROW_SCROLL_DISTANCE) });
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const scroller = useScroller(() => scrollView.current);
+  const [overflows, setOverflows] = useState(false);
+  const { ref, ring } = useFocusable({ name: "sidePanel", disabled: !overflows, keys: scroller.keys });
+  useScreenKeys(isSidePanel ? {} : scroller.keys, "scrolling");
+  const measuring = (handler: () => void) => (): void => {
+    const node = scrollView.current;
+    if (isSidePanel && node) setOverflows(node.scrollHeight > node.clientHeight);
+    handler();
+  };
   return (
-    <View ref={frame} collapsable={false} style={styles.frame}>
+    <View ref={ref} tabIndex={-1} style={[styles.frame, ring, styles.ringInside]}>
       <ScrollView
-        ref={scroller}
+        ref={scrollView}
         tabIndex={0}
-        onScroll={onScroll}
-        scrollEventThrottle={16}
+        onLayout={measuring(scroller.handlers.onLayout)}
+        onContentSizeChange={measuring(scroller.handlers.onContentSizeChange)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -35,14 +39,15 @@ export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): React
           !isFullWidth && styles.reading,
         ]}
       >
-        <Reveal value={reveal}>{children}</Reveal>
+        <NearestScroller value={scroller}>{children}</NearestScroller>
       </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, borderRadius: RADIUS.card },
+  ringInside: { outlineOffset: -3 },
   content: { flexGrow: 1, width: "100%", alignSelf: "center", padding: GUTTER, gap: 10 },
   reading: { maxWidth: READING_WIDTH },
   sidePanel: { paddingLeft: 0 },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { commandOf, type CommandId } from "@/services/keyboard/commands";
-import { showsKeyHints, useKeyboard } from "@/services/keyboard/state";
+import { useKeyboard, usesKeys } from "@/services/keyboard/state";
 import { device } from "@/services/platform/device";
 
 import { Badge } from "../base/Badge";
@@ -34,7 +34,7 @@ export function useSpokenShortcut(id: CommandId | undefined): SpokenShortcut {
 
 /** A control shows its shortcut once a hardware key has been pressed. */
 export function useShownChord(id: CommandId | undefined): string | null {
-  return useKeyboard(showsKeyHints) && id ? chordOf(id) : null;
+  return useKeyboard(usesKeys) && id ? chordOf(id) : null;
 }
 
 export function KeyHint({ command }: { readonly command: CommandId | undefined }): ReactNode {

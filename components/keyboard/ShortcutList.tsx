@@ -25,11 +25,13 @@ export function ShortcutList(): ReactNode {
     }));
   const moves: Entry[] = [
     { title: t("shortcuts.moves.select"), caps: ["↑", "↓"] },
-    { title: t("shortcuts.moves.open"), caps: [t("shortcuts.keys.enter")] },
-    { title: t("shortcuts.moves.remove"), caps: [t("shortcuts.keys.delete")] },
+    { title: t("shortcuts.moves.page"), caps: [t("shortcuts.keys.pageUp"), t("shortcuts.keys.pageDown")] },
+    { title: t("shortcuts.moves.edge"), caps: [t("shortcuts.keys.home"), t("shortcuts.keys.end")] },
     { title: t("shortcuts.moves.turn"), caps: ["←", "→"] },
+    { title: t("shortcuts.moves.pan"), caps: ["←", "↑", "↓", "→"] },
     { title: t("shortcuts.moves.focus"), caps: [t("shortcuts.keys.tab")] },
-    { title: t("shortcuts.moves.press"), caps: [t("shortcuts.keys.space")] },
+    { title: t("shortcuts.moves.press"), caps: [t("shortcuts.keys.enter"), t("shortcuts.keys.space")] },
+    { title: t("shortcuts.moves.remove"), caps: [t("shortcuts.keys.delete")] },
     { title: t("shortcuts.moves.escape"), caps: [t("shortcuts.keys.escape")] },
   ];
   return (
@@ -43,6 +45,7 @@ export function ShortcutList(): ReactNode {
         ))}
         <Group title={t("shortcuts.groups.moving")} entries={moves} />
       </View>
+      <Notice text={t("shortcuts.shareNote")} />
       <Notice text={t("shortcuts.layoutNote")} />
     </Card>
   );

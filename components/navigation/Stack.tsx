@@ -5,24 +5,27 @@ import {
   useIsFocused,
   useNavigationBuilder,
 } from "@react-navigation/native";
-import { type FunctionComponent, type ReactNode, useContext } from "react";
+import { type FunctionComponent, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { ScreenStack, ScreenStackItem } from "react-native-screens";
 
-import { Reachable } from "@/hooks/useScreenKeys";
+import { FocusLayer } from "../keyboard/FocusLayer";
 
 /** Native transitions and swipe-back, with no navigation package beyond the tabs. */
 function Navigator({ children }: { readonly children: ReactNode }): ReactNode {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, {
     children,
   });
-  const isReachable = useContext(Reachable);
   const isTabInFront = useIsFocused();
   const reducesMotion = useReducedMotion();
   const screens = state.routes.map(({ key }, index) => {
     const isInFront = isTabInFront && index === state.index;
-    const content = <Reachable value={isReachable && isInFront}>{descriptors[key].render()}</Reachable>;
+    const content = (
+      <FocusLayer id={key} isInFront={isInFront}>
+        {descriptors[key].render()}
+      </FocusLayer>
+    );
     if (Platform.OS === "web") {
       // Hidden but still laid out, so that a covered list keeps its place.
       const hidden = { "aria-hidden": !isInFront, inert: !isInFront };

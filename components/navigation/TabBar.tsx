@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { READING_WIDTH } from "@/constants/theme";
+import { useIsWide } from "@/hooks/useIsWide";
 import { usePalette } from "@/hooks/usePalette";
-import { switchTab, type Tab, TABS } from "@/services/ui/navigation";
+import { goHome, type Route, switchTab, type Tab, TABS } from "@/services/ui/navigation";
 
 import { AppText } from "../base/AppText";
 import { Control } from "../base/Control";
@@ -13,6 +14,7 @@ import { Glyph } from "../base/Glyph";
 import { Gradient } from "../base/Gradient";
 import { ClockIcon, EllipsisIcon, type Icon, ShieldCheckIcon, ShrinkIcon } from "../base/icons";
 import { KeyHint } from "../keyboard/KeyHint";
+import { RunningBatch } from "./RunningBatch";
 
 export const TAB_ICONS: Record<Tab, Icon> = {
   compress: ShrinkIcon,
@@ -23,19 +25,24 @@ export const TAB_ICONS: Record<Tab, Icon> = {
 
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const { card, border } = usePalette();
+  const stack = state.routes[state.index].state?.routes as readonly Route[] | undefined;
+  const shown = stack?.[stack.length - 1];
   return (
-    <View
-      style={[
-        styles.bar,
-        { backgroundColor: card, borderColor: border, paddingBottom: Math.max(insets.bottom, 8) },
-      ]}
-    >
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map((tab, index) => (
-          <TabButton key={tab} tab={tab} isActive={index === state.index} />
-        ))}
+    <>
+      <RunningBatch shownBatchId={shown?.name === "Batch" ? shown.params.batchId : undefined} />
+      <View
+        style={[
+          styles.bar,
+          { backgroundColor: card, borderColor: border, paddingBottom: Math.max(insets.bottom, 8) },
+        ]}
+      >
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map((tab, index) => (
+            <TabButton key={tab} tab={tab} isActive={index === state.index} />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -47,13 +54,15 @@ const TabButton = memo(function TabButton({
   readonly isActive: boolean;
 }): ReactNode {
   const label = useTranslation().t(`tabs.${tab}`);
+  const isWide = useIsWide();
   return (
     <Control
       role="tab"
       aria-selected={isActive}
       label={label}
       command={tab}
-      onPress={() => switchTab(tab)}
+      isDefault={isActive}
+      onPress={() => (isActive ? goHome(tab) : switchTab(tab))}
       style={styles.tab}
     >
       <View style={styles.pill}>
@@ -65,7 +74,7 @@ const TabButton = memo(function TabButton({
           strokeWidth={isActive ? 2.6 : 1.8}
         />
       </View>
-      <View style={styles.caption}>
+      <View style={[styles.caption, isWide && styles.captionInLine]}>
         {/* Four labels share one line, so they grow less than other text, as in the system's tab bars. */}
         <AppText type="badge" colour={isActive ? "brand" : "supporting"} maxFontSizeMultiplier={1.2} centred>
           {label}
@@ -88,11 +97,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  caption: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: 6,
-  },
+  caption: { alignItems: "center", columnGap: 6, rowGap: 2 },
+  captionInLine: { flexDirection: "row" },
 });

@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/theme";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
-import { moveFocus } from "@/services/keyboard/focus";
+import { useScroller } from "@/hooks/useScroller";
+import { stepFocus } from "@/services/keyboard/focus";
 import type { OpenDialog } from "@/services/ui/overlays";
 
 import { AppText } from "../base/AppText";
@@ -12,9 +13,16 @@ import { Button } from "../base/Button";
 import { Card } from "../base/Card";
 import { Scrim } from "./Scrim";
 
-export function Dialog({ title, message, confirmLabel, isDestructive, answer }: OpenDialog): ReactNode {
+interface Props extends OpenDialog {
+  readonly alternative?: { readonly label: string; choose(): void };
+}
+
+export function Dialog(props: Props): ReactNode {
+  const { title, message, confirmLabel, isDestructive, alternative, answer } = props;
   const { t } = useTranslation();
-  useScreenKeys({ horizontal: moveFocus, vertical: moveFocus });
+  const words = useRef<ScrollViewInstance>(null);
+  const { keys } = useScroller(() => words.current);
+  useScreenKeys({ ...keys, horizontal: stepFocus, vertical: stepFocus });
   return (
     <View style={[StyleSheet.absoluteFill, styles.centre]}>
       <Scrim />
@@ -25,7 +33,7 @@ export function Dialog({ title, message, confirmLabel, isDestructive, answer }: 
         onAccessibilityEscape={() => answer(false)}
         style={styles.card}
       >
-        <ScrollView contentContainerStyle={styles.words}>
+        <ScrollView ref={words} contentContainerStyle={styles.words}>
           <AppText type="title" role="heading">
             {title}
           </AppText>
@@ -39,6 +47,14 @@ export function Dialog({ title, message, confirmLabel, isDestructive, answer }: 
             onPress={() => answer(false)}
             style={styles.button}
           />
+          {alternative && (
+            <Button
+              look="outline"
+              label={alternative.label}
+              onPress={alternative.choose}
+              style={styles.button}
+            />
+          )}
           <Button
             look={isDestructive ? "danger" : "main"}
             label={confirmLabel}

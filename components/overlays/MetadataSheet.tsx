@@ -6,14 +6,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, READING_WIDTH } from "@/constants/theme";
 import { type FileItem, hasResult, type MetadataFinding } from "@/engine/batch/model";
+import { nameInPath } from "@/engine/sandbox";
 import { usePalette } from "@/hooks/usePalette";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
+import { type ScrollNode, useScroller } from "@/hooks/useScroller";
 import { showSheet } from "@/services/ui/overlays";
 
 import { AppText } from "../base/AppText";
 import { Badge } from "../base/Badge";
 import { IconButton } from "../base/Button";
 import { XIcon } from "../base/icons";
+import { LongName } from "../base/LongName";
 import { Notice } from "../base/Notice";
 import { FileNotes } from "../files/FileNotes";
 import { Scrim } from "./Scrim";
@@ -24,16 +27,14 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  useScreenKeys({
-    vertical: (direction) =>
-      direction > 0 ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ y: 0 }),
-  });
+  const scrollView = useRef<BottomSheetScrollViewMethods & ScrollNode>(null);
+  useScreenKeys(useScroller(() => scrollView.current).keys);
+  const name = hasResult(item) ? nameInPath(item.outUri) : item.name;
   return (
     <View
       role="dialog"
       aria-modal
-      aria-label={item.name}
+      aria-label={name}
       onAccessibilityEscape={close}
       style={StyleSheet.absoluteFill}
     >
@@ -49,15 +50,20 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
         handleComponent={null}
         backgroundComponent={null}
       >
-        <BottomSheetScrollView ref={scroller} style={[styles.sheet, { backgroundColor: palette.card }]}>
-          <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
+        <BottomSheetScrollView
+          ref={scrollView}
+          stickyHeaderIndices={[0]}
+          style={[styles.sheet, { backgroundColor: palette.card }]}
+        >
+          {/* It stays in place, so that scrolling never hides the focus. */}
+          <View style={[styles.content, { backgroundColor: palette.card }]}>
             <View style={[styles.handle, { backgroundColor: palette.border }]} />
             <View style={styles.line}>
-              <AppText type="title" role="heading" numberOfLines={2}>
-                {item.name}
-              </AppText>
+              <LongName type="title" role="heading" name={name} />
               <IconButton icon={XIcon} label={t("common.close")} isDefault onPress={close} />
             </View>
+          </View>
+          <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
             <View
               style={[styles.findings, { backgroundColor: palette.inset, borderColor: palette.metadata }]}
             >

@@ -4,8 +4,10 @@ import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { Reachable } from "@/hooks/useScreenKeys";
 import { closeTopOverlay, useOverlays } from "@/services/ui/overlays";
 
+import { FocusLayer } from "../keyboard/FocusLayer";
 import { Dialog } from "./Dialog";
 import { MetadataSheet } from "./MetadataSheet";
+import { TapShield } from "./TapShield";
 import { Announcer, Toast } from "./Toast";
 
 /** Draws the sheet, dialog and toast over the app, and keeps keys and screen readers out of what they cover. */
@@ -26,10 +28,19 @@ export function Overlays({ children }: { readonly children: ReactNode }): ReactN
       <View {...covered} collapsable={false} style={styles.app}>
         <Reachable value={!isCovered}>{children}</Reachable>
       </View>
-      <Reachable value={dialog === null}>{sheet && <MetadataSheet item={sheet} />}</Reachable>
-      {dialog && <Dialog {...dialog} />}
+      {sheet && (
+        <FocusLayer id="sheet" isOverlay isInFront={dialog === null}>
+          <MetadataSheet item={sheet} />
+        </FocusLayer>
+      )}
+      {dialog && (
+        <FocusLayer id="dialog" isOverlay isInFront>
+          <Dialog {...dialog} />
+        </FocusLayer>
+      )}
       <Toast />
       <Announcer />
+      <TapShield />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { usePalette } from "@/hooks/usePalette";
 import { closeTopOverlay } from "@/services/ui/overlays";
+import { guardTap } from "@/services/ui/tapGuard";
 
 /** For fingers only: keys and screen readers have the overlay's own buttons. */
 export function Scrim(): ReactNode {
@@ -11,7 +12,7 @@ export function Scrim(): ReactNode {
     <Pressable
       aria-hidden
       tabIndex={-1}
-      onPress={closeTopOverlay}
+      onPress={guardTap(closeTopOverlay)}
       style={[StyleSheet.absoluteFill, { backgroundColor }]}
     />
   );

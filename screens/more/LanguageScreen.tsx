@@ -23,6 +23,7 @@ export function LanguageScreen(): ReactNode {
             label={t("more.language")}
             choices={choices}
             chosen={chosen}
+            isDefault
             onChoose={(language) => useSettings.setState({ language })}
           />
         </Card>

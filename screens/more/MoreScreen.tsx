@@ -18,12 +18,15 @@ import {
 import { Page } from "@/components/base/Page";
 import { ScrollArea } from "@/components/base/ScrollArea";
 import { KeyHint } from "@/components/keyboard/KeyHint";
+import { useScreenKeys } from "@/hooks/useScreenKeys";
+import { stepFocus } from "@/services/keyboard/focus";
 import { useKeyboard } from "@/services/keyboard/state";
 import { openScreen } from "@/services/ui/navigation";
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const isTablet = useKeyboard((state) => state.isTablet);
+  useScreenKeys({ vertical: stepFocus });
   return (
     <Page title={t("tabs.more")} subtitle={t("more.subtitle")}>
       <ScrollArea>

@@ -1,6 +1,6 @@
 import type { KeyBinding } from "../platform/types";
 import { t } from "../ui/i18n";
-import { type Command, COMMANDS } from "./commands";
+import { type Command, COMMANDS, offerOf } from "./commands";
 import { type Move, MOVES } from "./moves";
 import type { Situation } from "./situation";
 
@@ -21,7 +21,7 @@ function commandBindings(command: Command, now: Situation): KeyBinding[] {
     title: index === 0 ? t(`shortcuts.commands.${command.id}`) : null,
     group: command.group,
     groupTitle: t(`shortcuts.groups.${command.group}`),
-    enabled: command.blocker(now) === null,
+    enabled: typeof offerOf(command, now) === "function",
     repeats: false,
     priority: command.id === "cancel",
   }));

@@ -1,19 +1,14 @@
 import { pick } from "../batch/importing";
 import { previewQueued } from "../batch/openPreview";
-import { requestStart, type StartBlocker } from "../batch/requestStart";
-import { cancelRun } from "../batch/runs";
-import { share } from "../batch/sending";
+import { pdfToPreview, useQueues } from "../batch/queue";
 import type { KeyBinding } from "../platform/types";
 import { goBack, isMode, openScreen, switchTab, type Tab, TABS } from "../ui/navigation";
-import { closeTopOverlay } from "../ui/overlays";
-import { clearFocus } from "./focus";
+import { cancelOffer } from "./dismissal";
+import { returnFocus } from "./focus";
+import type { Offer } from "./offers";
 import type { Situation } from "./situation";
 
 export type CommandId = "import" | "start" | "cancel" | "share" | "preview" | Tab | "help";
-
-/** Why a command is unavailable; each has a message under `shortcuts.blocked`. */
-export type Blocker =
-  StartBlocker | "dialogOpen" | "systemSheetOpen" | "noPdf" | "noResults" | "nothingToClose";
 
 export interface Command {
   /** Also the key of its title, under `shortcuts.commands`. */
@@ -21,24 +16,23 @@ export interface Command {
   /** Held with ⌘ or Ctrl. The first is the one shown. */
   readonly keys: readonly string[];
   readonly group: KeyBinding["group"];
-  blocker(now: Situation): Blocker | null;
-  /** The same function that its button calls, so no guard or confirmation can be bypassed. */
-  run(now: Situation): unknown;
+  offer(now: Situation): Offer;
 }
 
-function coveredBy({ systemSheetOpen, overlay }: Situation): Blocker | null {
-  if (systemSheetOpen) return "systemSheetOpen";
-  return overlay === "dialog" ? "dialogOpen" : null;
+function importInto(tab: Tab): Promise<void> {
+  if (!isMode(tab)) switchTab("compress");
+  return pick("pickFiles");
 }
 
-/** What ⌘. or Escape would do now, topmost first. Only ⌘. may cancel a batch. */
-export function dismissal(now: Situation, mayCancelBatch: boolean): (() => unknown) | null {
-  if (now.overlay) return closeTopOverlay;
-  // While it is cancelling, a second press must not go on to leave the screen.
-  if (now.batch && mayCancelBatch) return cancelRun;
-  if (now.systemSheetOpen) return null;
-  if (now.isTyping) return clearFocus;
-  return now.screen === "Home" ? null : goBack;
+/** From a screen that shows no file of its own. */
+function firstQueuedPdf({ hasSelectedRow }: Situation): Offer {
+  const fileId = hasSelectedRow ? null : pdfToPreview(useQueues.getState().compress, undefined);
+  return fileId ? () => previewQueued(fileId) : "noPdf";
+}
+
+function enterTab(tab: Tab): void {
+  switchTab(tab);
+  returnFocus();
 }
 
 /** The one table behind the system's menus, the listeners, the list in Help and the hints. */
@@ -47,55 +41,31 @@ export const COMMANDS: readonly Command[] = [
     id: "import",
     keys: ["o"],
     group: "file",
-    blocker: (now) => coveredBy(now) ?? (now.batch && "batchRunning"),
-    run: (now) => {
-      if (!isMode(now.tab)) switchTab("compress");
-      return pick("pickFiles");
-    },
+    offer: ({ isBatchRunning, tab }) => (isBatchRunning ? "batchRunning" : () => importInto(tab)),
   },
-  {
-    id: "start",
-    keys: ["r"],
-    group: "file",
-    blocker: (now) => coveredBy(now) ?? now.startBlocker,
-    run: ({ tab }) => isMode(tab) && requestStart(tab),
-  },
-  {
-    id: "cancel",
-    keys: ["."],
-    group: "file",
-    blocker: (now) => (dismissal(now, true) ? null : (coveredBy(now) ?? "nothingToClose")),
-    run: (now) => dismissal(now, true)?.(),
-  },
-  {
-    id: "share",
-    keys: ["s"],
-    group: "file",
-    blocker: (now) => coveredBy(now) ?? (now.resultsToShare.length > 0 ? null : "noResults"),
-    run: (now) => share(now.resultsToShare),
-  },
-  {
-    id: "preview",
-    keys: ["p"],
-    group: "view",
-    blocker: (now) => coveredBy(now) ?? (now.pdfToPreview ? null : "noPdf"),
-    run: ({ pdfToPreview }) => pdfToPreview && previewQueued(pdfToPreview),
-  },
+  { id: "start", keys: ["r"], group: "file", offer: ({ offers }) => offers.start ?? "startIsForLists" },
+  { id: "cancel", keys: ["."], group: "file", offer: cancelOffer },
+  { id: "share", keys: ["s"], group: "file", offer: ({ offers }) => offers.share ?? "noResults" },
+  { id: "preview", keys: ["p"], group: "view", offer: (now) => now.offers.preview ?? firstQueuedPdf(now) },
   ...TABS.map((tab, index): Command => ({
     id: tab,
     keys: [String(index + 1)],
     group: "view",
-    blocker: coveredBy,
-    run: () => switchTab(tab),
+    offer: () => () => enterTab(tab),
   })),
   {
     id: "help",
     keys: ["?", "/"],
     group: "help",
-    blocker: coveredBy,
-    run: (now) => (now.screen === "Help" ? goBack() : openScreen("Help", { atShortcuts: true })),
+    offer: ({ screen }) => (screen === "Help" ? goBack : () => openScreen("Help", { atShortcuts: true })),
   },
 ];
+
+/** Under a system sheet even ⌘. is left alone, since it is how iPadOS closes one. */
+export function offerOf(command: Command, now: Situation): Offer {
+  if (now.systemSheetOpen) return "systemSheetOpen";
+  return now.overlay === "dialog" && command.id !== "cancel" ? "dialogOpen" : command.offer(now);
+}
 
 export function commandOf(id: CommandId): Command {
   return COMMANDS.find((command) => command.id === id) as Command;

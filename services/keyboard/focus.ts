@@ -1,79 +1,157 @@
 import { create } from "zustand";
 
-/** The part of a host view that React Native and the browser share. */
-export interface FocusNode {
-  compareDocumentPosition(other: never): number;
-  focus(options: { preventScroll: boolean }): void;
-  blur(): void;
+import {
+  canTakeFocus,
+  controlsInOrder,
+  defaultOf,
+  type Focusable,
+  type Layer,
+  neighboursOf,
+  reachable,
+  rememberedIn,
+  substituteIn,
+} from "./focusOrder";
+import type { Direction } from "./keys";
+import { selectRow, usesKeys } from "./state";
+
+interface Focus {
+  readonly focused: Focusable | null;
+  /** False where the app has placed it, which it may then do again when a better place appears. */
+  readonly isChosen: boolean;
 }
-
-export interface Focusable {
-  readonly isField: boolean;
-  node(): FocusNode | null;
-  press(): void;
-  /** Left and right arrows; false when the control has no use for them. */
-  adjust(direction: Direction): boolean;
-  /** Scrolls it into view. */
-  reveal(): void;
-}
-
-export type Direction = 1 | -1;
-
-const DOCUMENT_POSITION_FOLLOWING = 4;
 
 /**
  * The app keeps the focus itself. iPadOS moves it between buttons only with Full Keyboard Access,
  * and this way the browser tests run the code that tablets run.
  */
-export const useFocus = create<{ readonly focused: Focusable | null }>(() => ({ focused: null }));
+export const useFocus = create<Focus>(() => ({ focused: null, isChosen: false }));
 
-const reachable = new Set<Focusable>();
-/** Controls that had the focus when something covered them, and get it back afterwards. */
-let interrupted = new WeakSet<Focusable>();
+let front: Layer | null = null;
+let isSettling = false;
+
+export function isTyping(): boolean {
+  return useFocus.getState().focused?.traits().kind === "field";
+}
+
+/** Moves only the app's focus, as when the platform's has moved already. */
+export function markFocus(control: Focusable | null, isChosen = true): void {
+  const previous = useFocus.getState().focused;
+  useFocus.setState({ focused: control, isChosen });
+  if (previous !== control && previous?.traits().kind === "field") previous.node()?.blur();
+  if (!control) return;
+  if (isChosen && control.layer) control.layer.place = { control, neighbours: neighboursOf(control) };
+  if (front && !control.list && control.traits().kind !== "list") selectRow(front.id, undefined);
+  control.traits().onFocus?.();
+}
+
+function givePlatformFocus(): void {
+  // A browser would otherwise scroll the whole page to a sheet that is still sliding in.
+  useFocus.getState().focused?.node()?.focus({ preventScroll: true });
+}
+
+export function revealFocus(): void {
+  if (usesKeys() || isTyping()) useFocus.getState().focused?.traits().reveal();
+}
+
+export function focus(control: Focusable, isChosen = true): void {
+  markFocus(control, isChosen);
+  givePlatformFocus();
+  revealFocus();
+}
+
+/** Sees to it that something has the focus. */
+function settle(): void {
+  const { focused, isChosen } = useFocus.getState();
+  if (!front || (focused && isChosen && canTakeFocus(focused))) return;
+  const next = rememberedIn(front) ?? (usesKeys() || front.isOverlay ? substituteIn(front) : undefined);
+  if (next && next !== focused) focus(next, false);
+}
+
+/** Waits for the end of the commit, in which other controls may come and go. */
+export function settleFocusSoon(): void {
+  if (isSettling) return;
+  isSettling = true;
+  void Promise.resolve().then(() => {
+    isSettling = false;
+    settle();
+  });
+}
+
+/** After a key. A click may have left the browser's own focus, and its ring, elsewhere. */
+export function showFocus(): void {
+  settle();
+  givePlatformFocus();
+}
 
 /** Puts a control in the Tab order until the returned function is called. */
 export function registerFocusable(control: Focusable): () => void {
   reachable.add(control);
-  if (interrupted.delete(control) && !useFocus.getState().focused) focus(control);
+  settleFocusSoon();
   return () => {
     reachable.delete(control);
     if (useFocus.getState().focused !== control) return;
-    useFocus.setState({ focused: null });
-    if (control.isField) control.node()?.blur();
-    else interrupted.add(control);
+    markFocus(null);
+    settleFocusSoon();
   };
 }
 
-export function focus(control: Focusable): void {
-  const previous = useFocus.getState().focused;
-  useFocus.setState({ focused: control });
-  if (previous?.isField) previous.node()?.blur();
-  // A browser would otherwise scroll the whole page to a sheet that is still sliding in.
-  control.node()?.focus({ preventScroll: true });
-  control.reveal();
+/** Takes the focus off the tab bar, and back to where it was in the layer in front. */
+export function returnFocus(): void {
+  if (useFocus.getState().focused?.layer === null) markFocus(null);
+  settleFocusSoon();
 }
 
-export function clearFocus(): void {
-  const { focused } = useFocus.getState();
-  interrupted = new WeakSet();
-  useFocus.setState({ focused: null });
-  focused?.node()?.blur();
+/** Makes a layer the one in front until the returned function is called. */
+export function enterLayer(layer: Layer): () => void {
+  front = layer;
+  returnFocus();
+  return () => {
+    if (front === layer) front = null;
+    // Going back to it must not bring up the on-screen keyboard.
+    if (!usesKeys() && layer.place?.control.traits().kind === "field") layer.place = null;
+  };
 }
 
-/** In the order of the view tree, wrapping round at its ends. */
+/** Hands the focus to a neighbour, or drops it while no key is in use. */
+export function leaveField(): void {
+  const layer = useFocus.getState().focused?.layer;
+  if (!layer) return;
+  const next = usesKeys() ? substituteIn(layer) : undefined;
+  layer.place = null;
+  markFocus(next ?? null);
+}
+
+/** Gives whether the layer in front has a default control, which then has the focus. */
+export function focusDefault(): boolean {
+  const control = front && defaultOf(front);
+  if (control) focus(control);
+  return Boolean(control);
+}
+
+function focusedIndexIn(controls: readonly Focusable[]): number {
+  return controls.findIndex((control) => control === useFocus.getState().focused);
+}
+
+/** Tab: through the layer and the tab bar, wrapping round. */
 export function moveFocus(direction: Direction): void {
-  const placed = [...reachable].flatMap((control) => {
-    const node = control.node();
-    return node ? [{ control, node }] : [];
-  });
-  placed.sort((a, b) =>
-    a.node.compareDocumentPosition(b.node as never) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1,
-  );
-  if (direction < 0) placed.reverse();
-  const current = placed.findIndex(({ control }) => control === useFocus.getState().focused);
-  if (placed.length > 0) focus(placed[(current + 1) % placed.length].control);
+  const controls = controlsInOrder().filter(canTakeFocus);
+  const from = focusedIndexIn(controls);
+  if (from >= 0) focus(controls[(from + direction + controls.length) % controls.length]);
 }
 
-export function isTyping({ focused } = useFocus.getState()): boolean {
-  return focused?.isField ?? false;
+/** An arrow: within the layer, stopping at its ends. */
+export function stepFocus(direction: Direction): void {
+  const controls = controlsInOrder().filter((control) => control.layer === front && canTakeFocus(control));
+  const from = focusedIndexIn(controls);
+  const next = from < 0 ? controls[0] : controls[from + direction];
+  if (next) focus(next);
+}
+
+/** Before a key scrolls: if that would hide the focus, it goes to the nearest control that will show. */
+export function keepFocusInView(scrolledBy: number): void {
+  const { focused } = useFocus.getState();
+  const willShow = (control: Focusable): boolean =>
+    canTakeFocus(control) && control.traits().isInView(scrolledBy);
+  if (!focused || willShow(focused)) return;
+  markFocus(neighboursOf(focused).find(willShow) ?? defaultOf(null) ?? focused);
 }

@@ -1,28 +1,8 @@
-import { device } from "../platform/device";
 import type { NamedKey } from "../platform/types";
-import { dismissal } from "./commands";
-import { type Direction, moveFocus, useFocus } from "./focus";
+import { escape } from "./dismissal";
+import { moveFocus, revealFocus, useFocus } from "./focus";
+import { type Direction, type Keys, offeredKeys } from "./keys";
 import type { Situation } from "./situation";
-
-/** What the plain keys do on the screen, sheet or dialog in front. */
-export interface ScreenKeys {
-  vertical?(direction: Direction): void;
-  horizontal?(direction: Direction): void;
-  open?(): void;
-  remove?(): void;
-}
-
-const offers = new Set<{ readonly current: ScreenKeys }>();
-
-/** Offers keys until the returned function is called. */
-export function offerScreenKeys(keys: { readonly current: ScreenKeys }): () => void {
-  offers.add(keys);
-  return () => offers.delete(keys);
-}
-
-function screenKeys(): ScreenKeys {
-  return Object.assign({}, ...[...offers].map((offer) => offer.current));
-}
 
 export interface Move {
   readonly key: NamedKey;
@@ -33,30 +13,38 @@ export interface Move {
   run(now: Situation): void;
 }
 
-function pressFocusedOr(otherwise?: () => void): void {
+/** The focused control's use of a key, else that of the list around it, else the screen's. */
+function handlerOf<Name extends keyof Keys>(name: Name): Keys[Name] {
   const { focused } = useFocus.getState();
-  if (focused) focused.press();
-  else otherwise?.();
+  const candidates = [focused?.traits().keys, focused?.list?.traits().keys, ...offeredKeys()];
+  return candidates.find((keys) => keys?.[name])?.[name];
 }
 
-function sideways(direction: Direction): void {
-  if (!useFocus.getState().focused?.adjust(direction)) screenKeys().horizontal?.(direction);
+/** Nothing acts on what a finger has scrolled away: the key only brings it back. */
+function actOnFocus(name: "press" | "remove"): void {
+  if (useFocus.getState().focused?.traits().isInView()) handlerOf(name)?.();
+  else revealFocus();
 }
 
-/** iPadOS can deliver ⌘. as Escape, so there Escape cancels a batch too. */
-function escape(now: Situation): void {
-  dismissal(now, device.mergesEscapeAndCancel)?.();
+function pair(name: "vertical" | "horizontal" | "page" | "edge", back: NamedKey, on: NamedKey): Move[] {
+  const move = (key: NamedKey, direction: Direction): Move => ({
+    key,
+    repeats: true,
+    run: () => handlerOf(name)?.(direction),
+  });
+  return [move(back, -1), move(on, 1)];
 }
 
 export const MOVES: readonly Move[] = [
   { key: "Escape", whileTyping: true, run: escape },
   { key: "Tab", repeats: true, whileTyping: true, run: () => moveFocus(1) },
   { key: "Tab", shift: true, repeats: true, whileTyping: true, run: () => moveFocus(-1) },
-  { key: "Space", run: () => pressFocusedOr() },
-  { key: "Enter", run: () => pressFocusedOr(screenKeys().open) },
-  { key: "Delete", run: () => screenKeys().remove?.() },
-  { key: "ArrowUp", repeats: true, run: () => screenKeys().vertical?.(-1) },
-  { key: "ArrowDown", repeats: true, run: () => screenKeys().vertical?.(1) },
-  { key: "ArrowLeft", repeats: true, run: () => sideways(-1) },
-  { key: "ArrowRight", repeats: true, run: () => sideways(1) },
+  { key: "Space", run: () => actOnFocus("press") },
+  // Left to a text field, Return would take the focus out of it.
+  { key: "Enter", whileTyping: true, run: () => actOnFocus("press") },
+  { key: "Delete", run: () => actOnFocus("remove") },
+  ...pair("vertical", "ArrowUp", "ArrowDown"),
+  ...pair("horizontal", "ArrowLeft", "ArrowRight"),
+  ...pair("page", "PageUp", "PageDown"),
+  ...pair("edge", "Home", "End"),
 ];

@@ -1,7 +1,6 @@
 import { batchEnds, filesAreChecked, install, settle } from "@/tests/support/app";
 
 import { act } from "@testing-library/react-native";
-import { View } from "react-native";
 
 import { hasResult } from "@/engine/batch/model";
 import { isFinished } from "@/services/history/records";
@@ -15,9 +14,6 @@ const CHORDS = [..."ooorrrr.sp11234?"].map((key) => [key, { command: true }]);
 const PLAIN = ["Escape", "Enter", "Space", "Delete", "ArrowUp", "ArrowDown"].map((key) => [key]);
 const KEYS = [...CHORDS, ...PLAIN];
 const KEYS_PER_SEED = 250;
-
-// Jest's views have no place on a screen, so a dialog's buttons keep the order in which they appeared.
-View.prototype.compareDocumentPosition = () => 0;
 
 test.each([
   ["android", 1],

@@ -1,0 +1,28 @@
+import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
+
+import { TAP_GUARD_RADIUS, useTapGuard } from "@/services/ui/tapGuard";
+
+/** Just over the slowest double tap. */
+const SHIELD_MS = 400;
+
+/** Unseen. It takes the second tap of a double tap, also where a field or a swipe would have had it. */
+export function TapShield(): ReactNode {
+  const point = useTapGuard((guard) => guard.point);
+  useEffect(() => {
+    if (!point) return undefined;
+    const timer = setTimeout(() => useTapGuard.setState({ point: null }), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, [point]);
+  if (!point) return null;
+  const side = 2 * TAP_GUARD_RADIUS;
+  const place = { left: point.x - TAP_GUARD_RADIUS, top: point.y - TAP_GUARD_RADIUS };
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={{ position: "absolute", width: side, height: side, ...place }}
+    />
+  );
+}
