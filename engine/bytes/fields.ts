@@ -1,12 +1,23 @@
 import { strFromU8, strToU8 } from "fflate";
 
+/** From this length, the runtime's own UTF-8 coders are worth a try: on ASCII they are many times as fast as a loop. */
+const MIN_NATIVE_BYTES = 128;
+
 /** One character a byte: for signatures and keywords, whatever else the bytes hold. */
 export function latin1(bytes: Uint8Array, start = 0, end = bytes.length): string {
-  return strFromU8(bytes.subarray(start, end), true);
+  const part = bytes.subarray(start, end);
+  const { length } = part;
+  // Most binary data shows itself in its last bytes, where UTF-8 would also be cut short.
+  if (length >= MIN_NATIVE_BYTES && (part[length - 1] | part[length - 2] | part[length - 3]) < 128) {
+    const text = strFromU8(part);
+    if (text.length === length && !text.includes("\ufffd")) return text;
+  }
+  return strFromU8(part, true);
 }
 
 export function latin1Bytes(text: string): Uint8Array {
-  return strToU8(text, true);
+  const utf8 = text.length >= MIN_NATIVE_BYTES ? strToU8(text) : null;
+  return utf8?.length === text.length ? utf8 : strToU8(text, true);
 }
 
 export function hasText(bytes: Uint8Array, text: string, at = 0): boolean {

@@ -1,10 +1,9 @@
-import type { PDFRef } from "pdf-lib";
+import type { PDFDict, PDFRef } from "pdf-lib";
 
 import { latin1 } from "../../bytes/fields";
 import type { Job } from "../../job";
 import type { Source } from "../../ports";
 import { nameOf, type StoredObject } from "../objects";
-import type { PdfDocument } from "./document";
 import { formatStreamDict } from "./syntax/format";
 import { replaceReferences } from "./syntax/references";
 
@@ -17,6 +16,16 @@ const MAX_KEY_BYTES = 16 * 1024 * 1024;
 const SAMPLE_BYTES = 24;
 const COMPARE_BYTES = 128 * 1024;
 
+/** What is needed of a `PdfDocument`. */
+interface Objects {
+  readonly job: Job;
+  readonly catalog: PDFDict;
+  generationOf(number: number): number | undefined;
+  refTo(number: number): PDFRef;
+  read(number: number): Promise<StoredObject | undefined>;
+  readAtOnce(number: number): StoredObject | undefined;
+}
+
 interface FirstCopy {
   readonly number: number;
   readonly data?: Source;
@@ -24,12 +33,12 @@ interface FirstCopy {
 
 /** Finds objects that are exact copies of one met earlier, down through what they refer to. */
 export class Copies {
-  private readonly doc: PdfDocument;
+  private readonly doc: Objects;
   private readonly firsts = new Map<number, number>();
   private readonly firstsByKey = new Map<string, FirstCopy>();
   private keyBytes = 0;
 
-  constructor(doc: PdfDocument) {
+  constructor(doc: Objects) {
     this.doc = doc;
   }
 
@@ -39,12 +48,17 @@ export class Copies {
     return isThere ? this.doc.refTo(await this.firstNumberOf(ref.objectNumber)) : ref;
   }
 
-  async firstNumberOf(number: number, depth = 0): Promise<number> {
+  firstNumberOf(number: number, depth = 0): number | Promise<number> {
     const known = this.firsts.get(number);
     if (known || depth > MAX_DEPTH) return known ?? number;
+    const plain = this.doc.readAtOnce(number);
+    return plain && !this.isShareable(plain) ? number : this.findFirst(number, plain, depth);
+  }
+
+  private async findFirst(number: number, plain: StoredObject | undefined, depth: number): Promise<number> {
     // Set first, so that a loop of references ends here.
     this.firsts.set(number, number);
-    const object = await this.doc.read(number);
+    const object = plain ?? (await this.doc.read(number));
     if (!object || !this.isShareable(object)) return number;
 
     const data = object.stream?.data;

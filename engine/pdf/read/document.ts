@@ -24,7 +24,7 @@ const ADDED_GENERATION = 65535;
 /** A PDF that stays in its file. Objects are read and parsed each time that they are asked for. */
 export class PdfDocument extends DictReader {
   readonly trailer: PDFDict;
-  readonly copies = new Copies(this);
+  readonly copies: Copies = new Copies(this);
   readonly store: ObjectStore;
   readonly version: string;
   readonly usesObjectStreams: boolean;
@@ -84,8 +84,14 @@ export class PdfDocument extends DictReader {
   }
 
   async read(number: number): Promise<StoredObject | undefined> {
-    const added = this.added[number - this.xref.entries.size];
-    if (!added) return this.store.read(number);
+    if (this.job.isDue()) await this.job.checkpoint();
+    return this.readAtOnce(number) ?? (await this.store.read(number));
+  }
+
+  /** For loops over many objects, which then see to their own checkpoints. Undefined where it takes `read`. */
+  readAtOnce(number: number): StoredObject | undefined {
+    const added = this.isAdded(number) && this.added[number - this.xref.entries.size];
+    if (!added) return this.store.readAtOnce(number);
     return added instanceof PDFObject
       ? { text: formatValue(added) }
       : { text: formatValue(added.dict), stream: added };

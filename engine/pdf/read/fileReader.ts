@@ -8,21 +8,37 @@ import type { Source } from "../../ports";
 import { MAX_OBJECT_BYTES } from "../limits";
 import { nameOf, type StoredObject } from "../objects";
 import { parseValue } from "./syntax/parse";
-import { matchAt, matchEnd, scanValue, skipBlank, skipSpaces, SPACE } from "./syntax/scan";
+import {
+  matchAt,
+  matchEnd,
+  PLAIN_VALUE,
+  PLAIN_VALUE_BYTES,
+  REGULAR,
+  scanValue,
+  skipBlank,
+  skipSpaces,
+  SPACE,
+} from "./syntax/scan";
 
 const BLOCK_BYTES = 32 * 1024;
 const MAX_BLOCKS = 128;
 const FIRST_LOOK_BYTES = 512;
 /** Enough to see the keyword that follows a value. */
 const KEYWORD_BYTES = 32;
+const OBJECT_START_BYTES = 128;
 
 const OBJECT_START = new RegExp(`(\\d+)${SPACE}+(\\d+)${SPACE}*obj`, "y");
+/** A whole object that is no stream, with something after it so that its last blanks are all there. */
+const PLAIN_OBJECT = new RegExp(
+  `(\\d+) (\\d+) obj${SPACE}*(${PLAIN_VALUE}|\\d+)${SPACE}*endobj${SPACE}*(?=${REGULAR})`,
+  "y",
+);
 const STREAM_START = /stream(?:[ \t]*(?:\r\n|\n|\r))?/y;
 const OBJECT_END = new RegExp(`${SPACE}*(?:endstream${SPACE}*)?(?:endobj${SPACE}*)?`, "y");
 const STREAM_END = new RegExp(`^${SPACE}*endstream`);
 const STREAM_BOUND = /endstream|endobj/;
 
-interface ObjectInFile extends StoredObject {
+export interface ObjectInFile extends StoredObject {
   readonly number: number;
   readonly generation: number;
   /** The bytes that it takes up, from its offset to whatever comes next. */
@@ -45,6 +61,9 @@ export class FileReader {
   readonly source: Source;
   readonly job: Job;
   private readonly blocks = new Map<number, Uint8Array>();
+  /** The text that the last plain object was found in. The next is often in it too. */
+  private window = { start: 0, text: "" };
+  private lastMiss = -1;
 
   constructor(source: Source, job: Job) {
     this.source = source;
@@ -82,10 +101,42 @@ export class FileReader {
     }
   }
 
+  /** The number of the object that starts there, if one does. */
+  async objectNumberAt(offset: number): Promise<number | undefined> {
+    return objectStartIn(await this.textAt(offset, OBJECT_START_BYTES))?.number;
+  }
+
+  /** The object there, if it is short, no stream and already in memory. Otherwise it takes `objectAt`. */
+  plainObjectAt(offset: number): ObjectInFile | undefined {
+    if (offset === this.lastMiss) return undefined;
+    const { start, text } = this.window;
+    let match = offset >= start && matchAt(PLAIN_OBJECT, text, offset - start);
+    if (!match) {
+      const skipped = offset % BLOCK_BYTES;
+      const block = this.blocks.get(offset - skipped);
+      if (!block) return undefined;
+      this.window = { start: offset, text: latin1(block, skipped, skipped + PLAIN_VALUE_BYTES) };
+      match = matchAt(PLAIN_OBJECT, this.window.text, 0);
+    }
+    if (!match) {
+      this.lastMiss = offset;
+      return undefined;
+    }
+    return {
+      number: +match[1],
+      generation: +match[2],
+      text: match[3],
+      span: match[0].length,
+      hadComments: false,
+    };
+  }
+
   /** Refuses with "brokenXref" when no object starts there. */
   async objectAt(offset: number, resolveLength: LengthResolver): Promise<ObjectInFile> {
     const head = await this.textAt(offset, FIRST_LOOK_BYTES);
-    const { number, generation, end } = objectStartIn(head);
+    const opening = objectStartIn(head);
+    if (!opening) throw new Refusal("brokenXref", "no object at a listed offset");
+    const { number, generation, end } = opening;
     const { text, hadComments, window, next } = await this.valueAt(offset, end, head);
     const dataStart = matchEnd(STREAM_START, window, next);
     // Packed into an object stream, the bare keyword would make a stream of the dictionary before it.
@@ -123,15 +174,20 @@ export class FileReader {
   }
 
   private async loadBlock(start: number): Promise<Uint8Array> {
-    const block = await this.source.read(start, BLOCK_BYTES);
-    if (this.blocks.size >= MAX_BLOCKS) this.blocks.delete(this.blocks.keys().next().value as number);
+    const bytes = await this.source.read(start, BLOCK_BYTES);
+    // The oldest block's memory is used again: left to the collector, dropped blocks pile up by tens of megabytes.
+    const [oldest] = this.blocks.size >= MAX_BLOCKS ? this.blocks : [];
+    if (oldest) this.blocks.delete(oldest[0]);
+    const block = oldest?.[1].length === bytes.length ? oldest[1] : new Uint8Array(bytes.length);
+    block.set(bytes);
     this.blocks.set(start, block);
     return block;
   }
 }
 
-export function objectStartIn(text: string): { number: number; generation: number; end: number } {
+function objectStartIn(text: string): { number: number; generation: number; end: number } | null {
   const match = matchAt(OBJECT_START, text, skipBlank(text, 0));
-  if (!match) throw new Refusal("brokenXref", "no object at a listed offset");
-  return { number: Number(match[1]), generation: Number(match[2]), end: match.index + match[0].length };
+  return (
+    match && { number: Number(match[1]), generation: Number(match[2]), end: match.index + match[0].length }
+  );
 }

@@ -4,7 +4,7 @@ import { Refusal } from "../../outcomes";
 import { MAX_HELD_BYTES, maxDecodedBytes } from "../limits";
 import { numberIn, type StoredObject } from "../objects";
 import type { DictReader } from "./dictReader";
-import { type FileReader, objectStartIn } from "./fileReader";
+import type { FileReader, ObjectInFile } from "./fileReader";
 import { ObjectStream } from "./objectStreams";
 import type { XrefEntries } from "./xref/entries";
 
@@ -37,30 +37,54 @@ export class ObjectStore {
     return this.hadComments || this.packedUnread > 0;
   }
 
+  /** Most objects are short, plain and already in memory, and an await costs more than reading one. Else undefined. */
+  readAtOnce(number: number): StoredObject | undefined {
+    const entry = this.entries.find(number);
+    if (!entry) return undefined;
+    if (entry.container === undefined) {
+      const object = this.reader.plainObjectAt(entry.offset);
+      return object && this.accept(object, number, entry.generation);
+    }
+    const text = this.unpacked.get(entry.container)?.readPlain(number);
+    if (text === undefined) return undefined;
+    if (this.markRead(number, false)) this.packedUnread--;
+    return { text };
+  }
+
   async read(number: number): Promise<StoredObject | undefined> {
     const entry = this.entries.find(number);
     if (!entry) return undefined;
     if (entry.container === undefined) {
       const object = await this.reader.objectAt(entry.offset, (length) => this.lengthOf(number, length));
-      checkIdentity(object, number, entry.generation);
-      if (this.markRead(number, object.hadComments)) this.bytesRead += object.span;
-      return object;
+      return this.accept(object, number, entry.generation);
     }
-    if (this.reader.job.isDue()) await this.reader.job.checkpoint();
     const container = this.unpacked.get(entry.container) ?? (await this.unpack(entry.container));
     const object = await container.read(number, this.dicts);
     if (this.markRead(number, object.hadComments)) this.packedUnread--;
     return object;
   }
 
-  /** Refuses a table with a false entry, also for an object that nothing uses: the rest cannot be trusted. */
+  /**
+   * A stale entry for an object that nothing uses does no harm. One that leads to an object which the table does not
+   * list is refused: that one may be in use, and viewers that rebuild the table would find it.
+   */
   async checkUnreadEntries(): Promise<void> {
-    for (let number = this.wasRead.indexOf(0); number >= 0; number = this.wasRead.indexOf(0, number + 1)) {
-      const entry = this.entries.find(number);
-      if (entry && entry.container === undefined) {
-        checkIdentity(objectStartIn(await this.reader.textAt(entry.offset, 128)), number, entry.generation);
-      } else if (this.reader.job.isDue()) await this.reader.job.checkpoint();
+    const { reader, entries, wasRead } = this;
+    for (let number = wasRead.indexOf(0); number >= 0; number = wasRead.indexOf(0, number + 1)) {
+      if (reader.job.isDue()) await reader.job.checkpoint();
+      const entry = entries.find(number);
+      const found = entry && entry.container === undefined && (await reader.objectNumberAt(entry.offset));
+      if (found && !entries.find(found))
+        throw new Refusal("brokenXref", `object ${found} has a wrong number`);
     }
+  }
+
+  private accept(object: ObjectInFile, number: number, generation: number): StoredObject {
+    if (object.number !== number || object.generation !== generation) {
+      throw new Refusal("brokenXref", `object ${number} is not at its offset`);
+    }
+    if (this.markRead(number, object.hadComments)) this.bytesRead += object.span;
+    return object;
   }
 
   private markRead(number: number, hadComments: boolean): boolean {
@@ -104,15 +128,5 @@ export class ObjectStore {
     }
     this.unpacked.set(number, container);
     return container;
-  }
-}
-
-function checkIdentity(
-  found: { number: number; generation: number },
-  number: number,
-  generation: number,
-): void {
-  if (found.number !== number || found.generation !== generation) {
-    throw new Refusal("brokenXref", `object ${number} is not at its offset`);
   }
 }

@@ -4,9 +4,20 @@ import { MAX_HELD_BYTES } from "../limits";
 import type { StreamContent } from "../objects";
 import type { DictReader } from "./dictReader";
 import { unpackInto } from "./filters";
-import { matchAt, scanValue, type ScannedValue, skipBlank, SPACE, STEPS_PER_LOOK } from "./syntax/scan";
+import {
+  matchAt,
+  matchEnd,
+  PLAIN_VALUE,
+  PLAIN_VALUE_BYTES,
+  scanValue,
+  type ScannedValue,
+  skipBlank,
+  SPACE,
+  STEPS_PER_LOOK,
+} from "./syntax/scan";
 
 const NUMBER_AND_OFFSET = new RegExp(`${SPACE}*(\\d+)${SPACE}+(\\d+)`, "y");
+const PLAIN_OBJECT = new RegExp(PLAIN_VALUE, "y");
 
 /** An unpacked object stream (ISO 32000-1, 7.5.7). */
 export class ObjectStream {
@@ -38,6 +49,14 @@ export class ObjectStream {
       if (index % STEPS_PER_LOOK === 0) await dicts.job.checkpoint();
     }
     return new ObjectStream(text, offsets);
+  }
+
+  /** Undefined where it takes `read`. */
+  readPlain(number: number): string | undefined {
+    const offset = this.offsets.get(number) ?? this.text.length;
+    const window = this.text.slice(offset, offset + PLAIN_VALUE_BYTES);
+    const end = matchEnd(PLAIN_OBJECT, window, 0);
+    return end < 0 ? undefined : window.slice(0, end);
   }
 
   async read(number: number, dicts: DictReader): Promise<ScannedValue> {

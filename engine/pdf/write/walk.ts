@@ -4,7 +4,7 @@ import { PdfStream, type StreamContent } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { filtersOf } from "../read/filters";
 import { formatStreamDict, formatValue } from "../read/syntax/format";
-import { keyBefore, type Reference, replaceReferences } from "../read/syntax/references";
+import { lastKeyIn, type Reference, replaceReferences } from "../read/syntax/references";
 import { type OutputStyle, Output } from "./output";
 
 export interface Replacement extends StreamContent {
@@ -31,11 +31,15 @@ interface Reached {
   readonly newNumber: number;
 }
 
+/** Above every object number. */
+const GENERATION_UNIT = 2 ** 24;
+/** Objects between looks at the clock. */
+const OBJECTS_PER_LOOK = 8;
+
 /** Writes what is reachable as one fresh revision, and gives the scratch file's path. */
-export function rewrite(doc: PdfDocument, plan: WalkPlan, layout: OutputStyle): Promise<string> {
+export function rewrite(doc: PdfDocument, plan: WalkPlan, style: OutputStyle): Promise<string> {
   return doc.job.write("pdf", async (sink) => {
-    const output = new Output(sink, doc.job, layout);
-    await output.start();
+    const output = new Output(sink, doc.job, style);
     await output.finish(await walk(doc, plan, output));
   });
 }
@@ -45,47 +49,60 @@ export function rewrite(doc: PdfDocument, plan: WalkPlan, layout: OutputStyle): 
  * Objects are renumbered in the order reached, which depends on their content alone. Gives the renumbered trailer.
  */
 export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): Promise<string> {
-  // By object number: pdf-lib would keep a `PDFRef` for each object for as long as the app runs.
+  // By number and generation: pdf-lib would keep a `PDFRef` for each object for as long as the app runs.
   const newNumbers = new Map<number, number>();
   let reached: Reached[] = [];
   let key = "";
-  const renumber = (number: number): string => {
-    let newNumber = newNumbers.get(number);
+  /** Text that may name a nearer key. It is searched only when a new object is reached. */
+  let unsearched = "";
+  const renumber = (number: number, generation: number): string => {
+    const id = number + generation * GENERATION_UNIT;
+    let newNumber = newNumbers.get(id);
     if (newNumber === undefined) {
-      newNumbers.set(number, (newNumber = output?.newNumber() ?? 0));
+      if (unsearched) key = lastKeyIn(unsearched) ?? key;
+      unsearched = "";
+      newNumbers.set(id, (newNumber = output ? output.newNumber() : 0));
       reached.push({ number, key, newNumber });
     }
     return `${newNumber} 0 R`;
   };
-  const follow = (reference: Reference): string | Promise<string> => {
-    const { number, generation } = reference;
-    key = keyBefore(reference) ?? key;
+  const renumberFirst = (first: number): string => renumber(first, doc.generationOf(first) ?? 0);
+  const follow = ({ number, generation, before }: Reference): string | Promise<string> => {
+    if (before.includes("/")) unsearched = before;
+    const known =
+      number < GENERATION_UNIT ? newNumbers.get(number + generation * GENERATION_UNIT) : undefined;
+    if (known !== undefined) return `${known} 0 R`;
     if (doc.generationOf(number) !== generation) return "null";
-    if (!plan.mergesCopies || newNumbers.has(number)) return renumber(number);
-    return doc.copies.firstNumberOf(number).then(renumber);
+    const first = plan.mergesCopies ? doc.copies.firstNumberOf(number) : number;
+    if (first === number) return renumber(number, generation);
+    return typeof first === "number" ? renumberFirst(first) : first.then(renumberFirst);
   };
 
   let bytesDone = 0;
+  let objectCount = 0;
   const trailer = await replaceReferences(formatValue(plan.trailer), doc.job, follow);
+  // On an interpreter an await costs as much as a plain object does, so none is made without need.
   while (reached.length > 0) {
     const level = reached;
     reached = [];
     for (const { number, newNumber, key: firstKey } of level) {
-      const { text = "null", stream } = (await doc.read(number)) ?? {};
-      const edited = stream
-        ? await editStream(doc, plan, new PdfStream(doc.refTo(number), stream), firstKey)
-        : undefined;
-      const newText = edited
-        ? formatStreamDict(edited.dict)
-        : stream
-          ? "null"
-          : await plan.editText(text, number);
+      const { text = "null", stream } = doc.readAtOnce(number) ?? (await doc.read(number)) ?? {};
+      const edited =
+        stream && (await editStream(doc, plan, new PdfStream(doc.refTo(number), stream), firstKey));
+      let newText = edited ? formatStreamDict(edited.dict) : stream ? "null" : plan.editText(text, number);
+      if (typeof newText !== "string") newText = await newText;
       key = firstKey;
-      const renumbered = await replaceReferences(newText, doc.job, follow);
-      await output?.write(newNumber, renumbered, edited?.data);
-      await edited?.release?.();
+      unsearched = "";
+      newText = replaceReferences(newText, doc.job, follow);
+      if (typeof newText !== "string") newText = await newText;
+      if (edited) {
+        await output?.writeStream(newNumber, newText, edited.data);
+        await edited.release?.();
+      } else if (output?.add(newNumber, newText)) await output.flush();
       bytesDone += stream ? stream.data.size : text.length / 4;
+      if (!stream && ++objectCount % OBJECTS_PER_LOOK !== 0) continue;
       plan.onProgress?.(Math.min(1, bytesDone / doc.fileBytes));
+      if (doc.job.isDue()) await doc.job.checkpoint();
     }
   }
   return trailer;

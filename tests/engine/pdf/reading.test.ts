@@ -18,6 +18,8 @@ import { edited, factsOf, rewritten } from "./support";
 
 const textsOf = async (bytes) => (await readPdf(await rewritten(bytes))).texts;
 const TWO_PAGES = ["Page 1", "Page 2"];
+const slipped = (pdf, bytes, pointer = /(?<=startxref\n)\d+(?=\n%%EOF\n$)/) =>
+  edited(pdf, pointer, (offset) => String(Number(offset) + bytes));
 
 describe.each(["table", "stream", "hybrid"])("a cross-reference %s", (xref) => {
   test("leads to every page", async () => {
@@ -30,6 +32,13 @@ describe.each(["table", "stream", "hybrid"])("a cross-reference %s", (xref) => {
       "Page 1",
       "Changed",
     ]);
+  });
+
+  test.each([-9, -2, 1, 3, 12])("is found when startxref or /Prev is %i bytes out", async (bytes) => {
+    const base = textPdf(2, { xref });
+    expect(await textsOf(slipped(base, bytes))).toEqual(TWO_PAGES);
+    const update = buildPdf({ 4: "null" }, { xref, base });
+    expect(await textsOf(slipped(update, bytes, /(?<=\/Prev )\d+/))).toEqual(TWO_PAGES);
   });
 
   test("does not bring a deleted object back", async () => {
@@ -64,6 +73,15 @@ test.each([
   ["19-byte table entries", edited(plain, / ([nf]) \n/g, " $1\n")],
   ["21-byte table entries", edited(plain, / ([nf]) \n/g, " $1 \r\n")],
   ["unused objects listed at offset 0", edited(plain, /65535 f/g, "00000 n")],
+  ["a table numbered from 1", edited(plain, "xref\n0 ", "xref\n1 ")],
+  ["such a table under a revision", buildPdf({ 4: "null" }, { base: edited(plain, "xref\n0 ", "xref\n1 ") })],
+  ["a table from 0 that lacks object 0", edited(plain, /xref\n0 104\n.*\n/, "xref\n0 103\n")],
+  ["a table that rightly starts at 1", edited(plain, /xref\n0 104\n.*\n/, "xref\n1 103\n")],
+  [
+    "a stale entry that leads to another object",
+    edited(plain, /(00000 n \n)0{10} 65535 f/, "$10000000015 00000 n"),
+  ],
+  ["a stale entry that leads nowhere", edited(plain, /(00000 n \n)0{10} 65535 f/, "$10000000030 00000 n")],
   ["a /Size that is too small", edited(plain, /\/Size \d+/, "/Size 3")],
   ["a /Prev of 0", textPdf(2, { trailer: "/Prev 0" })],
   ["a missing endobj", edited(plain, "endobj", "      ")],
@@ -100,10 +118,16 @@ test.each([
   ["no table", "brokenXref", edited(plain, /xref\n0 [^]*/, "")],
   ["a startxref that points nowhere", "brokenXref", edited(plain, /startxref\n\d+/, "startxref\n20")],
   ["shifted objects", "brokenXref", edited(plain, "1 0 obj", "        1 0 obj")],
-  ["a table that starts at 1", "brokenXref", edited(plain, "xref\n0 ", "xref\n1 ")],
+  ["a table that starts at 2", "brokenXref", edited(plain, "xref\n0 ", "xref\n2 ")],
+  ["a startxref far from its table", "brokenXref", slipped(plain, -40)],
+  [
+    "a startxref between two sections",
+    "brokenXref",
+    slipped(edited(plain, "xref\n0 ", "xref\n0 0 trailer<<>>\nxref\n0 "), 6),
+  ],
   ["a false entry for a page's content", "brokenXref", edited(plain, "103 0 obj", "107 0 obj")],
   [
-    "a false entry for an unused object",
+    "an unused entry that leads to an unlisted object",
     "brokenXref",
     edited(textPdf(1, { objects: { 4: "1" } }), "4 0 obj", "5 0 obj"),
   ],

@@ -16,6 +16,17 @@ const SIMPLE_VALUE = new RegExp(`${REFERENCE}|\\d+(?=endobj)|/${REGULAR}*|${REGU
 const STRUCTURE = /[<>[\](%]/g;
 const STRING_SYNTAX = /[()\\]/g;
 
+/** A pattern cannot pause, so one that reads a whole value is shown no more than this. */
+export const PLAIN_VALUE_BYTES = 2048;
+const BETWEEN = "[^<>[\\]()%]*";
+const FLAT_STRING = "\\([^()\\\\]*(?:\\\\[^][^()\\\\]*)*\\)|<[^<>]*>";
+const nested = (inner: string): string => {
+  const items = `${BETWEEN}(?:(?:${inner})${BETWEEN})*`;
+  return `<<${items}>>|\\[${items}\\]|${FLAT_STRING}`;
+};
+/** Nearly every real dictionary, array and string: up to three levels deep, with no comment or nested parenthesis. */
+export const PLAIN_VALUE = `(?:${nested(nested(nested(FLAT_STRING)))})`;
+
 /** Where a sticky pattern's match at `at` ends, or -1. */
 export function matchEnd(pattern: RegExp, text: string, at: number): number {
   pattern.lastIndex = at;

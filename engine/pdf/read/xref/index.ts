@@ -13,6 +13,9 @@ import { readTable } from "./table";
 /** How far from the end "startxref" is sought: downloads and mail gateways append padding and whole pages. */
 const TAIL_BYTES = [2048, 1024 * 1024];
 const FOOTER = new RegExp(`startxref${SPACE}*(\\d+)${SPACE}*(?:%%EOF${SPACE}*)?`, "y");
+/** How far from its stated offset a section is sought. */
+const MAX_SLIP_BYTES = 32;
+const SECTION_START = new RegExp(`\\bxref\\b|\\b\\d+${SPACE}+\\d+${SPACE}+obj\\b`, "g");
 const LATER_OBJECT = new RegExp(`\\d${SPACE}+\\d{1,5}${SPACE}+obj\\b`);
 
 export interface Xref {
@@ -70,7 +73,23 @@ async function readFooter(reader: FileReader): Promise<{ offset: number; span: n
   throw new Refusal(/(?:%%EOF|endobj)\s*$/.test(tail.slice(-32)) ? "brokenXref" : "cutOff", "no startxref");
 }
 
+/** A stated offset is often a few bytes out. That takes no guess while just one section starts near it. */
 async function readSection(reader: FileReader, offset: number): Promise<Section> {
+  const stated = await sectionAt(reader, offset);
+  if (stated) return stated;
+  // With a margin on both sides, so that no token in reach is cut.
+  const start = Math.max(0, offset - 2 * MAX_SLIP_BYTES);
+  const sections: Section[] = [];
+  for (const { index } of [...(await reader.textAt(start, 4 * MAX_SLIP_BYTES)).matchAll(SECTION_START)]) {
+    const section =
+      Math.abs(start + index - offset) <= MAX_SLIP_BYTES && (await sectionAt(reader, start + index));
+    if (section) sections.push(section);
+  }
+  if (sections.length !== 1) throw new Refusal("brokenXref", "no section at a listed offset");
+  return sections[0];
+}
+
+async function sectionAt(reader: FileReader, offset: number): Promise<Section | null> {
   try {
     const head = await reader.textAt(offset, 128);
     const start = skipBlank(head, 0);
@@ -80,7 +99,7 @@ async function readSection(reader: FileReader, offset: number): Promise<Section>
       const trailer = await parseValue(text, reader.job);
       const span = hadComments ? 0 : end + next - offset;
       if (trailer instanceof PDFDict) return { subsections, trailer, isStream: false, span };
-    } else {
+    } else if ((await reader.objectNumberAt(offset)) !== undefined) {
       const { stream, span } = await reader.objectAt(offset, async (length) => numberIn(length));
       if (stream && textOfName(stream.dict.get(nameOf("Type"))) === "XRef") {
         return {
@@ -94,5 +113,5 @@ async function readSection(reader: FileReader, offset: number): Promise<Section>
   } catch (error) {
     if (!(error instanceof Refusal && error.reason === "damaged")) throw error;
   }
-  throw new Refusal("brokenXref", "no section at a listed offset");
+  return null;
 }

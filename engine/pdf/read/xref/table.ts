@@ -7,6 +7,9 @@ import type { Subsection, XrefEntry } from "./entries";
 
 const ENTRY_BYTES = 20;
 const LOOK_BYTES = 128;
+const MAX_PROBED_ENTRIES = 64;
+const ZERO = 0x30;
+const IN_USE = 0x6e;
 const SUBSECTION_START = new RegExp(`(\\d+)[ \\t]+(\\d+)${SPACE}+`, "y");
 const ENTRY = new RegExp(`^${SPACE}*(\\d+)[ \\t]+(\\d+)[ \\t]+([nf])${SPACE}*`);
 const EXACT_ENTRY = /^\d{10} \d{5} [nf][ \r\n]{2}$/;
@@ -23,7 +26,10 @@ export async function readTable(reader: FileReader, start: number): Promise<Tabl
   for (let at = start; ;) {
     const text = await reader.textAt(at, LOOK_BYTES);
     const next = skipBlank(text, 0);
-    if (text.startsWith("trailer", next)) return { subsections, end: at + next + "trailer".length };
+    if (text.startsWith("trailer", next)) {
+      if (subsections.length > 0) subsections[0] = await rightlyNumbered(subsections[0], reader);
+      return { subsections, end: at + next + "trailer".length };
+    }
     const header = matchAt(SUBSECTION_START, text, next);
     if (!header) throw new Refusal("brokenXref", "a subsection has no header");
     const [first, count] = [Number(header[1]), Number(header[2])];
@@ -37,6 +43,24 @@ export async function readTable(reader: FileReader, start: number): Promise<Tabl
   }
 }
 
+/**
+ * Some scanners number a whole table from 1, and other programs leave out the free entry for object 0. The first entry
+ * shows either slip, and the first object's own number must confirm it.
+ */
+async function rightlyNumbered(subsection: Subsection, reader: FileReader): Promise<Subsection> {
+  const { first, count, entryAt } = subsection;
+  if (first > 1 || count < 2) return subsection;
+  const meant = entryAt(0) ? 1 : 0;
+  if (meant === first) return subsection;
+  for (let index = 0; index < Math.min(count, MAX_PROBED_ENTRIES); index++) {
+    const entry = entryAt(index);
+    const number = entry && entry.container === undefined && (await reader.objectNumberAt(entry.offset));
+    if (number === first + index) break;
+    if (number === meant + index) return { first: meant, count, entryAt };
+  }
+  return subsection;
+}
+
 type Entries = Pick<Subsection, "entryAt"> & { readonly end: number };
 
 async function exactEntries(reader: FileReader, start: number, count: number): Promise<Entries | null> {
@@ -45,7 +69,17 @@ async function exactEntries(reader: FileReader, start: number, count: number): P
     if (!EXACT_ENTRY.test(await reader.textAt(at, ENTRY_BYTES))) return null;
   }
   const bytes = await reader.source.read(start, end - start);
-  return { end, entryAt: (index) => entryOf(latin1(bytes, index * ENTRY_BYTES, (index + 1) * ENTRY_BYTES)) };
+  return { end, entryAt: (index) => exactEntryAt(bytes, index * ENTRY_BYTES) };
+}
+
+/** Reads the usual entry, one in use with generation 0, straight from its bytes. */
+function exactEntryAt(bytes: Uint8Array, start: number): XrefEntry | null {
+  let offset = 0;
+  let at = start;
+  for (let digit = bytes[at] ^ ZERO; digit < 10; digit = bytes[++at] ^ ZERO) offset = offset * 10 + digit;
+  const generationBits = bytes[at + 1] | bytes[at + 2] | bytes[at + 3] | bytes[at + 4] | bytes[at + 5];
+  const isUsual = at === start + 10 && generationBits === ZERO && bytes[at + 7] === IN_USE && offset > 0;
+  return isUsual ? { offset, generation: 0 } : entryOf(latin1(bytes, start, start + ENTRY_BYTES));
 }
 
 /** Some producers end entries with one byte, or three. */
