@@ -40,7 +40,6 @@ export type CompressNote =
 export type SafetyNote =
   | "pdfA"
   | "attachmentsStay"
-  | "certificateStays"
   | "commentsStay"
   | "profileStays"
   | "orientationStays"
@@ -50,7 +49,7 @@ export type SafetyNote =
   | "locationMayBeHidden";
 
 /** No new result gets these. They are true of the results that History may still hold. */
-type RetiredNote = "keepsLocation";
+type RetiredNote = "keepsLocation" | "certificateStays";
 
 export type Note = CompressNote | SafetyNote | RetiredNote | "alreadyClean" | "signatureBroken";
 

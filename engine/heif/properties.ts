@@ -1,7 +1,9 @@
 import { hasText, uintBytes } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import type { Category } from "../format";
+import { cleanProfile } from "../metadata/icc";
 import { type Box, FieldReader, isBlank } from "./boxes";
+import { profileIn } from "./colour";
 import { checkLimit } from "./limits";
 
 /** The properties that drawing needs, with the bytes that their fields take where that is fixed. */
@@ -42,8 +44,10 @@ export function isUnknown({ type }: Box): boolean {
   return !DRAWING_PROPERTIES.has(type) && !CATEGORY_OF_PROPERTY.has(type);
 }
 
-export function categoryOfProperty({ type }: Box): Category {
-  return CATEGORY_OF_PROPERTY.get(type) ?? "xmp";
+export function categoryOfProperty(property: Box): Category {
+  const profile = profileIn(property);
+  if (profile && cleanProfile(profile) !== profile) return "device";
+  return CATEGORY_OF_PROPERTY.get(property.type) ?? "xmp";
 }
 
 /** The property with only what drawing needs: itself when that is all of it, and null when that is nothing. */
@@ -51,6 +55,11 @@ export function cleanProperty(property: Box): Box | null {
   const { type, body } = property;
   if (!DRAWING_PROPERTIES.has(type)) return null;
   if (type === "hvcC") return withoutUserData(property);
+  const profile = profileIn(property);
+  if (profile) {
+    const cleaned = cleanProfile(profile);
+    return cleaned === profile ? property : { type, body: concat([body.subarray(0, 4), cleaned]) };
+  }
   const fieldBytes = type === "colr" && hasText(body, "nclx") ? NCLX_BYTES : DRAWING_PROPERTIES.get(type);
   if (!fieldBytes || body.length <= fieldBytes) return property;
   const isPadded = body.length < fieldBytes + 8 && isBlank(body.subarray(fieldBytes));

@@ -4,6 +4,7 @@ import type { MetadataReport } from "../format";
 import type { Job } from "../job";
 import { classifyExif } from "../metadata/exif";
 import { classifyGainMapXmp } from "../metadata/gainMapXmp";
+import { cleanProfile } from "../metadata/icc";
 import { classifyPhotoshop } from "../metadata/iptc";
 import { SLICE_BYTES } from "../metadata/limits";
 import { classifyXmp } from "../metadata/xmp";
@@ -39,9 +40,11 @@ async function classifySegments(
   report: MetadataReport,
   job: Job,
 ): Promise<void> {
+  const { profile } = stripped.picture.header;
+  if (profile && cleanProfile(profile) !== profile) report.categories.add("device");
   for (const segment of stripped.picture.segments) {
     if (isCoding(segment) || (segment.kind === "mpf" && isIndexExplained)) continue;
-    if (segment.kind === "profile" && stripped.picture.header.profile) continue;
+    if (segment.kind === "profile" && profile) continue;
     await classifySegment(stripped, segment, report, job);
     await job.checkpoint();
   }

@@ -1,7 +1,8 @@
-import { hasText, readUint } from "../bytes/fields";
+import { readUint } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import type { Job } from "../job";
 import { type Drawing, readDrawing } from "../metadata/drawing";
+import { isProfile } from "../metadata/icc";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
 import { checkCodingSegments } from "./codingSegments";
@@ -12,7 +13,6 @@ import { headerSegments, type Layout, payloadOf, readLayout, type Segment } from
 
 /** Version, two flag words and the transform (Adobe technical note 5116, section 18). */
 export const ADOBE_PAYLOAD_BYTES = 7;
-const PROFILE_SIGNATURE_AT = 36;
 const MAX_SAMPLING = 4;
 
 export type ColourModel = "grey" | "ycc" | "rgb" | "cmyk" | "ycck" | "unknown";
@@ -149,5 +149,5 @@ async function readProfile(layout: Layout): Promise<Uint8Array | null> {
     if (payload.length > 0) chunks[payload[0]] ??= payload.subarray(2);
   }
   const profile = concat(chunks.filter(Boolean));
-  return hasText(profile, "acsp", PROFILE_SIGNATURE_AT) ? profile : null;
+  return isProfile(profile) ? profile : null;
 }

@@ -1,6 +1,7 @@
 import { hasText, latin1, readUint } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import { buildExif, type Drawing } from "../metadata/drawing";
+import { cleanProfile } from "../metadata/icc";
 import { findGainMapXmp, ISO_VERSION_BYTES } from "./extraPictures";
 import { ADOBE_PAYLOAD_BYTES, adobeSegment, type Picture } from "./header";
 import { type Application, applicationBytes } from "./markers";
@@ -12,6 +13,8 @@ export const JFIF_DENSITY_BYTES = 7;
 const APPLE_MPF_HINT = "AMPF";
 const ADOBE_SCAN_BYTES = 5;
 const MAX_ADOBE_SCANS = 5;
+/** All that a segment holds (ICC.1, annex B.4). */
+const PROFILE_CHUNK_BYTES = 65_519;
 const ISO_MULTICHANNEL = 0x80;
 
 /** What stays beside the coded picture. JFIF and Adobe segments always do: they say how to read the channels. */
@@ -53,12 +56,20 @@ export async function keptSegments(picture: Picture, keeping: Keeping): Promise<
     const xmp = await findGainMapXmp(picture, gainMap === "self" ? undefined : gainMap);
     if (xmp) kept.push({ kind: "xmp", payload: xmp.rebuilt, original: xmp.segment });
   }
-  if (keeping.profile && picture.header.profile) {
-    for (const chunk of headerSegments(picture, "profile")) await keep(chunk, (payload) => payload);
-  }
+  const { profile } = picture.header;
+  if (keeping.profile && profile) kept.push(...profileChunks(cleanProfile(profile)));
   if (gainMap) await keep(headerSegments(picture, "isoGainMap")[0], trimIsoGainMap);
   await keep(adobeSegment(picture), trimAdobe);
   return kept;
+}
+
+/** Each starts with its number and the count of chunks. */
+function profileChunks(profile: Uint8Array): KeptSegment[] {
+  const count = Math.ceil(profile.length / PROFILE_CHUNK_BYTES);
+  return Array.from({ length: count }, (_, index) => {
+    const chunk = profile.subarray(index * PROFILE_CHUNK_BYTES, (index + 1) * PROFILE_CHUNK_BYTES);
+    return { kind: "profile", payload: concat([Uint8Array.of(index + 1, count), chunk]) };
+  });
 }
 
 function trimJfif(payload: Uint8Array, hasGainMap: boolean): Uint8Array {

@@ -8,6 +8,8 @@ import { type Entry, entryOf, type Ifd, type Tiff, TIFF_HEADER, TYPE } from "./t
 import { classifyXmpSlice } from "./xmp";
 
 const CANON_OWNER_TAG = 0x0009;
+/** Degrees, minutes and seconds, each a fraction. */
+const LATITUDE_BYTES = 24;
 const COMMENT_ENCODING_BYTES = 8;
 /** Enough of a value to tell that it is not blank. */
 const SAMPLE_BYTES = 64;
@@ -24,6 +26,9 @@ export function classifyExif(block: Uint8Array, report: MetadataReport): void {
     if (category && !found.has(category) && !isBlank(entry)) found.add(category);
   };
   for (const entry of gps.entries) add(entry, categoryOfGpsTag(entry.tag));
+  const latitude = entryOf(gps, TAG.latitude)?.value;
+  if (latitude?.length === LATITUDE_BYTES && latitude.every((byte) => byte === 0))
+    report.hasBlankPosition = true;
   for (const entry of [...main.entries, ...exif.entries, ...preview.entries]) {
     if (entry.tag !== TAG.makerNote || !isOnlyAppleHdr(entry.value)) add(entry, categoryOfTag(entry.tag));
   }

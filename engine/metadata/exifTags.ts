@@ -8,6 +8,7 @@ export const TAG = {
   photoshop: 0x8649,
   exifIfd: 0x8769,
   gpsIfd: 0x8825,
+  latitude: 0x0002,
   makerNote: 0x927c,
   userComment: 0x9286,
   colourSpace: 0xa001,

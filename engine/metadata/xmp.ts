@@ -8,10 +8,13 @@ import { SLICE_BYTES } from "./limits";
 const OVERLAP_BYTES = 1024;
 const STEP_BYTES = SLICE_BYTES / 4;
 
+/** The names that XMP, and a PDF's own keys, give to a position or a place. */
+export const LOCATION_NAME =
+  /^(?:(?:GPS(?:Dest)?|Gps|)(?:Latitude|Longt?itude)|GPS(?:AreaInformation|Coordinates|Position)?|City|State|ProvinceState|Country(?:Name|Code)?|(?:Subl|L)ocation(?:Name)?|WorldRegion)$/;
+
 /** By local name, since prefixes are free to choose. */
 const PROPERTIES: readonly (readonly [Category, RegExp])[] = [
-  ["location", /^(GPS(Dest)?|Gps|)(Latitude|Longt?itude)$|^GPS(AreaInformation|Coordinates)$/],
-  ["location", /^(City|State|ProvinceState|Country(Name|Code)?|(Subl|L)ocation(Name)?|WorldRegion)$/],
+  ["location", LOCATION_NAME],
   ["dates", /Date|^(date|when|modified|created|GPSTimeStamp)$/],
   ["software", /^(CreatorTool|Software|softwareAgent|Producer|Firmware)$/],
   ["author", /^(creator|rights|publisher|contributor|Artist|Author|Credit|CaptionWriter|AuthorsPosition)$/],

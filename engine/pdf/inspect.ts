@@ -4,6 +4,7 @@ import type { Facts } from "../format";
 import type { Job } from "../job";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
+import { isEmptySignature } from "./clean/texts";
 import { nameOf } from "./objects";
 import { PdfDocument } from "./read/document";
 import { countPages } from "./read/pages";
@@ -43,6 +44,9 @@ async function isSigned(doc: PdfDocument): Promise<boolean> {
   return false;
 }
 
-export function isSignature(value: unknown): boolean {
-  return value instanceof PDFDict && value.has(nameOf("ByteRange")) && value.has(nameOf("Contents"));
+/** One that Clean has emptied is none. */
+function isSignature(value: unknown): boolean {
+  const contents =
+    value instanceof PDFDict && value.has(nameOf("ByteRange")) && value.get(nameOf("Contents"));
+  return !!contents && !isEmptySignature(contents.toString());
 }

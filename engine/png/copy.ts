@@ -8,7 +8,7 @@ import { SIGNATURE } from "./header";
 import type { KeptChunk } from "./kept";
 import { writeChunk } from "./write";
 
-/** Neither fflate nor a phone's codec tells of a flipped bit, and a result would hide it under fresh checksums. */
+/** Neither our inflating nor a phone's codec tells of a flipped bit, and a result would hide it under fresh checksums. */
 export async function checkIntact(png: Png, chunks: readonly KeptChunk[], job: Job): Promise<void> {
   for (const chunk of chunks) {
     if (!chunk.newData && !(await hasRightCrc(png.file, chunk, job))) {

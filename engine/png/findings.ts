@@ -26,6 +26,7 @@ export async function findMetadata(png: Png, job: Job): Promise<MetadataReport> 
       classifyExif(await dataOf(png, chunk, MAX_SORTED_BYTES), report);
     } else if (TEXT_TYPES.includes(type)) await classifyText(png, chunk, budget, report, job);
     else if (type === "tIME") report.categories.add("dates");
+    else if (kept?.toldOfDevice) report.categories.add("device");
     else if (!kept || (kept.newData && chunk.size > 0)) report.categories.add("xmp");
     if (job.isDue()) await job.checkpoint();
   }

@@ -1,23 +1,20 @@
-import { latin1, latin1Bytes } from "../bytes/fields";
-import { concat } from "../bytes/sinks";
 import type { Job } from "../job";
 import { buildExif, readDrawing } from "../metadata/drawing";
 import { Refusal } from "../outcomes";
 import { type Chunk, dataOf, leadingChunk, type Png } from "./chunks";
 import { hasRightCrc } from "./crc";
 import { channelsOf, GREY, GREY_ALPHA, type Header, INDEXED, RGB } from "./header";
-import { MAX_PROFILE_BYTES, MAX_SORTED_BYTES } from "./limits";
+import { MAX_SORTED_BYTES } from "./limits";
+import { keptProfile } from "./keptProfile";
 
-const MAX_NAME_BYTES = 79;
-const PLAIN_PROFILE_NAME = "ICC profile";
-/** What encoders write whoever made the picture, and wherever. */
-const STOCK_PROFILE_NAME = /^(icc|icm|icc profile|_|sRGB( IEC61966-2\.1)?|Display P3)$/i;
 const FRAME_CONTROL_BYTES = 26;
 
 /** A chunk that stays in a cleaned file. */
 export interface KeptChunk extends Chunk {
   /** What is written in place of its own data. */
   readonly newData?: Uint8Array;
+  /** Its profile told of one device or its owner. */
+  readonly toldOfDevice?: boolean;
 }
 
 /** The size of each chunk that says how to draw a picture and may appear once (PNG clause 11). */
@@ -48,7 +45,7 @@ export async function keptChunks(png: Png, job: Job): Promise<KeptChunk[]> {
       seen.add(type);
       if (type === "IEND") kept.push({ ...chunk, newData: new Uint8Array(0) });
       else if (type === "eXIf") kept.push(...(await orientationOnly(png, chunk)));
-      else if (type === "iCCP") kept.push(...(await namelessProfile(png, chunk, job)));
+      else if (type === "iCCP") kept.push(...(await keptProfile(png, chunk, job)));
       else if (isPartOfPicture(png, chunk)) kept.push(chunk);
       else if (size === sizes[type] && (await hasRightCrc(png.file, chunk, job))) kept.push(chunk);
     }
@@ -73,14 +70,4 @@ export async function orientationIn(png: Png, exif: Chunk | undefined): Promise<
 async function orientationOnly(png: Png, chunk: Chunk): Promise<KeptChunk[]> {
   const newData = buildExif({ orientation: await orientationIn(png, chunk) });
   return newData ? [{ ...chunk, newData }] : [];
-}
-
-/** A profile's name is free text, such as its owner's display or a path. */
-async function namelessProfile(png: Png, chunk: Chunk, job: Job): Promise<KeptChunk[]> {
-  if (chunk.size > MAX_PROFILE_BYTES) throw new Refusal("tooComplex", "huge colour profile");
-  const data = await dataOf(png, chunk);
-  const nameEnd = data.subarray(0, MAX_NAME_BYTES + 1).indexOf(0);
-  if (nameEnd < 0 || !(await hasRightCrc(png.file, chunk, job))) return [];
-  if (STOCK_PROFILE_NAME.test(latin1(data, 0, nameEnd))) return [chunk];
-  return [{ ...chunk, newData: concat([latin1Bytes(PLAIN_PROFILE_NAME), data.subarray(nameEnd)]) }];
 }

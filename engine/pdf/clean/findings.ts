@@ -7,8 +7,14 @@ import { unlessRefused } from "../../outcomes";
 import { PdfStream, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { unpack } from "../read/filters";
-import { firstThatHolds, PRIVATE_KEYS } from "./keys";
+import { formatValue } from "../read/syntax/format";
+import type { Entries } from "./entries";
+import type { RemovalListener } from "./keyRemover";
+import { firstThatHolds, privateKeysLike } from "./keys";
+import { isStandardKey, type Kind } from "./kinds";
+import { withBarePictures } from "./pictures";
 import { isBlank, isUntypedXml, isXmp } from "./recognise";
+import { Remarks } from "./remarks";
 
 /** Older revisions mostly repeat what the nearest ones say. */
 const MAX_EARLIER_REVISIONS = 8;
@@ -17,24 +23,51 @@ const STRUCTURAL_TRAILER_KEYS =
   /^\/(?:Root|Info|Size|Prev|XRefStm|Type|W|Index|Length|Filter|DecodeParms|DL)$/;
 
 /** Sorts the values that Clean removes into categories. */
-export class Findings {
+export class Findings implements RemovalListener {
   readonly report: MetadataReport;
+  readonly remarks: Remarks;
   private readonly doc: PdfDocument;
   private readonly sortedXmp = new Set<PDFRef>();
 
   constructor(doc: PdfDocument, report: MetadataReport) {
     this.doc = doc;
     this.report = report;
+    this.remarks = new Remarks(doc, report);
   }
 
-  async classifyRemoved(value: PdfValue, categories: readonly Category[]): Promise<void> {
-    if (isBlank(value)) return;
-    for (const category of categories) this.report.categories.add(category);
+  async onRemoved(key: string, value: PdfValue, categories?: readonly Category[]): Promise<void> {
+    if (isBlank(value) || (!categories && saysNothing(key, value))) return;
+    this.add(categories ?? ["xmp"]);
     if (value instanceof PdfStream && (isXmp(value) || (await isUntypedXml(value, this.doc))))
       await this.classifyPacket(value);
     if (value instanceof PDFDict && value.keys().some((key) => INFO_KEYS.test(key.asString()))) {
       await this.classifyInfo(value);
     }
+  }
+
+  onTextChanged(categories: readonly Category[]): void {
+    this.add(categories);
+  }
+
+  onKept(kind: Kind, entries: Entries): Promise<void> | void {
+    return this.remarks.onKept(kind, entries);
+  }
+
+  /** A packet, or a picture that nothing draws. */
+  async classifyOmitted(stream: PdfStream): Promise<void> {
+    this.add(["xmp"]);
+    if (isXmp(stream)) await this.classifyPacket(stream);
+    else
+      await unlessRefused(
+        withBarePictures(this.doc, stream, "", { keepsProfile: false, report: this.report }),
+      );
+  }
+
+  /** `found` is null for one that stays as it is. */
+  addAttachment(number: number, found: MetadataReport | null): void {
+    if (!found) return this.remarks.noteAttachment(number);
+    this.add(found.categories);
+    if (found.notes.has("attachmentsStay")) this.remarks.noteNames(found.keptAttachments);
   }
 
   /** The info dictionary, the file identifier and whatever else a program has put in the trailer. */
@@ -56,6 +89,10 @@ export class Findings {
     }
   }
 
+  private add(categories: Iterable<Category>): void {
+    for (const category of categories) this.report.categories.add(category);
+  }
+
   private async classifyDocumentLevel(): Promise<void> {
     await this.classifyTrailer();
     const xmp = await this.doc.stream(this.doc.catalog, "Metadata");
@@ -67,13 +104,8 @@ export class Findings {
       const value = await this.doc.resolve(object);
       if (!value || isBlank(value)) continue;
       const key = name.asString().slice(1);
-      const rule = await firstThatHolds(
-        PRIVATE_KEYS.filter((each) => each.key.test(key)),
-        "other",
-        value,
-        this.doc,
-      );
-      for (const category of rule?.categories ?? ["xmp" as const]) this.report.categories.add(category);
+      const rule = await firstThatHolds(privateKeysLike(key), null, value, this.doc);
+      this.add(rule?.categories ?? ["xmp"]);
     }
   }
 
@@ -83,4 +115,11 @@ export class Findings {
     const packet = await unlessRefused(unpack(this.doc, stream));
     if (packet) await classifyXmp(memorySource(packet), this.report, this.doc.job);
   }
+}
+
+/** A switch, something empty, or a standard key that has strayed into the wrong dictionary with no text in it. */
+function saysNothing(key: string, value: PdfValue): boolean {
+  if (value instanceof PdfStream) return false;
+  const text = formatValue(value);
+  return /^(?:true|false|0|\[\]|<<>>)$/.test(text) || (isStandardKey(key) && !/[(<]| R\b/.test(text));
 }

@@ -9,10 +9,11 @@ import { dictOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decode, unpackInto } from "../read/filters";
 import { SPACE } from "../read/syntax/scan";
-import { searchOnce } from "./searchedContent";
 
 const JPEG_FILTER = "/DCT";
 const STEP_BYTES = 64 * 1024;
+/** Whole groups of four, as ASCII85 needs. */
+const ENCODING_STEP_BYTES = 8 * 1024;
 /** Room for an inline image's dictionary on either side of its filter's name. */
 const DICTIONARY_BYTES = 1024;
 const IMAGE_START = new RegExp(`^[^]*\\bBI(?=${SPACE}*/)`);
@@ -31,7 +32,7 @@ export async function replaceInlineJpegs(
   stream: PdfStream,
   strip: Strip,
 ): Promise<Source | null> {
-  const mentions = await searchOnce(doc, stream, () => findJpegFilters(doc, stream));
+  const mentions = await findJpegFilters(doc, stream);
   if (mentions.length === 0) return null;
   const content = await decode(doc, stream, MAX_HELD_BYTES);
   const parts: Source[] = [];
@@ -103,8 +104,8 @@ async function replaceImage(
   }
   const bare = await strip(jpeg);
   if (bare === jpeg) return null;
-  const data = asciiFilter ? await inHex(bare, doc) : bare;
-  const newDict = dictText.replace(ASCII_FILTER, "/AHx").replace(LENGTH_ENTRY, `/L ${data.size}`);
+  const data = asciiFilter ? await inAscii(bare, asciiFilter, doc) : bare;
+  const newDict = dictText.replace(LENGTH_ENTRY, `/L ${data.size}`);
   return { written: joinedSource([memorySource(latin1Bytes(newDict)), data]), dataBytes };
 }
 
@@ -114,15 +115,30 @@ function asciiEnd(bytes: Uint8Array, filter: string): number {
 }
 
 /** The image stays text, since readers find the end of binary inline data only by guessing. */
-async function inHex(source: Source, doc: PdfDocument): Promise<Source> {
-  const digits = latin1Bytes("0123456789abcdef");
-  const hex = new Uint8Array(2 * source.size + 1).fill(GREATER_THAN);
-  for (let start = 0, out = 0; start < source.size; start += STEP_BYTES) {
-    for (const byte of await source.read(start, STEP_BYTES)) {
-      hex[out++] = digits[byte >> 4];
-      hex[out++] = digits[byte & 15];
-    }
+async function inAscii(source: Source, filter: string, doc: PdfDocument): Promise<Source> {
+  const [encode, end] = filter.includes("85") ? [ascii85Of, "~>"] : [hexOf, ">"];
+  const parts: Source[] = [];
+  for (let start = 0; start < source.size; start += ENCODING_STEP_BYTES) {
+    parts.push(memorySource(latin1Bytes(encode(await source.read(start, ENCODING_STEP_BYTES)))));
     await doc.job.checkpoint();
   }
-  return memorySource(hex);
+  return joinedSource([...parts, memorySource(latin1Bytes(end))]);
+}
+
+function hexOf(bytes: Uint8Array): string {
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+}
+
+/** ISO 32000-1, 7.4.3. */
+function ascii85Of(bytes: Uint8Array): string {
+  let text = "";
+  for (let at = 0, length = bytes.length; at < length; at += 4) {
+    const count = Math.min(4, length - at);
+    const value = readUint(bytes, at, count) * 256 ** (4 - count);
+    if (value === 0 && count === 4) text += "z";
+    else
+      for (let place = 4; place >= 4 - count; place--)
+        text += String.fromCharCode(33 + (Math.floor(value / 85 ** place) % 85));
+  }
+  return text;
 }

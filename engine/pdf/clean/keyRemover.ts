@@ -1,97 +1,214 @@
-import { PDFArray, PDFDict, type PDFObject, PDFRef } from "pdf-lib";
+import { type PDFDict, PDFRef } from "pdf-lib";
 
 import type { Category } from "../../format";
+import { Refusal } from "../../outcomes";
 import { nameOf, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { formatValue } from "../read/syntax/format";
+import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
+import { withShortNames } from "./attachmentNames";
+import { dictText, type Entries, entriesOf, isDictText, valuesIn } from "./entries";
 import {
   firstThatHolds,
-  MAY_BE_BULKY,
-  MAY_BE_PRIVATE,
-  PRIVATE_KEYS,
+  isGeographic,
+  MAY_GO_IN_COMPRESS,
+  mayBeGeographic,
   type PrivateKey,
-  type Role,
-  roleOf,
-  STANDARD_KEYS,
+  privateKeysLike,
 } from "./keys";
+import { isStandardKey, joined, keyListOf, type Kind, kindOf, kindOfStreamAt, UNKNOWN } from "./kinds";
+import { textEditOf } from "./texts";
 
-/** Hears of each entry that is removed. */
-type RemovalListener = (value: PdfValue, categories: readonly Category[]) => Promise<void>;
+/** It points back at a page, which must not take on the kind of what holds it. */
+const DESTINATION = /^\[[\d\sR]*\/(?:XYZ|Fit)[^(<]*$/;
+const MAX_KEYS_REMEMBERED = 4096;
 
-/** Takes private entries out of objects: all of them for Clean, the bulky ones for Compress. */
+export interface RemovalListener {
+  /** `categories` is undefined for a key of no known meaning. */
+  onRemoved(key: string, value: PdfValue, categories?: readonly Category[]): Promise<void>;
+  onTextChanged(categories: readonly Category[]): void;
+  /** Hears of each dictionary that stays, with what is left of it. */
+  onKept(kind: Kind, entries: Entries): Promise<void> | void;
+}
+
+/**
+ * Takes entries out of objects as a walk meets them. For Clean that is all but the allow-list, so it notes the kind of
+ * each object that another refers to. For Compress it is only what is bulky or a location.
+ */
 export class KeyRemover {
   private readonly doc: PdfDocument;
-  private readonly removesAll: boolean;
-  private readonly rules: readonly PrivateKey[];
+  private readonly isCleaning: boolean;
+  private readonly listener?: RemovalListener;
+  /** By object number. */
+  private readonly places = new Map<number, Kind>();
+  /** By object number: the keys that went only because its kind has no use for them. */
+  private readonly lostKeys = new Map<number, { keys: Set<string>; isStream: boolean }>();
   private readonly rulesByKey = new Map<string, PrivateKey[]>();
-  private readonly onRemove?: RemovalListener;
 
-  constructor(doc: PdfDocument, scope: "all" | "bulky", onRemove?: RemovalListener) {
+  constructor(doc: PdfDocument, scope: "all" | "bulky", listener?: RemovalListener) {
     this.doc = doc;
-    this.removesAll = scope === "all";
-    this.rules = PRIVATE_KEYS.filter((rule) => this.removesAll || rule.isBulky);
-    this.onRemove = onRemove;
+    this.isCleaning = scope === "all";
+    this.listener = listener;
+    const root = doc.trailer.get(nameOf("Root"));
+    if (root instanceof PDFRef) this.places.set(root.objectNumber, "catalog");
+  }
+
+  /** The kind that the references to an object give it. Only Clean follows them. */
+  placeOf(number: number): Kind {
+    return this.places.get(number) ?? UNKNOWN;
   }
 
   /** Gives the same text where there is nothing to remove. */
   editText(text: string, number: number): Promise<string> | string {
-    return (this.removesAll ? MAY_BE_PRIVATE : MAY_BE_BULKY).test(text)
-      ? this.parseAndEdit(text, number)
-      : text;
+    if (!this.isCleaning && !MAY_GO_IN_COMPRESS.test(text)) return text;
+    const place = this.placeOf(number);
+    return isDictText(text) ? this.editDict(text, place, false, number) : this.editValue(text, place);
   }
 
-  async editStreamDict(dict: PDFDict): Promise<void> {
-    await this.editDict(dict, "typed");
+  async editStreamDict(dict: PDFDict, number?: number): Promise<void> {
+    const text = formatStreamDict(dict);
+    if (!this.isCleaning && !MAY_GO_IN_COMPRESS.test(text)) return;
+    const edited = await this.editDict(
+      text,
+      number === undefined ? UNKNOWN : this.placeOf(number),
+      true,
+      number,
+    );
+    if (edited === text) return;
+    const newDict = (await parseValue(edited, this.doc.job)) as PDFDict;
+    for (const key of dict.keys()) dict.delete(key);
+    for (const [key, value] of newDict.entries()) dict.set(key, value);
   }
 
-  private async parseAndEdit(text: string, number: number): Promise<string> {
-    const value = await parseValue(text, this.doc.job);
-    const root = this.doc.trailer.get(nameOf("Root"));
-    const isCatalog = value instanceof PDFDict && root instanceof PDFRef && root.objectNumber === number;
-    return (await (isCatalog ? this.editDict(value, "catalog") : this.editValue(value)))
-      ? formatValue(value)
-      : text;
+  /** Most values need no await, which is costly on an interpreter. */
+  private editValue(text: string, kind: Kind): Promise<string> | string {
+    if (isDictText(text)) return this.editDict(text, kind, false);
+    const followsKind = this.isCleaning && kind !== UNKNOWN;
+    if (text[0] === "[") {
+      const mayChange = followsKind ? /[R(<]/.test(text) && !DESTINATION.test(text) : text.includes("<<");
+      return mayChange ? this.editArray(text, kind) : text;
+    }
+    if (!followsKind) return text;
+    if (text[0] === "(" || text[0] === "<") return this.editString(text, kind);
+    if (isReference(text)) this.place(parseInt(text, 10), kind);
+    return text;
   }
 
-  /** These two give whether they removed anything. */
-  private async editValue(value: PDFObject): Promise<boolean> {
+  private async editArray(text: string, kind: Kind): Promise<string> {
+    const { job } = this.doc;
+    const items = await valuesIn(text, job);
+    let hasChanged = false;
+    for (let at = 0, count = items.length; at < count; at++) {
+      const editing = this.editValue(items[at], kind);
+      const edited = typeof editing === "string" ? editing : await editing;
+      hasChanged ||= edited !== items[at];
+      items[at] = edited;
+      if (at % 64 === 63) await job.checkpoint();
+    }
+    return hasChanged ? `[${items.join(" ")}]` : text;
+  }
+
+  private editString(written: string, kind: Kind): string {
+    const rule = textEditOf(kind);
+    const edited = rule?.edit(written) ?? written;
+    if (rule && edited !== written) this.listener?.onTextChanged(rule.categories);
+    return edited;
+  }
+
+  private async editDict(original: string, place: Kind, isStream: boolean, number?: number): Promise<string> {
+    const { doc } = this;
+    const renamed = place === "attachments" && this.isCleaning ? await withShortNames(doc, original) : null;
+    if (renamed) this.listener?.onTextChanged(["xmp"]);
+    const text = renamed ?? original;
     // Always awaited: that also unwinds the native stack, which deep nesting overflows on Hermes.
-    await this.doc.job.checkpoint();
-    if (value instanceof PDFDict) return this.editDict(value, await roleOf(this.doc, value));
-    let hasChanged = false;
-    for (const item of value instanceof PDFArray ? value.asArray() : []) {
-      if (isContainer(item) && (await this.editValue(item))) hasChanged = true;
+    const values = await valuesIn(text, doc.job);
+    const entries = entriesOf(values);
+    const written = entries.get("Subtype");
+    const subtype = written && isReference(written) ? String(await this.resolve(written)) : written;
+    const kind = kindOf(place, entries, subtype, isStream);
+    const { keys, others } = keyListOf(kind, isStream);
+
+    // A repeated key hides its first value.
+    let hasChanged = this.isCleaning && 2 * entries.size < values.length;
+    let count = 0;
+    for (const [key, value] of entries) {
+      const valueKind = keys.get(key);
+      const mayGo =
+        valueKind === undefined
+          ? others === undefined || this.rulesFor(key).length > 0
+          : mayBeGeographic(key);
+      if (mayGo && (await this.removes(key, value, kind, isStream, number))) {
+        hasChanged = entries.delete(key);
+      } else {
+        const editing = this.editValue(value, valueKind ?? others ?? UNKNOWN);
+        const edited = typeof editing === "string" ? editing : await editing;
+        if (edited !== value) hasChanged = !!entries.set(key, edited);
+      }
+      if (++count % 64 === 0) await doc.job.checkpoint();
     }
-    return hasChanged;
+    const listening = this.listener?.onKept(kind, entries);
+    if (listening) await listening;
+    return hasChanged ? dictText(entries) : text;
   }
 
-  private async editDict(dict: PDFDict, role: Role): Promise<boolean> {
-    const standardKeys = this.removesAll ? STANDARD_KEYS[role] : undefined;
-    let hasChanged = false;
-    for (const [name, object] of dict.entries()) {
-      const key = name.asString().slice(1);
-      const isForeign = standardKeys !== undefined && !standardKeys.has(key);
-      // Compress keeps the document's own XMP.
-      const rules = !this.removesAll && role === "catalog" && key === "Metadata" ? [] : this.rulesFor(key);
-      const value = rules.length > 0 || isForeign ? await this.doc.resolve(object) : undefined;
-      const rule = value && (await firstThatHolds(rules, role, value, this.doc));
-      if (rule || isForeign) {
-        dict.delete(name);
-        hasChanged = true;
-        if (value) await this.onRemove?.(value, rule?.categories ?? ["xmp"]);
-      } else if (isContainer(object) && (await this.editValue(object))) hasChanged = true;
+  private async removes(
+    key: string,
+    text: string,
+    kind: Kind,
+    isStream: boolean,
+    number?: number,
+  ): Promise<boolean> {
+    const { doc, listener } = this;
+    const { keys, others } = keyListOf(kind, isStream);
+    if (keys.has(key)) {
+      const value = await this.resolve(text);
+      if (!value || !(await isGeographic(value, doc))) return false;
+      await listener?.onRemoved(key, value, ["location"]);
+      return true;
     }
-    return hasChanged;
+    // Compress keeps the document's own XMP.
+    if (!this.isCleaning && kind === "catalog" && key === "Metadata") return false;
+    const isForeign = this.isCleaning && others === undefined;
+    const rules = this.rulesFor(key);
+    const value = rules.length > 0 || (isForeign && listener) ? await this.resolve(text) : undefined;
+    const rule =
+      value && (await firstThatHolds(rules, others === undefined || isStream ? kind : null, value, doc));
+    if (!rule && !isForeign) return false;
+    if (!rule && number !== undefined && isStandardKey(key)) {
+      const lost = this.lostKeys.get(number) ?? { keys: new Set(), isStream };
+      this.lostKeys.set(number, { ...lost, keys: lost.keys.add(key) });
+    }
+    if (value) await listener?.onRemoved(key, value, rule?.categories);
+    return true;
+  }
+
+  private place(number: number, kind: Kind): void {
+    const known = this.places.get(number);
+    if (known === kind) return;
+    this.places.set(number, joined(known ?? UNKNOWN, kind));
+    const lost = this.lostKeys.get(number);
+    if (!lost) return;
+    const { keys, others } = keyListOf(lost.isStream ? kindOfStreamAt(kind) : kind, lost.isStream);
+    if (others !== undefined || [...lost.keys].some((key) => keys.has(key))) {
+      throw new Refusal("unsupportedStructure", `object ${number} serves as two things`);
+    }
+  }
+
+  private async resolve(text: string): Promise<PdfValue | undefined> {
+    return this.doc.resolve(await parseValue(text, this.doc.job));
   }
 
   private rulesFor(key: string): PrivateKey[] {
     let rules = this.rulesByKey.get(key);
-    if (!rules) this.rulesByKey.set(key, (rules = this.rules.filter((rule) => rule.key.test(key))));
+    if (!rules) {
+      if (this.rulesByKey.size >= MAX_KEYS_REMEMBERED) this.rulesByKey.clear();
+      rules = privateKeysLike(key).filter((rule) => this.isCleaning || rule.goesInCompress);
+      this.rulesByKey.set(key, rules);
+    }
     return rules;
   }
 }
 
-function isContainer(object: PDFObject): boolean {
-  return object instanceof PDFDict || object instanceof PDFArray;
+function isReference(text: string): boolean {
+  return text[text.length - 1] === "R" && text[0] >= "0" && text[0] <= "9";
 }

@@ -1,118 +1,95 @@
-import { PDFDict, PDFName } from "pdf-lib";
+import { PDFArray, PDFDict, PDFName, PDFNumber } from "pdf-lib";
 
 import type { Category } from "../../format";
-import { isSignature } from "../inspect";
-import { nameOf, type PdfValue } from "../objects";
+import { LOCATION_NAME } from "../../metadata/xmp";
+import { itemsOf, nameOf, type PdfValue } from "../objects";
 import type { DictReader } from "../read/dictReader";
-import { REGULAR } from "../read/syntax/scan";
-import { hasEditorData, isPicturePath, isText, isUntypedXml, isXmp } from "./recognise";
+import { includes, type Kind } from "./kinds";
+import { hasEditorData, isText, isUntypedXml, isXmp } from "./recognise";
 
-/**
- * What a dictionary is. In an "other" dictionary the keys may be names that the author chose, for fonts,
- * destinations or roles, so a key alone proves nothing there.
- */
-export type Role = "catalog" | "page" | "comment" | "widget" | "signature" | "figureInfo" | "typed" | "other";
-
+/** A key whose meaning is known. Any other key that the allow-list lacks counts as "xmp". */
 export interface PrivateKey {
   readonly key: RegExp;
   readonly categories: readonly Category[];
-  /** Compress drops it too, for its size. */
-  readonly isBulky?: boolean;
-  holds(role: Role, value: PdfValue, dicts: DictReader): Promise<boolean> | boolean;
+  /** Compress drops it too, for its size or because it is a location. */
+  readonly goesInCompress?: boolean;
+  /** It has this meaning only in these kinds of dictionary. */
+  readonly owners?: readonly Kind[];
+  /** Tells it by its value, where the keys may be names that the author chose for fonts, destinations or roles. */
+  isProvedBy?(value: PdfValue, dicts: DictReader): Promise<boolean> | boolean;
 }
 
-const isKnown = (role: Role, value: PdfValue): boolean => role !== "other" && !(value instanceof PDFName);
-/** No resource, destination or role is a string. */
-const isAnyText = (_role: Role, value: PdfValue): boolean => isText(value);
-const isInSignature = (role: Role): boolean => role === "signature";
-const hasKey = (value: PdfValue, key: string): boolean => value instanceof PDFDict && value.has(nameOf(key));
+const ANNOTATIONS = ["comment", "link"];
+const SIGNATURE = ["signature"];
 
-export const PRIVATE_KEYS: readonly PrivateKey[] = [
+const PRIVATE_KEYS: readonly PrivateKey[] = [
   {
     key: /^Metadata$/,
     categories: ["xmp"],
-    isBulky: true,
-    holds: (role, value, dicts) => isKnown(role, value) || isXmp(value) || isUntypedXml(value, dicts),
+    goesInCompress: true,
+    isProvedBy: (value, dicts) => isXmp(value) || isUntypedXml(value, dicts),
   },
+  { key: /^PieceInfo$/, categories: ["xmp"], goesInCompress: true, isProvedBy: hasEditorData },
+  { key: /^Thumb$/, categories: ["thumbnail"], goesInCompress: true, owners: ["page", "file", "portfolio"] },
+  // No resource, destination or role is a string or a number.
   {
-    key: /^PieceInfo$/,
-    categories: ["xmp"],
-    isBulky: true,
-    holds: (role, value, dicts) => isKnown(role, value) || hasEditorData(value, dicts),
+    key: LOCATION_NAME,
+    categories: ["location"],
+    goesInCompress: true,
+    isProvedBy: (value) => isText(value) || value instanceof PDFNumber,
   },
-  { key: /^Thumb$/, categories: ["thumbnail"], isBulky: true, holds: (role) => role === "page" },
-  { key: /^(Author|Copyright)$/, categories: ["author"], holds: isAnyText },
-  { key: /^Producer$/, categories: ["author", "software"], holds: isAnyText },
-  { key: /^(Creator|PTEX\.Fullbanner)$/, categories: ["software"], holds: isAnyText },
-  { key: /^(CreationDate|ModDate|LastModified|SourceModified)$/, categories: ["dates"], holds: isAnyText },
-  { key: /^T$/, categories: ["author"], holds: (role) => role === "comment" },
-  { key: /^M$/, categories: ["dates"], holds: (role) => ["comment", "widget", "signature"].includes(role) },
-  { key: /^(Name|ContactInfo)$/, categories: ["author"], holds: isInSignature },
-  { key: /^Location$/, categories: ["location"], holds: isInSignature },
-  { key: /^Prop_Build$/, categories: ["software"], holds: isInSignature },
-  { key: /^Reason$/, categories: ["xmp"], holds: isInSignature },
+  // A map's or model's place on Earth (ISO 32000-2, 12.10; OGC 08-139).
+  { key: /^(LGIDict|PtData|GEO)$/, categories: ["location"], goesInCompress: true },
+  { key: /^(Author|Copyright)$/, categories: ["author"], isProvedBy: isText },
+  { key: /^Producer$/, categories: ["author", "software"], isProvedBy: isText },
+  { key: /^(Creator(Info)?|PTEX\.Fullbanner|ITXT)$/, categories: ["software"], isProvedBy: isText },
+  { key: /^(CreationDate|ModDate|LastModified|SourceModified)$/, categories: ["dates"], isProvedBy: isText },
+  { key: /^T$/, categories: ["author"], owners: ANNOTATIONS },
+  { key: /^M$/, categories: ["dates"], owners: [...ANNOTATIONS, "field", ...SIGNATURE] },
+  { key: /^(Name|ContactInfo|Cert)$/, categories: ["author"], owners: [...SIGNATURE, "seed"] },
+  { key: /^Prop_Build$/, categories: ["software"], owners: SIGNATURE },
+  { key: /^(DSS|Perms)$/, categories: ["author"], owners: ["catalog"] },
+  { key: /^User$/, categories: ["author"], owners: ["layerUsage"] },
   // The paths and info of included figures, and Apple's second copy of an annotation.
-  { key: /^(PTEX[._]|OPI$|AAPL:AK)/, categories: ["xmp"], holds: isKnown },
-  // Word and PowerPoint fill in a picture's description with the path that it came from.
-  { key: /^Alt$/, categories: ["xmp"], holds: (_role, value) => isPicturePath(value) },
-  // Web Capture's index of the addresses that pages came from (ISO 32000-1, 14.10.3).
-  {
-    key: /^(URLS|IDS)$/,
-    categories: ["xmp"],
-    holds: (_role, value) => hasKey(value, "Names") || hasKey(value, "Kids"),
-  },
+  { key: /^(PTEX[._]|AAPL:AK)/, categories: ["xmp"], isProvedBy: () => true },
 ];
 
-/** Any other key of the catalog or of a page is some program's own (ISO 32000-2, tables 29 and 31). */
-export const STANDARD_KEYS: Partial<Record<Role, ReadonlySet<string>>> = {
-  catalog: wordsOf(`Type Version Extensions Pages PageLabels Names Dests ViewerPreferences PageLayout PageMode
-    Outlines Threads OpenAction AA URI AcroForm StructTreeRoot MarkInfo Lang OutputIntents OCProperties Perms Legal
-    Requirements Collection NeedsRendering DSS AF DPartRoot`),
-  page: wordsOf(`Type Parent Resources MediaBox CropBox BleedBox TrimBox ArtBox BoxColorInfo Contents Rotate Group
-    B Dur Trans Annots AA StructParents PZ SeparationInfo Tabs TemplateInstantiated PresSteps UserUnit VP LGIDict AF
-    OutputIntents DPart Hid`),
-  // Illustrator marks content with a dictionary that has a packet's type and holds the packet.
-  figureInfo: new Set(),
-};
+/** An object whose text lacks all of these has nothing for Compress to drop. */
+export const MAY_GO_IN_COMPRESS =
+  /\/(?:Metadata|PieceInfo|Thumb|VP|Measure|LGIDict|PtData|GEO|GPS|Gps|L[ao][tnc]|City|State|Province|Country|Subl|World)|#/;
 
-/** An object whose text lacks all of these holds no such key, and is copied without being parsed. */
-export const MAY_BE_BULKY = /\/(?:Metadata|PieceInfo|Thumb)|#/;
-export const MAY_BE_PRIVATE = new RegExp(
-  `${MAY_BE_BULKY.source}|/(?:Author|Copyright|Producer|Creat|ModDate|LastMod|SourceMod|PTEX|OPI|AAPL:AK|URLS|IDS` +
-    `|Alt|Title|ByteRange|Pages|Resources|MediaBox|(?:Page|T|M)(?!${REGULAR}))`,
-);
+/** Standard keys that go where they tie the page to the Earth. A drawing's scale has the same keys, and stays. */
+export function mayBeGeographic(key: string): boolean {
+  return key === "Measure" || key === "VP";
+}
 
+export async function isGeographic(value: PdfValue, dicts: DictReader): Promise<boolean> {
+  for (const object of value instanceof PDFArray || value instanceof PDFDict ? itemsOf(value) : []) {
+    const dict = await dicts.resolve(object);
+    if (!(dict instanceof PDFDict)) continue;
+    const measure = (await dicts.dict(dict, "Measure")) ?? dict;
+    if (measure.has(nameOf("GPTS")) || (await dicts.name(measure, "Subtype")) === "GEO") return true;
+  }
+  return false;
+}
+
+export function privateKeysLike(key: string): PrivateKey[] {
+  return PRIVATE_KEYS.filter((rule) => rule.key.test(key));
+}
+
+/** `owner` is null where its keys may be the author's names. */
 export async function firstThatHolds(
   rules: readonly PrivateKey[],
-  role: Role,
+  owner: Kind | null,
   value: PdfValue,
   dicts: DictReader,
 ): Promise<PrivateKey | undefined> {
-  for (const rule of rules) if (await rule.holds(role, value, dicts)) return rule;
+  for (const rule of rules) {
+    const holds =
+      owner === null
+        ? await rule.isProvedBy?.(value, dicts)
+        : (rule.owners?.some((kind) => includes(owner, kind)) ?? !(value instanceof PDFName));
+    if (holds) return rule;
+  }
   return undefined;
-}
-
-export async function roleOf(dicts: DictReader, dict: PDFDict): Promise<Role> {
-  const has = (key: string): boolean => dict.has(nameOf(key));
-  const type = has("Type") ? await dicts.name(dict, "Type") : undefined;
-  const subtype = has("Subtype") ? await dicts.name(dict, "Subtype") : undefined;
-  if (subtype && (type === "Annot" || has("Rect")))
-    return subtype === "Widget" || has("FT") ? "widget" : "comment";
-  if (type === "Metadata" && subtype === "XML") return "figureInfo";
-  // InDesign and Distiller mark a placed file with its name, its info and its XMP.
-  if (has("Title") && dict.keys().every(isInfoKey) && isText(await dicts.get(dict, "Title")))
-    return "figureInfo";
-  if (isSignature(dict)) return "signature";
-  const looksLikePage = has("Parent") && (type ? type === "Page" : has("Contents") || has("MediaBox"));
-  if (!has("Kids") && (looksLikePage || (type === "Page" && has("MediaBox")))) return "page";
-  return type || subtype ? "typed" : "other";
-}
-
-function isInfoKey(name: PDFName): boolean {
-  const key = name.asString().slice(1);
-  return /^(?:Title|Subject|Keywords)$/.test(key) || PRIVATE_KEYS.some((rule) => rule.key.test(key));
-}
-
-function wordsOf(text: string): Set<string> {
-  return new Set(text.split(/\s+/));
 }

@@ -5,6 +5,7 @@ import type { MetadataReport } from "../../format";
 import { partsOf } from "../../jpeg/clean";
 import { classifyEmbedded, stripEmbedded } from "../../jpeg/embedded";
 import { readPicture } from "../../jpeg/header";
+import { cleanProfile } from "../../metadata/icc";
 import type { Source } from "../../ports";
 import { MAX_HELD_BYTES } from "../limits";
 import { nameOf, type PdfStream, type StreamContent } from "../objects";
@@ -13,38 +14,39 @@ import { type Filter, filtersOf, isImageCodec, unpackInto, withFilters } from ".
 import { replaceInlineJpegs } from "./inlinePictures";
 import { stripJpeg2000 } from "./jpeg2000";
 
-interface PictureOptions {
+export interface PictureOptions {
   readonly keepsProfile: boolean;
   /** With a report, JPEGs are only searched, not rewritten. */
   readonly report?: MetadataReport;
 }
 
 /**
- * A stream whose pictures have lost their metadata, or null where there is nothing to change. The coded picture is
- * copied. Any filter around it is taken off, and page contents come back without a filter.
+ * A stream's data, unpacked as far as an image codec's filter, once its pictures have lost their metadata. The coded
+ * picture is copied. Null where there is nothing to change.
  */
-export async function stripPictures(
+export async function withBarePictures(
   doc: PdfDocument,
   stream: PdfStream,
   key: string,
   { keepsProfile, report }: PictureOptions,
-): Promise<StreamContent | null> {
+): Promise<Source | null> {
   const stripJpeg = async (jpeg: Source): Promise<Source> => {
     if (report) {
       await classifyEmbedded(jpeg, report, doc.job);
       return jpeg;
     }
-    const bare = joinedSource(partsOf(await stripEmbedded(await readPicture(jpeg, doc.job), keepsProfile)));
-    return bare.size === jpeg.size ? jpeg : bare;
+    const picture = await readPicture(jpeg, doc.job);
+    const bare = joinedSource(partsOf(await stripEmbedded(picture, keepsProfile)));
+    const { profile } = picture.header;
+    return bare.size === jpeg.size && (!profile || cleanProfile(profile) === profile) ? jpeg : bare;
   };
   const { dict, data } = stream;
-  if (data.size === 0 || dict.get(nameOf("Type")) === nameOf("EmbeddedFile")) return null;
+  if (data.size === 0) return null;
   const filters = await filtersOf(doc, stream);
   const codec = filters.find(isImageCodec);
   if (!codec) {
     const isContent = key === "Contents" || dict.has(nameOf("BBox"));
-    const content = isContent ? await replaceInlineJpegs(doc, stream, stripJpeg) : null;
-    return content && { dict: withFilters(dict, []), data: content };
+    return isContent ? replaceInlineJpegs(doc, stream, stripJpeg) : null;
   }
   if (codec.name !== "DCTDecode" && codec.name !== "JPXDecode") return null;
 
@@ -52,8 +54,7 @@ export async function stripPictures(
   const bare = await (codec.name === "DCTDecode"
     ? stripJpeg(picture)
     : stripJpeg2000(picture, doc.job, report));
-  if (bare === picture) return null;
-  return { dict: withFilters(dict, filters.slice(filters.indexOf(codec))), data: bare };
+  return bare === picture ? null : bare;
 }
 
 async function unwrapped(doc: PdfDocument, stream: PdfStream, filters: readonly Filter[]): Promise<Source> {
@@ -61,4 +62,16 @@ async function unwrapped(doc: PdfDocument, stream: PdfStream, filters: readonly 
   const sink = new MemorySink();
   await unpackInto(sink, doc, stream, MAX_HELD_BYTES);
   return memorySource(sink.bytes());
+}
+
+export async function stripPictures(
+  doc: PdfDocument,
+  stream: PdfStream,
+  key: string,
+  options: PictureOptions,
+): Promise<StreamContent | null> {
+  const data = await withBarePictures(doc, stream, key, options);
+  return (
+    data && { dict: withFilters(stream.dict, (await filtersOf(doc, stream)).filter(isImageCodec)), data }
+  );
 }

@@ -147,14 +147,15 @@ test("an attachment keeps its bytes, and the row says so", async () => {
   expect(notes).toEqual(["attachmentsStay"]);
 });
 
-test("a signature loses its signer's details and keeps its certificate, and the row says so", async () => {
+test("a signature keeps its dictionary, and loses its certificate and its signer's details", async () => {
   const details =
-    "/Name (SECRET) /Location (SECRET) /M (SECRET) /Reason (SECRET) /Prop_Build << /App /SECRET >> >>";
+    "/Name (SECRET) /Location (SECRET) /M (SECRET) /Reason (SECRET) /Prop_Build << /App /SECRET >> /Cert (SECRET) >>";
   const { output, notes, present } = await clean(signedPdf(SIGNATURE.replace(">>", details)));
-  expect(searchableText(output)).not.toContain("SECRET");
-  expect(output.includes("<3082abcd>")).toBe(true);
+  expect(searchableText(output)).not.toMatch(/SECRET|3082abcd/);
+  expect(searchableText(output)).toMatch(/\/V \d+ 0 R[^]*\/ByteRange[^>]*\/Contents<00>/);
   expect(present).toEqual(["location", "dates", "author", "software", "xmp"]);
-  expect(notes).toEqual(["certificateStays", "signatureBroken"]);
+  expect(notes).toEqual(["signatureBroken"]);
+  expect(await clean(output)).toMatchObject({ isSigned: false, notes: ["alreadyClean"] });
 });
 
 test("a PDF/A file is noted as one", async () => {

@@ -1,8 +1,6 @@
-import { hasText, latin1, readUint } from "../bytes/fields";
+import { hasText, readUint } from "../../bytes/fields";
+import { bodyOf, tagsOf } from "./tags";
 
-const TAG_TABLE_AT = 132;
-const TAG_ENTRY_BYTES = 12;
-const MAX_TAGS = 100;
 const TOLERANCE = 0.005;
 /** sRGB's primaries, adapted to D50. */
 const SRGB_PRIMARIES = {
@@ -15,22 +13,15 @@ const SRGB_MIDTONE = 0.215;
 
 /** By its primaries and tone curves: names mislead, as in "Display P3 Gamut with sRGB Transfer". */
 export function isSrgb(profile: Uint8Array): boolean {
+  const tags = tagsOf(profile);
   const isNear = (value: number, wanted: number): boolean => Math.abs(value - wanted) < TOLERANCE;
   return (
     hasText(profile, "RGB ", 16) &&
     Object.entries(SRGB_PRIMARIES).every(([name, wanted]) =>
-      wanted.every((value, index) => isNear(fixed(tagOf(profile, name), 8 + 4 * index), value)),
+      wanted.every((value, index) => isNear(fixed(bodyOf(tags, name), 8 + 4 * index), value)),
     ) &&
-    ["rTRC", "gTRC", "bTRC"].every((name) => isNear(midtoneOf(tagOf(profile, name)), SRGB_MIDTONE))
+    ["rTRC", "gTRC", "bTRC"].every((name) => isNear(midtoneOf(bodyOf(tags, name)), SRGB_MIDTONE))
   );
-}
-
-function tagOf(profile: Uint8Array, name: string): Uint8Array {
-  const count = Math.min(readUint(profile, TAG_TABLE_AT - 4, 4), MAX_TAGS);
-  for (let index = 0, at = TAG_TABLE_AT; index < count; index++, at += TAG_ENTRY_BYTES) {
-    if (latin1(profile, at, at + 4) === name) return profile.subarray(readUint(profile, at + 4, 4));
-  }
-  return new Uint8Array(0);
 }
 
 function fixed(bytes: Uint8Array, at: number): number {

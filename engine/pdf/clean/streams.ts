@@ -1,0 +1,48 @@
+import { memorySource } from "../../bytes/sources";
+import type { MetadataReport } from "../../format";
+import { cleanProfile } from "../../metadata/icc";
+import { unlessRefused } from "../../outcomes";
+import type { Source } from "../../ports";
+import { nameOf, type PdfStream } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { filtersOf, isImageCodec, unpack, withFilters } from "../read/filters";
+import { Repacker } from "../write/repack";
+import type { Replacement } from "../write/walk";
+import { type PictureOptions, withBarePictures } from "./pictures";
+
+/** A picture, page or colour profile without its metadata; null where there is nothing to change. */
+export async function stripStream(
+  doc: PdfDocument,
+  stream: PdfStream,
+  key: string,
+  options: PictureOptions,
+): Promise<Replacement | null> {
+  const plain = stream.dict.has(nameOf("N"))
+    ? await stripProfile(doc, stream, options.report)
+    : await withBarePictures(doc, stream, key, options);
+  return plain && !options.report ? withData(doc, stream, plain) : null;
+}
+
+async function stripProfile(
+  doc: PdfDocument,
+  stream: PdfStream,
+  report?: MetadataReport,
+): Promise<Source | null> {
+  const profile = await unlessRefused(unpack(doc, stream));
+  const cleaned = profile && cleanProfile(profile);
+  if (!cleaned || cleaned === profile) return null;
+  report?.categories.add("device");
+  return memorySource(cleaned);
+}
+
+/**
+ * The stream with new data, which is unpacked as far as an image codec's filter. Data that was packed is deflated
+ * again: that takes the JPEG of a blank page to a fifth.
+ */
+export async function withData(doc: PdfDocument, stream: PdfStream, data: Source): Promise<Replacement> {
+  const filters = await filtersOf(doc, stream);
+  const codecAt = filters.findIndex(isImageCodec);
+  const left = codecAt < 0 ? [] : filters.slice(codecAt);
+  const plain = { dict: withFilters(stream.dict, left), data };
+  return (left.length < filters.length && (await new Repacker(doc).deflatePicture(plain))) || plain;
+}
