@@ -1,0 +1,44 @@
+import type { Job } from "../../../job";
+import { doubt } from "../../doubt";
+import { characterNamed, macCodeOf } from "../characters";
+import { type Character, repeat } from "../program";
+import { forEachCode, MAC_ROMAN, subtablesIn, WINDOWS_UNICODE } from "./cmap";
+import type { GlyphNames } from "./post";
+
+/** Where symbol fonts put their 256 codes (ISO 32000-1, 9.6.6.4). */
+const SYMBOL_PAGES = [0xf000, 0xf100, 0xf200];
+
+/** Viewers choose different maps and fall back in different orders, so every glyph that any way leads to is found. */
+export async function glyphsOfCharacters(
+  characters: readonly Character[],
+  cmap: Uint8Array,
+  names: GlyphNames | null,
+  job: Job,
+): Promise<number[]> {
+  const unicodes = new Set<number>();
+  const codes = new Set<number>();
+  await repeat(characters.length, job, (index) => {
+    const { code, name, unicodes: own } = characters[index];
+    if (name && characterNamed(name) === undefined) throw doubt("an unknown glyph name");
+    for (const unicode of own) unicodes.add(unicode);
+    for (const page of SYMBOL_PAGES) codes.add(page + code);
+  });
+  for (const unicode of unicodes) codes.add(unicode).add(SYMBOL_PAGES[0] + macCodeOf(unicode));
+  const macCodes = new Set([...unicodes].map(macCodeOf));
+
+  const subtables = subtablesIn(cmap);
+  if (subtables.length === 0) throw doubt("no character map");
+  const glyphs = (await names?.glyphsFor(unicodes)) ?? [];
+  const plainlyMapped = new Set<number | undefined>();
+  for (const subtable of subtables) {
+    const [isMac, isUnicode] = [MAC_ROMAN, WINDOWS_UNICODE].map((id) => subtable.ids.includes(id));
+    await forEachCode(subtable, job, (code, glyph) => {
+      if (!codes.has(code) && !(isMac && macCodes.has(code))) return;
+      glyphs.push(glyph);
+      if (isUnicode && glyph > 0) plainlyMapped.add(code);
+    });
+  }
+  // As a last resort, a code is taken for a glyph's number.
+  const unsure = characters.filter(({ declared }) => !plainlyMapped.has(declared));
+  return glyphs.concat(unsure.map(({ code }) => code));
+}

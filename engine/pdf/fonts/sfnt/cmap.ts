@@ -1,0 +1,116 @@
+import { uintBytes } from "../../../bytes/fields";
+import { concat } from "../../../bytes/sinks";
+import type { Job } from "../../../job";
+import { doubt } from "../../doubt";
+import { fieldAt, partOf, repeat, uint16s } from "../program";
+import { searchFields } from "./tables";
+
+const MAX_SUBTABLES = 32;
+/** In one subtable. There are no more glyphs than this, and few have several codes. */
+const MAX_CODES = 0x20000;
+/** With more segments, a subtable of format 4 would not fit its length field. */
+const MAX_SEGMENTS = 8000;
+const VARIATION_SEQUENCES = 14;
+
+export interface Subtable {
+  /** The platform and encoding of each record that leads to it. */
+  readonly ids: number[];
+  readonly format: number;
+  /** From its start to the table's end: stated lengths are often wrong. */
+  readonly data: Uint8Array;
+}
+
+export const WINDOWS_UNICODE = 0x30001;
+export const MAC_ROMAN = 0x10000;
+
+export function subtablesIn(cmap: Uint8Array): Subtable[] {
+  const count = fieldAt(cmap, 2, 2);
+  if (count > MAX_SUBTABLES) throw doubt("too many character maps");
+  const byOffset = new Map<number, Subtable>();
+  for (let record = 0; record < count; record++) {
+    const offset = fieldAt(cmap, 8 + 8 * record, 4);
+    const subtable = byOffset.get(offset) ?? {
+      ids: [],
+      format: fieldAt(cmap, offset, 2),
+      data: cmap.subarray(offset),
+    };
+    subtable.ids.push(fieldAt(cmap, 4 + 8 * record, 4));
+    byOffset.set(offset, subtable);
+  }
+  return [...byOffset.values()].filter(({ format }) => format !== VARIATION_SEQUENCES);
+}
+
+/** Where ranges overlap, a code comes once for each. Refuses the formats for legacy Asian encodings. */
+export async function forEachCode(
+  { format, data }: Subtable,
+  job: Job,
+  visit: (code: number, glyph: number) => void,
+): Promise<void> {
+  const field = (at: number, byteCount = 2): number => fieldAt(data, at, byteCount);
+  let total = 0;
+  const range = (first: number, last: number, glyphAt: (index: number) => number): Promise<void> => {
+    if ((total += Math.max(1, last - first + 1)) > MAX_CODES) throw doubt("too many codes");
+    return repeat(last - first + 1, job, (index) => visit(first + index, glyphAt(index)));
+  };
+  if (format === 0) return range(0, 255, (code) => field(6 + code, 1));
+  if (format === 6) return range(field(6), field(6) + field(8) - 1, (index) => field(10 + 2 * index));
+  if (format === 12) {
+    for (let at = 16, end = at + 12 * field(12, 4); at < end; at += 12) {
+      const firstGlyph = field(at + 8, 4);
+      await range(field(at, 4), field(at + 4, 4), (index) => firstGlyph + index);
+    }
+    return;
+  }
+  if (format !== 4) throw doubt("a rare character map");
+  for (let at = 16, span = field(6), end = at + span; at < end; at += 2) {
+    const [last, first, delta, offset] = [at - 2, at + span, at + 2 * span, at + 3 * span].map((place) =>
+      field(place),
+    );
+    if (first === 0xffff) continue;
+    await range(first, last, (index) => {
+      const glyph = offset === 0 ? first + index : field(at + 3 * span + offset + 2 * index);
+      return offset !== 0 && glyph === 0 ? 0 : (glyph + delta) & 0xffff;
+    });
+  }
+}
+
+/** With only the codes of these glyphs, from which a viewer may still tell the text. */
+export async function cmapFor(cmap: Uint8Array, glyphs: ReadonlySet<number>, job: Job): Promise<Uint8Array> {
+  const subtables = subtablesIn(cmap);
+  const records: { id: number; offset: number }[] = [];
+  const bodies: Uint8Array[] = [];
+  const count = subtables.reduce((sum, { ids }) => sum + ids.length, 0);
+  let offset = 4 + 8 * count;
+  for (const subtable of subtables) {
+    const body = await subtableFor(subtable, glyphs, job);
+    records.push(...subtable.ids.map((id) => ({ id, offset })));
+    bodies.push(body);
+    offset += body.length;
+  }
+  records.sort((one, other) => one.id - other.id);
+  const fields = records.flatMap((record) => [uintBytes(record.id, 4), uintBytes(record.offset, 4)]);
+  return concat([uint16s([0, count]), ...fields, ...bodies]);
+}
+
+async function subtableFor(subtable: Subtable, glyphs: ReadonlySet<number>, job: Job): Promise<Uint8Array> {
+  const { format, data } = subtable;
+  if (format !== 4 && format !== 12) return partOf(data, 0, fieldAt(data, 2, 2));
+  const codes: number[] = [];
+  const found: number[] = [];
+  await forEachCode(subtable, job, (code, glyph) => {
+    if (glyph === 0 || !glyphs.has(glyph) || code === 0xffff) return;
+    if (code <= codes[codes.length - 1] || codes.length >= MAX_SEGMENTS)
+      throw doubt("codes cannot be listed");
+    codes.push(code);
+    found.push(glyph);
+  });
+  if (format === 12) {
+    const groups = codes.flatMap((code, at) => [code >> 16, code, code >> 16, code, 0, found[at]]);
+    const length = 16 + 2 * groups.length;
+    return uint16s([12, 0, length >> 16, length, 0, 0, 0, codes.length].concat(groups));
+  }
+  const deltas = [...codes.map((code, at) => found[at] - code), 1];
+  const count = codes.push(0xffff);
+  const header = [4, 16 + 8 * count, 0, 2 * count, ...searchFields(count, 2)];
+  return uint16s(header.concat(codes, 0, codes, deltas, new Array<number>(count).fill(0)));
+}

@@ -1,0 +1,93 @@
+import type { Job } from "../../../job";
+import { unlessRefused } from "../../../outcomes";
+import { doubt } from "../../doubt";
+import { CffFont } from "../cff";
+import type { Demand, FontProgram } from "../program";
+import { glyphsOfCharacters } from "./characterGlyphs";
+import { cmapFor } from "./cmap";
+import { Outlines } from "./outlines";
+import { GlyphNames } from "./post";
+import { readTables, requiredTable, type Tables, writeTables } from "./tables";
+import { metricsFor, shortNames } from "./trim";
+
+/**
+ * A PDF places each glyph itself and draws its outline (ISO 32000-1, 9.9), so no viewer reads the other tables: layout
+ * rules, variations, screen bitmaps and device metrics.
+ */
+const READ =
+  /^(?:head|maxp|loca|glyf|CFF |cvt |fpgm|prep|gasp|[hv]hea|[hv]mtx|VORG|cmap|name|post|OS\/2|GSUB)$/;
+/** These hold glyphs of another kind, which some viewers draw. */
+const OTHER_GLYPHS = /^(?:COLR|CBDT|sbix|SVG |CFF2|VARC)$/;
+const METRICS = [
+  ["hmtx", "hhea"],
+  ["vmtx", "vhea"],
+];
+
+/** TrueType, or OpenType around CFF. */
+export async function openSfnt(font: Uint8Array, job: Job): Promise<FontProgram> {
+  const tables = readTables(font, READ);
+  if (readTables(font, OTHER_GLYPHS).size > 0 || tables.has("glyf") === tables.has("CFF ")) {
+    throw doubt("glyphs of another kind");
+  }
+  const shapes = tables.has("glyf")
+    ? new Outlines(tables, job)
+    : await CffFont.read(requiredTable(tables, "CFF "), job);
+  const outlineCount = shapes instanceof Outlines ? await shapes.count() : shapes.outlineCount;
+
+  const cut = async (demand: Demand | null): Promise<Uint8Array> => {
+    const kept = new Map(tables);
+    // PDFium finds the upright forms for vertical writing in GSUB.
+    if (!tables.has("vhea") || demand?.isVertical === false) kept.delete("GSUB");
+    await replaceTable(kept, "name", async (names) => shortNames(names));
+    if (demand && outlineCount !== null) await cutGlyphs(kept, shapes, demand, job);
+    return writeTables(font, kept, job);
+  };
+  return {
+    glyphCount: shapes.glyphCount,
+    outlineCount: outlineCount ?? 0,
+    outlineBytes: shapes.outlineBytes,
+    cut,
+  };
+}
+
+async function cutGlyphs(
+  tables: Tables,
+  shapes: Outlines | CffFont,
+  demand: Demand,
+  job: Job,
+): Promise<void> {
+  const { ids, characters } = demand;
+  const post = tables.get("post")?.data;
+  const reading = post?.length ? GlyphNames.read(post, job) : Promise.resolve(null);
+  const names = await (characters.length > 0 ? reading : unlessRefused(reading));
+  const glyphs = shapes instanceof Outlines ? new Set(ids).add(0) : await shapes.glyphsFor(demand);
+  if (characters.length > 0) {
+    for (const glyph of await glyphsOfCharacters(characters, requiredTable(tables, "cmap"), names, job))
+      glyphs.add(glyph);
+  }
+
+  if (shapes instanceof Outlines) {
+    await shapes.addComponents(glyphs);
+    const { glyf, loca } = await shapes.keepOnly(glyphs);
+    tables.set("glyf", { data: glyf }).set("loca", { data: loca });
+  } else tables.set("CFF ", { data: await shapes.keepOnly(glyphs) });
+  for (const [tag, header] of METRICS) {
+    await replaceTable(tables, tag, async (data) =>
+      metricsFor(data, requiredTable(tables, header), glyphs, job),
+    );
+  }
+  if (names) await replaceTable(tables, "post", () => names.keepOnly(glyphs));
+  // For a simple font, a viewer chooses among the maps by what else they hold.
+  if (characters.length === 0) await replaceTable(tables, "cmap", (cmap) => cmapFor(cmap, glyphs, job));
+}
+
+/** A table that is absent, or in doubt, stays so. */
+async function replaceTable(
+  tables: Tables,
+  tag: string,
+  make: (data: Uint8Array) => Promise<Uint8Array>,
+): Promise<void> {
+  const table = tables.get(tag);
+  const data = table && (await unlessRefused(make(table.data)));
+  if (data) tables.set(tag, { data });
+}
