@@ -1,16 +1,13 @@
-import { unlessRefused } from "../../outcomes";
-import { KeyRemover } from "../clean/keyRemover";
-import { stripPictures } from "../clean/pictures";
+import { CompressCleaner } from "../clean/forCompress";
 import { isXmp } from "../clean/recognise";
 import { trimFont } from "../fonts/tables";
 import { refuseXfa } from "../inspect";
-import { dictOf, nameOf, type PdfStream } from "../objects";
+import { dictOf, nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { filtersOf } from "../read/filters";
 import { claimedStandard } from "../standards";
 import { onePageTrailer } from "./onePage";
 import { Repacker } from "./repack";
-import { type Replacement, rewrite, type StreamHook, type WalkPlan } from "./walk";
+import { rewrite, type StreamHook, type WalkPlan } from "./walk";
 
 export type { Replacement, StreamHook } from "./walk";
 
@@ -24,25 +21,26 @@ export async function writeCompressed(
 ): Promise<string> {
   await refuseXfa(doc);
   const standard = await claimedStandard(doc);
-  const remover = new KeyRemover(doc, "bulky");
+  const cleaner = new CompressCleaner(doc);
   const repacker = new Repacker(doc);
   const editStream: StreamHook = async (stream, key) => {
     const replacement = await hook(stream, key);
     if (replacement === "omit") return replacement;
-    await remover.editStreamDict((replacement ?? stream).dict);
+    await cleaner.editStreamDict((replacement ?? stream).dict);
+    const edited = replacement ?? (await cleaner.strip(stream, key));
     // The archive and print standards want XMP readable without a PDF parser.
-    if (replacement || (standard && isXmp(stream))) return replacement;
+    if (edited || (standard && isXmp(stream))) return edited;
     const trimmed = key === "FontFile2" ? await trimFont(doc, stream) : null;
     const repacked = trimmed && (await repacker.repack(trimmed));
     if (repacked && repacked.data.size < stream.data.size) return repacked;
     await repacked?.release?.();
-    return stripAndRepack(doc, stream, key, repacker);
+    return repacker.repack(stream);
   };
   const [Root, Info, ID] = ["Root", "Info", "ID"].map((key) => doc.trailer.get(nameOf(key)));
   const plan: WalkPlan = {
     trailer: dictOf({ Root, Info, ID }),
     mergesCopies: true,
-    editText: (text, number) => remover.editText(text, number),
+    editText: (text, number) => cleaner.editText(text, number),
     editStream,
     onProgress,
   };
@@ -51,29 +49,16 @@ export async function writeCompressed(
   return path;
 }
 
-async function stripAndRepack(
-  doc: PdfDocument,
-  stream: PdfStream,
-  key: string,
-  repacker: Repacker,
-): Promise<Replacement | null> {
-  const bare = await unlessRefused(stripPictures(doc, stream, key, { keepsProfile: false }));
-  if (!bare) return repacker.repack(stream);
-  const wasDeflatedPicture =
-    bare.dict.has(nameOf("Filter")) && (await filtersOf(doc, stream))[0].name === "FlateDecode";
-  return (await (wasDeflatedPicture ? repacker.deflatePicture(bare) : repacker.repack(bare))) ?? bare;
-}
-
 /** Writes the page with this index, counted from 0, as a document of its own. */
 export async function writePage(doc: PdfDocument, index: number, hook?: StreamHook): Promise<string> {
-  const remover = new KeyRemover(doc, "bulky");
+  const cleaner = new CompressCleaner(doc);
   const plan: WalkPlan = {
     trailer: await onePageTrailer(doc, index),
     mergesCopies: true,
     editText: (text, number) =>
-      !doc.isAdded(number) && OTHER_PAGES.test(text) ? "null" : remover.editText(text, number),
+      !doc.isAdded(number) && OTHER_PAGES.test(text) ? "null" : cleaner.editText(text, number),
     async editStream(stream, key) {
-      await remover.editStreamDict(stream.dict);
+      await cleaner.editStreamDict(stream.dict);
       return hook ? hook(stream, key) : null;
     },
   };
