@@ -8,12 +8,21 @@ const HEADER_BYTES = 2;
 const READ_BYTES = 32 * 1024;
 /** The most that one call gives, and so the most that a sink must handle between checkpoints. */
 const PIECE_BYTES = 64 * 1024;
-/** At the highest level zlib can crawl at under 1 MB/s, and a call cannot be stopped. */
-const DEFLATE_STEP_BYTES = 16 * 1024;
+/** A call cannot be stopped, and on noise of a few values the highest level crawls at 0.4 MB/s. */
+const DEFLATE_STEP_BYTES = 32 * 1024;
+const SLOW_DEFLATE_STEP_BYTES = 8 * 1024;
+const QUICK_LEVEL = 7;
+const BEST_LEVEL = 9;
+const MAX_BEST_LEVEL_BYTES = 6 * 1024 * 1024;
 const NO_INPUT = new Uint8Array(0);
 
 /** From 0, which only wraps the bytes, to 9. */
 export type DeflateLevel = number;
+
+/** The best level saves a few percent on text and flat pictures, but can take ten times as long. */
+export function levelFor(plainBytes: number): DeflateLevel {
+  return plainBytes <= MAX_BEST_LEVEL_BYTES ? BEST_LEVEL : QUICK_LEVEL;
+}
 
 /**
  * Inflates in slices. Bad or unfinished data is "damaged", after the sink has had the pieces before it; more output
@@ -61,7 +70,7 @@ export function deflateInto(
     async (stream) => {
       const push = (bytes: Uint8Array, isLast = false): Promise<void> =>
         drain((input) => stream.push(input, isLast, PIECE_BYTES), bytes, sink, job);
-      const steps = rowSink(DEFLATE_STEP_BYTES, job, push);
+      const steps = rowSink(level > QUICK_LEVEL ? SLOW_DEFLATE_STEP_BYTES : DEFLATE_STEP_BYTES, job, push);
       await fill(steps);
       await push(steps.rest(), true);
     },

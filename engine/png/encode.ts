@@ -1,4 +1,4 @@
-import { deflateInto } from "../bytes/zlib";
+import { deflateInto, levelFor } from "../bytes/zlib";
 import type { Job } from "../job";
 import type { Sink } from "../ports";
 import { GREY, GREY_ALPHA, type Header, INDEXED, rowShapeOf } from "./header";
@@ -6,8 +6,6 @@ import { PROGRESS } from "./progress";
 import type { IndexedPicture } from "./quantise";
 import { isOpaque } from "./rgba";
 import { type NewChunk, writePng } from "./write";
-
-const LEVEL = 5;
 
 interface Options {
   readonly chunks: readonly NewChunk[];
@@ -51,7 +49,7 @@ export async function writeIndexed(
   };
   try {
     const path = await writePng({ header, chunks, lateChunks }, job, (zlib) =>
-      deflateInto(limited(zlib, maxBytes), LEVEL, job, writeRows),
+      deflateInto(limited(zlib, maxBytes), levelFor(rowShapeOf(header).rowBytes * height), job, writeRows),
     );
     return (await job.open(path)).size <= maxBytes ? path : null;
   } catch (error) {

@@ -9,6 +9,8 @@ import { STEPS_PER_LOOK } from "../read/syntax/scan";
 const TEXT_STEP_BYTES = 32 * 1024;
 /** A viewer unpacks a whole object stream to reach one object, so they stay small. */
 const PACK_BYTES = 128 * 1024;
+/** Higher levels gain nothing on objects. */
+const LEVEL = 6;
 const MAX_PACKED = 2000;
 
 export interface OutputStyle {
@@ -154,7 +156,7 @@ export class Output {
 
   private async deflated(fill: (plain: Sink) => Promise<void>): Promise<Source> {
     const packed = new MemorySink();
-    await deflateInto(packed, 6, this.job, fill);
+    await deflateInto(packed, LEVEL, this.job, fill);
     return memorySource(packed.bytes());
   }
 }

@@ -1,6 +1,6 @@
 import { MemorySink } from "../../bytes/sinks";
 import { memorySource } from "../../bytes/sources";
-import { deflateInto } from "../../bytes/zlib";
+import { deflateInto, levelFor } from "../../bytes/zlib";
 import { unlessRefused } from "../../outcomes";
 import type { Sink } from "../../ports";
 import { dictOf, nameOf, type StreamContent } from "../objects";
@@ -11,20 +11,31 @@ import type { Replacement } from "./walk";
 const FLATE: Filter = { name: "FlateDecode", parms: undefined };
 /** What naming a filter adds to a dictionary. */
 const FILTER_ENTRY_BYTES = 20;
-const SHORTEST_BYTES = 64;
-const SHORTEST_DEFLATED_BYTES = 512;
+const MIN_BYTES = 64;
+const MIN_DEFLATED_BYTES = 512;
 /** Longer streams go through a scratch file. */
-const LONGEST_HELD_BYTES = 1024 * 1024;
-/** Many producers mark sound deflate as "fastest". Once this much has been redone, it goes on only if it pays. */
-const TRIAL_BYTES = 32 * 1024;
-const MIN_GAIN = 0.06;
+const MAX_HELD_RESULT_BYTES = 1024 * 1024;
+/** About what page content and flat pictures unpack to, for each stored byte. */
+const USUAL_EXPANSION = 8;
+/** Deflating again costs time by the unpacked byte. A document may try this many, and each byte saved earns more. */
+const TRIAL_BYTES = { weak: 8 * 1024 * 1024, sound: 256 * 1024 };
+const EARNED_PER_SAVED_BYTE = 100;
 const DYNAMIC_BLOCK = 2;
 
-/** Deflates streams that are stored raw, in ASCII, LZW or run lengths, or weakly deflated. Nothing is lost. */
+interface Conversion {
+  /** The filters that are taken off, and those that the result names. */
+  readonly removed: readonly Filter[];
+  readonly left: readonly Filter[];
+  readonly deflates: boolean;
+  readonly maxPlainBytes?: number;
+}
+
+/** Deflates streams that are stored raw, in ASCII, LZW or run lengths, and deflates again where that pays. */
 export class Repacker {
   private readonly doc: PdfDocument;
-  private redoneBytes = 0;
-  private savedBytes = 0;
+  /** Apart, so that sound streams, which seldom gain, cannot use up the turn of weak ones. */
+  private readonly allowances = { ...TRIAL_BYTES };
+  private deflatedBytes = 0;
 
   constructor(doc: PdfDocument) {
     this.doc = doc;
@@ -32,46 +43,71 @@ export class Repacker {
 
   /** Null where the stream is best left as it is. */
   async repack(stream: StreamContent): Promise<Replacement | null> {
-    if (stream.data.size < SHORTEST_BYTES || stream.dict.has(nameOf("F"))) return null;
+    if (stream.data.size < MIN_BYTES || stream.dict.has(nameOf("F"))) return null;
     const filters = await filtersOf(this.doc, stream);
     const strongAt = filters.findIndex((filter) => filter.name === FLATE.name || isImageCodec(filter));
     if (strongAt < 0) return this.replaceWeakFilters(stream, filters);
-    if (strongAt > 0) return this.convert(stream, filters.slice(0, strongAt), filters.slice(strongAt), false);
-    if (filters.length > 1 || isImageCodec(filters[0]) || !(await this.isWorthRedoing(stream))) return null;
-
-    // The predictor stays on, so only the deflating is redone.
-    const redone = await this.convert(stream, [FLATE], filters, true);
-    this.redoneBytes += stream.data.size;
-    this.savedBytes += stream.data.size - (redone ?? stream).data.size;
-    return redone;
+    if (strongAt > 0) {
+      return this.convert(stream, {
+        removed: filters.slice(0, strongAt),
+        left: filters.slice(strongAt),
+        deflates: false,
+      });
+    }
+    return filters.length > 1 || isImageCodec(filters[0]) ? null : this.deflateAgain(stream, filters);
   }
 
-  /** Puts deflate back around a picture that had it: it can halve the JPEG of a blank page. */
+  /** Puts deflate around whatever filters the stream has: it can halve even the JPEG of a blank page. */
   async deflatePicture(stream: StreamContent): Promise<Replacement | null> {
-    return this.convert(stream, [], [FLATE, ...(await filtersOf(this.doc, stream))], true);
+    const left = [FLATE, ...(await filtersOf(this.doc, stream))];
+    return this.convert(stream, { removed: [], left, deflates: true });
   }
 
   /** A predictor after LZW stays on, and now follows deflate. */
-  private async replaceWeakFilters(stream: StreamContent, filters: Filter[]): Promise<Replacement | null> {
+  private replaceWeakFilters(stream: StreamContent, filters: Filter[]): Promise<Replacement | null> {
     const last = filters[filters.length - 1];
-    if (last?.name !== "LZWDecode" || !last.parms) return this.convert(stream, filters, [FLATE], true);
+    if (last?.name !== "LZWDecode" || !last.parms) {
+      return this.convert(stream, { removed: filters, left: [FLATE], deflates: true });
+    }
     const lzwAlone = { ...last, parms: dictOf({ EarlyChange: last.parms.get(nameOf("EarlyChange")) }) };
-    return this.convert(stream, [...filters.slice(0, -1), lzwAlone], [{ ...FLATE, parms: last.parms }], true);
+    const left = [{ ...FLATE, parms: last.parms }];
+    return this.convert(stream, { removed: [...filters.slice(0, -1), lzwAlone], left, deflates: true });
   }
 
-  /** Takes off the filters `removed`, perhaps deflates, and names the filters `left`. Null unless that is smaller. */
-  private async convert(
-    stream: StreamContent,
-    removed: readonly Filter[],
-    left: readonly Filter[],
-    deflates: boolean,
-  ): Promise<Replacement | null> {
+  /** The predictor stays on, so only the deflating is redone. */
+  private async deflateAgain(stream: StreamContent, left: Filter[]): Promise<Replacement | null> {
+    const { size } = stream.data;
+    if (size < MIN_DEFLATED_BYTES) return null;
+    const strength = strengthOf(await stream.data.read(0, 3));
+    // A weak stream may not be deflated at all, and then gets its turn however long it is.
+    const maxPlainBytes = this.allowances[strength] + (strength === "weak" ? size : 0);
+    if (size >= maxPlainBytes) return null;
+    const before = this.deflatedBytes;
+    const redone = await this.convert(stream, { removed: [FLATE], left, deflates: true, maxPlainBytes });
+    const savedBytes = size - (redone ?? stream).data.size;
+    this.allowances[strength] +=
+      savedBytes * EARNED_PER_SAVED_BYTE - Math.max(size, this.deflatedBytes - before);
+    return redone;
+  }
+
+  /** Null unless the result is smaller. */
+  private async convert(stream: StreamContent, conversion: Conversion): Promise<Replacement | null> {
     const { doc } = this;
+    const { removed, left, deflates, maxPlainBytes = Infinity } = conversion;
+    const { size } = stream.data;
     const source = { dict: withFilters(stream.dict, removed), data: stream.data };
-    const decode = (sink: Sink): Promise<void> => unpackInto(sink, doc, source, Infinity);
-    const fill = deflates ? (sink: Sink): Promise<void> => deflateInto(sink, 6, doc.job, decode) : decode;
-    const result = await unlessRefused(this.collect(stream.data.size, fill));
-    if (result && result.data.size + FILTER_ENTRY_BYTES < stream.data.size) {
+    const decode = (sink: Sink): Promise<void> => unpackInto(sink, doc, source, maxPlainBytes);
+    const counted = (plain: Sink): Sink => ({
+      write: (bytes) => {
+        this.deflatedBytes += bytes.length;
+        return plain.write(bytes);
+      },
+    });
+    const level = levelFor(this.deflatedBytes + (removed.length > 0 ? USUAL_EXPANSION * size : size));
+    const deflate = (sink: Sink): Promise<void> =>
+      deflateInto(sink, level, doc.job, (plain) => decode(counted(plain)));
+    const result = await unlessRefused(this.collect(size, deflates ? deflate : decode));
+    if (result && result.data.size + FILTER_ENTRY_BYTES < size) {
       return { ...result, dict: withFilters(stream.dict, left) };
     }
     await result?.release?.();
@@ -83,7 +119,7 @@ export class Repacker {
     fill: (sink: Sink) => Promise<void>,
   ): Promise<Omit<Replacement, "dict">> {
     const { job } = this.doc;
-    if (bytes > LONGEST_HELD_BYTES) {
+    if (bytes > MAX_HELD_RESULT_BYTES) {
       const path = await job.write("bin", fill);
       return { data: await job.open(path), release: () => job.discard(path) };
     }
@@ -91,13 +127,9 @@ export class Repacker {
     await fill(sink);
     return { data: memorySource(sink.bytes()) };
   }
+}
 
-  /** By the header's level (RFC 1950, 2.2), and whether the first block has codes of its own (RFC 1951, 3.2.3). */
-  private async isWorthRedoing({ dict, data }: StreamContent): Promise<boolean> {
-    if (data.size < SHORTEST_DEFLATED_BYTES) return false;
-    const [, flags, blockStart] = await data.read(0, 3);
-    const isWeak =
-      ((blockStart >> 1) & 3) !== DYNAMIC_BLOCK || (flags >> 6 < 2 && !dict.has(nameOf("Width")));
-    return isWeak && (this.redoneBytes < TRIAL_BYTES || this.savedBytes > this.redoneBytes * MIN_GAIN);
-  }
+/** By the header's level (RFC 1950, 2.2), and whether the first block has codes of its own (RFC 1951, 3.2.3). */
+function strengthOf([, flags, blockStart]: Uint8Array): keyof typeof TRIAL_BYTES {
+  return flags >> 6 < 2 || ((blockStart >> 1) & 3) !== DYNAMIC_BLOCK ? "weak" : "sound";
 }
