@@ -29,18 +29,9 @@ export async function writeCompressed(
     await cleaner.editStreamDict((replacement ?? stream).dict);
     const edited = replacement ?? (await cleaner.strip(stream, key));
     // The archive and print standards want XMP readable without a PDF parser.
-<<<<<<< ours
     if (edited || (standard && isXmp(stream))) return edited;
-    const trimmed = key === "FontFile2" ? await trimFont(doc, stream) : null;
-    const repacked = trimmed && (await repacker.repack(trimmed));
-    if (repacked && repacked.data.size < stream.data.size) return repacked;
-    await repacked?.release?.();
-    return repacker.repack(stream);
-=======
-    if (replacement || (standard && isXmp(stream))) return replacement;
-    const font = key.startsWith("FontFile") ? await cutFont(doc, stream) : null;
-    return font ?? stripAndRepack(doc, stream, key, repacker);
->>>>>>> theirs
+    const cut = key.startsWith("FontFile") ? await cutFont(doc, stream) : null;
+    return cut ?? repacker.repack(stream);
   };
   const [Root, Info, ID] = ["Root", "Info", "ID"].map((key) => doc.trailer.get(nameOf(key)));
   const plan: WalkPlan = {
