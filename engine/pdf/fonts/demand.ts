@@ -15,6 +15,8 @@ const ALL_CAPITALS = 1 << 16;
 const MAX_GLYPH_MAP_BYTES = 1024 * 1024;
 /** Viewers go by these names to encodings that have no table here. */
 const OWN_ENCODING = /Symbol|Dingbats/;
+/** A subset's name would hide from viewers that they know these fonts' widths. */
+const KNOWN_WIDTHS = /^(?:Arial|Courier|Helvetica|Times)/;
 
 /** Refuses where a code's glyph cannot be told. */
 export async function demandOn(doc: PdfDocument, program: PDFRef, text: ShownText): Promise<Demand> {
@@ -68,9 +70,9 @@ async function charactersOf(
   const encoding = await doc.get(font, "Encoding");
   const details = encoding instanceof PDFDict ? encoding : undefined;
   const base = textOfName(encoding) ?? (await doc.name(details, "BaseEncoding"));
-  if (OWN_ENCODING.test((await doc.name(font, "BaseFont")) ?? "") || base === "MacExpertEncoding") {
-    throw doubt("a rare encoding");
-  }
+  const fontName = (await doc.name(font, "BaseFont")) ?? "";
+  if (OWN_ENCODING.test(fontName) || base === "MacExpertEncoding") throw doubt("a rare encoding");
+  if (KNOWN_WIDTHS.test(fontName) && !(await doc.get(font, "Widths"))) throw doubt("widths go by the name");
   const differences = await differencesIn(doc, details);
   const map = await doc.stream(font, "ToUnicode");
   const texts = map && (await readToUnicode(doc, map));

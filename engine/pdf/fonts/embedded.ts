@@ -7,7 +7,6 @@ export interface EmbeddedFont {
   /** Of a composite font. */
   readonly descendant: PDFDict | undefined;
   readonly descriptor: PDFDict | undefined;
-  /** The first of each set of identical streams: the one that gets written. */
   readonly programs: readonly PDFRef[];
 }
 
@@ -16,10 +15,15 @@ export async function embeddedFont(doc: PdfDocument, font: PDFDict): Promise<Emb
   const descendant = child instanceof PDFDict ? child : undefined;
   const descriptor =
     (await doc.dict(descendant, "FontDescriptor")) ?? (await doc.dict(font, "FontDescriptor"));
+  return { font, descendant, descriptor, programs: await programsIn(doc, descriptor) };
+}
+
+/** Usually one. Each is the first of its set of identical streams: the one that gets written. */
+export async function programsIn(doc: PdfDocument, descriptor: PDFDict | undefined): Promise<PDFRef[]> {
   const programs: PDFRef[] = [];
   for (const key of ["FontFile", "FontFile2", "FontFile3"]) {
     const stream = await doc.stream(descriptor, key);
     if (stream) programs.push(await doc.copies.firstOf(stream.ref));
   }
-  return { font, descendant, descriptor, programs };
+  return programs;
 }

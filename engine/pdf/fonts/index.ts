@@ -1,116 +1,23 @@
-import { PDFNumber, type PDFRef } from "pdf-lib";
+import { PDFNumber } from "pdf-lib";
 
 import { memorySource } from "../../bytes/sources";
-import { deflate } from "../../bytes/zlib";
-import { unlessRefused } from "../../outcomes";
-import { perDocument } from "../content/perDocument";
-import { doubt } from "../doubt";
-import { nameOf, PdfStream, type StreamContent } from "../objects";
+import { nameOf, type PdfStream, type StreamContent } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { unpack, withFilters } from "../read/filters";
-import { forEachPage } from "../read/pages";
-import { CffFont } from "./cff";
-import { isCff } from "./cff/read";
-import { demandOn } from "./demand";
-import { formFontsOf } from "./formFonts";
-import type { FontProgram } from "./program";
-import { openSfnt } from "./sfnt";
-import { isSfnt } from "./sfnt/tables";
-import { ShownText } from "./shownText";
+import { withFilters } from "../read/filters";
+import { cutterOf } from "./cutter";
 
-const MIN_STORED_BYTES = 6 * 1024;
-/** A font with fewer has most likely been cut by its producer. */
-const MIN_WHOLE_OUTLINES = 150;
-/** What a blank glyph's metrics and codes take, deflated. */
-const BLANK_GLYPH_BYTES = 3;
-/** Content is read for a font that may save this much, and this share of the content's stored size. */
-const MIN_GAIN_BYTES = 4 * 1024;
-const MIN_GAIN_SHARE = 0.1;
-/** What stays must be deflated anew. */
-const MAX_KEPT_SHARE = 0.95;
-const MAX_REMEMBERED_BYTES = 24 * 1024 * 1024;
-const DEFLATE_LEVEL = 9;
-
-interface Cut {
-  readonly deflated: Uint8Array;
-  readonly plainBytes: number;
-}
-
-const cutterOf = perDocument((doc) => new Cutter(doc));
+export { withSubsetNames } from "./subsetNames";
 
 /**
  * An embedded TrueType or CFF font, deflated, without the glyphs that nothing draws and the tables that no viewer reads.
  * Null to leave it as it is. The work is done once, however often the document is written.
  */
 export async function cutFont(doc: PdfDocument, stream: PdfStream): Promise<StreamContent | null> {
-  const cut = stream.data.size >= MIN_STORED_BYTES && (await cutterOf(doc).cutOnce(stream));
+  const cut = await cutterOf(doc).cutOnce(stream);
   if (!cut) return null;
   const dict = withFilters(stream.dict, [{ name: "FlateDecode", parms: undefined }]);
-  for (const key of ["Length2", "Length3"]) dict.delete(nameOf(key));
-  if (dict.has(nameOf("Length1")) || !dict.has(nameOf("Subtype")))
-    dict.set(nameOf("Length1"), PDFNumber.of(cut.plainBytes));
+  for (const key of ["Length1", "Length2", "Length3"]) dict.delete(nameOf(key));
+  // Only TrueType, which has no subtype, states its length (ISO 32000-1, 9.9).
+  if (!dict.has(nameOf("Subtype"))) dict.set(nameOf("Length1"), PDFNumber.of(cut.plainBytes));
   return { dict, data: memorySource(cut.deflated) };
-}
-
-class Cutter {
-  private readonly doc: PdfDocument;
-  private readonly cuts = new Map<PDFRef, Cut | null>();
-  private rememberedBytes = 0;
-  private contentBytes?: number;
-  private text?: ShownText | null;
-
-  constructor(doc: PdfDocument) {
-    this.doc = doc;
-  }
-
-  async cutOnce(stream: PdfStream): Promise<Cut | null> {
-    const known = this.cuts.get(stream.ref);
-    if (known !== undefined) return known;
-    const cut = await unlessRefused(this.cut(stream));
-    this.rememberedBytes += cut?.deflated.length ?? 0;
-    if (!cut || this.rememberedBytes <= MAX_REMEMBERED_BYTES) this.cuts.set(stream.ref, cut);
-    return cut;
-  }
-
-  private async cut(stream: PdfStream): Promise<Cut | null> {
-    const { doc } = this;
-    const { programs: typable } = await formFontsOf(doc);
-    if (typable.has(stream.ref) || stream.dict.has(nameOf("F"))) return null;
-    const whole = await unpack(doc, stream);
-    if (!isSfnt(whole) && !isCff(whole)) throw doubt("a font of another format");
-    const program = await (isSfnt(whole) ? openSfnt(whole, doc.job) : CffFont.read(whole, doc.job));
-
-    const text = await this.textIfItRepays(likelyGain(program, stream.data.size / whole.length));
-    // Reading the pages may have found more fields.
-    if (typable.has(stream.ref)) return null;
-    const cutting = text && demandOn(doc, stream.ref, text).then((demand) => program.cut(demand));
-    const font = (cutting && (await unlessRefused(cutting))) ?? (await program.cut(null));
-    if (font.length > whole.length * MAX_KEPT_SHARE) return null;
-    const deflated = await deflate(font, DEFLATE_LEVEL, doc.job);
-    return deflated.length < stream.data.size ? { deflated, plainBytes: font.length } : null;
-  }
-
-  /** Once it has been read for one font, it serves the others. */
-  private async textIfItRepays(gainBytes: number): Promise<ShownText | null> {
-    if (this.text !== undefined || gainBytes < MIN_GAIN_BYTES) return this.text ?? null;
-    this.contentBytes ??= (await unlessRefused(storedContentBytes(this.doc))) ?? Infinity;
-    if (gainBytes < this.contentBytes * MIN_GAIN_SHARE) return null;
-    return (this.text = await unlessRefused(ShownText.read(this.doc)));
-  }
-}
-
-function likelyGain({ glyphCount, outlineCount, outlineBytes }: FontProgram, storedShare: number): number {
-  const ofOutlines = outlineCount >= MIN_WHOLE_OUTLINES ? outlineBytes * storedShare : 0;
-  return ofOutlines + (glyphCount - outlineCount) * BLANK_GLYPH_BYTES;
-}
-
-async function storedContentBytes(doc: PdfDocument): Promise<number> {
-  let bytes = 0;
-  await forEachPage(doc, async ({ dict }) => {
-    for (const item of await doc.list(dict, "Contents")) {
-      const stream = await doc.resolve(item);
-      if (stream instanceof PdfStream) bytes += stream.data.size;
-    }
-  });
-  return bytes;
 }

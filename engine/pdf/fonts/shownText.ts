@@ -1,7 +1,7 @@
 import type { PDFDict, PDFRef } from "pdf-lib";
 
 import { Reach } from "../content/reach";
-import type { Scope } from "../content/resources";
+import { resourcesOf, type Scope } from "../content/resources";
 import type { Content } from "../content/scanner";
 import { ContentWalk, type LookUp, type Visitor } from "../content/walk";
 import { doubt } from "../doubt";
@@ -37,6 +37,8 @@ export class ShownText implements Visitor {
   /** Refuses unless all of the content can be read, since any of it could show text in any font. */
   static async read(doc: PdfDocument): Promise<ShownText> {
     const text = new ShownText(doc, await formFontsOf(doc));
+    // If the form has no fields, nothing types with its fonts.
+    await text.wants((await resourcesOf(doc).scopeOf(await doc.dict(doc.catalog, "AcroForm"), "DR")) ?? {});
     const walk = new ContentWalk(doc, text);
     await walk.addDocument();
     if (walk.hasMissedAName) throw doubt("content draws something that is not listed");

@@ -1,0 +1,60 @@
+import { PDFArray, PDFDict, type PDFObject } from "pdf-lib";
+
+import { readUint } from "../../bytes/fields";
+import { perDocument } from "../content/perDocument";
+import { nameOf, PdfStream } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { formatValue } from "../read/syntax/format";
+import { parseValue } from "../read/syntax/parse";
+import { claimedStandard } from "../standards";
+import { type Cut, cutterOf } from "./cutter";
+import { embeddedFont, programsIn } from "./embedded";
+
+const LEADS_TO_PROGRAM = /\/(?:FontDescriptor|DescendantFonts|FontFile[23])/;
+const TAG = /^[A-Z]{6}\+/;
+const TAG_LETTERS = 6;
+
+const standardOf = perDocument(claimedStandard);
+
+/**
+ * An object's text, in which each font that was cut is named as a subset (ISO 32000-1, 9.6.4). Editors then know that
+ * they cannot type with it, and neither viewers nor merging tools take it for another font of the same name.
+ */
+export function withSubsetNames(doc: PdfDocument, text: string): Promise<string> | string {
+  if (!LEADS_TO_PROGRAM.test(text)) return text;
+  return parseValue(text, doc.job).then(async (value) =>
+    (await rename(doc, value)) ? formatValue(value) : text,
+  );
+}
+
+/** Gives whether anything changed. */
+async function rename(doc: PdfDocument, value: PDFObject): Promise<boolean> {
+  let hasChanged = value instanceof PDFDict && (await renameFont(doc, value));
+  const items = value instanceof PDFDict ? value.values() : value instanceof PDFArray ? value.asArray() : [];
+  for (const item of items) {
+    if ((item instanceof PDFDict || item instanceof PDFArray) && (await rename(doc, item))) hasChanged = true;
+  }
+  return hasChanged;
+}
+
+async function renameFont(doc: PdfDocument, dict: PDFDict): Promise<boolean> {
+  const key = ["BaseFont", "FontName"].find((candidate) => dict.has(nameOf(candidate)));
+  const name = key && (await doc.name(dict, key));
+  if (!key || !name) return false;
+  const [ref] = key === "BaseFont" ? (await embeddedFont(doc, dict)).programs : await programsIn(doc, dict);
+  const program = await doc.resolve(ref);
+  const cut = program instanceof PdfStream && (await cutterOf(doc).cutOnce(program));
+  if (!cut || !cut.isSubset) return false;
+  // PDF/A-1 wants a list of the glyphs beside any font that is named as a subset.
+  const standard = await standardOf(doc);
+  if (standard?.name === "PDF/A" && standard.forbidsObjectStreams && !TAG.test(name)) return false;
+  dict.set(nameOf(key), nameOf(`${tagOf(cut)}+${name.replace(TAG, "")}`));
+  return true;
+}
+
+/** From the checksum that ends the deflated font. */
+function tagOf({ deflated }: Cut): string {
+  const checksum = readUint(deflated, deflated.length - 4, 4);
+  const letterAt = (place: number): number => 65 + (Math.floor(checksum / 26 ** place) % 26);
+  return String.fromCharCode(...Array.from({ length: TAG_LETTERS }, (_, place) => letterAt(place)));
+}
