@@ -6,7 +6,7 @@ const TEXT_TAG = /^(?:desc|dscm|cprt|dmnd|dmdd|vued)$/;
 /** The standard's viewing conditions, observer and kind of device, as numbers. */
 const CONDITIONS_TAG = /^(?:view|meas|tech)$/;
 const SPACE_NAME =
-  /RGB|P3|Gr[ae]?y|CMYK|Lab|Dot Gain|ProPhoto|709|2020|2100|Wide Color|Google\/Skia|^(?:c2(?:ci)?|adhoc|Custom colour profile)\b/i;
+  /^[\0\s]*$|RGB|P3|A98|Gr[ae]?y|CMYK|Lab|Dot Gain|ProPhoto|709|2020|2100|Wide Color|Google\/Skia|^(?:c2(?:ci)?|adhoc|Custom colour profile)\b/i;
 const PRESS_NAME =
   /SWOP|FOGRA|GRACoL|ISO ?(?:coated|uncoated|news|web)|PSO|Japan|Euroscale|U\.?S\.? |CGATS|IFRA|Chemical proof/i;
 /** The tags that come with one family of profiles: a press standard's measurements, and Apple's idle calibration. */
@@ -17,17 +17,17 @@ const FAMILY_TAGS: readonly (readonly [RegExp, RegExp])[] = [
 
 /** Every word in the names, makers and licences of the profiles that systems, editors and print bodies ship. */
 const STOCK_WORDS = new Set(
-  `srgb rgb urgb nrgb esrgb scrgb rommrgb romm ecirgb cmyk gray grey grayscale sgray sgry sp lab dci display prophoto
+  `srgb rgb urgb nrgb esrgb scrgb rommrgb romm ecirgb adobergb cmyk gray grey grayscale sgray sgry sp lab dci display prophoto
   rec itu bt pq hlg hdr linear gamma dot gain generic wide sharing gamut transfer parametric curve black white scaled
-  nobpc bpc default reference viewing condition conditions colour color space output medium metric preference
+  nobpc withbpc bpc default reference viewing condition conditions colour color space output medium metric preference
   perceptual intent beta appearance built internal generated compact adhoc ci profile profiles icc icm iccprofile ps
   equivalent custom unknown none creator manufacturer model iec iso cie cgats tr crpc swop fogra gracol pso japan
   euroscale snap wan ifra us web sheetfed coated uncoated isocoated isouncoated isonewspaper isowebcoated psocoated
-  psouncoated newspaper newsprint grade paper offset print printing commercial special type matte gloss amd chemical proof
-  adobe apple artifex google skia samsung hewlett packard hp microsoft kodak eastman gimp lcms fb eci european
+  psouncoated newspaper newsprint grade paper offset print printing commercial special type matte specialty acccording jc gloss amd chemical proof
+  adobe acrobat reader apple artifex google skia samsung hewlett packard hp microsoft kodak eastman gimp lcms fb eci european
   initiative international consortium idealliance rite heidelberger druckmaschinen toolbox basiccolor cmykick
-  solutions logo steinfurt graeme gill elle stone srgbtrc ninedegreesbelow electronics computer software systems
-  company corporation incorporated inc ltd co ag gmbh http https www com org ch creativecommons licenses legalcode
+  solutions logo steinfurt graeme gill elle stone srgbtrc ninedegreesbelow electronics computer computers standard software systems
+  company corporation incorporated inc ltd co ag gmbh http https www com org ch creativecommons licenses legalcode en php details can found on
   copyright all rights reserved alle rechte vorbehalten no use freely public domain cc sa unported gnu lesser general
   license version created released warranty your own risk contents file made available subject terms according
   permission written restriction used embedded exchanged shared distributed altered sold

@@ -117,9 +117,9 @@ export class Findings implements RemovalListener {
   }
 }
 
-/** A switch, something empty, or a standard key that has strayed into the wrong dictionary with no text in it. */
+/** A switch, a count, something empty, or a standard key that has strayed into the wrong dictionary with no text in it. */
 function saysNothing(key: string, value: PdfValue): boolean {
   if (value instanceof PdfStream) return false;
   const text = formatValue(value);
-  return /^(?:true|false|0|\[\]|<<>>)$/.test(text) || (isStandardKey(key) && !/[(<]| R\b/.test(text));
+  return /^(?:true|false|\d{1,4}|\[\]|<<>>)$/.test(text) || (isStandardKey(key) && !/[(<]| R\b/.test(text));
 }

@@ -8,9 +8,9 @@ import { readPicture } from "../../jpeg/header";
 import { cleanProfile } from "../../metadata/icc";
 import type { Source } from "../../ports";
 import { MAX_HELD_BYTES } from "../limits";
-import { nameOf, type PdfStream, type StreamContent } from "../objects";
+import { nameOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { type Filter, filtersOf, isImageCodec, unpackInto, withFilters } from "../read/filters";
+import { type Filter, filtersOf, isImageCodec, unpackInto } from "../read/filters";
 import { replaceInlineJpegs } from "./inlinePictures";
 import { stripJpeg2000 } from "./jpeg2000";
 
@@ -62,16 +62,4 @@ async function unwrapped(doc: PdfDocument, stream: PdfStream, filters: readonly 
   const sink = new MemorySink();
   await unpackInto(sink, doc, stream, MAX_HELD_BYTES);
   return memorySource(sink.bytes());
-}
-
-export async function stripPictures(
-  doc: PdfDocument,
-  stream: PdfStream,
-  key: string,
-  options: PictureOptions,
-): Promise<StreamContent | null> {
-  const data = await withBarePictures(doc, stream, key, options);
-  return (
-    data && { dict: withFilters(stream.dict, (await filtersOf(doc, stream)).filter(isImageCodec)), data }
-  );
 }

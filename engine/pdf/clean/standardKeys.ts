@@ -5,7 +5,7 @@ const FUNCTION =
 const ANNOTATION = `Rect P F AP=appearances AS Border C StructParent OC=layer ca CA BM Lang Popup=annotation RC IRT Subj
   RT IT RD Sy ExData=media BS=style IC BE=style FS=file Name DA Q DS CL LE QuadPoints InkList Path L LL LLE Cap LLO CP
   Measure=measure CO A=action+media Dest=destination H PA=action Vertices Parent Open MN RO=drawing OverlayText Repeat
-  MK=widgetStyle AA=triggers State StateModel Version AnnotStates FontFauxing FixedPrint=style PMD=barcode Rotate
+  MK=widgetStyle AA=triggers State StateModel Version AnnotStates FontFauxing FixedPrint=style PMD=barcode Rotate Rotation
   Movie=media Sound=media RichMediaContent=media RichMediaSettings=media 3DD=media 3DV=media 3DA=media 3DI 3DB 3DU=media
   FT Kids=annotation TU=label TM Ff RV=data Opt V=signature DV=data TI I Lock=seed SV=seed MaxLen DR=resources`;
 
@@ -55,7 +55,7 @@ export const STANDARD_KEYS: Record<string, string | undefined> = {
     Measure=measure MarkStyle Colorants=*colour PCM SeparationColorNames TrapRegions TrapStyles Level1=data Subtype2 PS=data
     PatternType PaintType TilingType XStep YStep Shading=shading ExtGState=state
     Width Height ColorSpace=colour BitsPerComponent Intent ImageMask Mask=drawing Decode Interpolate Alternates=drawing
-    SMask=drawing SMaskInData Matte Image=drawing DefaultForPrinting W H CS=colour BPC IM D I`,
+    SMask=drawing SMaskInData Matte Image=drawing DefaultForPrinting W H CS=colour BPC IM D I ColorTransform`,
   reference: "F=file Page",
   group: "S CS=colour I K",
   // Apple's viewer draws by its two keys.
