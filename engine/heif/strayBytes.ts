@@ -1,4 +1,4 @@
-import { hasText } from "../bytes/fields";
+import { hasText, latin1 } from "../bytes/fields";
 import { subSource } from "../bytes/sources";
 import type { MetadataReport } from "../format";
 import type { Job } from "../job";
@@ -11,6 +11,8 @@ import type { Heif } from "./model";
 const SCAN_BYTES = 64 * 1024;
 /** XMP Specification, part 3, 1.2.7.1. */
 const XMP_UUID = "\xbe\x7a\xcf\xcb\x97\xa9\x42\xe8\x9c\x71\x99\x94\x91\xe3\xaf\xac";
+/** Where QuickTime, 3GPP and Apple put a recording's position. */
+const TRACK_LOCATION = /\xa9xyz|\0\0[^]{2}loci|location\.ISO6709/;
 
 /** Reports what no item holds: vendors' boxes, motion video, trailers, and what editors leave in the stores. */
 export async function classifyStrayBytes(
@@ -22,6 +24,7 @@ export async function classifyStrayBytes(
   for (const { type, start, length } of heif.regions) {
     const isXmp = type === "xml " || (type === "uuid" && hasText(await file.read(start, 16), XMP_UUID));
     if (isXmp) await classifyXmp(subSource(file, start, Math.min(length, LIMITS.metadataBytes)), report, job);
+    if (type === "moov") await classifyTracks(subSource(file, start, length), report);
   }
   if (report.categories.has("xmp")) return;
 
@@ -35,6 +38,12 @@ export async function classifyStrayBytes(
       report.categories.add("xmp");
       return;
     }
+  }
+}
+
+async function classifyTracks(moov: Source, report: MetadataReport): Promise<void> {
+  for (let at = 0; at < Math.min(moov.size, LIMITS.metadataBytes); at += SCAN_BYTES / 2) {
+    if (TRACK_LOCATION.test(latin1(await moov.read(at, SCAN_BYTES)))) report.categories.add("location");
   }
 }
 

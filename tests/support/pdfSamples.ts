@@ -3,7 +3,20 @@ import { deflateSync } from "node:zlib";
 import sharp from "sharp";
 
 import { richExif, withExifPrefix, xmpPacket } from "./exif";
-import { buildPdf, bytesOf, flateStream, jpegImage, pageObjects, pageRef, stream, textContent } from "./pdf";
+import { displayProfile } from "./icc";
+import { profileSegment, withSegments } from "./jpeg";
+import {
+  buildPdf,
+  bytesOf,
+  flateStream,
+  jpegImage,
+  pageObjects,
+  pageRef,
+  SIGNATURE,
+  stream,
+  textPdf,
+  textContent,
+} from "./pdf";
 
 const PHOTO_PX = 16;
 
@@ -46,7 +59,7 @@ function jp2Box(type, ...parts) {
 }
 
 /** An 8 by 8 mid-grey JPEG 2000 picture: one tile with one empty packet. */
-export function jpeg2000({ boxes = [], comment } = {}) {
+export function jpeg2000({ boxes = [], comment, profile } = {}) {
   const hex = (text) => Buffer.from(text.replace(/ /g, ""), "hex");
   const size =
     "ff51 0029 0000 00000008 00000008 00000000 00000000 00000008 00000008 00000000 00000000 0001 070101";
@@ -62,6 +75,7 @@ export function jpeg2000({ boxes = [], comment } = {}) {
       "jp2h",
       jp2Box("ihdr", hex("00000008 00000008 0001 07 07 00 00")),
       jp2Box("colr", hex("010000 00000011")),
+      profile ? jp2Box("colr", hex("020000"), profile) : "",
     ),
     ...boxes,
     jp2Box("jp2c", ...codestream),
@@ -81,10 +95,23 @@ const comment = (entries) =>
 const inline = (filter, data) =>
   `q 30 0 0 30 150 10 cm BI /W ${PHOTO_PX} /H ${PHOTO_PX} /BPC 8 /CS /RGB /F ${filter} ID ${data}\nEI Q`;
 
+const link = (action) => `<< /Subtype /Link /Rect [0 0 9 9] /A << ${action} >> >>`;
+const attached = (name, data) =>
+  `<< /Subtype /FileAttachment /Rect [50 10 60 20] /Contents (${name}) /FS << /F (${name}) /UF (${name}) /EF << /F ${data} >> >> >>`;
+const geographic = (secret) => `/Measure << /Subtype /GEO /GPTS [10.5 20.5] /GCS << /WKT (${secret}) >> >>`;
+
+/** One page, with `file` attached under `name`. */
+export function pdfWithAttachment(file, name = "file") {
+  return textPdf(1, {
+    catalog: `/Names << /EmbeddedFiles << /Names [(a) << /F (${name}) /EF << /F 4 0 R >> >>] >> >>`,
+    objects: { 4: flateStream(`/Params << /Size ${file.length} >>`, file) },
+  });
+}
+
 /**
  * Each place where a PDF can hide `secret`, with the category that reports it. `add` makes an indirect object.
- * A place gives text for the `catalog`, `page`, `trailer` or `content`, something `drawn`, an `annotation`, an
- * `earlier` revision's trailer, or bytes `before` or `after` the file.
+ * A place gives text for the `catalog`, `page`, `trailer` or `content`, something `drawn` or `undrawn`, an `annotation`,
+ * an `earlier` revision's trailer, or bytes `before` or `after` the file.
  */
 export const HIDING_PLACES = {
   "the info dictionary": [
@@ -179,6 +206,126 @@ export const HIDING_PLACES = {
       };
     },
   ],
+  "a private entry of a form": ["xmp", (secret) => ({ drawn: figure(`/Origin (${secret})`) })],
+  "another dictionary's key in a form": ["xmp", (secret) => ({ drawn: figure(`/Title (${secret})`) })],
+  "a private entry of an untyped font": [
+    "xmp",
+    (secret, add) => ({
+      drawn: figure(`/Resources ${add(`<< /Font << /A ${add(`<< /Owner /${secret} >>`)} >> >>`)}`),
+    }),
+  ],
+  "a private entry of a comment's appearance": [
+    "xmp",
+    (secret, add) => ({
+      annotation: comment(`/AP << /N ${add(stream(`/BBox [0 0 1 1] /By (${secret})`, ""))} >>`),
+    }),
+  ],
+  "a private entry of a parent field": [
+    "xmp",
+    (secret, add) => ({
+      annotation: `<< /Subtype /Widget /Rect [0 0 0 0] /Parent ${add(`<< /FT /Tx /FilledBy (${secret}) >>`)} >>`,
+    }),
+  ],
+  "a comment's identifier": ["xmp", (secret) => ({ annotation: comment(`/NM (${secret})`) })],
+  "a layer's user": [
+    "author",
+    (secret, add) => ({
+      drawn: figure(`/OC ${add(`<< /Type /OCG /Usage << /User << /Name (${secret}) >> >> >>`)}`),
+    }),
+  ],
+  "a layer's creator": [
+    "software",
+    (secret, add) => ({
+      catalog: `/OCProperties << /OCGs [${add(`<< /Usage << /CreatorInfo << /Creator (${secret}) >> >> >>`)}] /D << /Creator (${secret}) >> >>`,
+    }),
+  ],
+  "a link to a local file": [
+    "xmp",
+    (secret, add) => ({ annotation: link(`/S /URI /URI ${add(`(file:///home/${secret}/a.ods)`)}`) }),
+  ],
+  "a remote destination": [
+    "xmp",
+    (secret) => ({ annotation: link(`/S /GoToR /D [0 /Fit] /F << /F (/D/${secret}/a.pdf) >>`) }),
+  ],
+  "a launch action": [
+    "xmp",
+    (secret) => ({
+      annotation: link(
+        `/S /Named /Next [<< /S /Launch /Win << /F (D:/${secret}/a.doc) /D (D:/${secret}) >> >>]`,
+      ),
+    }),
+  ],
+  "a bookmark that is a path": [
+    "xmp",
+    (secret, add) => ({
+      catalog: `/Outlines << /First ${add(`<< /Title (/Users/${secret}/scan.pdf) >>`)} >>`,
+    }),
+  ],
+  "an attachment's path": [
+    "xmp",
+    (secret, add) => ({ annotation: attached(`/Users/${secret}/a.txt`, add(stream("", "words"))) }),
+  ],
+  "an attached photo's Exif": [
+    "location",
+    (secret, add, { photo }) => ({
+      annotation: attached("a.jpg", add(flateStream("", withExif(photo, secret)))),
+    }),
+  ],
+  "a map's viewport": [
+    "location",
+    (secret) => ({ page: `/VP [<< /Name (${secret}) ${geographic(secret)} >>]` }),
+  ],
+  "a map's older registration": [
+    "location",
+    (secret) => ({ page: `/LGIDict << /Description (${secret}) >>` }),
+  ],
+  "a figure's place on a map": ["location", (secret) => ({ drawn: figure(geographic(secret)) })],
+  "a position in the document's XMP": [
+    "location",
+    (secret, add) => ({
+      catalog: `/Metadata ${add(flateStream("/Type /Metadata", xmpPacket({ "photoshop:City": secret })))}`,
+    }),
+  ],
+  "a town in the info dictionary": [
+    "location",
+    (secret, add) => ({ trailer: `/Info ${add(`<< /City (${secret}) >>`)}` }),
+  ],
+  "a signer's certificate": [
+    "author",
+    (secret, add) => ({
+      annotation: `<< /FT /Sig /Subtype /Widget /Rect [0 0 0 0] /V ${add(SIGNATURE.replace("<3082abcd>", `(${secret})`))} >>`,
+    }),
+  ],
+  "a signature's validation data": [
+    "author",
+    (secret, add) => ({ catalog: `/DSS << /Certs [${add(stream("", secret))}] >>` }),
+  ],
+  "a picture that nothing draws": [
+    "xmp",
+    (secret) => ({
+      undrawn: stream(
+        `/Subtype /Image /Width ${secret.length} /Height 1 /BitsPerComponent 8 /ColorSpace /DeviceGray`,
+        secret,
+      ),
+    }),
+  ],
+  "a colour space's profile": [
+    "device",
+    (_, add, { profile }) => ({
+      drawn: figure(`/Resources << /ColorSpace << /C [/ICCBased ${add(flateStream("/N 3", profile))}] >> >>`),
+    }),
+  ],
+  "the name of an output intent": [
+    "device",
+    (secret) => ({ catalog: `/OutputIntents [<< /Info (${secret}) >>]` }),
+  ],
+  "a photo's profile": [
+    "device",
+    (_, __, { photo, profile }) => ({
+      drawn: jpegImage(withSegments(photo, profileSegment(profile)), PHOTO_PX, PHOTO_PX),
+    }),
+  ],
+  "a JPEG 2000 picture's profile": ["device", (_, __, { profile }) => ({ drawn: jpx({ profile }) })],
   "an unreachable object": ["xmp", (secret, add) => (add(`<< /Note (${secret}) >>`), {})],
   "an unreachable stream": ["xmp", (secret, add) => (add(flateStream("", secret)), {})],
   "an earlier revision": [
@@ -190,27 +337,27 @@ export const HIDING_PLACES = {
   "bytes after the end": ["xmp", (secret) => ({ after: `<html>${secret}</html>` })],
   "a photo's Exif": [
     "location",
-    (secret, _, photo) => ({ drawn: jpegImage(withExif(photo, secret), PHOTO_PX, PHOTO_PX) }),
+    (secret, _, { photo }) => ({ drawn: jpegImage(withExif(photo, secret), PHOTO_PX, PHOTO_PX) }),
   ],
   "a deflated photo's Exif": [
     "location",
-    (secret, _, photo) => ({
+    (secret, _, { photo }) => ({
       drawn: picture("[/FlateDecode /DCTDecode]", deflateSync(withExif(photo, secret))),
     }),
   ],
   "an ASCII85 photo's Exif": [
     "location",
-    (secret, _, photo) => ({
+    (secret, _, { photo }) => ({
       drawn: picture("[/ASCII85Decode /DCTDecode]", ascii85(withExif(photo, secret))),
     }),
   ],
   "an inline photo's Exif": [
     "location",
-    (secret, _, photo) => ({ content: inline("/DCT", withExif(photo, secret).toString("latin1")) }),
+    (secret, _, { photo }) => ({ content: inline("/DCT", withExif(photo, secret).toString("latin1")) }),
   ],
   "an inline ASCII85 photo's Exif": [
     "location",
-    (secret, _, photo) => ({ content: inline("[/A85 /DCT]", ascii85(withExif(photo, secret))) }),
+    (secret, _, { photo }) => ({ content: inline("[/A85 /DCT]", ascii85(withExif(photo, secret))) }),
   ],
   "a JPEG 2000 picture's XMP": [
     "author",
@@ -227,29 +374,30 @@ export const HIDING_PLACES = {
 
 /** Two pages with `secret` in each of the named places. */
 export async function pdfHiding(secret, places, options = {}) {
-  const photo = await barePhoto();
+  const materials = { photo: await barePhoto(), profile: await displayProfile(secret) };
   const objects = {};
   const add = (object) => {
     const number = 4 + Object.keys(objects).length;
     objects[number] = object;
     return `${number} 0 R`;
   };
-  const parts = places.map((place) => HIDING_PLACES[place][1](secret, add, photo));
+  const parts = places.map((place) => HIDING_PLACES[place][1](secret, add, materials));
   const all = (kind) => parts.flatMap((part) => part[kind] ?? []);
   const drawn = all("drawn").map((object, index) => [
     `/X${index} ${add(object)}`,
     `q 15 0 0 15 ${index * 16} 150 cm /X${index} Do Q`,
   ]);
+  const undrawn = all("undrawn").map((object, index) => `/U${index} ${add(object)}`);
   const page = {
     content: flateStream(
       "",
       [textContent("Page 1"), ...drawn.map(([, use]) => use), ...all("content")].join("\n"),
     ),
-    resources: `/XObject << ${drawn.map(([entry]) => entry).join(" ")} >>`,
+    resources: `/XObject << ${[...drawn.map(([entry]) => entry), ...undrawn].join(" ")} >>`,
     entries: `/Annots [${all("annotation").join(" ")}] ${all("page").join(" ")}`,
   };
-  const link = { entries: `/Annots [<< /Subtype /Link /Rect [0 0 9 9] /Dest [${pageRef(0)} /Fit] >>]` };
-  const document = { ...pageObjects([page, link], all("catalog").join(" ")), ...objects };
+  const second = { entries: `/Annots [<< /Subtype /Link /Rect [0 0 9 9] /Dest [${pageRef(0)} /Fit] >>]` };
+  const document = { ...pageObjects([page, second], all("catalog").join(" ")), ...objects };
   const trailer = all("trailer").join(" ");
   const [earlier] = all("earlier");
   const first = buildPdf(document, { ...options, trailer: earlier ?? trailer });
@@ -278,6 +426,17 @@ export async function samples() {
     ...(await Promise.all(
       ["table", "stream", "hybrid"].map((xref, third) => pdfHiding("SECRET", some(third), { xref })),
     )),
+    pdfWithAttachment(
+      await pdfHiding("SECRET", ["a position in the document's XMP", "an attached photo's Exif"]),
+    ),
+    textPdf(1, {
+      catalog: "/Names << /EmbeddedFiles << /Kids [4 0 R] >> >> /Metadata 6 0 R",
+      objects: {
+        4: "<< /Names [(/home/a/b) << /UF <FEFF0062> /EF << /F 5 0 R >> >> (b) << /EF << /F 5 0 R >> >>] >>",
+        5: stream("", withExif(await barePhoto(), "SECRET")),
+        6: stream("/Type /Metadata", xmpPacket({ "exif:GPSLatitude": "1,2N", "photoshop:City": ["Town"] })),
+      },
+    }),
     buildPdf({
       ...pageObjects(filtered.map((each) => ({ content: each }))),
       4: String(2 * content.length + 1),

@@ -12,7 +12,7 @@ import type { Entries } from "./entries";
 import type { RemovalListener } from "./keyRemover";
 import { firstThatHolds, privateKeysLike } from "./keys";
 import { isStandardKey, type Kind } from "./kinds";
-import { withBarePictures } from "./pictures";
+import { stripPictures } from "./pictures";
 import { isBlank, isUntypedXml, isXmp } from "./recognise";
 import { Remarks } from "./remarks";
 
@@ -58,9 +58,7 @@ export class Findings implements RemovalListener {
     this.add(["xmp"]);
     if (isXmp(stream)) await this.classifyPacket(stream);
     else
-      await unlessRefused(
-        withBarePictures(this.doc, stream, "", { keepsProfile: false, report: this.report }),
-      );
+      await unlessRefused(stripPictures(this.doc, stream, "", { keepsProfile: false, report: this.report }));
   }
 
   /** `found` is null for one that stays as it is. */

@@ -24,7 +24,7 @@ export class CompressCleaner {
 
   constructor(doc: PdfDocument) {
     this.doc = doc;
-    this.remover = new KeyRemover(doc, "bulky");
+    this.remover = new KeyRemover(doc, "compress");
     this.attachments = new Attachments(doc, outermost(doc.fileBytes), { clean, findMetadata });
   }
 

@@ -47,7 +47,7 @@ export async function findMetadata(
 }
 
 function cleaningPlan(doc: PdfDocument, nesting: Nesting, findings?: Findings): WalkPlan {
-  const remover = new KeyRemover(doc, "all", findings);
+  const remover = new KeyRemover(doc, "clean", findings);
   const attachments = new Attachments(doc, nesting, { clean, findMetadata });
   return {
     trailer: dictOf({ Root: doc.trailer.get(nameOf("Root")) }),

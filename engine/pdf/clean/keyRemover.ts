@@ -1,5 +1,6 @@
 import { type PDFDict, PDFRef } from "pdf-lib";
 
+import type { Mode } from "../../batch/model";
 import type { Category } from "../../format";
 import { Refusal } from "../../outcomes";
 import { nameOf, type PdfValue } from "../objects";
@@ -45,9 +46,9 @@ export class KeyRemover {
   private readonly lostKeys = new Map<number, { keys: Set<string>; isStream: boolean }>();
   private readonly rulesByKey = new Map<string, PrivateKey[]>();
 
-  constructor(doc: PdfDocument, scope: "all" | "bulky", listener?: RemovalListener) {
+  constructor(doc: PdfDocument, mode: Mode, listener?: RemovalListener) {
     this.doc = doc;
-    this.isCleaning = scope === "all";
+    this.isCleaning = mode === "clean";
     this.listener = listener;
     const root = doc.trailer.get(nameOf("Root"));
     if (root instanceof PDFRef) this.places.set(root.objectNumber, "catalog");

@@ -5,8 +5,7 @@ const PERSONAL_ROOT = `(?:${HOME}|Volumes|root|mnt|media|storage|sdcard|tmp|priv
 /** A file address, a drive, a network share, a personal folder, or a path that climbs towards one. */
 const PATH_START = new RegExp(
   String.raw`\b(?:file:|smb:|afp:|[A-Z]:(?=${SEPARATOR}(?!/)))|\\\\(?=[\w.$-]+\\)|` +
-    String.raw`(?:^|(?<=[\s("']))(?:~[\w.-]*(?=/)|(?:/[A-Z])?/${PERSONAL_ROOT}(?=/)|(?:\.\.${SEPARATOR})+${PERSONAL_ROOT}(?=${SEPARATOR}))|` +
-    `^${HOME}(?=${SEPARATOR}[^/]+${SEPARATOR})`,
+    String.raw`(?:^|(?<=[\s("']))(?:~[\w.-]*(?=/)|(?:/[A-Z])?/${PERSONAL_ROOT}(?=/)|(?:\.\.${SEPARATOR})+${PERSONAL_ROOT}(?=${SEPARATOR}))`,
   "i",
 );
 const SEPARATORS = new RegExp(`${SEPARATOR}+`);

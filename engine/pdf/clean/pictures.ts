@@ -24,7 +24,7 @@ export interface PictureOptions {
  * A stream's data, unpacked as far as an image codec's filter, once its pictures have lost their metadata. The coded
  * picture is copied. Null where there is nothing to change.
  */
-export async function withBarePictures(
+export async function stripPictures(
   doc: PdfDocument,
   stream: PdfStream,
   key: string,

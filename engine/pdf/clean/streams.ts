@@ -8,7 +8,7 @@ import type { PdfDocument } from "../read/document";
 import { filtersOf, isImageCodec, unpack, withFilters } from "../read/filters";
 import { Repacker } from "../write/repack";
 import type { Replacement } from "../write/walk";
-import { type PictureOptions, withBarePictures } from "./pictures";
+import { type PictureOptions, stripPictures } from "./pictures";
 
 /** A picture, page or colour profile without its metadata; null where there is nothing to change. */
 export async function stripStream(
@@ -19,7 +19,7 @@ export async function stripStream(
 ): Promise<Replacement | null> {
   const plain = stream.dict.has(nameOf("N"))
     ? await stripProfile(doc, stream, options.report)
-    : await withBarePictures(doc, stream, key, options);
+    : await stripPictures(doc, stream, key, options);
   return plain && !options.report ? withData(doc, stream, plain) : null;
 }
 

@@ -10,7 +10,8 @@ const NUMBERS =
 const NAMES = (
   "FlateDecode LZWDecode ASCII85Decode ASCIIHexDecode RunLengthDecode DCTDecode JPXDecode CCITTFaxDecode Crypt " +
   "DeviceGray DeviceRGB DeviceCMYK Indexed ICCBased Pattern Image Form Pages Page Metadata ObjStm XRef Filter Length " +
-  "DecodeParms Predictor Decode Mask SMask Matte ImageMask Kids Parent Resources Contents UserUnit A#2fb #"
+  "DecodeParms Predictor Decode Mask SMask Matte ImageMask Kids Parent Resources Contents UserUnit A#2fb # " +
+  "Type Subtype Annot Widget Font Names EF EmbeddedFile Measure VP CropBox Title URI N"
 ).split(" ");
 const OTHERS = [
   "",

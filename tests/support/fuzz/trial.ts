@@ -78,7 +78,13 @@ export async function trial(bytes) {
       differences.push(`${mode} changes what is shown`);
     }
   }
-  if (rows.compress.outBytes > bytes.length) faults.push("compress gives a larger file");
+  // Taking a location out is worth a few bytes.
+  const hadLocation = rows.clean.present.includes("location");
+  if (rows.compress.outBytes > bytes.length && !hadLocation) faults.push("compress gives a larger file");
+  if (hadLocation && rows.clean.output && rows.compress.output) {
+    const { present } = await clean(rows.compress.output, options);
+    if (present.includes("location")) faults.push("compress keeps a location");
+  }
   if (rows.clean.output && !(await clean(rows.clean.output, options)).output?.equals(rows.clean.output)) {
     faults.push("cleaning twice changes the file");
   }
