@@ -38,7 +38,8 @@ export class List {
   /** The list with `blank` in place of every other item. */
   keepOnly(kept: ReadonlySet<number>, blank: Uint8Array, job: Job): Promise<Uint8Array> {
     let bytesLeft = this.bytes.length;
-    return writeList(this.count, job, (index) => {
+    // FreeType refuses a font that ends with a list of items that are all empty.
+    return writeList(kept.size > 0 ? this.count : 0, job, (index) => {
       if (!kept.has(index)) return blank;
       const item = this.at(index);
       if ((bytesLeft -= item.length) < 0) throw doubt("a list's items overlap");
