@@ -22,7 +22,9 @@ import { textEditOf } from "./texts";
 
 /** It points back at a page, which must not take on the kind of what holds it. */
 const DESTINATION = /^\[[\d\sR]*\/(?:XYZ|Fit)[^(<]*$/;
-const MAX_KEYS_REMEMBERED = 4096;
+const MAX_REMEMBERED = 4096;
+const LONGEST_FORM_CHARS = 512;
+const NUMBERS = /[ [][\d .-]+/g;
 
 export interface RemovalListener {
   /** `categories` is undefined for a key of no known meaning. */
@@ -44,6 +46,13 @@ export class KeyRemover {
   private readonly places = new Map<number, Kind>();
   /** By object number: the keys that went only because its kind has no use for them. */
   private readonly lostKeys = new Map<number, { keys: Set<string>; isStream: boolean }>();
+  /**
+   * Objects without their numbers, in which there was nothing to do. Most objects of a large document are tags or links
+   * that differ only in those.
+   */
+  private readonly plainForms = new Set<string>();
+  /** Nothing in the object at hand has depended on a number, a string or another object. */
+  private isPlain = true;
   private readonly rulesByKey = new Map<string, PrivateKey[]>();
 
   constructor(doc: PdfDocument, mode: Mode, listener?: RemovalListener) {
@@ -63,7 +72,9 @@ export class KeyRemover {
   editText(text: string, number: number): Promise<string> | string {
     if (!this.isCleaning && !MAY_GO_IN_COMPRESS.test(text)) return text;
     const place = this.placeOf(number);
-    return isDictText(text) ? this.editDict(text, place, false, number) : this.editValue(text, place);
+    if (!isDictText(text)) return this.editValue(text, place);
+    const form = text.length < LONGEST_FORM_CHARS ? place + text.replace(NUMBERS, " ") : "";
+    return this.plainForms.has(form) ? text : this.editObject(text, number, form);
   }
 
   async editStreamDict(dict: PDFDict, number?: number): Promise<void> {
@@ -79,6 +90,14 @@ export class KeyRemover {
     const newDict = (await parseValue(edited, this.doc.job)) as PDFDict;
     for (const key of dict.keys()) dict.delete(key);
     for (const [key, value] of newDict.entries()) dict.set(key, value);
+  }
+
+  private async editObject(text: string, number: number, form: string): Promise<string> {
+    this.isPlain = true;
+    const edited = await this.editDict(text, this.placeOf(number), false, number);
+    if (form && this.isPlain && edited === text && this.plainForms.size < MAX_REMEMBERED)
+      this.plainForms.add(form);
+    return edited;
   }
 
   /** Most values need no await, which is costly on an interpreter. */
@@ -111,6 +130,7 @@ export class KeyRemover {
 
   private editString(written: string, kind: Kind): string {
     const rule = textEditOf(kind);
+    if (rule) this.isPlain = false;
     const edited = rule?.edit(written) ?? written;
     if (rule && edited !== written) this.listener?.onTextChanged(rule.categories);
     return edited;
@@ -184,6 +204,7 @@ export class KeyRemover {
   }
 
   private place(number: number, kind: Kind): void {
+    this.isPlain = false;
     const known = this.places.get(number);
     if (known === kind) return;
     this.places.set(number, joined(known ?? UNKNOWN, kind));
@@ -196,13 +217,14 @@ export class KeyRemover {
   }
 
   private async resolve(text: string): Promise<PdfValue | undefined> {
+    this.isPlain = false;
     return this.doc.resolve(await parseValue(text, this.doc.job));
   }
 
   private rulesFor(key: string): PrivateKey[] {
     let rules = this.rulesByKey.get(key);
     if (!rules) {
-      if (this.rulesByKey.size >= MAX_KEYS_REMEMBERED) this.rulesByKey.clear();
+      if (this.rulesByKey.size >= MAX_REMEMBERED) this.rulesByKey.clear();
       rules = privateKeysLike(key).filter((rule) => this.isCleaning || rule.goesInCompress);
       this.rulesByKey.set(key, rules);
     }
