@@ -11,7 +11,7 @@ import { announce } from "@/services/ui/overlays";
 
 import { useFocusable } from "./useFocusable";
 import { useScreenKeys } from "./useScreenKeys";
-import type { Scroller } from "./useScroller";
+import type { Measurable, Scroller } from "./useScroller";
 
 export interface RowKeys<Row> {
   readonly rows: readonly Row[];
@@ -58,6 +58,14 @@ export function useRowFocus<Row>(
     if (row) announce(nameOf(row));
   };
 
+  /** Of the selected row, until it is drawn. */
+  const estimatedPlace = (): Measurable | undefined => {
+    const layout = list.current?.getLayout(selectedIndex());
+    if (!layout || !ref.current) return undefined;
+    const top = ref.current.getBoundingClientRect().bottom + layout.y;
+    return { getBoundingClientRect: () => ({ top, bottom: top + layout.height }) };
+  };
+
   const { ref, control } = useFocusable({
     name: "list",
     kind: "list",
@@ -65,16 +73,7 @@ export function useRowFocus<Row>(
     keys: { press: withSelected(onOpen), remove: withSelected(onRemove) },
     onFocus: () => selectedIndex() < 0 && select(lastIndex.current),
     isInView: (scrolledBy) => scroller.shows(selectedNode(), scrolledBy),
-    reveal() {
-      if (selectedNode()) return scroller.reveal(selectedNode());
-      // A row that is not drawn has only an estimated place, so it is revealed again once it is.
-      const jump = list.current?.scrollToIndex({
-        index: selectedIndex(),
-        animated: false,
-        viewPosition: 0.5,
-      });
-      void jump?.then(() => scroller.reveal(selectedNode()));
-    },
+    reveal: () => scroller.reveal(selectedNode() ?? estimatedPlace()),
   });
 
   useLayoutEffect(() => {

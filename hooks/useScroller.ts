@@ -11,10 +11,17 @@ const PAGE_SHARE = 0.85;
 /** Positions are rounded to the screen's pixels. */
 const SLACK = 1;
 
-type Measurable = Pick<ViewInstance, "getBoundingClientRect">;
+interface Span {
+  readonly top: number;
+  readonly bottom: number;
+}
+
+export interface Measurable {
+  getBoundingClientRect(): Span;
+}
 
 /** The part of a scroll view that React Native and the browser share. */
-export interface ScrollNode extends Measurable, Pick<ViewInstance, "scrollTop" | "scrollHeight"> {
+export interface ScrollNode extends Pick<ViewInstance, "getBoundingClientRect" | "scrollTop" | "scrollHeight"> {
   scrollTo(options: { y: number; animated: boolean }): void;
 }
 
@@ -24,14 +31,14 @@ export interface Scroller {
   reveal(node: Measurable | null | undefined, surroundings?: Measurable | null): void;
   /** The keys that scroll it. */
   readonly keys: Required<Pick<Keys, "vertical" | "page" | "edge">>;
-  /** For the scroll view: the focus stays in sight when the window or the content changes. */
-  readonly handlers: { onLayout(): void; onContentSizeChange(): void };
+  /** Keeps the focus in sight, unless a finger has scrolled away from it. */
+  onContentChange(): void;
 }
 
 export const NearestScroller = createContext<Scroller | null>(null);
 
 /** The least scrolling that brings a span inside another. Its top wins where it is too tall. */
-function distanceToShow(span: { top: number; bottom: number }, visible: typeof span): number {
+function distanceToShow(span: Span, visible: Span): number {
   return Math.min(span.top - visible.top, Math.max(0, span.bottom - visible.bottom));
 }
 
@@ -53,8 +60,8 @@ function createScroller(scrollNode: () => ScrollNode | null | undefined): Scroll
     shows(node, scrolledBy = 0) {
       const visible = scrollNode()?.getBoundingClientRect();
       if (!node || !visible) return false;
-      const { top, height } = node.getBoundingClientRect();
-      const neededBottom = top + Math.min(height, visible.height / 2);
+      const { top, bottom } = node.getBoundingClientRect();
+      const neededBottom = Math.min(bottom, top + visible.height / 2);
       return top - scrolledBy >= visible.top - SLACK && neededBottom - scrolledBy <= visible.bottom + SLACK;
     },
     reveal(node, surroundings) {
@@ -73,11 +80,8 @@ function createScroller(scrollNode: () => ScrollNode | null | undefined): Scroll
       page: (direction) => scrollBy(({ height }) => direction * height * PAGE_SHARE, keepFocusInView),
       edge: (direction) => scrollBy(() => direction * Infinity, keepFocusInView),
     },
-    handlers: {
-      onLayout: revealFocus,
-      onContentSizeChange() {
-        if (Math.abs((scrollNode()?.scrollTop ?? 0) - restingOffset) <= SLACK) revealFocus();
-      },
+    onContentChange() {
+      if (Math.abs((scrollNode()?.scrollTop ?? 0) - restingOffset) <= SLACK) revealFocus();
     },
   };
 }

@@ -9,7 +9,7 @@ import { type RowKeys, useRowFocus } from "@/hooks/useRowFocus";
 import { Reachable } from "@/hooks/useScreenKeys";
 import { NearestScroller, type ScrollNode, useScroller } from "@/hooks/useScroller";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
-import { useFocus } from "@/services/keyboard/focus";
+import { revealFocus, useFocus } from "@/services/keyboard/focus";
 import type { Focusable, FocusNode } from "@/services/keyboard/focusOrder";
 
 export interface RowListProps<Row> extends RowKeys<Row> {
@@ -35,7 +35,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
   );
 
   return (
-    <View onLayout={scroller.handlers.onLayout} style={styles.frame}>
+    <View onLayout={revealFocus} style={styles.frame}>
       <NearestScroller value={scroller}>
         <FlashList
           ref={list}
@@ -51,7 +51,8 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
           }
           ListHeaderComponentStyle={header && styles.header}
           ListFooterComponent={footer}
-          onContentSizeChange={scroller.handlers.onContentSizeChange}
+          onContentSizeChange={scroller.onContentChange}
+ onCommitLayoutEffect={scroller.onContentChange}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}

@@ -5,6 +5,7 @@ import { GUTTER, RADIUS, READING_WIDTH } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
 import { NearestScroller, useScroller } from "@/hooks/useScroller";
+import { revealFocus } from "@/services/keyboard/focus";
 
 interface Props {
   /** Beside a list, which has the arrow keys. So where it overflows, it is a stop in the Tab order. */
@@ -30,8 +31,8 @@ export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): React
       <ScrollView
         ref={scrollView}
         tabIndex={0}
-        onLayout={measuring(scroller.handlers.onLayout)}
-        onContentSizeChange={measuring(scroller.handlers.onContentSizeChange)}
+        onLayout={measuring(revealFocus)}
+        onContentSizeChange={measuring(scroller.onContentChange)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -1,0 +1,32 @@
+import { expect } from "./app";
+
+const MAX_TABS = 20;
+
+/** The name of whatever wears a ring, and whether a part of it is covered or off the screen. */
+function readRings() {
+  const isRinged = (node) => {
+    const { outlineStyle, outlineWidth } = getComputedStyle(node);
+    return outlineStyle !== "none" && outlineWidth !== "0px" && node.checkVisibility({ visibilityProperty: true });
+  };
+  return [...document.querySelectorAll("body *")].filter(isRinged).map((node) => {
+    const { left, width, top, height } = node.getBoundingClientRect();
+    const shows = (y) => node.contains(document.elementFromPoint(left + width / 2, y));
+    const name = node.ariaLabel ?? node.querySelector("[aria-label]")?.ariaLabel ?? node.textContent;
+    const isShown = shows(top + 2) && shows(top + Math.min(height, 100) - 2);
+    return name.replace(/ (Ctrl\+|⌘)./, "") + (isShown ? "" : " (hidden)");
+  });
+}
+
+export const ringsOn = (page) => page.evaluate(readRings);
+
+/** Exactly one thing has the ring, and it is on screen. */
+export const expectRing = (page, name, message = undefined) =>
+  expect
+    .poll(() => ringsOn(page), { intervals: [20], message })
+    .toEqual([name instanceof RegExp ? expect.stringMatching(name) : name]);
+
+export async function tabTo(page, name) {
+  const isThere = async () => (await ringsOn(page))[0]?.startsWith(name);
+  for (let count = 0; count < MAX_TABS && !(await isThere()); count++) await page.keyboard.press("Tab");
+  await expectRing(page, new RegExp(`^${name.replace(/[().]/g, "\\$&")}(?!.*hidden)`));
+}
