@@ -1,13 +1,10 @@
-const { AndroidConfig, CodeGenerator, withAndroidManifest, withAppDelegate } = require("expo/config-plugins");
+const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
 
 const BUILD_MENU = `  override func buildMenu(with builder: UIMenuBuilder) {
     super.buildMenu(with: builder)
     KeyMenu.build(with: builder)
   }
 `;
-
-/** Without all three, attaching a keyboard restarts the activity on some tablets. */
-const KEYBOARD_CHANGES = ["keyboard", "keyboardHidden", "navigation"];
 
 /** Adds lines after the anchor's, once. Throws when the anchor is missing.
  * @param {string} src @param {string} tag @param {RegExp} anchor @param {string} newSrc @returns {string} */
@@ -16,7 +13,7 @@ function insertAfter(src, tag, anchor, newSrc) {
 }
 
 /** Expo passes `buildMenu` to no module, so AppDelegate has to. @type {import("expo/config-plugins").ConfigPlugin} */
-const withMainMenu = (config) =>
+module.exports = (config) =>
   withAppDelegate(config, (mod) => {
     const { contents } = mod.modResults;
     const imported = insertAfter(
@@ -33,15 +30,3 @@ const withMainMenu = (config) =>
     );
     return mod;
   });
-
-/** @type {import("expo/config-plugins").ConfigPlugin} */
-const withKeyboardChanges = (config) =>
-  withAndroidManifest(config, (mod) => {
-    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
-    const handled = activity["android:configChanges"]?.split("|") ?? [];
-    activity["android:configChanges"] = [...new Set([...handled, ...KEYBOARD_CHANGES])].join("|");
-    return mod;
-  });
-
-/** @type {import("expo/config-plugins").ConfigPlugin} */
-module.exports = (config) => withKeyboardChanges(withMainMenu(config));
