@@ -1,33 +1,56 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
-import Pdf from "react-native-pdf";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Pdf, { type PdfRef } from "react-native-pdf";
 
 import { sandboxUri } from "@/services/platform/phone/sandbox";
 import type { PdfPageProps } from "@/services/platform/types";
 
-const MAX_ZOOM = 5;
-const FIT_WHOLE_PAGE = 2;
+/** As patched. */
+type Viewer = PdfRef & { setViewport(zoom: number, x: number, y: number): void };
 
-/** A link in a stranger's PDF must not take the person, or their address, anywhere. */
-function ignoreLink(): void {}
+const FIT_WIDTH = 0;
+/** Wide enough never to overrule a viewport. */
+const SCALES = { minScale: 0.1, maxScale: 10 };
 
-export function PdfPage({ path, width, height, zoom, label, onError }: PdfPageProps): ReactElement {
+/** Any change of a prop reloads the document, so none ever changes: the viewport goes as a command. */
+export function PdfPage({
+  path,
+  width,
+  height,
+  viewport,
+  label,
+  onLoad,
+  onError,
+}: PdfPageProps): ReactElement {
+  const viewer = useRef<Viewer>(null);
+  // Android loads it again after another screen has covered it.
+  const [loadCount, setLoadCount] = useState(0);
+  const { zoom, x, y } = viewport;
+  useEffect(() => {
+    if (loadCount > 0) viewer.current?.setViewport(zoom, x, y);
+  }, [loadCount, width, height, zoom, x, y]);
   return (
-    <View accessible accessibilityRole="image" accessibilityLabel={label}>
-      {/* It works out the fit only when it loads. `singlePage` would turn panning off. */}
+    <View accessible accessibilityRole="image" accessibilityLabel={label} style={styles.frame}>
       <Pdf
-        key={`${path} ${width} ${height}`}
+        ref={viewer}
         source={{ uri: sandboxUri(path) }}
-        style={{ width, height, backgroundColor: "transparent" }}
-        fitPolicy={FIT_WHOLE_PAGE}
+        style={styles.viewer}
+        fitPolicy={FIT_WIDTH}
+        {...SCALES}
         spacing={0}
-        scale={zoom}
-        maxScale={MAX_ZOOM}
-        enableTextSelection={false}
         renderActivityIndicator={() => <View />}
-        onPressLink={ignoreLink}
+        onLoadComplete={(_pageCount, _path, size) => {
+          setLoadCount((count) => count + 1);
+          onLoad(size.height / size.width);
+        }}
         onError={onError}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The viewer gets no touch, so it moves only with the other pane, and a link in a stranger's PDF leads nowhere.
+  frame: { ...StyleSheet.absoluteFill, pointerEvents: "box-only" },
+  viewer: { ...StyleSheet.absoluteFill, backgroundColor: "transparent" },
+});

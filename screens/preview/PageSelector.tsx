@@ -13,10 +13,12 @@ const FIELD_WIDTH = 68;
 interface Props {
   readonly page: number;
   readonly pageCount: number;
+  /** Whether ← and → turn the page. */
+  readonly takesArrows: boolean;
   readonly onChange: (page: number) => void;
 }
 
-export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
+export function PageSelector({ page, pageCount, takesArrows, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   // Held only while the field holds something that is no page of this file.
@@ -31,7 +33,11 @@ export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
     setInvalidText(isPage ? null : text);
     if (isPage) onChange(typed);
   };
-  useScreenKeys({ horizontal: turn });
+  useScreenKeys({
+    horizontal: takesArrows ? turn : undefined,
+    page: turn,
+    edge: (end) => turn(end * pageCount),
+  });
   return (
     <View style={styles.row}>
       <IconButton
@@ -39,6 +45,7 @@ export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
         colour="brand"
         label={t("preview.previousPage")}
         disabled={page <= 1}
+        repeats
         onPress={() => turn(-1)}
       />
       <View style={styles.middle}>
@@ -47,6 +54,7 @@ export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
           label={t("preview.page")}
           inputMode="numeric"
           selectTextOnFocus
+          revertsOnEscape
           value={invalidText ?? String(page)}
           onChangeText={type}
           isInvalid={Boolean(invalidText)}
@@ -59,6 +67,7 @@ export function PageSelector({ page, pageCount, onChange }: Props): ReactNode {
         colour="brand"
         label={t("preview.nextPage")}
         disabled={page >= pageCount}
+        repeats
         onPress={() => turn(1)}
       />
     </View>

@@ -4,27 +4,29 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/base/AppText";
 import { Button } from "@/components/base/Button";
-import { Card } from "@/components/base/Card";
 import { Choices } from "@/components/base/Choices";
 import { CheckIcon } from "@/components/base/icons";
 import { Notice } from "@/components/base/Notice";
 import { Page } from "@/components/base/Page";
 import { ScrollArea } from "@/components/base/ScrollArea";
-import { type FileItem, hasResult } from "@/engine/batch/model";
+import { type FileItem, type FinishedItem, hasResult } from "@/engine/batch/model";
 import type { Job } from "@/engine/job";
-import { estimateSize } from "@/engine/pdf/preview";
-import { PROFILE_IDS, PROFILES, type Step } from "@/engine/profiles";
+import { forecast } from "@/engine/pdf/preview";
+import { parseTargetMb, PROFILE_IDS, PROFILES } from "@/engine/profiles";
+import { useCommands } from "@/hooks/useCommands";
 import { useJobResult } from "@/hooks/useJobResult";
 import { useLeaveWhen } from "@/hooks/useLeaveWhen";
 import { useQueues } from "@/services/batch/queue";
+import { requestStart, startBlocker } from "@/services/batch/requestStart";
+import { useRuns } from "@/services/batch/runs";
+import { share } from "@/services/batch/sending";
 import { useHistory } from "@/services/history/store";
 import { useSettings } from "@/services/settings";
 import { formatSize } from "@/services/ui/formatting";
 import { goBack, type ScreenProps } from "@/services/ui/navigation";
 
-import { PagePane } from "./PagePane";
-import { PageSelector } from "./PageSelector";
-import { ZoomSlider } from "./ZoomSlider";
+import { Comparison } from "./Comparison";
+import { ExpectedSize } from "./ExpectedSize";
 
 export function PreviewScreen({ route }: ScreenProps<"Preview">): ReactNode {
   const { fileId, batchId = "" } = route.params;
@@ -32,84 +34,94 @@ export function PreviewScreen({ route }: ScreenProps<"Preview">): ReactNode {
   const finished = useHistory(({ records }) => records[batchId]?.items.find(({ id }) => id === fileId));
   const item = queued ?? finished;
   useLeaveWhen(item === undefined);
-  return item && <Preview item={item} />;
+  if (item && hasResult(item)) return <ResultPreview item={item} />;
+  return item?.workingCopyUri ? <QueuedPreview item={item} path={item.workingCopyUri} /> : null;
 }
 
-function Preview({ item }: { readonly item: FileItem }): ReactNode {
+/** What Start will make of a file, with the target that is typed. */
+function QueuedPreview({ item, path }: { readonly item: FileItem; readonly path: string }): ReactNode {
   const { t } = useTranslation();
-  const [profile, setProfile] = useState(useSettings.getState().defaultProfile);
-  const [page, setPage] = useState(1);
-  const [zoom, setZoom] = useState(1);
-  const result = hasResult(item) ? item : null;
-  const adoptProfile = (): void => {
-    useSettings.setState({ defaultProfile: profile });
-    goBack();
+  const [profileId, setProfileId] = useState(useSettings.getState().defaultProfile);
+  const profile = PROFILES[profileId];
+  const targetBytes = useQueues(({ targetText }) => parseTargetMb(targetText) ?? null);
+  const expected = useJobResult(
+    useCallback(
+      async (job: Job) => forecast(await job.open(path), { profile, targetBytes }, job),
+      [path, profile, targetBytes],
+    ),
+  );
+  // With no target, or no forecast to be had, the page is the profile's.
+  const step = targetBytes === null || expected.result === null ? profile : expected.result?.step;
+
+  const afterAdopting = (next: () => unknown) => (): unknown => {
+    useSettings.setState({ defaultProfile: profileId });
+    return next();
   };
-  const view = { page, zoom };
+  const isRunning = useRuns(({ active }) => active !== null);
+  const blocker = useQueues(({ compress }) => startBlocker(compress, isRunning));
+  useCommands({ preview: "previewIsOpen", start: blocker ?? afterAdopting(() => requestStart("compress")) });
+
+  const sides = [
+    { title: t("preview.original"), path, step: null },
+    { title: t("preview.compressed"), path, step },
+  ];
   return (
     <Page
       title={t("preview.title")}
-      actions={!result && <Button icon={CheckIcon} label={t("preview.useProfile")} onPress={adoptProfile} />}
+      actions={<Button icon={CheckIcon} label={t("preview.useProfile")} onPress={afterAdopting(goBack)} />}
     >
       <ScrollArea isFullWidth>
-        <View style={styles.panes}>
-          {/* A past batch has kept only its result. */}
-          {item.workingCopyUri !== "" && (
-            <PagePane side={t("preview.original")} path={item.workingCopyUri} step={null} {...view} />
-          )}
-          <PagePane
-            side={t("preview.compressed")}
-            path={result?.outUri ?? item.workingCopyUri}
-            step={result ? null : PROFILES[profile]}
-            {...view}
+        <Heading name={item.name}>
+          <ExpectedSize {...expected} inBytes={item.inBytes} targetBytes={targetBytes} />
+        </Heading>
+        <Comparison sides={sides} pageCount={item.pageCount ?? 1}>
+          <Choices
+            inRow
+            label={t("controls.quality")}
+            choices={PROFILE_IDS.map((id) => ({ value: id, title: t(`profiles.${id}`) }))}
+            chosen={profileId}
+            onChoose={setProfileId}
           />
-        </View>
-        <Card style={styles.controls}>
-          <View style={styles.column}>
-            <PageSelector page={page} pageCount={item.pageCount ?? 1} onChange={setPage} />
-            <ZoomSlider zoom={zoom} onChange={setZoom} />
-          </View>
-          <View style={styles.column}>
-            {!result && (
-              <Choices
-                inRow
-                label={t("controls.quality")}
-                choices={PROFILE_IDS.map((id) => ({ value: id, title: t(`profiles.${id}`) }))}
-                chosen={profile}
-                onChoose={setProfile}
-              />
-            )}
-            <AppText type="label" aria-live="polite">
-              {result ? (
-                t("preview.resultSize", {
-                  size: formatSize(result.outBytes),
-                  original: formatSize(item.inBytes),
-                })
-              ) : (
-                <Estimate item={item} step={PROFILES[profile]} />
-              )}
-            </AppText>
-            <Notice text={t("controls.readabilityWarning")} />
-          </View>
-        </Card>
+          <Notice text={t("controls.readabilityWarning")} />
+        </Comparison>
       </ScrollArea>
     </Page>
   );
 }
 
-function Estimate({ item, step }: { readonly item: FileItem; readonly step: Step }): string {
+function ResultPreview({ item }: { readonly item: FinishedItem }): ReactNode {
   const { t } = useTranslation();
-  const path = item.workingCopyUri;
-  const bytes = useJobResult(
-    useCallback(async (job: Job) => estimateSize(await job.open(path), step, job), [path, step]),
+  useCommands({ preview: "previewIsOpen", share: () => share([item]) });
+  const compressed = { title: t("preview.compressed"), path: item.outUri, step: null };
+  // A past batch has kept only its result.
+  const sides = item.workingCopyUri
+    ? [{ title: t("preview.original"), path: item.workingCopyUri, step: null }, compressed]
+    : [compressed];
+  return (
+    <Page title={t("preview.title")}>
+      <ScrollArea isFullWidth>
+        <Heading name={item.name}>
+          <AppText type="detail">
+            {t("preview.resultSize", { size: formatSize(item.outBytes), original: formatSize(item.inBytes) })}
+          </AppText>
+        </Heading>
+        <Comparison sides={sides} pageCount={item.pageCount ?? 1}>
+          <Notice text={t("controls.readabilityWarning")} />
+        </Comparison>
+      </ScrollArea>
+    </Page>
   );
-  if (bytes === undefined) return t("preview.estimating");
-  if (bytes === null) return t("preview.noEstimate");
-  return t("preview.estimate", { size: formatSize(bytes), original: formatSize(item.inBytes) });
 }
 
-const styles = StyleSheet.create({
-  panes: { flexGrow: 1, minHeight: 240, flexDirection: "row", gap: 8 },
-  controls: { flexDirection: "row", flexWrap: "wrap", padding: 12, columnGap: 32 },
-  column: { flexBasis: 280, flexGrow: 1, flexShrink: 1, gap: 8 },
-});
+function Heading({ name, children }: { readonly name: string; readonly children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <AppText type="label" numberOfLines={1} ellipsizeMode="middle">
+        {name}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: 2 } });

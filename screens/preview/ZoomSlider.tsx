@@ -8,8 +8,8 @@ import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import { usePalette } from "@/hooks/usePalette";
 
-const MIN_ZOOM = 1;
-const MAX_ZOOM = 5;
+import { MAX_ZOOM, MIN_ZOOM, TOP_OF_PAGE } from "./viewport";
+
 const ZOOM_STEP = 0.5;
 
 interface Props {
@@ -21,8 +21,9 @@ export function ZoomSlider({ zoom, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { brand, fieldBorder } = usePalette();
   const { ref, ring } = useFocusable({
-    onPress: () => onChange(zoom < MAX_ZOOM ? Math.floor(zoom) + 1 : MIN_ZOOM),
-    onAdjust: (direction) => onChange(Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom + direction * ZOOM_STEP))),
+    name: t("preview.zoom"),
+    onPress: () => onChange(zoom < MAX_ZOOM ? Math.floor(zoom) + 1 : TOP_OF_PAGE.zoom),
+    keys: { horizontal: (direction) => onChange(zoom + direction * ZOOM_STEP) },
   });
   return (
     <View ref={ref} collapsable={false} tabIndex={-1} style={[styles.row, ring]}>
@@ -34,6 +35,7 @@ export function ZoomSlider({ zoom, onChange }: Props): ReactNode {
         aria-valuenow={zoom}
         minimumValue={MIN_ZOOM}
         maximumValue={MAX_ZOOM}
+        tapToSeek
         step={ZOOM_STEP}
         value={zoom}
         onValueChange={onChange}

@@ -115,14 +115,25 @@ export interface TipStore {
 /** `watchLatePurchases` in tipStore.ts: tips that land outside `purchase`. Returns its stop function. */
 export type WatchLatePurchases = (onPurchase: (productId: string) => void) => () => void;
 
-/** Props of `PdfPage` in components/PdfPage.tsx, which draws a one-page PDF and pans when zoomed. */
+/** The part of a page that a pane shows. */
+export interface Viewport {
+  /** At 1 the page is as wide as the pane. */
+  readonly zoom: number;
+  /** The point of the page that is in the middle of the pane, in shares of the page's sides. */
+  readonly x: number;
+  readonly y: number;
+}
+
+/** Props of `PdfPage` in components/files/PdfPage.tsx, which draws a one-page PDF and takes no touches. */
 export interface PdfPageProps {
-  /** In the sandbox. */
+  /** In the sandbox. Another file needs another `PdfPage`. */
   readonly path: string;
+  /** Of its parent, which it fills. */
   readonly width: number;
   readonly height: number;
-  /** From 1, where the whole page fits, to 5. */
-  readonly zoom: number;
+  readonly viewport: Viewport;
   readonly label: string;
+  /** With the page's height over its width. */
+  readonly onLoad: (aspect: number) => void;
   readonly onError: () => void;
 }

@@ -11,6 +11,7 @@ import { nativeFileSystem } from "./fileSystem";
 import { documentPicker, imagePicker, shareIn, shareIntent } from "./incoming";
 import { approveLate, hardwareKeyboard, keepAwake, phoneSupport, press, tipStore } from "./modules";
 import { mediaLibrary, nativeShare, sharing } from "./outgoing";
+import { PdfViewer } from "./pdfViewer";
 import { imageManipulator } from "./pictures";
 import { turnAt } from "./scheduler";
 import { events, resetState, state, subscribe } from "./state";
@@ -25,6 +26,7 @@ const STAND_INS = {
   "expo-media-library": mediaLibrary,
   "expo-share-intent": shareIntent,
   "expo-sharing": sharing,
+  "react-native-pdf": PdfViewer,
   "react-native-share": nativeShare,
   "@/modules/hardware-keyboard": hardwareKeyboard,
   "@/modules/phone-support": phoneSupport,
@@ -56,13 +58,19 @@ function adaptReactNative() {
 }
 
 const actions = {
-  /** The next picker, of either kind, returns these `{ name, bytes }` files. */
+  /** The next picker, of either kind, returns these `{ name, bytes, isUnavailable }` files. */
   willPick: (files) => void state.picks.push(files),
   shareIn,
   press,
   approveLate,
   /** "active", "inactive" or "background". */
   setAppState: (appState) => void events.emit("appState.change", appState),
+  /** The native side of a change of display size on Android: a new window, while JavaScript lives on. */
+  recreateActivity() {
+    actions.setAppState("background");
+    state.screenStaysOn = false;
+    actions.setAppState("active");
+  },
   /** As a foldable does when it opens or closes. */
   setTablet(isTablet) {
     state.isTablet = isTablet;

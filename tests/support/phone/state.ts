@@ -12,8 +12,11 @@ const fresh = () => ({
   /** What each picker that is opened next will return; with none left, the person backs out. */
   picks: [],
   pickerCount: 0,
-  /** "granted" or "denied". */
+  /** What the person answers when asked: "granted" or "denied". */
   photoAccess: "granted",
+  /** False for a permission prompt, or a share of several files, whose answer Android loses. */
+  promptAnswers: true,
+  shareSheetAnswers: true,
   permissionRequestCount: 0,
   settingsOpenedCount: 0,
   /** `{ name, bytes }` for each picture added to the library. */
@@ -25,8 +28,12 @@ const fresh = () => ({
   heicCalls: [],
   /** Decoded pictures that have not been released. */
   heldPictureCount: 0,
+  /** `{ bytes, loadCount, viewport, isMounted }` for each PDF view that was ever made. */
+  viewers: [],
+  viewedPageSize: { width: 600, height: 900 },
   excludedFromBackup: [],
   keepAwakeTags: new Set(),
+  screenStaysOn: false,
   hasBackgroundTask: false,
   bindings: [],
   /** "succeed", "cancel", "fail", "pend", "unreachable" or "slow" (never answers). */
