@@ -6,14 +6,15 @@ import { promisify } from "node:util";
 
 export const PROJECT = join(__dirname, "../..");
 
-/** Runs a program from node_modules offline, and gives what it printed. */
+/** Runs a program or script from node_modules offline, and gives what it printed. */
 export async function runTool(name, words, cwd = PROJECT) {
   const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
   // Jest's marks would make Babel build for tests.
   delete env.NODE_ENV;
   delete env.JEST_WORKER_ID;
-  const program = join(PROJECT, "node_modules/.bin", name);
-  return (await promisify(execFile)(program, words, { cwd, env, maxBuffer: Infinity })).stdout;
+  const program = join(PROJECT, "node_modules", name.includes("/") ? "" : ".bin", name);
+  return (await promisify(execFile)(process.execPath, [program, ...words], { cwd, env, maxBuffer: Infinity }))
+    .stdout;
 }
 
 /** A folder that is deleted when the test file ends. */

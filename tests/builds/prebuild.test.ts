@@ -76,12 +76,29 @@ describe("the Android project", () => {
     }
   });
 
-  it("rotates, and does not restart when a keyboard is attached", async () => {
+  it("rotates, and does not restart for a keyboard, a font size or bold text", async () => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await xml(MANIFEST)).$;
     expect(activity["android:screenOrientation"]).toBe("unspecified");
     expect(activity["android:configChanges"].split("|")).toEqual(
-      expect.arrayContaining(["keyboard", "keyboardHidden", "navigation", "orientation"]),
+      expect.arrayContaining([
+        "keyboard",
+        "keyboardHidden",
+        "navigation",
+        "orientation",
+        "fontScale",
+        "fontWeightAdjustment",
+      ]),
     );
+  });
+
+  it("forgets its old share when it is restored, before any library reads it", () => {
+    const [activity] = filesIn(join(copy, "android/app/src/main"), /MainActivity\.kt$/).map((path) =>
+      textOf(path),
+    );
+    expect(allOf(/(if \(savedInstanceState != null\).*|super\.onCreate.*)/g, activity)).toEqual([
+      expect.stringMatching(/intent\.removeExtra\(.*EXTRA_STREAM\)/),
+      "super.onCreate(null)",
+    ]);
   });
 
   it.each(["SEND", "SEND_MULTIPLE"])("takes pictures and PDFs through %s", async (action) => {
@@ -148,11 +165,19 @@ describe("the iOS project", () => {
     expect(propertyList("Info.plist").RCTAsyncStorageExcludeFromBackup).toBe(true);
   });
 
+  it("offers the share extension wherever there is a PDF or a picture, whatever comes with it", () => {
+    const { NSExtension } = propertyList("../ShareExtension/ShareExtension-Info.plist");
+    const rule = NSExtension.NSExtensionAttributes.NSExtensionActivationRule;
+    expect(allOf(/UTI-CONFORMS-TO "(.+?)"/g, rule)).toEqual(["com.adobe.pdf", "public.image"]);
+    expect(allOf(/@count (\S+ \w+)/g, rule)).toEqual(["> 0", "> 0"]);
+  });
+
   it("has the patched share extension, writing where the app reads", () => {
     const [extension] = filesIn(join(copy, "ios/ShareExtension"), /\.swift$/).map((path) => textOf(path));
     const reader = textOf(PROJECT, "services/platform/phone/iosShares.ts");
     expect(extension).toContain(`appendingPathComponent("${/INBOX = "(.+)"/.exec(reader)[1]}")`);
     expect(extension).toContain(`appendingPathExtension("${/UNFINISHED = "\.(.+)"/.exec(reader)[1]}")`);
+    expect(extension).toMatch(/originals = \[UTType\.heic.*\n.*originals \+ \[imageContentType/);
     const [group] = propertyList("PdfImageCompressor.entitlements")["com.apple.security.application-groups"];
     expect(extension).toContain(`hostAppGroupIdentifier: String = "${group}"`);
   });
