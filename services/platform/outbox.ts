@@ -1,5 +1,5 @@
 import { File } from "expo-file-system";
-import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 import NativeShare from "react-native-share";
@@ -9,6 +9,7 @@ import { nameInPath } from "@/engine/sandbox";
 import { stagingUri } from "./phone/copies";
 import { writing } from "./phone/faults";
 import { discardUri, placeFor, sandboxUri, uriIn } from "./phone/sandbox";
+import { untilClosed } from "./phone/whenActive";
 import type { Outbox, OutgoingFile } from "./types";
 
 /** From Android 11 an app adds pictures without any permission. */
@@ -34,7 +35,8 @@ export const outbox: Outbox = {
       await shareAsync(sandboxUri(files[0].path), isAndroid ? { mimeType: files[0].mimeType } : {});
     } else if (files.length > 1) {
       const urls = isAndroid ? await stage(files) : files.map(({ path }) => sandboxUri(path));
-      await NativeShare.open({ urls, failOnCancel: false });
+      // It never answers when the receiving app ends with a result code of its own.
+      await untilClosed(NativeShare.open({ urls, failOnCancel: false }));
     }
   },
 
@@ -43,7 +45,10 @@ export const outbox: Outbox = {
   async mayWritePhotos() {
     if (Platform.OS === "android" && Platform.Version >= ANDROID_11) return true;
     const writeOnly = true;
-    return (await requestPermissionsAsync(writeOnly, [])).granted;
+    const isGranted = async (): Promise<boolean> => (await getPermissionsAsync(writeOnly, [])).granted;
+    // A prompt's answer is lost when the activity is recreated behind it, and so are those of all later ones.
+    if (!(await isGranted())) await untilClosed(requestPermissionsAsync(writeOnly, []));
+    return isGranted();
   },
 
   async saveToPhotos({ path }) {

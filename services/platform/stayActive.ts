@@ -15,6 +15,8 @@ let stopHolding: (() => void) | undefined;
 function ignoreRefusal(): void {}
 
 function hold(): void {
+  // Android sets the flag only for the first tag, so a recreated activity would not get it.
+  deactivateKeepAwake(TAG).catch(ignoreRefusal);
   activateKeepAwakeAsync(TAG).catch(ignoreRefusal);
   if (Platform.OS === "ios") IosSupport.beginBackgroundTask().catch(ignoreRefusal);
 }

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { launch, PLATFORMS, textFile, writeFile } from "./launch";
 
 const RESULTS = [textFile("it's 100% #1 [a]!-clean.jpg"), textFile("🌄-clean.pdf")];
@@ -58,3 +60,37 @@ it.each([
     expect([await outbox.mayWritePhotos(), phone.permissionRequestCount]).toEqual([may, asks]);
   },
 );
+
+describe("an Android sheet whose answer is lost", () => {
+  /** Gives the call's result, and whether it had come before the app was back in front. */
+  async function afterReturn(phone, call, isOpen) {
+    let hasSettled = false;
+    const result = call.finally(() => (hasSettled = true));
+    while (!isOpen()) await setImmediate();
+    phone.setAppState("background");
+    await setImmediate();
+    const settledEarly = hasSettled;
+    phone.setAppState("active");
+    return [await result, settledEarly];
+  }
+
+  it("ends a share when the app comes back", async () => {
+    const { phone, outbox, files } = await withResults({ platform: "android", shareSheetAnswers: false });
+    expect(await afterReturn(phone, outbox.share(files), () => phone.shares.length)).toEqual([
+      undefined,
+      false,
+    ]);
+  });
+
+  it.each(["granted", "denied"])("finds out that access to photos was %s", async (photoAccess) => {
+    const { phone, outbox } = launch({ platform: "android", version: 29, promptAnswers: false, photoAccess });
+    const answer = await afterReturn(phone, outbox.mayWritePhotos(), () => phone.permissionRequestCount);
+    expect(answer).toEqual([photoAccess === "granted", false]);
+  });
+
+  it("does not ask again for access that was granted", async () => {
+    const { phone, outbox } = launch({ platform: "android", version: 29 });
+    await outbox.mayWritePhotos();
+    expect([await outbox.mayWritePhotos(), phone.permissionRequestCount]).toEqual([true, 1]);
+  });
+});

@@ -1,6 +1,6 @@
 import { launch } from "./launch";
 
-const holds = (phone) => [phone.keepAwakeTags.size > 0, phone.hasBackgroundTask];
+const holds = (phone) => [phone.screenStaysOn, phone.hasBackgroundTask];
 
 it.each(["ios", "android"])("holds %s awake during work, and lets go when it fails", async (platform) => {
   const { phone, stayActive } = launch({ platform });
@@ -27,6 +27,12 @@ it("asks for background time again after it ran out, but not once the work is ov
   });
   phone.setAppState("active");
   expect(holds(phone)).toEqual([false, false]);
+});
+
+it("keeps the screen on in an activity that was recreated during the work", async () => {
+  const { phone, stayActive } = launch({ platform: "android" });
+  const work = async () => (phone.recreateActivity(), phone.screenStaysOn);
+  expect([await stayActive(work), phone.screenStaysOn]).toEqual([true, false]);
 });
 
 it("does the work when the system will not keep the screen on", async () => {

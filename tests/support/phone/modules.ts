@@ -18,9 +18,15 @@ export const phoneSupport = {
   IosSupport: new Proxy(iosSupport, { get: (target, name) => (isAndroid() ? undefined : target[name]) }),
 };
 
+/** It touches the window only for the first tag and the last. */
 export const keepAwake = {
-  activateKeepAwakeAsync: async (tag) => void state.keepAwakeTags.add(tag),
-  deactivateKeepAwake: async (tag) => void state.keepAwakeTags.delete(tag),
+  async activateKeepAwakeAsync(tag) {
+    if (state.keepAwakeTags.size === 0) state.screenStaysOn = true;
+    state.keepAwakeTags.add(tag);
+  },
+  async deactivateKeepAwake(tag) {
+    if (state.keepAwakeTags.delete(tag) && state.keepAwakeTags.size === 0) state.screenStaysOn = false;
+  },
 };
 
 export const hardwareKeyboard = {

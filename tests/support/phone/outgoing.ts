@@ -8,6 +8,8 @@ import { isAndroid, later, needRoom, state } from "./state";
 const ANDROID_11 = 30;
 const IOS_EXTENSIONS = { "image/jpeg": ".jpeg", "image/png": ".png", "application/pdf": ".pdf" };
 
+const NEVER = new Promise(() => undefined);
+
 const received = (uri) => ({ name: basename(pathOf(uri)), bytes: fs.readFileSync(pathOf(uri)) });
 
 export const sharing = {
@@ -28,17 +30,21 @@ export const nativeShare = {
     later(() => {
       const served = urls.filter((uri) => !isAndroid() || pathOf(uri).startsWith(CACHE));
       state.shares.push(served.map(received));
+      if (!state.shareSheetAnswers) return NEVER;
       if (failOnCancel) throw new Error("User did not share");
       return { success: false, dismissedAction: true };
     }),
 };
 
+const permission = () => ({ granted: state.permissionRequestCount > 0 && state.photoAccess === "granted" });
+
 export const mediaLibrary = {
+  getPermissionsAsync: () => later(permission),
   requestPermissionsAsync: (writeOnly) =>
     later(() => {
       if (!writeOnly) throw new Error("The app declares no permission to read the library");
       state.permissionRequestCount++;
-      return { granted: state.photoAccess === "granted" };
+      return state.promptAnswers ? permission() : NEVER;
     }),
   Asset: {
     create: (uri) =>
