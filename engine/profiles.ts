@@ -1,18 +1,16 @@
 export const PROFILE_IDS = ["high", "balanced", "small"] as const;
 export type ProfileId = (typeof PROFILE_IDS)[number];
 
-/** A rung of the PDF target-size ladder: the three profiles, then the floor. */
-export type StepId = ProfileId | "floor";
-
+/** How far a PDF's images are shrunk. */
 export interface Step {
-  readonly id: StepId;
   readonly jpegQuality: number;
   readonly pdfImageDpi: number;
+  /** In a PDF, for a page that is only a wrapper around a photo. */
+  readonly maxImageLongSide: number;
 }
 
 export interface QualityProfile extends Step {
   readonly id: ProfileId;
-  readonly maxImageLongSide: number;
 }
 
 export const PROFILES: Record<ProfileId, QualityProfile> = {
@@ -20,6 +18,9 @@ export const PROFILES: Record<ProfileId, QualityProfile> = {
   balanced: { id: "balanced", jpegQuality: 0.7, maxImageLongSide: 2560, pdfImageDpi: 150 },
   small: { id: "small", jpegQuality: 0.5, maxImageLongSide: 1600, pdfImageDpi: 100 },
 };
+
+/** No target takes a PDF lower. Its long side is an A4 page's at that dpi. */
+export const FLOOR: Step = { jpegQuality: 0.4, maxImageLongSide: 842, pdfImageDpi: 72 };
 
 /** How a PDF's images were recoded, as Results tells it. */
 export interface StepUsed {
@@ -30,17 +31,21 @@ export interface StepUsed {
   readonly isBelowProfile: boolean;
 }
 
-export const STEPS: Record<StepId, Step> = {
-  ...PROFILES,
-  floor: { id: "floor", jpegQuality: 0.4, pdfImageDpi: 72 },
-};
-
-const MAX_TRIES = 3;
-
-/** The profile itself, and with a target the two steps below it. */
-export function stepsToTry(profile: ProfileId, hasTarget: boolean): Step[] {
-  const first = PROFILE_IDS.indexOf(profile);
-  return Object.values(STEPS).slice(first, first + (hasTarget ? MAX_TRIES : 1));
+/** The steps run evenly from the floor through the three profiles, and one's dpi names it. */
+export function stepAt(pdfImageDpi: number): Step {
+  const marks = [FLOOR, PROFILES.small, PROFILES.balanced, PROFILES.high];
+  const next = Math.max(
+    1,
+    marks.findIndex((mark) => mark.pdfImageDpi >= pdfImageDpi),
+  );
+  const [low, high] = [marks[next - 1], marks[next]];
+  const share = (pdfImageDpi - low.pdfImageDpi) / (high.pdfImageDpi - low.pdfImageDpi);
+  const between = (key: keyof Step): number => low[key] + share * (high[key] - low[key]);
+  return {
+    jpegQuality: Math.round(100 * between("jpegQuality")) / 100,
+    maxImageLongSide: Math.round(between("maxImageLongSide")),
+    pdfImageDpi,
+  };
 }
 
 export const BYTES_PER_MB = 1_000_000;

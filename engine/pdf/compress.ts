@@ -1,95 +1,100 @@
-import type { PDFRef } from "pdf-lib";
-
 import type { Compressed, CompressSettings } from "../format";
 import type { Job, OpenFile } from "../job";
-import { type CompressNote, unlessRefused } from "../outcomes";
-import { type Step, stepsToTry } from "../profiles";
-import { isImage, mayShrink } from "./images/image";
-import { type Placement, Survey } from "./images/placement/survey";
-import type { Recoded } from "./images/recode/recoded";
-import { recodeImages, replacementOf } from "./images/replace";
+import type { CompressNote } from "../outcomes";
+import { FLOOR, type Step } from "../profiles";
+import { hasInlineImage } from "./content/inlineImages";
+import { isUndrawnPicture } from "./content/undrawn";
+import { isImage, whyUnshrinkable } from "./images/image";
+import { findPlacements, Recoder, stepUsedBy } from "./images/recoder";
 import { PdfDocument } from "./read/document";
-import { forEachPage } from "./read/pages";
-import { type StreamHook, writeCompressed } from "./write";
+import { fitBelow, stagesOf } from "./target";
+import { Sizes } from "./target/sizes";
+import { writeCompressed } from "./write";
 
-type Placements = ReadonlyMap<PDFRef, Placement>;
-
-interface StepResult {
+interface Written {
   readonly path: string;
   readonly bytes: number;
-  readonly step: Step;
-  readonly notes: readonly CompressNote[];
+  readonly recoder: Recoder | undefined;
+  readonly hasImages: boolean;
+  /** Why each image that stays does so, and its bytes. */
+  readonly kept: readonly [string, number][];
 }
 
-/** Recoding a byte of an image takes about this many times as long as writing any other byte. */
-const IMAGE_EFFORT = 8;
-
-/** Every try starts from the original. The first that fits the target wins, or else the smallest. */
+/** Recodes the images at the profile, or at a lower step where a target needs one, and writes the file anew. */
 export async function compress(file: OpenFile, settings: CompressSettings, job: Job): Promise<Compressed> {
   const { profile, targetBytes } = settings;
   const doc = await PdfDocument.open(file, job);
-  const steps = stepsToTry(profile.id, targetBytes !== null);
-  let placements: Promise<Placements> | undefined;
-  const findOnce = (): Promise<Placements> => (placements ??= findPlacements(doc));
-  const tryStep = (index: number): Promise<StepResult> =>
-    attempt(doc, steps[index], findOnce, (fraction) => {
-      job.progress = Math.max(job.progress, (index + fraction) / steps.length);
-    });
+  const { path, recoder, hasImages, kept } = await (targetBytes === null || file.size <= targetBytes
+    ? writeAtProfile(doc, profile)
+    : writeToFit(doc, profile, targetBytes));
+  for (const [reason, bytes] of kept) job.onImageKept?.(reason, bytes);
 
-  let best = await tryStep(0);
-  const fits = (): boolean => Math.min(best.bytes, file.size) <= (targetBytes ?? Infinity);
-  for (let index = 1; index < steps.length && !fits() && (await placements)?.size; index++) {
-    const next = await tryStep(index);
-    const isBetter = next.bytes < best.bytes;
-    await job.discard((isBetter ? best : next).path);
-    if (isBetter) best = next;
-  }
-  const step = { dpi: best.step.pdfImageDpi, printDpi: null, isBelowProfile: best.step !== steps[0] };
-  return { path: best.path, step, notes: best.notes };
-}
-
-/** None where the pages are too tangled to follow: one missed use could be an image's largest. */
-async function findPlacements(doc: PdfDocument): Promise<Placements> {
-  const survey = new Survey(doc);
-  const pagesRead = await unlessRefused(forEachPage(doc, (page) => survey.addPage(page.dict)));
-  return pagesRead === null ? new Map() : survey.placements;
+  const lostDetail = recoder?.recoded.some(({ dpi }) => dpi !== null);
+  const notes: CompressNote[] = lostDetail
+    ? []
+    : [hasImages || (await hasInlineImage(doc)) ? "pdfImagesSmall" : "pdfNoImages"];
+  return { path, step: stepUsedBy(recoder, profile), notes };
 }
 
 /** The pages are surveyed only once the writer meets an image that may shrink, so text alone costs nothing extra. */
-async function attempt(
-  doc: PdfDocument,
-  step: Step,
-  findOnce: () => Promise<Placements>,
-  onProgress: (fraction: number) => void,
-): Promise<StepResult> {
-  let [written, imageBytes, recodedBytes] = [0, 0, 0];
-  const report = (): void =>
-    onProgress(
-      (written * doc.fileBytes + IMAGE_EFFORT * recodedBytes) / (doc.fileBytes + IMAGE_EFFORT * imageBytes),
-    );
-  const recodeAll = async (): Promise<Map<PDFRef, Recoded>> => {
-    const placements = await findOnce();
-    for (const { stream } of placements.values()) imageBytes += stream.data.size;
-    return recodeImages(doc, placements, { step }, (bytes) => {
-      recodedBytes += bytes;
-      report();
-    });
-  };
-
-  let hasImages = false;
-  let recoded: Map<PDFRef, Recoded> | undefined;
-  const hook: StreamHook = async (stream) => {
-    if (!(await isImage(doc, stream))) return null;
-    hasImages = true;
-    if (!recoded && (await mayShrink(doc, stream))) recoded = await recodeAll();
-    return replacementOf(doc, recoded?.get(stream.ref));
-  };
-  const path = await writeCompressed(doc, hook, (fraction) => {
-    written = fraction;
-    report();
+function writeAtProfile(doc: PdfDocument, profile: Step): Promise<Written> {
+  const stage = stagesOf(doc.job);
+  return write(doc, async () => {
+    const recoder = new Recoder(doc, await findPlacements(doc), profile);
+    await recoder.run({ onProgress: stage(0.9) });
+    return recoder;
   });
+}
 
-  const usedStep = [...(recoded?.values() ?? [])].some((image) => !image.isLossless);
-  const notes: CompressNote[] = usedStep ? [] : [hasImages ? "pdfImagesSmall" : "pdfNoImages"];
-  return { path, bytes: (await doc.job.open(path)).size, step, notes };
+async function writeToFit(doc: PdfDocument, profile: Step, targetBytes: number): Promise<Written> {
+  const { job } = doc;
+  const stage = stagesOf(job);
+  const sizes = new Sizes(doc, await findPlacements(doc));
+  const writeAt = (dpi: number): Promise<Written> => write(doc, async () => sizes.at(dpi));
+
+  const atProfile = sizes.at(profile.pdfImageDpi);
+  await atProfile.run({ maxBytes: targetBytes, onProgress: stage(0.25) });
+  if (atProfile.isComplete && atProfile.bytes <= targetBytes) {
+    const written = await writeAt(profile.pdfImageDpi);
+    if (written.bytes <= targetBytes || !sizes.hasImages) return written;
+    await job.discard(written.path);
+  }
+  await atProfile.discard();
+
+  const dpi = await fitBelow(sizes, profile, targetBytes, stage);
+  const written = await writeAt(dpi);
+  if (written.bytes <= targetBytes || dpi === FLOOR.pdfImageDpi) return written;
+  // The sum of the parts fell short of the whole.
+  await job.discard(written.path);
+  await sizes.measure(FLOOR.pdfImageDpi, Infinity, stage(0.8));
+  return writeAt(FLOOR.pdfImageDpi);
+}
+
+async function write(doc: PdfDocument, recodeAll: () => Promise<Recoder>): Promise<Written> {
+  const { job } = doc;
+  let hasImages = false;
+  let recoder: Recoder | undefined;
+  let replacementOf: Awaited<ReturnType<Recoder["handOver"]>> | undefined;
+  let report = stagesOf(job)(0.5);
+  const kept: [string, number][] = [];
+  const path = await writeCompressed(
+    doc,
+    async (stream) => {
+      if (doc.isAdded(stream.ref.objectNumber) || !(await isImage(doc, stream))) return null;
+      if (await isUndrawnPicture(doc, stream)) return "omit";
+      hasImages = true;
+      const reason = await whyUnshrinkable(doc, stream);
+      if (!recoder && reason === null) {
+        recoder = await recodeAll();
+        replacementOf = await recoder.handOver();
+        report = stagesOf(job)(1);
+      }
+      const outcome =
+        reason ?? recoder?.outcomes.get(stream.ref) ?? "not seen on any page that could be read";
+      if (typeof outcome === "string") kept.push([outcome, stream.data.size]);
+      return (await replacementOf?.(stream.ref)) ?? null;
+    },
+    (fraction) => report(fraction),
+  );
+  return { path, bytes: (await job.open(path)).size, recoder, hasImages, kept };
 }

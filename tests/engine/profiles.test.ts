@@ -1,4 +1,4 @@
-import { parseTargetMb, stepsToTry } from "@/engine/profiles";
+import { FLOOR, parseTargetMb, PROFILES, stepAt } from "@/engine/profiles";
 
 describe("a typed target size", () => {
   test.each([
@@ -32,20 +32,17 @@ describe("a typed target size", () => {
   );
 });
 
-describe("the size ladder", () => {
-  const dpisOf = (...given) => stepsToTry(...given).map((step) => step.pdfImageDpi);
-
-  test("is the profile alone without a target", () => {
-    expect(["high", "balanced", "small"].map((profile) => dpisOf(profile, false))).toEqual([
-      [200],
-      [150],
-      [100],
-    ]);
+test("the profiles are the specification's", () => {
+  expect(PROFILES).toEqual({
+    high: { id: "high", jpegQuality: 0.85, maxImageLongSide: 4096, pdfImageDpi: 200 },
+    balanced: { id: "balanced", jpegQuality: 0.7, maxImageLongSide: 2560, pdfImageDpi: 150 },
+    small: { id: "small", jpegQuality: 0.5, maxImageLongSide: 1600, pdfImageDpi: 100 },
   });
+});
 
-  test("goes at most two steps down, and never below 72 dpi", () => {
-    expect(dpisOf("high", true)).toEqual([200, 150, 100]);
-    expect(dpisOf("balanced", true)).toEqual([150, 100, 72]);
-    expect(dpisOf("small", true)).toEqual([100, 72]);
-  });
+test("the steps run evenly from the floor through the profiles", () => {
+  for (const step of [FLOOR, ...Object.values(PROFILES)])
+    expect(step).toMatchObject(stepAt(step.pdfImageDpi));
+  expect(stepAt(72)).toEqual({ jpegQuality: 0.4, maxImageLongSide: 842, pdfImageDpi: 72 });
+  expect(stepAt(125)).toEqual({ jpegQuality: 0.6, maxImageLongSide: 2080, pdfImageDpi: 125 });
 });

@@ -46,6 +46,8 @@ async function main(): Promise<void> {
   process.on("SIGINT", () => cancel.raise());
 
   const originals = inputs.map((input) => nodeOriginal(sandbox, fromCaller(input)));
+  const imagesKept = new Map<string, Record<string, number>>();
+  let kept: Record<string, number> = {};
   const items = await runFiles(nodeHost(sandbox), originals, {
     mode,
     profile: mode === "compress" ? profile : null,
@@ -53,8 +55,15 @@ async function main(): Promise<void> {
     cancel,
     signedConfirmed: values["confirm-signed"],
     onBug: console.error,
+    // PDFs are worked on one at a time, so these belong to the row that began last.
+    onItem: ({ id, status }) => void (status === "processing" && imagesKept.set(id, (kept = {}))),
+    onImageKept: (reason, bytes) => void (kept[reason] = (kept[reason] ?? 0) + bytes),
   });
-  for (const item of items) console.log(JSON.stringify(deliver(item, mode, sandbox, out)));
+  for (const item of items) {
+    console.log(
+      JSON.stringify({ ...deliver(item, mode, sandbox, out), imagesKept: imagesKept.get(item.id) ?? {} }),
+    );
+  }
   if (cancel.isRaised) process.exitCode = 130;
 }
 

@@ -3,7 +3,7 @@ import { PDFArray, PDFHexString, type PDFObject, PDFString } from "pdf-lib";
 import { itemsOf, numberIn, PdfStream, textOfName } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decode } from "../read/filters";
-import { doubt } from "./doubt";
+import { doubt } from "../doubt";
 
 export interface ColourSpace {
   /** For a palette, those of its entries. */

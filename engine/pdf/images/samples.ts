@@ -2,27 +2,21 @@ import { type RowListener, rowSink } from "../../bytes/rows";
 import type { Source } from "../../ports";
 import { decodeInto } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
-import { doubt } from "./doubt";
+import { doubt } from "../doubt";
 import type { PdfImage } from "./image";
-import type { Size } from "./recode/resampler";
+import type { Sizing } from "./sizing";
 
 /** A picture's rows of 8-bit samples. */
-export interface Samples extends Size {
+export interface Samples extends Sizing {
   readonly channels: number;
   readonly data: Source;
 }
 
 /** Some producers leave a few bytes, or rows, after the last row. */
 const SPARE_BYTES = 64 * 1024;
-/** Unpacking more than this takes too long. It also keeps bombs out. */
-const MAX_BYTES_READ_PER_BYTE_SAVED = 100;
 
 export function storedRowBytes({ width, bits, space }: PdfImage): number {
   return Math.ceil((width * bits * (!space || space.palette ? 1 : space.channels)) / 8);
-}
-
-export function isWorthUnpacking(image: PdfImage, hopedSavingBytes: number): boolean {
-  return storedRowBytes(image) * image.height < hopedSavingBytes * MAX_BYTES_READ_PER_BYTE_SAVED;
 }
 
 /** Gives each row as it is stored. Refuses an image that has too few, since viewers fill the rest differently. */
@@ -39,7 +33,6 @@ export async function readStoredRows(image: PdfImage, onRow: RowListener): Promi
 export function readSampleRows(image: PdfImage, space: ColourSpace, onRow: RowListener): Promise<void> {
   const { width, bits } = image;
   const { channels, palette } = space;
-  if (palette && (image.hasDecode || bits > 8)) throw doubt("an unusual palette");
   const samples = new Uint8Array(width * channels);
   const unpacked = palette ? new Uint8Array(width) : samples;
   const scale = palette ? 1 : 255 / (2 ** bits - 1);
@@ -50,6 +43,25 @@ export function readSampleRows(image: PdfImage, space: ColourSpace, onRow: RowLi
     if (palette) lookUp(values, palette, channels, samples);
     return onRow(palette ? samples : values);
   });
+}
+
+/** Gives the first rows only, and unpacks little more. */
+export async function readFirstRows(
+  image: PdfImage,
+  space: ColourSpace,
+  count: number,
+  onRow: RowListener,
+): Promise<void> {
+  const enough = new Error("Enough rows");
+  let rows = 0;
+  try {
+    await readSampleRows(image, space, (row) => {
+      if (++rows > count) throw enough;
+      return onRow(row);
+    });
+  } catch (error) {
+    if (error !== enough) throw error;
+  }
 }
 
 function takeHighBytes(row: Uint8Array, samples: Uint8Array): void {

@@ -1,15 +1,15 @@
-import { PDFRef } from "pdf-lib";
-
 import type { CompressSettings } from "../../format";
 import type { Job, OpenFile } from "../../job";
 import { unlessRefused } from "../../outcomes";
 import type { Step, StepUsed } from "../../profiles";
+import { undrawnOnPage } from "../content/undrawn";
 import { Survey } from "../images/placement/survey";
-import { recodeImages, replacementOf } from "../images/replace";
+import { findPlacements, Recoder, stepUsedBy } from "../images/recoder";
 import { PdfDocument } from "../read/document";
 import { pageAt } from "../read/pages";
+import { firstLowerStep, stagesOf } from "../target";
+import { Sizes } from "../target/sizes";
 import { writePage } from "../write";
-import { estimateResult } from "./estimate";
 
 /** Gives the scratch path of a PDF of one page, counted from 1. With no step, its images stay as they are. */
 export async function extractPage(
@@ -20,16 +20,15 @@ export async function extractPage(
 ): Promise<string> {
   const doc = await PdfDocument.open(file, job);
   const { dict } = await pageAt(doc, pageNumber - 1);
-  const survey = new Survey(doc, { readsAll: true });
-  if ((await unlessRefused(survey.addPage(dict))) === null) return writePage(doc, pageNumber - 1);
-
-  const recoded = step && (await recodeImages(doc, survey.placements, { step, isForShow: true }));
+  const survey = new Survey(doc);
+  const isSurveyed = step !== null && (await unlessRefused(survey.addPage(dict))) !== null;
+  const recoder = isSurveyed ? new Recoder(doc, survey.placements, step, { isForShow: true }) : null;
+  await recoder?.run();
+  const replacementOf = await recoder?.handOver();
   // Pages often share one list of resources, which would bring every other page's pictures along.
-  const listed = (await doc.dict(await doc.dict(dict, "Resources"), "XObject"))?.values() ?? [];
-  const unused = new Set(listed.filter((object) => object instanceof PDFRef && !survey.drawn.has(object)));
-  for (const ref of survey.drawn) unused.delete(await doc.copies.firstOf(ref));
+  const undrawn = await undrawnOnPage(doc, dict);
   return writePage(doc, pageNumber - 1, async ({ ref }) =>
-    unused.has(ref) ? "omit" : replacementOf(doc, recoded?.get(ref)),
+    undrawn.has(ref) ? "omit" : ((await replacementOf?.(ref)) ?? null),
   );
 }
 
@@ -46,13 +45,24 @@ export interface Forecast {
 
 export async function forecast(file: OpenFile, settings: CompressSettings, job: Job): Promise<Forecast> {
   const { profile, targetBytes } = settings;
-  const bytes = await estimateSize(file, profile, job);
-  const used = { dpi: profile.pdfImageDpi, printDpi: null, isBelowProfile: false };
-  return { step: profile, used, bytes, fitsTarget: targetBytes === null ? null : bytes <= targetBytes };
+  const doc = await PdfDocument.open(file, job);
+  const sizes = new Sizes(doc, await findPlacements(doc));
+  const stage = stagesOf(job);
+  const dpi = profile.pdfImageDpi;
+  const atProfile = { dpi, bytes: await sizes.estimate(dpi, stage(targetBytes === null ? 1 : 0.3)) };
+  const goesLower =
+    targetBytes !== null && sizes.hasImages && Math.min(file.size, atProfile.bytes) > targetBytes;
+  const point = goesLower ? await firstLowerStep(sizes, profile, targetBytes, stage) : atProfile;
+  const recoder = sizes.at(point.dpi);
+  const bytes = Math.min(file.size, Math.round(point.bytes));
+  const fitsTarget = targetBytes === null ? null : bytes <= targetBytes;
+  return { step: recoder.step, used: stepUsedBy(recoder, profile), bytes, fitsTarget };
 }
 
-/** In bytes, and never above the original's. */
-export async function estimateSize(file: OpenFile, step: Step, job: Job): Promise<number> {
-  const bytes = await estimateResult(await PdfDocument.open(file, job), step);
-  return Math.min(file.size, Math.round(bytes));
+export async function estimateSize(
+  file: OpenFile,
+  profile: CompressSettings["profile"] | Step,
+  job: Job,
+): Promise<number> {
+  return (await forecast(file, { profile: { id: "balanced", ...profile }, targetBytes: null }, job)).bytes;
 }

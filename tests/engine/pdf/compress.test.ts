@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { CancelFlag } from "@/engine/cancelFlag";
 
 import { compress } from "../../support/engine";
-import { jpegImage, pagePdf, textPdf } from "../../support/pdf";
+import { jpegImage, pagePdf, readPdf, textContent, textPdf } from "../../support/pdf";
 import {
   colourShift,
   compressed,
@@ -86,45 +86,71 @@ describe("notes", () => {
   });
 
   test("a file whose images shrank needs no note", async () => {
-    expect(await compress(scan)).toMatchObject({ notes: [], step: "balanced" });
+    expect(await compress(scan)).toMatchObject({
+      notes: [],
+      step: { dpi: 150, printDpi: null, isBelowProfile: false },
+    });
   });
 });
 
 describe("target size", () => {
-  test.each(["high", "balanced", "small"])(
-    "it stops at %s when that is the first step to fit",
-    async (step) => {
-      const row = await compress(scan, { profile: "high", targetBytes: sizes[step] });
-      // The very size of a run at that profile, so this try started from the original.
-      expect(row).toMatchObject({ status: "done", step, outBytes: sizes[step] });
+  test("a profile that fits is kept", async () => {
+    const row = await compress(scan, { profile: "high", targetBytes: sizes.high });
+    expect(row).toMatchObject({
+      status: "done",
+      step: { dpi: 200, isBelowProfile: false },
+      outBytes: sizes.high,
+    });
+  });
+
+  test.each([0.9, 0.6, 0.35, 0.2, 0.1])(
+    "a target of %d of High's size is met, and three quarters used",
+    async (share) => {
+      const targetBytes = Math.round(sizes.high * share);
+      const row = await compress(scan, { profile: "high", targetBytes });
+      expect(row).toMatchObject({ status: "done", step: { isBelowProfile: true } });
+      expect(row.outBytes / targetBytes).toBeGreaterThanOrEqual(0.75);
     },
   );
 
-  test("out of reach, it keeps the smallest of three steps", async () => {
-    const row = await compress(scan, { profile: "high", targetBytes: 1000 });
-    expect(row).toMatchObject({ status: "targetMissed", step: "small", outBytes: sizes.small });
-  });
-
-  test("it never goes below 72 dpi", async () => {
-    const row = await compressed(scan, { profile: "small", targetBytes: 1000 });
-    expect(row).toMatchObject({ status: "targetMissed", step: "floor", images: [{ width: 144 }] });
-    expect(await colourShift(scan, row.output)).toBeLessThan(12);
+  test.each(["high", "balanced", "small"])("from %s, only the floor of 72 dpi misses", async (profile) => {
+    const missed = await compressed(scan, { profile, targetBytes: 1000 });
+    expect(missed).toMatchObject({ status: "targetMissed", step: { dpi: 72 }, images: [{ width: 144 }] });
+    expect(await colourShift(scan, missed.output)).toBeLessThan(12);
+    expect((await compress(scan, { profile, targetBytes: missed.outBytes })).status).toBe("done");
   });
 
   test("lower steps are not named where they change nothing", async () => {
     expect(await compress(textPdf(50), { targetBytes: 100 })).toMatchObject({
       status: "targetMissed",
-      step: "balanced",
+      step: { dpi: 150, isBelowProfile: false },
     });
   });
+});
 
-  test("photos placed at one pixel per point fit a third of their size with all their pixels", async () => {
-    const photos = await Promise.all(
-      [1, 2].map((seed) => jpegObject(photo(1200, 900, 3, { seed, grain: 40 }))),
-    );
-    const input = scanOf(photos, [1200, 900]);
-    const row = await compressed(input, { targetBytes: Math.round(input.length / 3) });
-    expect(row).toMatchObject({ status: "done", images: [{ width: 1200 }, { width: 1200 }] });
+describe("a page with no real size", () => {
+  const widthOn = async (page, [width, height], options, more = "") => {
+    const image = await jpegObject(photo(width, height, 1, { grain: 0 }));
+    const content = draw("Im", ...page) + more;
+    const { images, output } = await compressed(imagePdf(image, {}, { size: page, content }), options);
+    expect((await readPdf(output)).sizes).toEqual([page]);
+    return images[0].width;
+  };
+
+  test.each([
+    ["one pixel a point", [2000, 1000]],
+    ["96 pixels an inch", [1500, 750]],
+  ])("at %s, it is sized as its photo would be, and by a target as if it were A4", async (_title, page) => {
+    expect(await widthOn(page, [2000, 1000], { profile: "small" })).toBe(1600);
+    expect(await widthOn(page, [2000, 1000], { targetBytes: 100 })).toBe(842);
+  });
+
+  test.each([
+    ["an A2 poster", [1684, 1191], [1684, 1191], ""],
+    ["a page at another density", [1800, 900], [2000, 1000], ""],
+    ["a page that also shows text", [2000, 1000], [2000, 1000], ` ${textContent("Sale")}`],
+  ])("%s is taken at its word", async (_title, page, size, more) => {
+    expect(await widthOn(page, size, { targetBytes: 100 }, more)).toBe(size[0]);
   });
 });
 

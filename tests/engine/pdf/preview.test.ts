@@ -1,6 +1,6 @@
 import { withJob } from "@/engine/job";
-import { estimateSize, extractPage } from "@/engine/pdf/preview";
-import { STEPS } from "@/engine/profiles";
+import { extractPage, forecast } from "@/engine/pdf/preview";
+import { PROFILES } from "@/engine/profiles";
 
 import { compress, inSandbox } from "../../support/engine";
 import { pagePdf, readPdf, textContent, textPdf } from "../../support/pdf";
@@ -25,8 +25,8 @@ const pageOf = (bytes, pageNumber, step) =>
     const page = await job.open(await extractPage(file, pageNumber, step, job));
     return Buffer.from(await page.read(0, page.size));
   });
-const estimateOf = (bytes, step = STEPS.balanced) =>
-  onFile(bytes, (file, job) => estimateSize(file, step, job));
+const forecastOf = (bytes, profile = "balanced", targetBytes = null) =>
+  onFile(bytes, (file, job) => forecast(file, { profile: PROFILES[profile], targetBytes }, job));
 
 const PAGE_COUNT = 40;
 let scan;
@@ -51,7 +51,7 @@ test("with no step it gives the chosen page as it is, without the images of the 
 });
 
 test("with a step it recodes that page alone, exactly as a full run does", async () => {
-  const { result, conversions } = await pageOf(scan, PAGE_COUNT, STEPS.small);
+  const { result, conversions } = await pageOf(scan, PAGE_COUNT, PROFILES.small);
   const { output } = await compress(scan, { profile: "small" });
   expect(await imagesIn(result)).toMatchObject([{ width: 100 }]);
   expect(await colourShift(output, result, { index: PAGE_COUNT - 1, otherIndex: 0 })).toBe(0);
@@ -59,19 +59,44 @@ test("with a step it recodes that page alone, exactly as a full run does", async
 });
 
 test.each(["high", "small"])(
-  "the estimate on %s is within a fifth of the result, from a few images",
+  "the estimate on %s is within a tenth of the result, from a few images",
   async (profile) => {
-    const { result, conversions } = await estimateOf(scan, STEPS[profile]);
-    expect(Math.abs(result / (await compress(scan, { profile })).outBytes - 1)).toBeLessThan(0.2);
-    expect(conversions).toBeLessThanOrEqual(8);
+    const { result, conversions } = await forecastOf(scan, profile);
+    expect(Math.abs(result.bytes / (await compress(scan, { profile })).outBytes - 1)).toBeLessThan(0.1);
+    expect(conversions).toBeLessThanOrEqual(PAGE_COUNT / 2);
   },
 );
 
+test("sources that shrink differently each get a sample, however few their bytes", async () => {
+  const fine = (seed) => jpegObject(photo(900, 900, 3, { seed, grain: 60 }));
+  const coarse = (seed) => jpegObject(photo(300, 300, 3, { seed, grain: 200 }), undefined, { quality: 60 });
+  const images = await Promise.all([1, 2, 3, 4].flatMap((seed) => [fine(seed), coarse(seed)]));
+  const merged = pagePdf(
+    images.map((_, at) => ({ content: draw("Im", 144), resources: `/XObject << /Im ${4 + at} 0 R >>` })),
+    { objects: Object.fromEntries(images.map((image, at) => [4 + at, image])) },
+  );
+  const { result, conversions } = await forecastOf(merged);
+  expect(Math.abs(result.bytes / (await compress(merged)).outBytes - 1)).toBeLessThan(0.1);
+  expect(conversions).toBeLessThan(4);
+});
+
+test("with a target it gives the step that Start takes, and whether that fits", async () => {
+  const targetBytes = Math.round((await compress(scan)).outBytes / 2);
+  const { result } = await forecastOf(scan, "balanced", targetBytes);
+  const row = await compress(scan, { targetBytes });
+  expect(result).toMatchObject({ fitsTarget: true, used: row.step, step: { pdfImageDpi: row.step.dpi } });
+  expect(Math.abs(result.bytes / row.outBytes - 1)).toBeLessThan(0.1);
+  expect((await forecastOf(scan, "high", 1000)).result).toMatchObject({
+    fitsTarget: false,
+    used: { dpi: 72 },
+  });
+});
+
 test("the estimate of a short text is its result", async () => {
-  expect((await estimateOf(textPdf(20))).result).toBe((await compress(textPdf(20))).outBytes);
+  expect((await forecastOf(textPdf(20))).result.bytes).toBe((await compress(textPdf(20))).outBytes);
 });
 
 test("the estimate is never above the original", async () => {
   const { output } = await compress(textPdf(1));
-  expect((await estimateOf(output)).result).toBeLessThanOrEqual(output.length);
+  expect((await forecastOf(output)).result.bytes).toBeLessThanOrEqual(output.length);
 });

@@ -1,13 +1,12 @@
 import type { PdfImage } from "../image";
-import { isWorthUnpacking, readStoredRows } from "../samples";
+import { readStoredRows } from "../samples";
 import { FaxEncoder } from "./faxEncoder";
 import { type Recoded, writeRecoded } from "./recoded";
 
 /** The same bits as CCITT Group 4, so that colour space, /Decode and masking all keep their meaning. */
-export async function recodeBilevel(image: PdfImage): Promise<Recoded | null> {
+export async function recodeBilevel(image: PdfImage): Promise<Recoded> {
   const { width, height } = image;
-  if (!isWorthUnpacking(image, image.bytes)) return null;
-  return writeRecoded(image, true, async (sink) => {
+  return writeRecoded(image, null, async (sink) => {
     const encoder = new FaxEncoder(width);
     await readStoredRows(image, (row) => sink.write(encoder.encodeRow(row)));
     await sink.write(encoder.finish());

@@ -6,12 +6,12 @@ import { type InkGroup, joinThroughCodec } from "../../../jpeg/cmyk";
 import { encodePlanes } from "../../../jpeg/coefficients/write";
 import { applicationBytes, END_BYTES, START_BYTES } from "../../../jpeg/markers";
 import { writeStoredPng } from "../../../png/write";
-import type { Step } from "../../../profiles";
-import { doubt } from "../doubt";
+import { doubt } from "../../doubt";
 import type { PdfImage } from "../image";
 import type { Samples } from "../samples";
+import { pngFor } from "./codecInput";
 import { type Recoded, writeRecoded } from "./recoded";
-import { codecRequestFor, EFFORT, jpegEntries, pngFor } from "./toJpeg";
+import { codecRequestFor, EFFORT, jpegEntries } from "./toJpeg";
 
 const INKS = 4;
 /** Version 100, no flags, and the transform that means YCCK (Adobe technical note 5116, section 18). */
@@ -21,15 +21,15 @@ const YCCK_PAYLOAD = Uint8Array.of(0, 100, 0, 0, 0, 0, 2);
  * CMYK samples as a YCCK JPEG, with no colour conversion. The codec knows no inks, so it is shown the complements
  * of the first three as red, green and blue, and black as a grey picture of its own.
  */
-export async function recodeInks(image: PdfImage, samples: Samples, step: Step): Promise<Recoded | null> {
+export async function recodeInks(image: PdfImage, samples: Samples, quality: number): Promise<Recoded> {
   const { job } = image.doc;
   const groups = [
     await writeGroup(samples, 3, takeColours, job),
     await writeGroup(samples, 1, takeBlack, job),
   ];
-  const planes = await joinThroughCodec(groups, codecRequestFor(samples, step), job);
+  const planes = await joinThroughCodec(groups, codecRequestFor(samples, quality), job);
   if (!planes) throw doubt("the inks cannot be joined");
-  return writeRecoded(image, false, async (sink) => {
+  return writeRecoded(image, samples.dpi, async (sink) => {
     const coding = await encodePlanes(planes, EFFORT, job);
     await sink.write(concat([START_BYTES, applicationBytes("adobe", YCCK_PAYLOAD), ...coding, END_BYTES]));
     return jpegEntries(image, planes[0], samples);

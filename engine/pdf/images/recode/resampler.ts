@@ -1,7 +1,4 @@
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
+import type { PixelSize } from "../../../codec/size";
 
 /** The weights of one output row add up to 2⁷, so that two sums share a 32-bit word without overflow. */
 const ROW_WEIGHT = 128;
@@ -14,8 +11,8 @@ const SPAN_BYTES = 16;
  * row differs from the one above, since the large images that reach it are mostly flat.
  */
 export class Resampler {
-  private readonly from: Size;
-  private readonly to: Size;
+  private readonly from: PixelSize;
+  private readonly to: PixelSize;
   private readonly channels: number;
   private readonly row: Int32Array;
   private readonly rowBytes: Uint8Array;
@@ -35,7 +32,7 @@ export class Resampler {
   private rowsIn = 0;
   private rowsOut = 0;
 
-  constructor(from: Size, to: Size, channels: number) {
+  constructor(from: PixelSize, to: PixelSize, channels: number) {
     const words = Math.ceil((from.width * channels) / 4);
     this.from = from;
     this.to = to;

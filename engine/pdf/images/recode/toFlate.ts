@@ -2,18 +2,16 @@ import { PDFHexString } from "pdf-lib";
 
 import { rowSink } from "../../../bytes/rows";
 import { copyInto } from "../../../bytes/sources";
-import { deflateInto } from "../../../bytes/zlib";
+import { deflateInto, levelFor } from "../../../bytes/zlib";
 import { filteringSink } from "../../../png/filters";
 import { MAX_COLOURS, quantise } from "../../../png/quantise";
 import { OPAQUE } from "../../../png/rgba";
 import type { Sink } from "../../../ports";
 import { CONTEXT } from "../../objects";
-import { doubt } from "../doubt";
 import type { PdfImage } from "../image";
 import type { Samples } from "../samples";
-import { type Entries, mostBytes, type Recoded, sampleEntries, writeRecoded } from "./recoded";
+import { type Entries, maxBytes, noGain, type Recoded, sampleEntries, writeRecoded } from "./recoded";
 
-const LEVEL = 5;
 const PNG_PREDICTOR = 15;
 /** Resampling makes thousands of in-between colours along edges. They may move by about this much, of 255. */
 const EDGE_TOLERANCE = 3;
@@ -21,7 +19,7 @@ const EDGE_TOLERANCE = 3;
 const MAX_PALETTE_PIXELS = 12_000_000;
 
 /** Every sample as it is, behind PNG's row filters. */
-export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recoded | null> {
+export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recoded> {
   const { width, channels, data } = samples;
   const shape = { rowBytes: width * channels, pixelBytes: channels };
   const DecodeParms = { Predictor: PNG_PREDICTOR, Colors: channels, Columns: width };
@@ -31,14 +29,15 @@ export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recode
 }
 
 /** Line art in a palette, which takes a third of the bytes. At its own size it keeps every colour, or stays. */
-export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<Recoded | null> {
+export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<Recoded> {
   const { job } = image.doc;
   const { width, height, channels } = samples;
   const isShrunk = !isExact(image, samples);
   if (channels === 4 || image.hasDecode || width * height > MAX_PALETTE_PIXELS) {
-    return isShrunk ? recodeAsFlate(image, samples) : null;
+    if (isShrunk) return recodeAsFlate(image, samples);
+    throw noGain("line art at its own size");
   }
-  if (!isShrunk && (channels === 1 || image.space?.palette)) return null;
+  if (!isShrunk && (channels === 1 || image.space?.palette)) throw noGain("line art at its own size");
 
   const pixels = new Int32Array(width * height);
   const colours = new Set<number>();
@@ -47,7 +46,7 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
     const packed = pixels.subarray(y * width, ++y * width);
     (channels === 1 ? packGreys : packColours)(row, packed);
     if (!isShrunk) addColours(packed, colours);
-    if (colours.size > MAX_COLOURS) throw doubt("too many colours for a palette");
+    if (colours.size > MAX_COLOURS) throw noGain("line art of many colours");
   });
   await copyInto(rows, samples.data);
   const fidelity = { exactColours: isShrunk ? 0 : MAX_COLOURS, tolerance: EDGE_TOLERANCE };
@@ -101,14 +100,14 @@ function writeDeflated(
   samples: Samples,
   entries: Entries,
   fill: (plain: Sink) => Promise<void>,
-): Promise<Recoded | null> {
+): Promise<Recoded> {
   const isLossless = isExact(image, samples);
-  return writeRecoded(image, isLossless, async (sink) => {
+  return writeRecoded(image, isLossless ? null : samples.dpi, async (sink) => {
     const write = (bytes: Uint8Array): Promise<void> => {
-      if (sink.size > mostBytes(image, isLossless)) throw doubt("nothing to gain");
+      if (sink.size > maxBytes(image, isLossless)) throw noGain();
       return sink.write(bytes);
     };
-    await deflateInto({ write }, LEVEL, image.doc.job, fill);
+    await deflateInto({ write }, levelFor(samples.data.size), image.doc.job, fill);
     return { ...sampleEntries(image, samples), ...entries, Filter: "FlateDecode" };
   });
 }

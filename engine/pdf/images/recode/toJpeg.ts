@@ -5,69 +5,61 @@ import { type CodecRequest, type CodecJpeg, runCodec } from "../../../jpeg/conve
 import { stripEmbedded } from "../../../jpeg/embedded";
 import { optimise } from "../../../jpeg/rewrite";
 import { isSrgb } from "../../../metadata/icc";
-import { GREY, RGB } from "../../../png/header";
-import type { NewPng } from "../../../png/write";
-import type { Step } from "../../../profiles";
 import { dictOf } from "../../objects";
-import { doubt } from "../doubt";
+import { doubt } from "../../doubt";
 import type { PdfImage } from "../image";
-import {
-  type Entries,
-  mostBytes,
-  type Recoded,
-  sampleEntries,
-  type Task,
-  using,
-  writeRecoded,
-} from "./recoded";
-import type { Size } from "./resampler";
+import type { Lossy } from "../gate";
+import { type Entries, maxBytes, noGain, type Recoded, sampleEntries, using, writeRecoded } from "./recoded";
+import type { PixelSize } from "../../../codec/size";
 
 /** Codecs round the shorter side in their own ways. */
-const SIZE_TOLERANCE_PX = 1.5;
+export const SIZE_TOLERANCE_PX = 1.5;
 
 /** A scan has many pages, so half the time is worth the 3% that the best coding would save. */
 export const EFFORT: Effort = "quick";
 
-export function codecRequestFor({ width, height }: Size, step: Step): CodecRequest {
-  return { maxWidth: width, maxHeight: height, quality: step.jpegQuality };
-}
-
-export function pngFor({ width, height }: Size, channels: number): NewPng {
-  return { header: { width, height, depth: 8, colourType: channels === 1 ? GREY : RGB } };
+export function codecRequestFor({ width, height }: PixelSize, quality: number): CodecRequest {
+  return { maxWidth: width, maxHeight: height, quality };
 }
 
 /** Takes a grey or RGB image through the codec, from a scratch JPEG or PNG that holds its bare samples. */
 export async function recodeAsJpeg(
   image: PdfImage,
   input: string,
-  size: Size,
-  task: Task,
-): Promise<Recoded | null> {
+  { size, quality }: Lossy,
+  isForShow: boolean,
+): Promise<Recoded> {
   const { job } = image.doc;
-  const picture = await using(job, input, () =>
-    runCodec({ ...codecRequestFor(size, task.step), input }, job),
-  );
-  task.onCodecFree?.();
+  const picture = await runCodec({ ...codecRequestFor(size, quality), input }, job);
   return using(job, picture.path, () =>
-    writeRecoded(image, false, async (sink) => {
+    writeRecoded(image, size.dpi, async (sink) => {
       const bare = await stripEmbedded(picture);
       // Rewriting would shrink the original too, so its gain must not count towards a loss of detail.
-      if (image.isJpeg && sizeOfStripped(bare) >= mostBytes(image, false)) throw doubt("too little gain");
-      const entries = jpegEntries(image, picture.header, size);
-      const convertedSpace = convertedSpaceOf(image, picture);
-      const grey = image.space?.channels === 1 && !convertedSpace;
-      if (!grey && picture.header.colourModel !== "ycc") throw doubt("the codec changed the channels");
-      const rewritten = task.isForShow && !grey ? null : await optimise(bare, job, { grey, effort: EFFORT });
-      const channels = picture.header.components.length;
-      if (grey && !rewritten && channels > 1) throw doubt("the codec gave no grey");
+      if (image.isJpeg && sizeOfStripped(bare) >= maxBytes(image, false)) throw noGain();
+      const { entries, grey } = readAnswer(image, picture, size);
+      const rewritten = isForShow && !grey ? null : await optimise(bare, job, { grey, effort: EFFORT });
+      if (grey && !rewritten && picture.header.components.length > 1) throw doubt("the codec gave no grey");
       await writeStripped(sink, rewritten ?? bare);
-      return convertedSpace ? { ...entries, ColorSpace: convertedSpace, Decode: undefined } : entries;
+      return entries;
     }),
   );
 }
 
+/** The entries that describe the codec's JPEG, and whether only its luma is to be kept. */
+export function readAnswer(
+  image: PdfImage,
+  picture: CodecJpeg,
+  asked: PixelSize,
+): { entries: Entries; grey: boolean } {
+  const entries = jpegEntries(image, picture.header, asked);
+  const ColorSpace = convertedSpaceOf(image, picture);
+  const grey = image.space?.channels === 1 && !ColorSpace;
+  if (!grey && picture.header.colourModel !== "ycc") throw doubt("the codec changed the channels");
+  return { entries: ColorSpace ? { ...entries, ColorSpace, Decode: undefined } : entries, grey };
+}
+
 /** Refuses a size that is too small or of another shape, which would mean that the picture was turned or cut. */
-export function jpegEntries(image: PdfImage, { width, height }: Size, asked: Size): Entries {
+export function jpegEntries(image: PdfImage, { width, height }: PixelSize, asked: PixelSize): Entries {
   const skew = Math.abs(width * image.height - height * image.width) / Math.max(image.width, image.height);
   const shortfall = Math.max(asked.width - width, asked.height - height);
   const tolerance = image.hasMatte ? 0 : SIZE_TOLERANCE_PX;
@@ -83,6 +75,6 @@ export function jpegEntries(image: PdfImage, { width, height }: Size, asked: Siz
 function convertedSpaceOf(image: PdfImage, { header }: CodecJpeg): Entries[string] {
   const { doc, space, hasDecode } = image;
   if (!header.profile || header.colourModel === "grey" || isSrgb(header.profile)) return undefined;
-  if (hasDecode || !space?.isDevice) throw doubt("the codec converted the colours");
+  if (hasDecode || image.isMask || !space?.isDevice) throw doubt("the codec converted the colours");
   return ["ICCBased", doc.add({ dict: dictOf({ N: 3 }), data: memorySource(header.profile) })];
 }

@@ -257,7 +257,7 @@ describe("line art", () => {
   test.each([
     ["grey", () => flateObject(lineArt(1000, 1000, 1))],
     ["RGB", () => flateObject(lineArt(1000, 1000))],
-    ["inverted RGB", () => flateObject(lineArt(1000, 1000), `${RGB} /Decode [1 0 1 0 1 0]`)],
+    ["inverted RGB", () => flateObject(lineArt(1200, 1200), `${RGB} /Decode [1 0 1 0 1 0]`)],
     [
       "uncompressed CMYK",
       () =>

@@ -1,6 +1,0 @@
-import { Refusal } from "../../outcomes";
-
-/** An image whose meaning is in any doubt stays as it is. */
-export function doubt(detail: string): Refusal {
-  return new Refusal("unsupportedStructure", detail);
-}

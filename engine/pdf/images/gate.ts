@@ -1,0 +1,149 @@
+import { sizeOfStripped, type Stripped } from "../../jpeg/clean";
+import { stripEmbedded } from "../../jpeg/embedded";
+import { type Header, readWholePicture } from "../../jpeg/header";
+import type { Step } from "../../profiles";
+import { doubt } from "../doubt";
+import { maxDecodedBytes } from "../limits";
+import { nameOf } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { decodeInto } from "../read/filters";
+import type { ColourSpace } from "./colourSpace";
+import { type PdfImage, readImage } from "./image";
+import { MAX_CODEC_PIXELS, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
+import type { Placement } from "./placement/placement";
+import { noGain } from "./recode/recoded";
+import { storedRowBytes } from "./samples";
+import { type PrintSizing, printSizingFor, sizeFor, type Sizing } from "./sizing";
+
+/** What may be done to an image at a step. */
+export interface Permit {
+  readonly image: PdfImage;
+  /** A JPEG without its metadata. */
+  readonly jpeg?: Stripped;
+  /** The scratch file that holds it, if it was inside another filter. */
+  readonly scratchPath?: string;
+  /** Set where it may lose detail. */
+  readonly lossy?: Lossy;
+  /** Whether the same samples may be coded better: a JPEG's progressively, or one-bit ones as a fax. */
+  readonly lossless?: boolean;
+}
+
+export interface Lossy {
+  readonly space: ColourSpace;
+  readonly size: Sizing;
+  readonly quality: number;
+  /** Set where it may be parted into print and paper. */
+  readonly print: PrintSizing | null;
+}
+
+/** A JPEG this close to the step's quality would lose more than it saves. */
+const QUALITY_MARGIN = 0.08;
+/** Ringing in a mask shows as a halo. At this quality, clear and opaque also stay exact. */
+const MASK_QUALITY = 0.9;
+/** Deflate around a JPEG that takes it below this share has saved more than better coding would. */
+const MIN_REWRITTEN_SHARE = 0.75;
+/** About the least that an image comes to once recoded, after shrinking and at its own size. */
+const SHRUNK_BYTES_PER_PIXEL = 0.05;
+const WHOLE_BYTES_PER_PIXEL = 0.09;
+/** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
+const PALETTE_SCALE = 0.6;
+/** Unpacking more than this takes too long. It also keeps bombs out. */
+const MAX_BYTES_READ_PER_BYTE_SAVED = 100;
+
+/** The one place that decides whether an image may be touched. The refusal's message says why it may not. */
+export async function admit(doc: PdfDocument, placement: Placement, step: Step): Promise<Permit> {
+  const image = await readImage(doc, placement);
+  const { width, height, bits, space, stream } = image;
+  const isSide = (side: number): boolean => Number.isInteger(side) && side > 0 && side <= MAX_IMAGE_SIDE_PX;
+  if (!isSide(width) || !isSide(height) || width * height > MAX_IMAGE_PIXELS) throw doubt("the size");
+  if (stream.dict.has(nameOf("F"))) throw doubt("data in another file");
+  if (!(space ? [1, 2, 4, 8, 16] : [1]).includes(bits)) throw doubt("the depth");
+  if (image.isJpeg) return admitJpeg(image, step);
+  if (space && (bits > 1 || (space.channels > 1 && !space.palette))) return admitPixels(image, space, step);
+
+  if (space && image.isMask) throw doubt("a one-bit soft mask, which not every viewer draws as a fax");
+  if (!isWorthUnpacking(image, image.bytes)) throw noGain("too much to unpack");
+  return { image, lossless: true };
+}
+
+function admitPixels(image: PdfImage, space: ColourSpace, step: Step): Permit {
+  if (space.palette && (image.hasDecode || image.bits > 8)) throw doubt("an unusual palette");
+  const lossy = lossyFor(image, space, step);
+  if (typeof lossy === "string") throw doubt(lossy);
+  const { width, height } = lossy.size;
+  const isMuchShrunk = width < image.width * (space.palette ? PALETTE_SCALE : 1);
+  const saving =
+    image.bytes - width * height * (isMuchShrunk ? SHRUNK_BYTES_PER_PIXEL : WHOLE_BYTES_PER_PIXEL);
+  if (saving <= image.bytes / 3) throw noGain("already small for its pixels");
+  if (!isWorthUnpacking(image, saving)) throw noGain("too much to unpack");
+  return { image, lossy };
+}
+
+async function admitJpeg(stored: PdfImage, step: Step): Promise<Permit> {
+  const { doc, stream, filters, space } = stored;
+  const { job } = doc;
+  const scratchPath =
+    filters.length > 1
+      ? await job.write("jpg", async (sink) => {
+          await decodeInto(sink, doc, stream, maxDecodedBytes(stream.data.size));
+        })
+      : undefined;
+  try {
+    const picture = await readWholePicture(scratchPath ? await job.open(scratchPath) : stream.data, job);
+    const { header } = picture;
+    if (!space) throw doubt("a stencil in JPEG");
+    checkHeader(stored, space, header, await doc.number(filters[filters.length - 1].parms, "ColorTransform"));
+    const jpeg = await stripEmbedded(picture);
+    // Metadata goes in any case, so it is no gain to set against a loss of detail.
+    const image = { ...stored, bytes: Math.min(stored.bytes, sizeOfStripped(jpeg)) };
+
+    const lossy = lossyFor(image, space, step, header.quality);
+    const isPacked = image.bytes < sizeOfStripped(jpeg) * MIN_REWRITTEN_SHARE;
+    const lossless = header.coding === "sequential" && !isPacked && !image.isMask;
+    if (typeof lossy !== "string") return { image, jpeg, scratchPath, lossy, lossless };
+    if (!lossless) throw doubt(lossy);
+    return { image, jpeg, scratchPath, lossless };
+  } catch (error) {
+    if (scratchPath) await job.discard(scratchPath);
+    throw error;
+  }
+}
+
+/** Or else why it must keep its samples. */
+function lossyFor(image: PdfImage, space: ColourSpace, step: Step, jpegQuality = Infinity): Lossy | string {
+  const size = sizeFor(image, step);
+  const isShrunk = size.width < image.width;
+  if (image.hasColourKey) return "transparency by exact colours";
+  if (image.hasTransfer) return "a transfer function or blend mode that magnifies small changes";
+  if (size.width * size.height > MAX_CODEC_PIXELS) return "too many pixels for the codec";
+  if (!isShrunk && image.isMask) return "a mask that is no finer than the step";
+  if (!isShrunk && jpegQuality <= step.jpegQuality + QUALITY_MARGIN) return "no finer than the step";
+
+  const hasOwnMask = ["SMask", "Mask", "Alternates"].some((key) => image.stream.dict.has(nameOf(key)));
+  const mayLayer = image.isPlain && !hasOwnMask && !image.hasDecode && space.channels < 4;
+  const quality = image.isMask ? MASK_QUALITY : step.jpegQuality;
+  return { space, size, quality, print: mayLayer ? printSizingFor(image, step) : null };
+}
+
+/** Viewers and codecs must all read the same samples from a JPEG. */
+function checkHeader(
+  { width, height, bits }: PdfImage,
+  { channels, palette }: ColourSpace,
+  header: Header,
+  statedTransform: number | undefined,
+): void {
+  const agrees = header.width === width && header.height === height && header.precision === 8 && bits === 8;
+  if (!agrees || palette || header.components.length !== channels) throw doubt("two headers differ");
+  if (header.coding === "other") throw doubt("a rare coding");
+  const isTransformed = header.colourModel === "ycc" || header.colourModel === "ycck";
+  const contradicts =
+    statedTransform !== undefined && statedTransform !== Number(isTransformed) && channels > 1;
+  const isRgbUnclear = channels === 3 && isTransformed === (header.adobeTransform === 0);
+  if (contradicts || isRgbUnclear || (header.colourModel === "rgb" && header.adobeTransform === null)) {
+    throw doubt("the colour transform");
+  }
+}
+
+function isWorthUnpacking(image: PdfImage, hopedSavingBytes: number): boolean {
+  return storedRowBytes(image) * image.height < hopedSavingBytes * MAX_BYTES_READ_PER_BYTE_SAVED;
+}

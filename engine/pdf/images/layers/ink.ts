@@ -1,0 +1,98 @@
+import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
+import { BlockWriter, HIDDEN } from "./blockWriter";
+import { forEachRow, newMap } from "./grid";
+import type { Mask } from "./mask";
+import type { Raster } from "./raster";
+
+/** Shades of one ink need not be told apart, so its coding is coarse. */
+const LUMA = { step: 48, maxGrain: 16 };
+const CHROMA = { step: 24, maxGrain: 5 };
+
+/** The ink's colour, one sample for each cell. `chroma` is empty for a grey page. */
+export async function inkOf(
+  raster: Raster,
+  chroma: readonly Raster[],
+
+  mask: Mask,
+): Promise<Plane[]> {
+  const toneAt = (cell: number): number => mask.tones[cell];
+  const planes = [await channelOf(1, LUMA, toneAt, raster, mask)];
+  for (const channel of chroma) {
+    const meanAt = (cell: number): number => meanUnderInk(channel, cell, raster, mask);
+    planes.push(await channelOf(planes.length + 1, CHROMA, meanAt, raster, mask));
+  }
+  return planes;
+}
+
+async function channelOf(
+  id: number,
+  { step, maxGrain }: typeof LUMA,
+  valueAt: (cell: number) => number,
+  raster: Raster,
+  { counts }: Mask,
+): Promise<Plane> {
+  const { columns, rows, job } = raster;
+  const values = newMap(raster);
+  await forEachRow(raster, (start, end) => {
+    for (let cell = start; cell < end; cell++) if (counts[cell] > 0) values[cell] = valueAt(cell);
+  });
+
+  const blocks = { columns: blocksIn(columns), rows: blocksIn(rows), job };
+  const steps = new Uint16Array(64).fill(step).fill(step / 2, 0, 1);
+  const coding = { steps, dc: new Int16Array(blocks.columns * blocks.rows), dcStride: blocks.columns };
+  const writer = new BlockWriter(coding, maxGrain);
+  const { samples } = writer;
+  // The picture is stretched over the mask, which ends inside its last cells.
+  const cellColumns = cellsUnder(columns, raster.width);
+  const cellRows = cellsUnder(rows, raster.height);
+  const coded: Int32Array[] = [];
+  await forEachRow(blocks, (_start, _end, row) => {
+    for (let column = 0; column < blocks.columns; column++) {
+      for (let y = 0, to = 0; y < 8; y++) {
+        const start = cellRows[8 * row + y] * columns;
+        for (let x = 8 * column, end = x + 8; x < end; x++) {
+          let cell = start + cellColumns[x];
+          // Viewers blend neighbouring samples, so the colour reaches one cell past the ink.
+          if (!counts[cell]) {
+            cell += counts[cell - 1]
+              ? -1
+              : counts[cell + 1]
+                ? 1
+                : counts[cell - columns]
+                  ? -columns
+                  : columns;
+          }
+          samples[to++] = counts[cell] ? values[cell] : HIDDEN;
+        }
+      }
+      writer.write(row, column);
+    }
+    coded.push(writer.takeRow());
+  });
+  return { id, across: 1, down: 1, width: columns, height: rows, ...coding, rows: coded };
+}
+
+function cellsUnder(cells: number, pixels: number): Int32Array {
+  return Int32Array.from({ length: 8 * blocksIn(cells) }, (_, at) =>
+    Math.min(cells - 1, Math.floor(((at + 0.5) * pixels) / cells / 8)),
+  );
+}
+
+function meanUnderInk(channel: Raster, cell: number, raster: Raster, { bits }: Mask): number {
+  const { columns, width, height } = raster;
+  const [row, column] = [Math.floor(cell / columns), cell % columns];
+  const [across, down] = [channel.width / width, channel.height / height];
+  const own = Math.floor(row * down) * channel.columns + Math.floor(column * across);
+  if (channel.lows[own] === channel.highs[own]) return channel.lows[own];
+  let sum = 0;
+  let count = 0;
+  for (let y = 8 * row, end = y + 8; y < end; y++) {
+    const ink = ~bits[y * columns + column] & 0xff;
+    if (ink === 0) continue;
+    // The middle of the row's ink stands for all of it.
+    const x = 8 * column + ((Math.clz32(ink) + Math.clz32(ink & -ink)) >> 1) - 24;
+    sum += channel.pixels[Math.floor(y * down) * 8 * channel.columns + Math.floor(x * across)];
+    count++;
+  }
+  return Math.round(sum / count);
+}

@@ -1,0 +1,157 @@
+import type { PDFRef } from "pdf-lib";
+
+import { copyInto, subSource } from "../../bytes/sources";
+import { unlessRefused } from "../../outcomes";
+import type { Step, StepUsed } from "../../profiles";
+import type { PdfDocument } from "../read/document";
+import { forEachPage } from "../read/pages";
+import type { Replacement } from "../write";
+import { admit, type Permit } from "./gate";
+import type { Placement } from "./placement/placement";
+import { Survey } from "./placement/survey";
+import { orReason, recodeImage } from "./recode";
+import type { Recoded } from "./recode/recoded";
+
+export type Placements = ReadonlyMap<PDFRef, Placement>;
+
+export interface RecodeRun {
+  /** By default, all the images. */
+  readonly refs?: readonly PDFRef[];
+  /** Stops early once the images done so far take more than this. */
+  readonly maxBytes?: number;
+  readonly onProgress?: (fraction: number) => void;
+}
+
+/** Recodes a document's images at one step into scratch files, each once however often it is asked for. */
+export class Recoder {
+  readonly step: Step;
+  /** For each image that was tried, its new form or why it stays. */
+  readonly outcomes = new Map<PDFRef, Recoded | string>();
+  /** What the images that were tried now take. */
+  bytes = 0;
+  private readonly doc: PdfDocument;
+  private readonly placements: Placements;
+  private readonly isForShow: boolean;
+
+  constructor(doc: PdfDocument, placements: Placements, step: Step, { isForShow = false } = {}) {
+    this.doc = doc;
+    this.placements = placements;
+    this.step = step;
+    this.isForShow = isForShow;
+  }
+
+  get isComplete(): boolean {
+    return this.outcomes.size === this.placements.size;
+  }
+
+  get recoded(): Recoded[] {
+    return [...this.outcomes.values()].filter((outcome) => typeof outcome !== "string");
+  }
+
+  /** Undefined until the image has been tried. */
+  bytesOf(ref: PDFRef): number | undefined {
+    const outcome = this.outcomes.get(ref);
+    return typeof outcome === "string" ? this.placements.get(ref)?.stream.data.size : outcome?.bytes;
+  }
+
+  /** Two JPEGs are in hand at once, so that the codec works on one while the other is finished here. */
+  async run({ refs, maxBytes = Infinity, onProgress }: RecodeRun = {}): Promise<void> {
+    const wanted = refs && new Set(refs);
+    const due = [...this.placements].filter(([ref]) => !this.outcomes.has(ref) && (wanted?.has(ref) ?? true));
+    const total = due.reduce((sum, [, { stream }]) => sum + stream.data.size, 0);
+    let done = 0;
+    const inHand: Promise<void>[] = [];
+    try {
+      for (const [ref, placement] of due) {
+        if (this.bytes > maxBytes) break;
+        let reported = 0;
+        const report = (fraction: number): void => {
+          done += (fraction - reported) * placement.stream.data.size;
+          reported = fraction;
+          onProgress?.(done / total);
+        };
+        const permit = await orReason(admit(this.doc, placement, this.step));
+        const work = this.recode(ref, permit, report);
+        // Its failure is met below, in its turn.
+        work.catch(() => undefined);
+        inHand.push(work);
+        // Objects are looked up one at a time, and only for a JPEG has the gate done all of that.
+        const isJpeg = typeof permit !== "string" && permit.jpeg;
+        for (; inHand.length > (isJpeg ? 1 : 0); inHand.shift()) await inHand[0];
+      }
+      await Promise.all(inHand);
+    } finally {
+      // Nothing may still be writing when the job sweeps its files.
+      for (const work of inHand) await work.catch(() => undefined);
+    }
+  }
+
+  /** Hands the new forms to the writer, which frees their scratch files. Null for an image that stays. */
+  async handOver(): Promise<(ref: PDFRef) => Promise<Replacement | null>> {
+    const { job } = this.doc;
+    // A layered page's parts are written long after its form. In one file, they need only one open handle.
+    const starts = new Map<Recoded, number>();
+    const layered = this.recoded.filter(({ printDpi }) => printDpi !== null);
+    const pool =
+      layered.length > 0 &&
+      (await job.open(
+        await job.write("bin", async (sink) => {
+          for (const page of layered) {
+            starts.set(page, sink.size);
+            await copyInto(sink, await job.open(page.path));
+            await job.discard(page.path);
+          }
+        }),
+      ));
+    return async (ref) => {
+      const recoded = this.outcomes.get(ref);
+      if (typeof recoded !== "object") return null;
+      const start = starts.get(recoded);
+      if (pool && start !== undefined) return recoded.streamOf(subSource(pool, start, recoded.bytes));
+      return { ...recoded.streamOf(await job.open(recoded.path)), release: () => job.discard(recoded.path) };
+    };
+  }
+
+  /** Frees the scratch files of a step that will not be written. The sizes stay known. */
+  async discard(): Promise<void> {
+    for (const { path } of this.recoded) {
+      await this.doc.job.discard(path);
+      await this.doc.job.checkpoint();
+    }
+  }
+
+  private async recode(
+    ref: PDFRef,
+    permit: Permit | string,
+    onProgress: (fraction: number) => void,
+  ): Promise<void> {
+    const isAdmitted = typeof permit !== "string";
+    this.outcomes.set(
+      ref,
+      isAdmitted ? await recodeImage(permit, { isForShow: this.isForShow, onProgress }) : permit,
+    );
+    this.bytes += this.bytesOf(ref) ?? 0;
+    if (isAdmitted && permit.scratchPath) await this.doc.job.discard(permit.scratchPath);
+    onProgress(1);
+  }
+}
+
+/** None where the pages are too tangled to follow: one missed use could be an image's largest. */
+export async function findPlacements(doc: PdfDocument): Promise<Placements> {
+  const survey = new Survey(doc);
+  const pagesRead = await unlessRefused(forEachPage(doc, (page) => survey.addPage(page.dict)));
+  return pagesRead === null ? new Map() : survey.placements;
+}
+
+/** By the largest image that lost detail, since a wrapped photo's dpi is not the step's. */
+export function stepUsedBy(recoder: Recoder | undefined, profile: Step): StepUsed {
+  const lossy = (recoder?.recoded ?? [])
+    .filter(({ dpi }) => dpi !== null)
+    .sort((one, other) => other.bytes - one.bytes);
+  const step = lossy.length > 0 && recoder ? recoder.step : profile;
+  return {
+    dpi: lossy[0]?.dpi ?? step.pdfImageDpi,
+    printDpi: lossy.find(({ printDpi }) => printDpi !== null)?.printDpi ?? null,
+    isBelowProfile: step.pdfImageDpi < profile.pdfImageDpi,
+  };
+}

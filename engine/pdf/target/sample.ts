@@ -1,0 +1,112 @@
+import type { PDFRef } from "pdf-lib";
+
+import { unlessRefused } from "../../outcomes";
+import { PROFILES } from "../../profiles";
+import { readImage } from "../images/image";
+import type { Placements } from "../images/recoder";
+import { sizeFor } from "../images/sizing";
+import type { PdfDocument } from "../read/document";
+
+/** What tells how much an image will shrink, without recoding it. */
+export interface Traits {
+  readonly ref: PDFRef;
+  readonly bytes: number;
+  /** Images of different kinds say nothing about each other. */
+  readonly kind: string;
+  /** Logarithms, so that a difference is a ratio. */
+  readonly density: number;
+  readonly shrinkage: number;
+  readonly area: number;
+  readonly resultPixels: number;
+  /** A first guess at its share of the result. */
+  readonly weight: number;
+}
+
+const USUAL_BYTES_PER_PIXEL = 0.15;
+/** Even twins by their traits shrink differently, by about this share. */
+const MIN_DISTANCE = 0.07;
+/** Sampling stops once the guessed part of the result is expected to be off by less than this share of it. */
+const MAX_EXPECTED_ERROR = 0.07;
+const MAX_SAMPLES = 32;
+/** About twelve A4 pages on Balanced. */
+const MAX_SAMPLED_PIXELS = 26_000_000;
+const MAX_CANDIDATES = 64;
+
+export async function traitsOf(doc: PdfDocument, placements: Placements): Promise<Traits[]> {
+  const all: Traits[] = [];
+  for (const [ref, placement] of placements) {
+    await doc.job.checkpoint();
+    const bytes = placement.stream.data.size;
+    const image = await unlessRefused(readImage(doc, placement));
+    const size = image && sizeFor(image, PROFILES.balanced);
+    const pixels = Math.max(1, image ? image.width * image.height : 1);
+    const resultPixels = Math.max(1, size ? size.width * size.height : 1);
+    const { isJpeg, isMask, hasTransfer, bits, space } = image ?? {};
+    all.push({
+      ref,
+      bytes,
+      kind: [isJpeg, isMask, hasTransfer, bits, space?.channels, !space?.palette].join(),
+      density: Math.log(bytes / pixels),
+      shrinkage: Math.log(resultPixels / pixels),
+      area: Math.log(pixels),
+      resultPixels,
+      weight: image ? Math.min(bytes, Math.sqrt(bytes * resultPixels * USUAL_BYTES_PER_PIXEL)) : bytes,
+    });
+  }
+  return all;
+}
+
+/** About how wrong it would be, as a share, to take one image to shrink as the other does. */
+export function distance(one: Traits, other: Traits): number {
+  if (one === other) return 0;
+  if (one.kind !== other.kind) return 1;
+  const apart = (key: "density" | "shrinkage" | "area"): number => Math.abs(one[key] - other[key]);
+  const spread = MIN_DISTANCE + 0.5 * apart("density") + 0.5 * apart("shrinkage") + 0.2 * apart("area");
+  return spread / (1 + spread);
+}
+
+/**
+ * The images to recode for real. Each is the one that best speaks for those that have no near sample yet, so a scan
+ * from one source needs one or two, and a merged one about one for each source. It depends on no step or target.
+ */
+export async function chooseSample(
+  images: readonly Traits[],
+  otherBytes: number,
+  doc: PdfDocument,
+): Promise<PDFRef[]> {
+  const candidates = candidatesOf(images);
+  const total = candidates.reduce((sum, { weight }) => sum + weight, otherBytes);
+  const sample: Traits[] = [];
+  let errors = candidates.map(({ weight }) => weight);
+  const sumOf = (list: readonly number[]): number => list.reduce((sum, each) => sum + each, 0);
+  const isSpent = (): boolean =>
+    sample.length >= MAX_SAMPLES || sumOf(sample.map((each) => each.resultPixels)) >= MAX_SAMPLED_PIXELS;
+  while (sumOf(errors) > (sample.length > 0 ? total * MAX_EXPECTED_ERROR : 0) && !isSpent()) {
+    const options: { image: Traits; errors: number[] }[] = [];
+    for (const { image } of candidates.filter((each) => !sample.includes(each.image))) {
+      await doc.job.checkpoint();
+      const left = candidates.map((other, at) =>
+        Math.min(errors[at], other.weight * distance(image, other.image)),
+      );
+      options.push({ image, errors: left });
+    }
+    const best = options.reduce((least, each) => (sumOf(each.errors) < sumOf(least.errors) ? each : least));
+    sample.push(best.image);
+    errors = best.errors;
+  }
+  return sample.map(({ ref }) => ref);
+}
+
+/** Of many images, a few at even steps through their weight stand for all. */
+function candidatesOf(images: readonly Traits[]): { image: Traits; weight: number }[] {
+  const share = images.reduce((sum, { weight }) => sum + weight, 0) / MAX_CANDIDATES;
+  const candidates: { image: Traits; weight: number }[] = [];
+  let weight = 0;
+  for (const image of images) {
+    weight += image.weight;
+    if (weight < share && images.length > MAX_CANDIDATES) continue;
+    candidates.push({ image, weight });
+    weight = 0;
+  }
+  return candidates;
+}
