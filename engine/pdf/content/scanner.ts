@@ -3,7 +3,12 @@ import { Refusal } from "../../outcomes";
 import { doubt } from "../doubt";
 import { REGULAR, SPACE } from "../read/syntax/scan";
 import { landmarksFor, lex, type Listener } from "./lexer";
-import { MAX_SAVED_STATES, MAX_STATES_IN_FORCE, MAX_STRINGS_PER_STREAM, MAX_USES_PER_STREAM } from "./limits";
+import {
+  MAX_SAVED_STATES,
+  MAX_STATE_NAME_BYTES,
+  MAX_STRINGS_PER_STREAM,
+  MAX_USES_PER_STREAM,
+} from "./limits";
 import { IDENTITY, type Matrix, matrixOf, multiply } from "./matrix";
 
 export type Category = "XObject" | "ExtGState" | "Pattern" | "Font";
@@ -17,8 +22,8 @@ export interface Use {
   readonly name: string;
   /** For pictures: the transformation in force. */
   readonly matrix: Matrix;
-  /** For pictures: the graphics state dictionaries that may be in force, in the order that they were set. */
-  readonly states: Iterable<string>;
+  /** For pictures: the graphics state dictionaries that may be in force, as "/First/Last/". */
+  readonly states: string;
 }
 
 export interface Content {
@@ -33,7 +38,7 @@ export interface Content {
 
 interface State {
   matrix: Matrix;
-  states: readonly string[];
+  states: string;
   font: string | null;
   hidesText: boolean;
 }
@@ -54,8 +59,20 @@ const SHOWS_TEXT = /^[T'"]/;
 export async function scanContent(content: Uint8Array, purpose: Purpose, job: Job): Promise<Content> {
   const scanner = new Scanner(purpose);
   await lex(content, scanner, job);
-  const { uses, hasInlineImage, hasMarks, strings } = scanner;
-  return { uses: [...uses.values()], hasInlineImage, hasMarks, strings };
+  const { hasInlineImage, hasMarks, strings } = scanner;
+  const found = [...scanner.uses.values()];
+  // A font, a pattern or a soft mask paints after it is set, under any of the states.
+  const states = statesNamed(
+    found.filter(({ category }) => category === "ExtGState").map(({ name }) => name),
+  );
+  const uses = found.map((use) =>
+    use.category === "XObject" || purpose === "text" ? use : { ...use, states },
+  );
+  return { uses, hasInlineImage, hasMarks, strings };
+}
+
+export function statesNamed(names: readonly string[]): string {
+  return ["", ...new Set(names), ""].join("/");
 }
 
 class Scanner implements Listener {
@@ -67,8 +84,10 @@ class Scanner implements Listener {
   readonly onString: Listener["onString"];
   private readonly purpose: Purpose;
   private readonly saved: State[] = [];
-  private state: State = { matrix: IDENTITY, states: [], font: null, hidesText: false };
-  private readonly allStates = new Set<string>();
+  private state: State = { matrix: IDENTITY, states: "/", font: null, hidesText: false };
+  /** Short stand-ins for the values that `states` has had. */
+  private readonly stateNumbers = new Map<string, number>();
+  private stateNameBytes = 0;
   private isBlank = true;
   private stringCount = 0;
 
@@ -112,7 +131,7 @@ class Scanner implements Listener {
     if (name === null) throw doubt("a name is missing");
     const { matrix, states } = this.state;
     this.isBlank = false;
-    this.addUse(`${name}/${matrix.join()}/${states.join("/")}`, {
+    this.addUse(`${name}/${matrix.join()}/${this.stateNumbers.get(states)}`, {
       category: "XObject",
       name,
       matrix,
@@ -123,20 +142,21 @@ class Scanner implements Listener {
   private setState(name: string | null): void {
     if (name === null) throw doubt("a name is missing");
     this.addSetting("ExtGState", name);
-    this.allStates.add(name);
-    const { state } = this;
-    if (this.purpose === "text" || state.states[state.states.length - 1] === name) return;
-    state.states = [...state.states.filter((earlier) => earlier !== name), name];
-    if (state.states.length > MAX_STATES_IN_FORCE) throw new Refusal("tooComplex", "graphics states");
+    if (this.purpose === "text") return;
+    const { state, stateNumbers } = this;
+    state.states = `${state.states.split(`/${name}/`).join("/")}${name}/`;
+    if (stateNumbers.has(state.states)) return;
+    stateNumbers.set(state.states, stateNumbers.size);
+    if ((this.stateNameBytes += state.states.length) > MAX_STATE_NAME_BYTES)
+      throw new Refusal("tooComplex", "states");
   }
 
-  /** A font, pattern or graphics state paints later, under any of the states. */
   private addSetting(category: Category, name: string | null): void {
     if (name === null) return;
     // A pattern is laid out in the stream's own space, wherever it is used (ISO 32000-1, 8.7.2).
     const matrix = category === "ExtGState" ? this.state.matrix : IDENTITY;
     const key = `/${category}/${name}/${matrix === IDENTITY ? "" : matrix.join()}`;
-    this.addUse(key, { category, name, matrix, states: this.allStates });
+    this.addUse(key, { category, name, matrix, states: "/" });
   }
 
   private addUse(key: string, use: Use): void {

@@ -6,7 +6,7 @@ import type { PdfDocument } from "../read/document";
 import { forEachPage } from "../read/pages";
 import { annotationsOn, appearancesOf } from "./appearances";
 import { Effect } from "./effects";
-import { MAX_FORM_DEPTH, MAX_FORM_VISITS } from "./limits";
+import { MAX_FORM_DEPTH, MAX_FORM_VISITS, maxLookUps } from "./limits";
 import { IDENTITY, type Matrix, multiply, UNKNOWN } from "./matrix";
 import { namedObjects } from "./nameTree";
 import { type Reader, readersOf } from "./reader";
@@ -18,7 +18,7 @@ import {
   resourcesOf,
   type Scope,
 } from "./resources";
-import type { Category, Content, Purpose, Use } from "./scanner";
+import { type Category, type Content, type Purpose, statesNamed, type Use } from "./scanner";
 
 /** Where something is drawn. */
 export interface Setting {
@@ -57,6 +57,7 @@ export class ContentWalk {
   private readonly reader: Reader;
   private readonly visits = new Map<Drawing, Set<string>>();
   private visitCount = 0;
+  private lookUps = 0;
   private outwardLookUps = 0;
 
   constructor(doc: PdfDocument, visitor: Visitor) {
@@ -131,9 +132,8 @@ export class ContentWalk {
     const lookUp: LookUp = (category, name) => this.lookUp(setting.scopes, category, name);
     await this.visitor.onContent?.(content, lookUp);
     const inherited = setting.effects | (content ? 0 : Effect.indirect);
-    const effectsOfStates = new Map<Use["states"], number>();
+    const effectsOfStates = new Map<string, number>();
     for (const { category, name, matrix, states } of content?.uses ?? everyUseOf(setting.scopes)) {
-      await this.doc.job.checkpoint();
       const found = await lookUp(category, name);
       if (found.length === 0 && (category === "XObject" || category === "Pattern"))
         this.hasMissedAName = true;
@@ -146,6 +146,9 @@ export class ContentWalk {
 
   /** For a name that a form's own resources lack, viewers look outwards, each in its own order. */
   private async lookUp(scopes: Setting["scopes"], category: Category, name: string): Promise<Resource[]> {
+    const { job, fileBytes } = this.doc;
+    if (job.isDue()) await job.checkpoint();
+    if (++this.lookUps > maxLookUps(fileBytes)) throw new Refusal("tooComplex", "too many uses");
     const found: Resource[] = [];
     for (const [index, scope] of scopes.entries()) {
       const object = scope?.[category]?.get(nameOf(name));
@@ -162,9 +165,9 @@ export async function unitOf(doc: PdfDocument, page: PDFDict): Promise<number> {
   return Math.max(1, (await doc.number(page, "UserUnit")) ?? 1);
 }
 
-async function effectsOf(states: Use["states"], lookUp: LookUp): Promise<number> {
+async function effectsOf(states: string, lookUp: LookUp): Promise<number> {
   let effects = 0;
-  for (const name of states) {
+  for (const name of states.split("/").slice(1, -1)) {
     for (const { change } of await lookUp("ExtGState", name)) {
       if (change) effects = (effects & ~change.clears) | change.sets;
     }
@@ -177,7 +180,7 @@ function everyUseOf(scopes: Setting["scopes"]): Use[] {
   const scope = scopes.find(Boolean);
   const namesIn = (category: Category): string[] =>
     (scope?.[category]?.keys() ?? []).map((key) => key.asString().slice(1));
-  const states = namesIn("ExtGState");
+  const states = statesNamed(namesIn("ExtGState"));
   return CATEGORIES.flatMap((category) =>
     namesIn(category).map((name) => ({ category, name, matrix: UNKNOWN, states })),
   );

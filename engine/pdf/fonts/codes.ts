@@ -1,9 +1,8 @@
-import type { Job } from "../../job";
+import type { Effort } from "./effort";
 
 const ESCAPE = /\\(?:([0-7]{1,3})|\r\n?|\n|([^]))/g;
 const ESCAPED: Readonly<Record<string, string>> = { n: "\n", r: "\r", t: "\t", b: "\b", f: "\f" };
 const NOT_HEX = /[^\da-f]/gi;
-const BYTES_PER_LOOK = 4096;
 
 /** The codes of one or two bytes that strings show. */
 export class Codes {
@@ -16,10 +15,9 @@ export class Codes {
   }
 
   /** Takes strings as written, with their brackets. */
-  async add(strings: ReadonlySet<string>, job: Job): Promise<void> {
+  async add(strings: ReadonlySet<string>, effort: Effort): Promise<void> {
     if (this.added.has(strings)) return;
     this.added.add(strings);
-    let bytes = 0;
     for (const written of strings) {
       const inner = written.slice(1, -1);
       if (written[0] === "<") this.addHex(inner.replace(NOT_HEX, ""));
@@ -28,9 +26,7 @@ export class Codes {
         // A line end in a string means a line feed (ISO 32000-1, 7.3.4.2), but only to some viewers.
         if (inner.includes("\r")) this.addBytes(unescaped(inner.replace(/\r\n?/g, "\n")));
       }
-      if ((bytes += written.length) < BYTES_PER_LOOK) continue;
-      bytes = 0;
-      await job.checkpoint();
+      if (effort.spend(written.length)) await effort.job.checkpoint();
     }
   }
 

@@ -11,6 +11,7 @@ import { forEachPage } from "../read/pages";
 import { CffFont } from "./cff";
 import { isCff } from "./cff/read";
 import { demandOn } from "./demand";
+import { effortOn } from "./effort";
 import { formFontsOf } from "./formFonts";
 import type { FontProgram } from "./program";
 import { openSfnt } from "./sfnt";
@@ -26,7 +27,7 @@ const BLANK_GLYPH_BYTES = 3;
 const MIN_GAIN_BYTES = 4 * 1024;
 const MIN_GAIN_SHARE = 0.1;
 const MAX_REMEMBERED_BYTES = 24 * 1024 * 1024;
-const DEFLATE_LEVEL = 9;
+const LONGEST_AT_LEVEL_9 = 512 * 1024;
 
 export interface Cut {
   readonly deflated: Uint8Array;
@@ -63,9 +64,10 @@ class Cutter {
     const { doc } = this;
     const { programs: typable } = await formFontsOf(doc);
     if (typable.has(stream.ref) || stream.dict.has(nameOf("F"))) return null;
+    const effort = effortOn(doc);
     const whole = await unpack(doc, stream);
     if (!isSfnt(whole) && !isCff(whole)) throw doubt("a font of another format");
-    const program = await (isSfnt(whole) ? openSfnt(whole, doc.job) : CffFont.read(whole, doc.job));
+    const program = await (isSfnt(whole) ? openSfnt(whole, effort) : CffFont.read(whole, effort));
 
     const text = await this.textIfItRepays(likelyGain(program, stream.data.size / whole.length));
     // Reading the pages may have found more fields.
@@ -74,7 +76,8 @@ class Cutter {
     const subset = cutting && (await unlessRefused(cutting));
     const font = subset ?? (await program.cut(null));
     if (font === whole) return null;
-    const deflated = await deflate(font, DEFLATE_LEVEL, doc.job);
+    await effort.pay(font.length / 4);
+    const deflated = await deflate(font, font.length > LONGEST_AT_LEVEL_9 ? 6 : 9, doc.job);
     if (deflated.length >= stream.data.size) return null;
     return { deflated, plainBytes: font.length, isSubset: subset !== null };
   }

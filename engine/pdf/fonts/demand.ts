@@ -6,11 +6,14 @@ import { numberIn, textOfName } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decode } from "../read/filters";
 import { characterNamed, charactersCoded, declaredCharacter, withTwins } from "./characters";
-import { type Character, type Demand, repeat } from "./program";
+import { effortOn } from "./effort";
+import type { Character, Demand } from "./program";
 import type { ShownFont, ShownText } from "./shownText";
 import { readToUnicode } from "./toUnicode";
 
 const SPACE = 32;
+const STEPS_PER_CHARACTER = 64;
+const STEPS_PER_NAME = 16;
 const ALL_CAPITALS = 1 << 16;
 const MAX_GLYPH_MAP_BYTES = 1024 * 1024;
 /** Viewers go by these names to encodings that have no table here. */
@@ -54,7 +57,8 @@ async function addIds(
   const mayIgnoreMap =
     (await doc.name(descendant, "Subtype")) !== "CIDFontType2" ||
     !(await doc.stream(descriptor, "FontFile2"));
-  await repeat(cids.length, doc.job, (index) => {
+  await effortOn(doc).pay(map.length / 64);
+  await effortOn(doc).repeat(cids.length, (index) => {
     const cid = cids[index];
     const glyph = readUint(map, 2 * cid, 2);
     if (glyph >= 0) ids.add(glyph);
@@ -80,7 +84,7 @@ async function charactersOf(
   if (((await doc.number(descriptor, "Flags")) ?? 0) & ALL_CAPITALS) {
     for (const code of [...codes]) if (code > 96) codes.add(code - 32);
   }
-  await doc.job.checkpoint();
+  await effortOn(doc).pay((codes.size + 1) * STEPS_PER_CHARACTER);
   return [...codes.add(SPACE)].map((code) => {
     const name = differences.get(code);
     const named = name === undefined ? undefined : characterNamed(name);
@@ -94,7 +98,7 @@ async function differencesIn(doc: PdfDocument, encoding: PDFDict | undefined): P
   const names = new Map<number, string>();
   let code = 0;
   for (const item of await doc.list(encoding, "Differences")) {
-    if (doc.job.isDue()) await doc.job.checkpoint();
+    await effortOn(doc).pay(STEPS_PER_NAME);
     const value = await doc.resolve(item);
     if (!(value instanceof PDFName)) code = numberIn(value) ?? NaN;
     else if (value.decodeText() === ".notdef") code++;

@@ -1,5 +1,4 @@
 import { readUint } from "../../bytes/fields";
-import type { Job } from "../../job";
 import { doubt } from "../doubt";
 
 /** One code that a simple font shows, with all that a viewer may make of it. */
@@ -30,8 +29,6 @@ export interface FontProgram {
   cut(demand: Demand | null): Promise<Uint8Array>;
 }
 
-const STEPS_PER_LOOK = 256;
-
 /** A big-endian field that must be there. */
 export function fieldAt(bytes: Uint8Array, at: number, byteCount: number): number {
   const value = readUint(bytes, at, byteCount);
@@ -42,14 +39,6 @@ export function fieldAt(bytes: Uint8Array, at: number, byteCount: number): numbe
 export function partOf(bytes: Uint8Array, start: number, end: number): Uint8Array {
   if (!(start >= 0 && start <= end && end <= bytes.length)) throw doubt("a font's part is out of place");
   return bytes.subarray(start, end);
-}
-
-/** Counts from 0 in slices, for quick steps. */
-export async function repeat(count: number, job: Job, step: (index: number) => void): Promise<void> {
-  for (let index = 0; index < count; index++) {
-    if (index % STEPS_PER_LOOK === 0 && job.isDue()) await job.checkpoint();
-    step(index);
-  }
 }
 
 export function uint16s(values: readonly number[]): Uint8Array {

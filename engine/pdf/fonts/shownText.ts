@@ -7,6 +7,7 @@ import { ContentWalk, type LookUp, type Visitor } from "../content/walk";
 import { doubt } from "../doubt";
 import type { PdfDocument } from "../read/document";
 import { Codes } from "./codes";
+import { effortOn } from "./effort";
 import { type EmbeddedFont, embeddedFont } from "./embedded";
 import { type FormFonts, formFontsOf } from "./formFonts";
 
@@ -80,7 +81,7 @@ export class ShownText implements Visitor {
         const shown = font && (await this.shownFont(font));
         if (shown?.programs.length) targets.push(shown.codes);
       }
-      for (const codes of targets) await codes.add(strings, this.doc.job);
+      for (const codes of targets) await codes.add(strings, effortOn(this.doc));
     }
   }
 

@@ -1,8 +1,8 @@
 import { latin1 } from "../../../bytes/fields";
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
 import { characterNamed, standardString, standardStringId } from "../characters";
-import { type Character, type Demand, type FontProgram, repeat } from "../program";
+import type { Effort } from "../effort";
+import { type Character, type Demand, type FontProgram } from "../program";
 import { type CffParts, readCff } from "./read";
 import { Tracer } from "./tracer";
 import { writeCff } from "./write";
@@ -19,20 +19,20 @@ export class CffFont implements FontProgram {
   outlineCount = 0;
   private readonly font: Uint8Array;
   private readonly parts: CffParts;
-  private readonly job: Job;
+  private readonly effort: Effort;
 
-  private constructor(font: Uint8Array, parts: CffParts, job: Job) {
+  private constructor(font: Uint8Array, parts: CffParts, effort: Effort) {
     this.font = font;
     this.parts = parts;
-    this.job = job;
+    this.effort = effort;
     this.glyphCount = parts.charStrings.count;
     this.outlineBytes = font.length - parts.strings.bytes.length;
   }
 
-  static async read(font: Uint8Array, job: Job): Promise<CffFont> {
-    const result = new CffFont(font, await readCff(font, job), job);
+  static async read(font: Uint8Array, effort: Effort): Promise<CffFont> {
+    const result = new CffFont(font, await readCff(font, effort), effort);
     const { charStrings } = result.parts;
-    await repeat(charStrings.count, job, (glyph) => {
+    await effort.repeat(charStrings.count, (glyph) => {
       if (charStrings.startOf(glyph + 1) - charStrings.startOf(glyph) > LONGEST_BLANK_BYTES)
         result.outlineCount++;
     });
@@ -49,31 +49,34 @@ export class CffFont implements FontProgram {
     const glyphs = new Set(ids).add(0);
     if (isCidKeyed) {
       if (characters.length > 0) throw doubt("a simple font is keyed by CID");
-      await repeat(this.glyphCount, this.job, (glyph) => ids.has(charset.values[glyph]) && glyphs.add(glyph));
+      await this.effort.repeat(
+        this.glyphCount,
+        (glyph) => ids.has(charset.values[glyph]) && glyphs.add(glyph),
+      );
     } else if (characters.length > 0) await this.addCharacters(characters, glyphs);
     return glyphs;
   }
 
   /** Adds to `glyphs` the letters and accents that they are made of. */
   async keepOnly(glyphs: Set<number>): Promise<Uint8Array> {
-    const { parts, job } = this;
+    const { parts, effort } = this;
     const tracer = new Tracer(parts);
     for (const glyph of glyphs) {
       if (!(glyph < this.glyphCount)) continue;
-      for (const code of await tracer.trace(glyph, job)) {
+      for (const code of await tracer.trace(glyph, effort)) {
         const part = parts.charset.values.indexOf(standardStringId(code));
         if (part <= 0 || parts.isCidKeyed) throw doubt("an accent is missing");
         glyphs.add(part);
       }
     }
-    return writeCff(parts, glyphs, tracer, job);
+    return writeCff(parts, glyphs, tracer, effort);
   }
 
   /** By name, by the character that a name stands for, and by the font's own encoding. */
   private async addCharacters(characters: readonly Character[], glyphs: Set<number>): Promise<void> {
     const { charset, encoding } = this.parts;
     const [codes, unicodes, names] = [new Set<number>(), new Set<number | undefined>(), new Set<string>()];
-    await repeat(characters.length, this.job, (index) => {
+    await this.effort.repeat(characters.length, (index) => {
       const { code, name, unicodes: own } = characters[index];
       codes.add(code);
       for (const unicode of own) unicodes.add(unicode);
@@ -85,7 +88,7 @@ export class CffFont implements FontProgram {
     const missing = new Set([...names].filter((name) => characterNamed(name) === undefined));
     const found = new Set<number | undefined>();
     const variants = new Map<number, number | undefined>();
-    await repeat(this.glyphCount, this.job, (glyph) => {
+    await this.effort.repeat(this.glyphCount, (glyph) => {
       const id = charset.values[glyph];
       const name = this.stringAt(id);
       const [base, suffix] = name.split(".");

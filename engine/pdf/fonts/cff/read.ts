@@ -1,7 +1,7 @@
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
-import { fieldAt, partOf, repeat } from "../program";
-import { type Dict, EMPTY_LIST, List, readDict } from "./structures";
+import type { Effort } from "../effort";
+import { fieldAt, partOf } from "../program";
+import { type Dict, EMPTY_LIST, List, MAX_DICT_BYTES, readDict } from "./structures";
 
 /** Operators in dictionaries (Technical Note 5176, appendix H). */
 export const Key = {
@@ -56,7 +56,7 @@ export function isCff(font: Uint8Array): boolean {
   return font[0] === 1 && font[2] >= HEADER_BYTES;
 }
 
-export async function readCff(font: Uint8Array, job: Job): Promise<CffParts> {
+export async function readCff(font: Uint8Array, effort: Effort): Promise<CffParts> {
   let end = fieldAt(font, 2, 1);
   const next = (): List => {
     const list = new List(font, end);
@@ -77,7 +77,7 @@ export async function readCff(font: Uint8Array, job: Job): Promise<CffParts> {
   if (dicts.count > MAX_SUBFONTS) throw doubt("too many subfonts");
   const subfonts: Subfont[] = [];
   for (let index = 0; index < dicts.count; index++) {
-    await job.checkpoint();
+    await effort.pay(2 * MAX_DICT_BYTES);
     subfonts.push(readSubfont(font, readDict(dicts.at(index))));
   }
   return {
@@ -87,10 +87,10 @@ export async function readCff(font: Uint8Array, job: Job): Promise<CffParts> {
     strings,
     globalSubroutines,
     charStrings,
-    charset: await readCharset(font, numberIn(top, Key.charset, 0), count, job),
+    charset: await readCharset(font, numberIn(top, Key.charset, 0), count, effort),
     encoding: readEncoding(font, isCidKeyed ? 0 : numberIn(top, Key.encoding, 0)),
     select: isCidKeyed
-      ? await readSelect(font, numberIn(top, Key.subfontSelect), count, job)
+      ? await readSelect(font, numberIn(top, Key.subfontSelect), count, effort)
       : { values: new Uint8Array(count), bytes: null },
     subfonts,
   };
@@ -112,7 +112,7 @@ async function readCharset(
   font: Uint8Array,
   start: number,
   count: number,
-  job: Job,
+  effort: Effort,
 ): Promise<CffParts["charset"]> {
   if (start === 1 || start === 2) throw doubt("an expert font");
   const values = new Uint16Array(count);
@@ -120,7 +120,7 @@ async function readCharset(
   const format = start === 0 ? 0 : fieldAt(font, start, 1);
   if (format > 2) throw doubt("a rare charset");
   let [at, id, left] = [start + 1, 0, start === 0 ? count : 0];
-  await repeat(count - 1, job, (index) => {
+  await effort.repeat(count - 1, (index) => {
     if (left-- > 0) id++;
     else {
       [id, left] = [fieldAt(font, at, 2), fieldAt(font, at + 2, format)];
@@ -153,7 +153,7 @@ async function readSelect(
   font: Uint8Array,
   start: number,
   count: number,
-  job: Job,
+  effort: Effort,
 ): Promise<CffParts["select"]> {
   const format = fieldAt(font, start, 1);
   if (format === 0) {
@@ -163,7 +163,7 @@ async function readSelect(
   const ranges = fieldAt(font, start + 1, 2);
   if (format !== 3 || fieldAt(font, start + 3, 2) !== 0) throw doubt("a rare choice of subfonts");
   const values = new Uint8Array(count);
-  await repeat(ranges, job, (range) => {
+  await effort.repeat(ranges, (range) => {
     const at = start + 3 + 3 * range;
     const [first, end] = [fieldAt(font, at, 2), fieldAt(font, at + 3, 2)];
     if (end < first) throw doubt("subfonts are out of order");

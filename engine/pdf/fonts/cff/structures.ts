@@ -1,8 +1,8 @@
 import { uintBytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
-import { fieldAt, partOf, repeat } from "../program";
+import type { Effort } from "../effort";
+import { fieldAt, partOf } from "../program";
 
 /** An INDEX: a list of byte strings (Technical Note 5176, section 5). */
 export class List {
@@ -36,10 +36,10 @@ export class List {
   }
 
   /** The list with `blank` in place of every other item. */
-  keepOnly(kept: ReadonlySet<number>, blank: Uint8Array, job: Job): Promise<Uint8Array> {
+  keepOnly(kept: ReadonlySet<number>, blank: Uint8Array, effort: Effort): Promise<Uint8Array> {
     let bytesLeft = this.bytes.length;
     // FreeType refuses a font that ends with a list of items that are all empty.
-    return writeList(kept.size > 0 ? this.count : 0, job, (index) => {
+    return writeList(kept.size > 0 ? this.count : 0, effort, (index) => {
       if (!kept.has(index)) return blank;
       const item = this.at(index);
       if ((bytesLeft -= item.length) < 0) throw doubt("a list's items overlap");
@@ -52,19 +52,19 @@ export const EMPTY_LIST = new List(new Uint8Array(2), 0);
 
 export async function writeList(
   count: number,
-  job: Job,
+  effort: Effort,
   itemAt: (index: number) => Uint8Array,
 ): Promise<Uint8Array> {
   if (count === 0) return EMPTY_LIST.bytes;
   const items: Uint8Array[] = [];
   let lastOffset = 1;
-  await repeat(count, job, (index) => (lastOffset += (items[index] = itemAt(index)).length));
+  await effort.repeat(count, (index) => (lastOffset += (items[index] = itemAt(index)).length));
   const offsetBytes = Math.ceil(Math.log2(lastOffset + 1) / 8);
   const base = 2 + (count + 1) * offsetBytes;
   const list = new Uint8Array(base + lastOffset);
   list.set([count >> 8, count, offsetBytes]);
   let offset = 1;
-  await repeat(count + 1, job, (index) => {
+  await effort.repeat(count + 1, (index) => {
     for (let at = 0; at < offsetBytes; at++) list[2 + (index + 1) * offsetBytes - at] = offset >> (8 * at);
     if (index === count || items[index].length === 0) return;
     list.set(items[index], base + offset);
@@ -78,7 +78,7 @@ export type Dict = ReadonlyMap<number, { readonly operands: readonly number[]; r
 
 const ESCAPE = 12;
 const [SHORT, LONG, REAL] = [28, 29, 30];
-const MAX_DICT_BYTES = 4096;
+export const MAX_DICT_BYTES = 1024;
 
 export function readDict(data: Uint8Array): Dict {
   if (data.length > MAX_DICT_BYTES) throw doubt("a dictionary is too long");

@@ -1,5 +1,5 @@
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
+import type { Effort } from "../effort";
 import type { CffParts } from "./read";
 import { integerAt, integerBytes, type List } from "./structures";
 
@@ -13,9 +13,8 @@ const PATHS = [4, 5, 6, 7, 8, 21, 22, 24, 25, 26, 27, 30, 31];
 const ESCAPED_PATHS = [0, 34, 35, 36, 37];
 const ACCENT_OPERANDS = 4;
 const MAX_DEPTH = 16;
-/** Bytes run for one glyph, which is one step between checkpoints, and for a font. */
+/** Bytes run for one glyph, with no checkpoint between them. */
 const MAX_GLYPH_BYTES = 64 * 1024;
-const MAX_FONT_BYTES = 8 * 1024 * 1024;
 
 /** Runs glyphs just far enough to see what they call on. */
 export class Tracer {
@@ -27,7 +26,6 @@ export class Tracer {
   private stemCount = 0;
   private subfont = 0;
   private glyphBytes = 0;
-  private fontBytes = 0;
 
   constructor(parts: CffParts) {
     this.parts = parts;
@@ -35,13 +33,12 @@ export class Tracer {
   }
 
   /** Gives the standard codes of the letter and accent that the glyph is made of, if it is. */
-  async trace(glyph: number, job: Job): Promise<number[]> {
-    if (job.isDue()) await job.checkpoint();
+  async trace(glyph: number, effort: Effort): Promise<number[]> {
     this.subfont = this.parts.select.values[glyph];
     if (this.subfont >= this.parts.subfonts.length) throw doubt("no such subfont");
     [this.stack, this.stemCount, this.glyphBytes] = [[], 0, 0];
     this.run(this.parts.charStrings.at(glyph), 0);
-    if ((this.fontBytes += this.glyphBytes) > MAX_FONT_BYTES) throw doubt("glyphs run too long");
+    await effort.pay(this.glyphBytes);
     return this.stack.length >= ACCENT_OPERANDS ? this.stack.slice(-2) : [];
   }
 

@@ -1,34 +1,28 @@
 import { concat } from "../../../bytes/sinks";
-import type { Job } from "../../../job";
-import { doubt } from "../../doubt";
+import type { Effort } from "../effort";
 import { type CffParts, Key } from "./read";
 import { writeDict, writeList } from "./structures";
 import type { Tracer } from "./tracer";
 
 const BLANK_GLYPH = Uint8Array.of(14);
 const NOTHING = new Uint8Array(0);
-/** Subfonts may share their subroutines, and then each gets a copy. */
-const MAX_SUBROUTINES = 512 * 1024;
 
 /** Every glyph and subroutine keeps its number. Those that are not in use are empty. */
 export async function writeCff(
   parts: CffParts,
   glyphs: ReadonlySet<number>,
   tracer: Tracer,
-  job: Job,
+  effort: Effort,
 ): Promise<Uint8Array> {
   const { head, top, strings, charset, encoding, select, subfonts } = parts;
-  const globals = await parts.globalSubroutines.keepOnly(tracer.usedGlobals, NOTHING, job);
-  const charStrings = await parts.charStrings.keepOnly(glyphs, BLANK_GLYPH, job);
-  if (subfonts.reduce((sum, { subroutines }) => sum + subroutines.count, 0) > MAX_SUBROUTINES) {
-    throw doubt("too many subroutines");
-  }
+  const globals = await parts.globalSubroutines.keepOnly(tracer.usedGlobals, NOTHING, effort);
+  const charStrings = await parts.charStrings.keepOnly(glyphs, BLANK_GLYPH, effort);
   const privates: { dict: Uint8Array; subroutines: Uint8Array }[] = [];
   for (const [index, subfont] of subfonts.entries()) {
     const { length } = writeDict(subfont.private, { [Key.subroutines]: [0] });
     privates.push({
       dict: writeDict(subfont.private, { [Key.subroutines]: [length] }),
-      subroutines: await subfont.subroutines.keepOnly(tracer.usedLocals[index], NOTHING, job),
+      subroutines: await subfont.subroutines.keepOnly(tracer.usedLocals[index], NOTHING, effort),
     });
   }
 
@@ -54,11 +48,11 @@ export async function writeCff(
     });
     if (parts.isCidKeyed) {
       const dictAt = (index: number): Uint8Array => writeDict(subfonts[index].dict, privatePlaces[index]);
-      places[Key.subfonts] = place(await writeList(subfonts.length, job, dictAt));
+      places[Key.subfonts] = place(await writeList(subfonts.length, effort, dictAt));
     }
     // A CID-keyed font has no use for an encoding or a private dictionary of its own, whose places are now stale.
     const ofTop = parts.isCidKeyed ? { [Key.encoding]: [0], [Key.private]: [0, 0] } : privatePlaces[0];
-    const tops = await writeList(1, job, () => writeDict(top, { ...places, ...ofTop }));
+    const tops = await writeList(1, effort, () => writeDict(top, { ...places, ...ofTop }));
     return { front: [head, tops, strings.bytes, globals], back };
   };
   const { front, back } = await layOut(concat((await layOut(0)).front).length);

@@ -1,7 +1,7 @@
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
 import { characterNamed, macCodeOf } from "../characters";
-import { type Character, repeat } from "../program";
+import type { Effort } from "../effort";
+import { type Character } from "../program";
 import { forEachCode, MAC_ROMAN, subtablesIn, WINDOWS_UNICODE } from "./cmap";
 import type { GlyphNames } from "./post";
 
@@ -13,11 +13,11 @@ export async function glyphsOfCharacters(
   characters: readonly Character[],
   cmap: Uint8Array,
   names: GlyphNames | null,
-  job: Job,
-): Promise<number[]> {
+  effort: Effort,
+): Promise<Set<number>> {
   const unicodes = new Set<number>();
   const codes = new Set<number>();
-  await repeat(characters.length, job, (index) => {
+  await effort.repeat(characters.length, (index) => {
     const { code, name, unicodes: own } = characters[index];
     if (name && characterNamed(name) === undefined) throw doubt("an unknown glyph name");
     for (const unicode of own) unicodes.add(unicode);
@@ -28,17 +28,17 @@ export async function glyphsOfCharacters(
 
   const subtables = subtablesIn(cmap);
   if (subtables.length === 0) throw doubt("no character map");
-  const glyphs = (await names?.glyphsFor(unicodes)) ?? [];
+  const glyphs = new Set(await names?.glyphsFor(unicodes));
   const plainlyMapped = new Set<number | undefined>();
   for (const subtable of subtables) {
     const [isMac, isUnicode] = [MAC_ROMAN, WINDOWS_UNICODE].map((id) => subtable.ids.includes(id));
-    await forEachCode(subtable, job, (code, glyph) => {
+    await forEachCode(subtable, effort, (code, glyph) => {
       if (!codes.has(code) && !(isMac && macCodes.has(code))) return;
-      glyphs.push(glyph);
+      glyphs.add(glyph & 0xffff);
       if (isUnicode && glyph > 0) plainlyMapped.add(code);
     });
   }
   // As a last resort, a code is taken for a glyph's number.
-  const unsure = characters.filter(({ declared }) => !plainlyMapped.has(declared));
-  return glyphs.concat(unsure.map(({ code }) => code));
+  for (const { code, declared } of characters) if (!plainlyMapped.has(declared)) glyphs.add(code);
+  return glyphs;
 }

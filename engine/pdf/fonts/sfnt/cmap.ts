@@ -1,15 +1,14 @@
 import { uintBytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
-import { fieldAt, partOf, repeat, uint16s } from "../program";
+import type { Effort } from "../effort";
+import { fieldAt, partOf, uint16s } from "../program";
 import { searchFields } from "./tables";
 
 const MAX_SUBTABLES = 32;
-/** In one subtable. There are no more glyphs than this, and few have several codes. */
-const MAX_CODES = 0x20000;
 /** With more segments, a subtable of format 4 would not fit its length field. */
 const MAX_SEGMENTS = 8000;
+const RANGE_STEPS = 16;
 const VARIATION_SEQUENCES = 14;
 
 export interface Subtable {
@@ -43,14 +42,14 @@ export function subtablesIn(cmap: Uint8Array): Subtable[] {
 /** Where ranges overlap, a code comes once for each. Refuses the formats for legacy Asian encodings. */
 export async function forEachCode(
   { format, data }: Subtable,
-  job: Job,
+  effort: Effort,
   visit: (code: number, glyph: number) => void,
 ): Promise<void> {
   const field = (at: number, byteCount = 2): number => fieldAt(data, at, byteCount);
-  let total = 0;
-  const range = (first: number, last: number, glyphAt: (index: number) => number): Promise<void> => {
-    if ((total += Math.max(1, last - first + 1)) > MAX_CODES) throw doubt("too many codes");
-    return repeat(last - first + 1, job, (index) => visit(first + index, glyphAt(index)));
+  const range = async (first: number, last: number, glyphAt: (index: number) => number): Promise<void> => {
+    if (last - first > 0xffff) throw doubt("more codes than glyphs");
+    await effort.pay(RANGE_STEPS);
+    return effort.repeat(last - first + 1, (index) => visit(first + index, glyphAt(index)));
   };
   if (format === 0) return range(0, 255, (code) => field(6 + code, 1));
   if (format === 6) return range(field(6), field(6) + field(8) - 1, (index) => field(10 + 2 * index));
@@ -75,14 +74,18 @@ export async function forEachCode(
 }
 
 /** With only the codes of these glyphs, from which a viewer may still tell the text. */
-export async function cmapFor(cmap: Uint8Array, glyphs: ReadonlySet<number>, job: Job): Promise<Uint8Array> {
+export async function cmapFor(
+  cmap: Uint8Array,
+  glyphs: ReadonlySet<number>,
+  effort: Effort,
+): Promise<Uint8Array> {
   const subtables = subtablesIn(cmap);
   const records: { id: number; offset: number }[] = [];
   const bodies: Uint8Array[] = [];
   const count = subtables.reduce((sum, { ids }) => sum + ids.length, 0);
   let offset = 4 + 8 * count;
   for (const subtable of subtables) {
-    const body = await subtableFor(subtable, glyphs, job);
+    const body = await subtableFor(subtable, glyphs, effort);
     records.push(...subtable.ids.map((id) => ({ id, offset })));
     bodies.push(body);
     offset += body.length;
@@ -92,12 +95,16 @@ export async function cmapFor(cmap: Uint8Array, glyphs: ReadonlySet<number>, job
   return concat([uint16s([0, count]), ...fields, ...bodies]);
 }
 
-async function subtableFor(subtable: Subtable, glyphs: ReadonlySet<number>, job: Job): Promise<Uint8Array> {
+async function subtableFor(
+  subtable: Subtable,
+  glyphs: ReadonlySet<number>,
+  effort: Effort,
+): Promise<Uint8Array> {
   const { format, data } = subtable;
   if (format !== 4 && format !== 12) return partOf(data, 0, fieldAt(data, 2, 2));
   const codes: number[] = [];
   const found: number[] = [];
-  await forEachCode(subtable, job, (code, glyph) => {
+  await forEachCode(subtable, effort, (code, glyph) => {
     if (glyph === 0 || !glyphs.has(glyph) || code === 0xffff) return;
     if (code <= codes[codes.length - 1] || codes.length >= MAX_SEGMENTS)
       throw doubt("codes cannot be listed");

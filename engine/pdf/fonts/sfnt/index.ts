@@ -1,7 +1,7 @@
-import type { Job } from "../../../job";
 import { unlessRefused } from "../../../outcomes";
 import { doubt } from "../../doubt";
 import { CffFont } from "../cff";
+import type { Effort } from "../effort";
 import type { Demand, FontProgram } from "../program";
 import { glyphsOfCharacters } from "./characterGlyphs";
 import { cmapFor } from "./cmap";
@@ -24,14 +24,14 @@ const METRICS = [
 ];
 
 /** TrueType, or OpenType around CFF. */
-export async function openSfnt(font: Uint8Array, job: Job): Promise<FontProgram> {
+export async function openSfnt(font: Uint8Array, effort: Effort): Promise<FontProgram> {
   const tables = readTables(font, READ);
   if (readTables(font, OTHER_GLYPHS).size > 0 || tables.has("glyf") === tables.has("CFF ")) {
     throw doubt("glyphs of another kind");
   }
   const shapes = tables.has("glyf")
-    ? new Outlines(tables, job)
-    : await CffFont.read(requiredTable(tables, "CFF "), job);
+    ? new Outlines(tables, effort)
+    : await CffFont.read(requiredTable(tables, "CFF "), effort);
   const outlineCount = shapes instanceof Outlines ? await shapes.count() : shapes.outlineCount;
 
   const cut = async (demand: Demand | null): Promise<Uint8Array> => {
@@ -39,8 +39,8 @@ export async function openSfnt(font: Uint8Array, job: Job): Promise<FontProgram>
     // PDFium finds the upright forms for vertical writing in GSUB.
     if (!tables.has("vhea") || demand?.isVertical === false) kept.delete("GSUB");
     await replaceTable(kept, "name", async (names) => shortNames(names));
-    if (demand && outlineCount !== null) await cutGlyphs(kept, shapes, demand, job);
-    return writeTables(font, kept, job);
+    if (demand && outlineCount !== null) await cutGlyphs(kept, shapes, demand, effort);
+    return writeTables(font, kept, effort);
   };
   return {
     glyphCount: shapes.glyphCount,
@@ -54,15 +54,15 @@ async function cutGlyphs(
   tables: Tables,
   shapes: Outlines | CffFont,
   demand: Demand,
-  job: Job,
+  effort: Effort,
 ): Promise<void> {
   const { ids, characters } = demand;
   const post = tables.get("post")?.data;
-  const reading = post?.length ? GlyphNames.read(post, job) : Promise.resolve(null);
+  const reading = post?.length ? GlyphNames.read(post, effort) : Promise.resolve(null);
   const names = await (characters.length > 0 ? reading : unlessRefused(reading));
   const glyphs = shapes instanceof Outlines ? new Set(ids).add(0) : await shapes.glyphsFor(demand);
   if (characters.length > 0) {
-    for (const glyph of await glyphsOfCharacters(characters, requiredTable(tables, "cmap"), names, job))
+    for (const glyph of await glyphsOfCharacters(characters, requiredTable(tables, "cmap"), names, effort))
       glyphs.add(glyph);
   }
 
@@ -73,12 +73,12 @@ async function cutGlyphs(
   } else tables.set("CFF ", { data: await shapes.keepOnly(glyphs) });
   for (const [tag, header] of METRICS) {
     await replaceTable(tables, tag, async (data) =>
-      metricsFor(data, requiredTable(tables, header), glyphs, job),
+      metricsFor(data, requiredTable(tables, header), glyphs, effort),
     );
   }
   if (names) await replaceTable(tables, "post", () => names.keepOnly(glyphs));
   // For a simple font, a viewer chooses among the maps by what else they hold.
-  if (characters.length === 0) await replaceTable(tables, "cmap", (cmap) => cmapFor(cmap, glyphs, job));
+  if (characters.length === 0) await replaceTable(tables, "cmap", (cmap) => cmapFor(cmap, glyphs, effort));
 }
 
 /** A table that is absent, or in doubt, stays so. */

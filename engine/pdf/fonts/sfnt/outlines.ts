@@ -1,6 +1,6 @@
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
-import { fieldAt, partOf, repeat } from "../program";
+import type { Effort } from "../effort";
+import { fieldAt, partOf } from "../program";
 import { requiredTable, type Tables } from "./tables";
 
 const GLYPH_HEADER_BYTES = 10;
@@ -14,22 +14,22 @@ export class Outlines {
   private readonly glyf: Uint8Array;
   private readonly loca: Uint8Array;
   private readonly offsetBytes: number;
-  private readonly job: Job;
+  private readonly effort: Effort;
 
-  constructor(tables: Tables, job: Job) {
+  constructor(tables: Tables, effort: Effort) {
     this.glyphCount = fieldAt(requiredTable(tables, "maxp"), 4, 2);
     this.glyf = requiredTable(tables, "glyf");
     this.outlineBytes = this.glyf.length;
     this.loca = requiredTable(tables, "loca");
     this.offsetBytes = fieldAt(requiredTable(tables, "head"), 50, 2) === 0 ? 2 : 4;
-    this.job = job;
+    this.effort = effort;
   }
 
   /** Of the glyphs that are not blank. Null if they are out of order, which viewers mend in different ways. */
   async count(): Promise<number | null> {
     if (this.loca.length < (this.glyphCount + 1) * this.offsetBytes) return null;
     let [count, start, isInOrder] = [0, this.startOf(0), true];
-    await repeat(this.glyphCount, this.job, (glyph) => {
+    await this.effort.repeat(this.glyphCount, (glyph) => {
       const end = this.startOf(glyph + 1);
       if (end > start) count++;
       else if (end < start) isInOrder = false;
@@ -41,8 +41,8 @@ export class Outlines {
   /** Adds the glyphs that these are made of, at any depth. */
   async addComponents(glyphs: Set<number>): Promise<void> {
     for (const glyph of glyphs) {
-      if (this.job.isDue()) await this.job.checkpoint();
       const data = this.dataOf(glyph);
+      await this.effort.pay(GLYPH_HEADER_BYTES + data.length / 8);
       const isComposite = data.length > 0 && data[0] >= 0x80;
       for (let at = GLYPH_HEADER_BYTES, flags = MORE_COMPONENTS; isComposite && flags & MORE_COMPONENTS;) {
         if (at > 0xffff) throw doubt("too many components");
@@ -59,7 +59,7 @@ export class Outlines {
     const glyf = new Uint8Array(this.glyf.length);
     const loca = new DataView(new ArrayBuffer((this.glyphCount + 1) * this.offsetBytes));
     let end = 0;
-    await repeat(this.glyphCount, this.job, (glyph) => {
+    await this.effort.repeat(this.glyphCount, (glyph) => {
       if (glyphs.has(glyph)) {
         const data = this.dataOf(glyph);
         glyf.set(data, end);

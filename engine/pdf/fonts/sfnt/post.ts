@@ -1,9 +1,9 @@
 import { latin1, latin1Bytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
 import { characterNamed, characterOfMacGlyph } from "../characters";
-import { fieldAt, partOf, repeat, uint16s } from "../program";
+import type { Effort } from "../effort";
+import { fieldAt, partOf, uint16s } from "../program";
 
 const HEADER_BYTES = 32;
 const MAC_NAME_COUNT = 258;
@@ -17,24 +17,25 @@ export class GlyphNames {
   private readonly indexes: number[] = [];
   private readonly names: string[] = [];
   private readonly post: Uint8Array;
-  private readonly job: Job;
+  private readonly effort: Effort;
 
-  private constructor(post: Uint8Array, job: Job) {
+  private constructor(post: Uint8Array, effort: Effort) {
     this.post = post;
-    this.job = job;
+    this.effort = effort;
   }
 
-  static async read(post: Uint8Array, job: Job): Promise<GlyphNames> {
-    const result = new GlyphNames(post, job);
+  static async read(post: Uint8Array, effort: Effort): Promise<GlyphNames> {
+    const result = new GlyphNames(post, effort);
     const { indexes, names } = result;
     const version = fieldAt(post, 0, 4);
-    if (version === MAC_ORDER) await repeat(MAC_NAME_COUNT, job, (glyph) => indexes.push(glyph));
+    if (version === MAC_ORDER) await effort.repeat(MAC_NAME_COUNT, (glyph) => indexes.push(glyph));
     else if (version === OWN_ORDER) {
       const count = fieldAt(post, HEADER_BYTES, 2);
       let at = HEADER_BYTES + 2;
-      await repeat(count, job, (glyph) => indexes.push(fieldAt(post, at + 2 * glyph, 2)));
+      await effort.repeat(count, (glyph) => indexes.push(fieldAt(post, at + 2 * glyph, 2)));
       for (at += 2 * count; at < post.length && names.length <= 0xffff; at += 1 + post[at]) {
-        if (names.push(latin1(post, at + 1, at + 1 + post[at])) % 256 === 0) await job.checkpoint();
+        names.push(latin1(post, at + 1, at + 1 + post[at]));
+        if (effort.spend(1 + post[at])) await effort.job.checkpoint();
       }
     } else if (version !== NO_NAMES) throw doubt("a rare post table");
     return result;
@@ -43,7 +44,7 @@ export class GlyphNames {
   /** Of the glyphs whose name stands for one of these characters. */
   async glyphsFor(characters: ReadonlySet<number | undefined>): Promise<number[]> {
     const glyphs: number[] = [];
-    await repeat(this.indexes.length, this.job, (glyph) => {
+    await this.effort.repeat(this.indexes.length, (glyph) => {
       const index = this.indexes[glyph];
       const character =
         index < MAC_NAME_COUNT
@@ -59,7 +60,7 @@ export class GlyphNames {
     if (this.names.length === 0) return this.post;
     const indexes = [this.indexes.length];
     const names = [NAME_OF_BLANKS];
-    await repeat(this.indexes.length, this.job, (glyph) => {
+    await this.effort.repeat(this.indexes.length, (glyph) => {
       const index = this.indexes[glyph];
       if (index < MAC_NAME_COUNT) indexes.push(index);
       else if (!glyphs.has(glyph)) indexes.push(MAC_NAME_COUNT);

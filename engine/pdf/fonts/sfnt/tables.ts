@@ -1,8 +1,8 @@
 import { latin1, latin1Bytes, uintBytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
-import { fieldAt, partOf, repeat, uint16s } from "../program";
+import type { Effort } from "../effort";
+import { fieldAt, partOf, uint16s } from "../program";
 
 const VERSIONS = ["\0\x01\0\0", "true", "OTTO"];
 const HEADER_BYTES = 12;
@@ -46,7 +46,7 @@ export function requiredTable(tables: Tables, tag: string): Uint8Array {
 }
 
 /** `original` gives the version. */
-export async function writeTables(original: Uint8Array, tables: Tables, job: Job): Promise<Uint8Array> {
+export async function writeTables(original: Uint8Array, tables: Tables, effort: Effort): Promise<Uint8Array> {
   const directory = [
     original.subarray(0, 4),
     uint16s([tables.size, ...searchFields(tables.size, RECORD_BYTES)]),
@@ -54,7 +54,7 @@ export async function writeTables(original: Uint8Array, tables: Tables, job: Job
   const bodies: Uint8Array[] = [];
   let at = HEADER_BYTES + tables.size * RECORD_BYTES;
   for (const [tag, { data, checksum }] of tables) {
-    const fields = [checksum ?? (await checksumOf(data, job)), at, data.length];
+    const fields = [checksum ?? (await checksumOf(data, effort)), at, data.length];
     const padding = new Uint8Array(-data.length & 3);
     directory.push(latin1Bytes(tag), ...fields.map((field) => uintBytes(field, 4)));
     bodies.push(data, padding);
@@ -69,9 +69,9 @@ export function searchFields(count: number, recordBytes: number): number[] {
   return [recordBytes << power, power, count * recordBytes - (recordBytes << power)];
 }
 
-async function checksumOf(data: Uint8Array, job: Job): Promise<number> {
+async function checksumOf(data: Uint8Array, effort: Effort): Promise<number> {
   let sum = 0;
-  await repeat(data.length / 4, job, (word) => {
+  await effort.repeat(data.length / 4, (word) => {
     const at = 4 * word;
     sum = (sum + ((data[at] << 24) | (data[at + 1] << 16) | (data[at + 2] << 8) | data[at + 3])) >>> 0;
   });

@@ -1,7 +1,7 @@
 import { concat } from "../../../bytes/sinks";
-import type { Job } from "../../../job";
 import { doubt } from "../../doubt";
-import { fieldAt, partOf, repeat, uint16s } from "../program";
+import type { Effort } from "../effort";
+import { fieldAt, partOf, uint16s } from "../program";
 
 /** The copyright, the version, and the names by which systems know a font. Descriptions and samples come after. */
 const LAST_KEPT_NAME = 6;
@@ -29,13 +29,13 @@ export async function metricsFor(
   table: Uint8Array,
   header: Uint8Array,
   glyphs: ReadonlySet<number>,
-  job: Job,
+  effort: Effort,
 ): Promise<Uint8Array> {
   const fullCount = fieldAt(header, 34, 2);
   const metrics = new Uint8Array(table.length);
   // Glyphs past the full entries share the last one's advance.
   const kept = [...glyphs, Math.max(0, fullCount - 1)];
-  await repeat(kept.length, job, (index) => {
+  await effort.repeat(kept.length, (index) => {
     const glyph = kept[index];
     const [start, length] = glyph < fullCount ? [4 * glyph, 4] : [2 * (glyph + fullCount), 2];
     if (start < table.length) metrics.set(table.subarray(start, start + length), start);

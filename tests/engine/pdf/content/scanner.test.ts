@@ -10,8 +10,8 @@ test("content reads the same wherever its windows fall", async () => {
   for (let shift = 0; shift <= content.length; shift++) {
     const shifted = " ".repeat(16 * 1024 - shift) + content;
     expect((await scan(shifted, "pictures")).uses.filter(({ category }) => category === "XObject")).toEqual([
-      { category: "XObject", name: "Im", matrix: [2, 0, 0, 3], states: [] },
-      { category: "XObject", name: "Other", matrix: [1, 0, 0, 1], states: [] },
+      { category: "XObject", name: "Im", matrix: [2, 0, 0, 3], states: "/" },
+      { category: "XObject", name: "Other", matrix: [1, 0, 0, 1], states: "/" },
     ]);
     expect([...(await scan(shifted, "text")).strings]).toEqual([
       ["F", new Set(["(a\\)(Q)\\\\)", "<4 1>", "(c)"])],

@@ -86,3 +86,10 @@ test("a font whose glyphs in use call no subroutine can still be opened", async 
   const glyphs = Object.fromEntries([0, glyphOf("A")].map((glyph) => [glyph, charString(starPath(1), [14])]));
   expect(await keptGlyphs(shown(cffFont({ glyphs }), "(A)"))).toEqual([glyphOf("A")]);
 });
+
+test("a glyph whose subroutines call each other without end is given up on", async () => {
+  const program = cffFont();
+  // The first global subroutine now calls itself.
+  charString(-107, [29]).copy(program, program.indexOf(starPath(0)));
+  expect(await programIn(await cut(shown(program, "(A)")))).toEqual(program);
+});

@@ -15,6 +15,7 @@ import {
 } from "@/tests/support/fonts";
 import { readPdf, searchableText, stream } from "@/tests/support/pdf";
 
+import { rewritten } from "../support";
 import { cut, keptGlyphs } from "./support";
 
 const byGlyph = (program, ...ids) => fontPdf(program, compositeFont(program), hexOf(...ids));
@@ -146,4 +147,12 @@ test("a real font shrinks to an eighth, and gives the same text and picture", as
   const output = await cut(pdf);
   expect(output.length).toBeLessThan(pdf.length / 8);
   expect((await readPdf(output)).texts).toEqual(["Crème “Å”."]);
+});
+
+test("the work on a small file's fonts is bounded, whatever they claim", async () => {
+  const ranges = Array(10_000).fill([0, 0xffff, 0]).flat();
+  const cmap = Buffer.from(Uint32Array.of(1, 0x3000a, 12, 12 << 16, 0, 0, 10_000, ...ranges).buffer).swap32();
+  const program = trueTypeFont({ tables: { cmap } });
+  const output = await rewritten(fontPdf(program, simpleFont(program), "(A)"));
+  expect(await programIn(output)).toEqual(program);
 });

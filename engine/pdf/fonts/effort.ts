@@ -1,0 +1,46 @@
+import type { Job } from "../../job";
+import { Refusal } from "../../outcomes";
+import { perDocument } from "../content/perDocument";
+
+const FREE_STEPS = 4_000_000;
+const STEPS_PER_FILE_BYTE = 16;
+const MAX_STEPS = 64_000_000;
+const STEPS_PER_LOOK = 1024;
+
+export const effortOn = perDocument((doc) => new Effort(doc.job, doc.fileBytes));
+
+/**
+ * Slices and bounds the work on one file's fonts, since a few bytes can claim 65,535 glyphs or call subroutines without
+ * end. A step is about one glyph, code or byte.
+ */
+export class Effort {
+  readonly job: Job;
+  private stepsLeft: number;
+  private nextLook: number;
+
+  constructor(job: Job, fileBytes: number) {
+    this.job = job;
+    this.nextLook = this.stepsLeft = Math.min(FREE_STEPS + STEPS_PER_FILE_BYTE * fileBytes, MAX_STEPS);
+  }
+
+  /** Gives whether a checkpoint is due. Refuses once the file's steps are used up. */
+  spend(steps: number): boolean {
+    if ((this.stepsLeft -= steps) > this.nextLook) return false;
+    if (!(this.stepsLeft >= 0)) throw new Refusal("tooComplex", "fonts");
+    this.nextLook = Math.max(0, this.stepsLeft - STEPS_PER_LOOK);
+    return this.job.isDue();
+  }
+
+  async pay(steps: number): Promise<void> {
+    if (this.spend(steps)) await this.job.checkpoint();
+  }
+
+  /** Counts from 0. */
+  async repeat(count: number, step: (index: number) => void): Promise<void> {
+    for (let index = 0; index < count;) {
+      const end = Math.min(count, index + STEPS_PER_LOOK);
+      if (this.spend(end - index)) await this.job.checkpoint();
+      while (index < end) step(index++);
+    }
+  }
+}
