@@ -36,14 +36,16 @@ export class List {
   }
 
   /** The list with `blank` in place of every other item. */
-  keepOnly(kept: ReadonlySet<number>, blank: Uint8Array, effort: Effort): Promise<Uint8Array> {
-    let bytesLeft = this.bytes.length;
+  async keepOnly(kept: ReadonlySet<number>, blank: Uint8Array, effort: Effort): Promise<Uint8Array> {
     // FreeType refuses a font that ends with a list of items that are all empty.
-    return writeList(kept.size > 0 ? this.count : 0, effort, (index) => {
-      if (!kept.has(index)) return blank;
-      const item = this.at(index);
-      if ((bytesLeft -= item.length) < 0) throw doubt("a list's items overlap");
-      return item;
+    if (kept.size === 0) return EMPTY_LIST.bytes;
+    let start = this.base + 1;
+    if (this.startOf(0) !== start) throw doubt("a list's offsets");
+    return writeList(this.count, effort, (index) => {
+      const end = this.startOf(index + 1);
+      if (end < start) throw doubt("a list is out of order");
+      start = end;
+      return kept.has(index) ? this.at(index) : blank;
     });
   }
 }
@@ -55,7 +57,6 @@ export async function writeList(
   effort: Effort,
   itemAt: (index: number) => Uint8Array,
 ): Promise<Uint8Array> {
-  if (count === 0) return EMPTY_LIST.bytes;
   const items: Uint8Array[] = [];
   let lastOffset = 1;
   await effort.repeat(count, (index) => (lastOffset += (items[index] = itemAt(index)).length));
