@@ -18,10 +18,6 @@ const READ =
   /^(?:head|maxp|loca|glyf|CFF |cvt |fpgm|prep|gasp|[hv]hea|[hv]mtx|VORG|cmap|name|post|OS\/2|GSUB)$/;
 /** These hold glyphs of another kind, which some viewers draw. */
 const OTHER_GLYPHS = /^(?:COLR|CBDT|sbix|SVG |CFF2|VARC)$/;
-const METRICS = [
-  ["hmtx", "hhea"],
-  ["vmtx", "vhea"],
-];
 
 /** TrueType, or OpenType around CFF. */
 export async function openSfnt(font: Uint8Array, effort: Effort): Promise<FontProgram> {
@@ -71,11 +67,10 @@ async function cutGlyphs(
     const { glyf, loca } = await shapes.keepOnly(glyphs);
     tables.set("glyf", { data: glyf }).set("loca", { data: loca });
   } else tables.set("CFF ", { data: await shapes.keepOnly(glyphs) });
-  for (const [tag, header] of METRICS) {
-    await replaceTable(tables, tag, async (data) =>
-      metricsFor(data, requiredTable(tables, header), glyphs, effort),
-    );
-  }
+  const metrics = (data: Uint8Array, header: string): Promise<Uint8Array> =>
+    metricsFor(data, requiredTable(tables, header), glyphs, effort);
+  tables.set("hmtx", { data: await metrics(requiredTable(tables, "hmtx"), "hhea") });
+  await replaceTable(tables, "vmtx", async (data) => metrics(data, "vhea"));
   if (names) await replaceTable(tables, "post", () => names.keepOnly(glyphs));
   // For a simple font, a viewer chooses among the maps by what else they hold.
   if (characters.length === 0) await replaceTable(tables, "cmap", (cmap) => cmapFor(cmap, glyphs, effort));
