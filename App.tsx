@@ -1,9 +1,9 @@
-import { DefaultTheme, type InitialState, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -11,10 +11,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Overlays } from "@/components/overlays/Overlays";
 import { FONTS } from "@/constants/fonts";
 import { usePalette } from "@/hooks/usePalette";
+import { OpenElsewhere } from "@/screens/OpenElsewhere";
 import { Tabs } from "@/screens/Tabs";
 import { receive } from "@/services/batch/importing";
 import { startShortcuts } from "@/services/keyboard/shortcuts";
-import { launch } from "@/services/launch";
+import { launch, useLaunch } from "@/services/launch";
 import { watchSharedFiles } from "@/services/platform/shareIn";
 import { watchLatePurchases } from "@/services/platform/tipStore";
 import { useSettings } from "@/services/settings";
@@ -25,8 +26,8 @@ import { navigationRef } from "@/services/ui/navigation";
 export function App(): ReactNode {
   const { page } = usePalette();
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const [firstScreens, setFirstScreens] = useState<InitialState>();
-  useEffect(() => void launch().then(setFirstScreens), []);
+  const phase = useLaunch((state) => state.phase);
+  useEffect(() => void launch(), []);
 
   const language = languageFor(
     useSettings((settings) => settings.language),
@@ -42,7 +43,8 @@ export function App(): ReactNode {
   };
   useEffect(() => () => stops.current.forEach((stop) => stop()), []);
 
-  if (!firstScreens || !(fontsLoaded || fontError)) return null;
+  if (!(fontsLoaded || fontError)) return null;
+  if (phase !== "ready") return phase === "openElsewhere" && <OpenElsewhere />;
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: page }]}>
       <SafeAreaProvider>
@@ -51,7 +53,8 @@ export function App(): ReactNode {
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <NavigationContainer
               ref={navigationRef}
-              initialState={firstScreens}
+              initialState={useLaunch.getState().screens}
+              onStateChange={(screens) => useLaunch.setState({ screens })}
               theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
               documentTitle={{ enabled: false }}
               onReady={startListening}

@@ -1,4 +1,4 @@
-/** The sandbox's folders. Only results outlive a batch. */
+/** The sandbox's folders: working copies, whatever is still being written, and results. */
 export const WORK_FOLDER = "work";
 export const SCRATCH_FOLDER = "scratch";
 export const RESULTS_FOLDER = "results";

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
-import { AppText } from "@/components/base/AppText";
-import { Button, IconButton } from "@/components/base/Button";
+import { IconButton } from "@/components/base/Button";
 import { Card } from "@/components/base/Card";
 import { Control } from "@/components/base/Control";
 import { TrashIcon } from "@/components/base/icons";
@@ -13,11 +12,13 @@ import { RowHeading } from "@/components/base/RowHeading";
 import { RowList } from "@/components/base/RowList";
 import { ScrollArea } from "@/components/base/ScrollArea";
 import { Summary } from "@/components/base/Summary";
+import { ListHeading } from "@/components/files/ListHeading";
 import { TAB_ICONS } from "@/components/navigation/TabBar";
 import { READING_WIDTH } from "@/constants/theme";
+import { hasResult, isUnfinished } from "@/engine/batch/model";
 import { requestClearHistory, requestDeleteBatch } from "@/services/history/deleting";
 import { type BatchRecord, isFinished } from "@/services/history/records";
-import { allRecords, useHistory } from "@/services/history/store";
+import { allRecords, newestFirst, useHistory } from "@/services/history/store";
 import { formatDate, formatSize, joinFacts } from "@/services/ui/formatting";
 import { openScreen } from "@/services/ui/navigation";
 
@@ -29,17 +30,13 @@ export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const finished = useHistory(useShallow((history) => allRecords(history).filter(isFinished)));
   const hasUnreadable = useHistory(({ unreadableIds }) => unreadableIds.length > 0);
-  const newestFirst = useMemo(
-    () => [...finished].sort((a, b) => (a.batch.createdAt < b.batch.createdAt ? 1 : -1)),
-    [finished],
-  );
+  const rows = useMemo(() => [...finished].sort(newestFirst), [finished]);
   const header = (
-    <View style={styles.header}>
-      <AppText type="label" colour="supporting">
-        {t("history.batches", { count: finished.length })}
-      </AppText>
-      <Button look="dangerLink" label={t("history.clearAll")} onPress={requestClearHistory} />
-    </View>
+    <ListHeading
+      text={t("history.batches", { count: finished.length })}
+      clearLabel={t("history.clearAll")}
+      onClear={requestClearHistory}
+    />
   );
   return (
     <Page title={t("tabs.history")} subtitle={t("history.subtitle")}>
@@ -56,11 +53,12 @@ export function HistoryScreen(): ReactNode {
       ) : (
         <View style={styles.column}>
           <RowList
-            rows={newestFirst}
+            rows={rows}
             idOf={({ batch }) => batch.id}
             nameOf={({ batch }) => formatDate(batch.createdAt)}
             renderRow={(record) => <PastBatch record={record} />}
             onOpen={openDetails}
+            onRemove={({ batch }) => requestDeleteBatch(batch.id)}
             header={header}
           />
         </View>
@@ -71,11 +69,17 @@ export function HistoryScreen(): ReactNode {
 
 const PastBatch = memo(function PastBatch({ record }: { readonly record: BatchRecord }): ReactNode {
   const { t } = useTranslation();
-  const { id, mode, createdAt, totalInBytes, totalOutBytes } = record.batch;
+  const { id, mode, state, createdAt, totalInBytes, totalOutBytes } = record.batch;
+  const { items } = record;
+  const done = items.filter(hasResult).length;
+  const waiting = items.filter(isUnfinished).length;
   const date = formatDate(createdAt);
   const facts = joinFacts([
     t(`tabs.${mode}`),
-    t("common.files", { count: record.items.length }),
+    t(done < items.length ? "history.someFiles" : "common.files", { done, count: items.length }),
+    state === "cancelled" && t("statuses.cancelled"),
+    items.some(({ reason }) => reason === "interrupted") && t("history.interrupted"),
+    waiting > 0 && t("results.unfinished", { count: waiting }),
     t("history.saved", { size: formatSize(Math.max(0, totalInBytes - totalOutBytes)) }),
   ]);
   return (
@@ -99,7 +103,6 @@ const PastBatch = memo(function PastBatch({ record }: { readonly record: BatchRe
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" },
-  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", paddingLeft: 8 },
   row: { flexDirection: "row", alignItems: "center", padding: 0, paddingRight: 8, gap: 0 },
   details: { flex: 1, flexDirection: "row", padding: 12 },
 });

@@ -5,30 +5,50 @@ import { t } from "./ui/i18n";
 import { showToast } from "./ui/overlays";
 
 /** Raise it only together with a tested migration: what people stored must open in every later release. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
-export type StoredState<State> = UseBoundStore<StoreApi<State>> & { load(): Promise<void> };
+export type StoredState<State> = UseBoundStore<StoreApi<State>> & {
+  /** False when what was stored could not be read. */
+  load(): Promise<boolean>;
+  /** Settles once every change so far has been written, or has failed to be. */
+  written(): Promise<void>;
+};
 
-/** A store kept under one AsyncStorage key. `revive` turns whatever was stored, or nothing, into valid state. */
-export function createStoredState<State extends object>(
+/**
+ * A store kept under one AsyncStorage key. `revive` turns what `encode` stored, or nothing, into valid state, and may
+ * throw where it cannot.
+ */
+export function createStoredState<State extends object, Stored = State>(
   key: string,
-  revive: (stored: Partial<State>) => State,
+  revive: (stored: Partial<Stored>) => State,
+  encode: (state: State) => State | Stored = (state) => state,
 ): StoredState<State> {
   const store = create<State>(() => revive({}));
-  let isLoading = false;
-  store.subscribe((state) => {
-    if (isLoading) return;
-    AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, ...state })).catch(() =>
-      showToast(t("common.storageFailed")),
-    );
+  let writing = Promise.resolve();
+  let needsNoWrite = false;
+  // Changes that come while a write is out share the next one, since a long import makes hundreds.
+  store.subscribe(() => {
+    if (needsNoWrite) return;
+    needsNoWrite = true;
+    writing = writing
+      .then(() => {
+        needsNoWrite = false;
+        return AsyncStorage.setItem(
+          key,
+          JSON.stringify({ version: FORMAT_VERSION, ...encode(store.getState()) }),
+        );
+      })
+      .catch(() => showToast(t("common.storageFailed")));
   });
-  const load = async (): Promise<void> => {
-    const stored = await AsyncStorage.getItem(key)
-      .then((text) => JSON.parse(text ?? "{}"))
+  const load = async (): Promise<boolean> => {
+    const state = await AsyncStorage.getItem(key)
+      .then((text) => revive(JSON.parse(text ?? "{}")))
       .catch(() => null);
-    isLoading = true;
-    store.setState(revive(stored ?? {}));
-    isLoading = false;
+    needsNoWrite = true;
+    store.setState(state ?? revive({}));
+    needsNoWrite = false;
+    writing = Promise.resolve();
+    return state !== null;
   };
-  return Object.assign(store, { load });
+  return Object.assign(store, { load, written: () => writing });
 }

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { type Tone, TOUCH_TARGET } from "@/constants/theme";
-import type { FileItem, FileStatus } from "@/engine/batch/model";
+import { type FileItem, type FileStatus, hasCopy, shownName } from "@/engine/batch/model";
 import { formatFacts } from "@/services/ui/formatting";
+import { guardTap } from "@/services/ui/tapGuard";
 
 import { Badge } from "../base/Badge";
 import { useCardStyle } from "../base/Card";
@@ -25,7 +26,6 @@ const STATUS_TONES: Record<FileStatus, Tone> = {
 
 interface Props {
   readonly item: FileItem;
-  readonly title?: string;
   /** In place of the type, size and page count. */
   readonly facts?: string;
   /** In place of the status. */
@@ -40,16 +40,7 @@ interface Props {
 }
 
 export function FileCard(props: Props): ReactNode {
-  const {
-    item,
-    title = item.name,
-    facts = formatFacts(item),
-    badge,
-    corner,
-    action,
-    onPress,
-    children,
-  } = props;
+  const { item, facts = formatFacts(item), badge, corner, action, onPress, children } = props;
   const card = useCardStyle();
   const { t } = useTranslation();
   const isPdf = item.kind === "pdf";
@@ -60,14 +51,14 @@ export function FileCard(props: Props): ReactNode {
       tabIndex={-1}
       role="group"
       aria-label={item.name}
-      onPress={onPress}
+      onPress={onPress && guardTap(onPress)}
       style={[card, styles.card]}
     >
       <View style={styles.top}>
         <RowHeading
           icon={icon}
           tone={isPdf ? "error" : item.kind ? "brand" : "neutral"}
-          title={title}
+          title={shownName(item)}
           facts={facts}
         />
         {corner}
@@ -79,6 +70,7 @@ export function FileCard(props: Props): ReactNode {
       {item.reason && (
         <Notice text={t(`reasons.${item.reason}`)} tone={item.status === "skipped" ? "warning" : "error"} />
       )}
+      {item.status === "failed" && !hasCopy(item) && <Notice text={t("queue.addAgain")} />}
       {children}
     </Pressable>
   );
@@ -89,5 +81,5 @@ const styles = StyleSheet.create({
   top: { flexDirection: "row", alignItems: "center", minHeight: TOUCH_TARGET, marginRight: -4 },
   status: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
   // The button keeps a thumb's height without making the row taller.
-  action: { marginVertical: -8, marginRight: -4, flexShrink: 1 },
+  action: { flexDirection: "row", flexWrap: "wrap", marginVertical: -8, marginRight: -4, flexShrink: 1 },
 });

@@ -12,12 +12,23 @@ const WARNINGS: readonly Note[] = [
   "pdfA",
   "attachmentsStay",
   "certificateStays",
+  "croppedPartsStay",
+  "locationHidden",
   "locationMayBeHidden",
 ];
 
-export function FileNotes({ notes }: { readonly notes: readonly Note[] }): ReactNode {
+interface Props {
+  readonly notes: readonly Note[];
+  readonly keptAttachments?: readonly string[];
+}
+
+export function FileNotes({ notes, keptAttachments = [] }: Props): ReactNode {
   const { t } = useTranslation();
+  const textOf = (note: Note): string =>
+    note === "attachmentsStay" && keptAttachments.length > 0
+      ? t("notes.attachmentsStayNamed", { names: keptAttachments.join(", ") })
+      : t(`notes.${note}`);
   return notes.map((note) => (
-    <Notice key={note} text={t(`notes.${note}`)} tone={WARNINGS.includes(note) ? "warning" : "neutral"} />
+    <Notice key={note} text={textOf(note)} tone={WARNINGS.includes(note) ? "warning" : "neutral"} />
   ));
 }

@@ -1,15 +1,14 @@
-import type { CancelFlag } from "../cancelFlag";
+import { CancelFlag } from "../cancelFlag";
 import type { Facts } from "../format";
 import { withJob } from "../job";
 import { Refusal } from "../outcomes";
 import type { Host, Original } from "../ports";
-import { WORK_FOLDER } from "../sandbox";
+import { SCRATCH_FOLDER, WORK_FOLDER } from "../sandbox";
 import { type BugListener, withFailure } from "./failure";
-import { findingsOf } from "./findings";
+import { withFindings } from "./findings";
 import { FORMATS } from "./formats";
 import { detectKind, KINDS } from "./kinds";
 import type { FileItem, Mode } from "./model";
-import { releaseWorkingCopy } from "./workingCopy";
 
 const MAX_PIXELS = 24_000_000;
 const MAX_SIDE_PX = 16_384;
@@ -22,53 +21,55 @@ export interface ImportOptions {
   readonly onBug?: BugListener;
 }
 
-/** Copies an original into the sandbox and validates the copy. A file that cannot be queued keeps no copy. */
+const ignore = (): void => undefined;
+
+/** Copies an original into the sandbox and validates the copy. Only a valid one becomes a working copy. */
 export async function importFile(
   host: Host,
   original: Original,
   blank: FileItem,
-  { mode, cancel, onFacts, onBug }: ImportOptions,
+  { mode, cancel = new CancelFlag(), onFacts, onBug }: ImportOptions,
 ): Promise<FileItem> {
-  let item: FileItem = { ...blank, workingCopyUri: `${WORK_FOLDER}/${blank.id}` };
+  let item = blank;
+  const path = `${SCRATCH_FOLDER}/${blank.id}`;
+  const copying = copyOnce(original, path, cancel);
   try {
-    await withJob(host, { cancel }, async (job) => {
-      await copyOnce(original, item.workingCopyUri, cancel);
-      const copy = await job.open(item.workingCopyUri);
-      item = { ...item, inBytes: copy.size };
-      const kind = await detectKind(copy);
-      // Viewers and codecs on phones go by the extension.
-      const workingCopyUri = `${copy.path}.${KINDS[kind].extensions[0]}`;
-      await job.publish(copy.path, workingCopyUri);
-      item = { ...item, kind, workingCopyUri };
-
-      const file = await job.open(workingCopyUri);
+    await cancel.race(copying);
+    return await withJob(host, { cancel }, async (job) => {
+      const file = await job.open(path);
+      item = { ...item, inBytes: file.size };
+      const kind = await detectKind(file);
+      item = { ...item, kind };
       const facts = await FORMATS[kind].inspect(file, job);
       item = { ...item, ...facts };
       checkPixelLimits(facts);
-      if (mode === "clean" && original.locationMayBeHidden && kind !== "pdf") {
-        item = { ...item, notes: ["locationMayBeHidden"] };
-      }
       onFacts?.(item);
-      if (mode === "compress") return;
+      if (mode === "clean") {
+        const report = await FORMATS[kind].findMetadata(file, job);
+        item = withFindings(item, report, kind !== "pdf" && original.locationMayBeHidden === true);
+      }
 
-      const report = await FORMATS[kind].findMetadata(file, job);
-      item = { ...item, findings: findingsOf(item, report), notes: [...item.notes, ...report.notes] };
+      // Viewers and codecs on phones go by the extension.
+      const workingCopyUri = `${WORK_FOLDER}/${blank.id}.${KINDS[kind].extensions[0]}`;
+      await job.publish(path, workingCopyUri);
+      return { ...item, workingCopyUri };
     });
-    return item;
   } catch (error) {
-    return releaseWorkingCopy(host.files, withFailure(item, error, onBug));
+    // A copy from the cloud cannot be stopped, so Cancel abandons it and it is deleted whenever it ends.
+    await cancel.race(copying.catch(ignore).then(() => host.files.remove(path))).catch(ignore);
+    return withFailure(item, error, onBug);
   }
 }
 
-async function copyOnce(original: Original, path: string, cancel?: CancelFlag): Promise<void> {
+async function copyOnce(original: Original, path: string, cancel: CancelFlag): Promise<void> {
   try {
-    cancel?.check();
+    cancel.check();
     await original.copyTo(path).catch((error: unknown) => {
       const isFull = error instanceof Refusal && error.reason === "noSpace";
       throw isFull ? error : new Refusal("unreadable", String(error));
     });
   } finally {
-    await original.release().catch(() => undefined);
+    await original.release().catch(ignore);
   }
 }
 

@@ -1,9 +1,11 @@
 import type { Category } from "../format";
 import type { Note, Reason } from "../outcomes";
 import type { ProfileId, StepUsed } from "../profiles";
+import { nameInPath } from "../sandbox";
 import type { FileKind } from "./kinds";
 
-export type Mode = "compress" | "clean";
+export const MODES = ["compress", "clean"] as const;
+export type Mode = (typeof MODES)[number];
 
 export const FILE_STATUSES = [
   "queued",
@@ -23,6 +25,8 @@ export interface Batch {
   readonly createdAt: string;
   readonly profile: ProfileId | null;
   readonly targetBytes: number | null;
+  /** Whether the person agreed to break signatures. Otherwise signed PDFs are skipped. */
+  readonly signedConfirmed: boolean;
   readonly state: "draft" | "running" | "cancelling" | "done" | "cancelled";
   /** Both totals cover only the files that gave a result. */
   readonly totalInBytes: number;
@@ -42,8 +46,8 @@ export interface FileItem {
   readonly id: string;
   readonly batchId: string;
   readonly sourceUri: string;
-  /** Empty once the copy is deleted. */
-  readonly workingCopyUri: string;
+  /** Null until the file is imported, and once its copy is given up. */
+  readonly workingCopyUri: string | null;
   readonly name: string;
   /** Null while unknown, and for a file of no type that we take. */
   readonly kind: FileKind | null;
@@ -57,12 +61,17 @@ export interface FileItem {
   readonly reason: Reason | null;
   readonly outUri: string | null;
   readonly outBytes: number | null;
+  /** A picture's pixel size after Compress. */
+  readonly outWidthPx: number | null;
+  readonly outHeightPx: number | null;
   readonly savedToPhotos: boolean;
   /** The step that made a PDF's result. */
   readonly step: StepUsed | null;
   readonly notes: readonly Note[];
   /** Empty in Compress. */
   readonly findings: readonly MetadataFinding[];
+  /** The names of a PDF's attachments that Clean has to leave as they are. */
+  readonly keptAttachments: readonly string[];
 }
 
 export type FinishedItem = FileItem & { readonly outUri: string; readonly outBytes: number };
@@ -71,12 +80,31 @@ export function hasResult(item: FileItem): item is FinishedItem {
   return item.outUri !== null;
 }
 
+export function hasCopy(item: FileItem): item is FileItem & { readonly workingCopyUri: string } {
+  return item.workingCopyUri !== null;
+}
+
+/** It has no result yet, and running it can still give one. */
+export function isUnfinished(item: FileItem): boolean {
+  return hasCopy(item) && ["queued", "processing", "failed", "cancelled"].includes(item.status);
+}
+
+/** It was refused, or failed with no copy to try again. */
+export function isLeftOut(item: FileItem): boolean {
+  return item.reason !== null && !isUnfinished(item);
+}
+
+/** The result's name, once there is one. */
+export function shownName(item: FileItem): string {
+  return hasResult(item) ? nameInPath(item.outUri) : item.name;
+}
+
 export function newItem(id: string, batchId: string, name: string, sourceUri: string): FileItem {
   return {
     id,
     batchId,
     sourceUri,
-    workingCopyUri: "",
+    workingCopyUri: null,
     name,
     kind: null,
     inBytes: 0,
@@ -89,10 +117,13 @@ export function newItem(id: string, batchId: string, name: string, sourceUri: st
     reason: null,
     outUri: null,
     outBytes: null,
+    outWidthPx: null,
+    outHeightPx: null,
     savedToPhotos: false,
     step: null,
     notes: [],
     findings: [],
+    keptAttachments: [],
   };
 }
 

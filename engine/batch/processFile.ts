@@ -1,48 +1,81 @@
 import { copyInto } from "../bytes/sources";
+import type { Facts } from "../format";
 import type { Job, OpenFile } from "../job";
-import { blameOn, type Note, Refusal } from "../outcomes";
+import { blameOn, type CompressNote, type Note, Refusal } from "../outcomes";
 import { PROFILES } from "../profiles";
 import { FORMATS } from "./formats";
 import { detectKind, type FileKind } from "./kinds";
-import type { Batch, FileItem } from "./model";
+import { type Batch, type FileItem, hasCopy } from "./model";
+import { strippedCopy } from "./strippedCopy";
 
 /** A complete result that has been read back but has no name yet, and what its row should say. */
-export interface Draft {
+export interface UnnamedResult {
   readonly file: OpenFile;
   readonly kind: FileKind;
   readonly changes: Partial<FileItem>;
 }
 
-type ValidItem = FileItem & { readonly kind: FileKind };
+type ValidItem = FileItem & { readonly kind: FileKind; readonly workingCopyUri: string };
 
-export async function compressFile(item: ValidItem, batch: Batch, job: Job): Promise<Draft> {
+/** Notes that say why a file was not shrunk, other than that it would get no smaller. */
+const REASONS_TO_KEEP: readonly CompressNote[] = [
+  "animationKept",
+  "transparencyKept",
+  "severalPicturesKept",
+  "coloursKept",
+];
+
+export async function processFile(item: FileItem, batch: Batch, job: Job): Promise<UnnamedResult> {
+  if (item.kind === null || !hasCopy(item)) throw new Refusal("unreadable");
+  if (item.isSigned && !batch.signedConfirmed) throw new Refusal("signedUnconfirmed");
+  const valid = { ...item, kind: item.kind };
+  return batch.mode === "clean" ? cleanFile(valid, job) : compressFile(valid, batch, job);
+}
+
+async function compressFile(item: ValidItem, batch: Batch, job: Job): Promise<UnnamedResult> {
   const format = FORMATS[item.kind];
   const original = await job.open(item.workingCopyUri);
   const settings = { profile: PROFILES[batch.profile ?? "balanced"], targetBytes: batch.targetBytes };
   const { path, notes = [], step = null } = await format.compress(original, settings, job);
-  const result = path === null ? original : await job.open(path);
-  const isSmaller = result.size < original.size;
-  const file = isSmaller ? result : original;
-  const missed = item.kind === "pdf" && batch.targetBytes !== null && file.size > batch.targetBytes;
+  const compressed = path === null ? null : await job.open(path);
+  const isSmaller = compressed !== null && compressed.size < original.size;
+  const changed = isSmaller ? compressed : await strippedCopy(item.kind, original, compressed, job);
+  const missed =
+    item.kind === "pdf" && batch.targetBytes !== null && (changed ?? original).size > batch.targetBytes;
   const status = missed ? "targetMissed" : "done";
-  if (isSmaller) {
-    const kind = await readBack(result, item, job);
-    return { file, kind, changes: { status, step, notes: [...notes, ...signatureNotes(item)] } };
+  if (changed) {
+    const { kind, widthPx = null, heightPx = null } = await readBack(changed, item, job);
+    const told = changed === compressed ? notes : notesOfKept(notes, "metadataOnly");
+    const changes = {
+      step,
+      outWidthPx: widthPx,
+      outHeightPx: heightPx,
+      notes: [...told, ...signatureNotes(item)],
+    };
+    return { file: changed, kind, changes: { ...changes, status } };
   }
 
-  const keptNotes: Note[] = notes.filter((note) => note !== "heicToJpeg");
-  if (!keptNotes.some((note) => note.endsWith("Kept"))) keptNotes.unshift("alreadyOptimal");
-  if ((await format.findMetadata(original, job)).categories.has("location")) keptNotes.push("keepsLocation");
   if (path !== null) await job.discard(path);
-  // A copy, since Retry needs the working copy until the row is stored.
-  const copy = await job.open(await job.write(item.kind, (sink) => copyInto(sink, original)));
-  return { file: copy, kind: item.kind, changes: { status, notes: keptNotes } };
+  // A copy, since the working copy is not the runner's to move.
+  const file = await job.open(await job.write(item.kind, (sink) => copyInto(sink, original)));
+  const changes = {
+    outWidthPx: item.widthPx,
+    outHeightPx: item.heightPx,
+    notes: notesOfKept(notes, "alreadyOptimal"),
+  };
+  return { file, kind: item.kind, changes: { ...changes, status } };
 }
 
-export async function cleanFile(item: ValidItem, job: Job): Promise<Draft> {
+/** For a file whose compressed form is not used. `outcome` is said unless a note gives a better reason. */
+function notesOfKept(notes: readonly CompressNote[], outcome: CompressNote): CompressNote[] {
+  const kept = notes.filter((note) => note !== "heicToJpeg");
+  return kept.some((note) => REASONS_TO_KEEP.includes(note)) ? kept : [outcome, ...kept];
+}
+
+async function cleanFile(item: ValidItem, job: Job): Promise<UnnamedResult> {
   const format = FORMATS[item.kind];
   const file = await job.open(await format.clean(await job.open(item.workingCopyUri), job));
-  const kind = await readBack(file, item, job);
+  const { kind } = await readBack(file, item, job);
   const left = await format.findMetadata(file, job).catch(blameOn("resultUnreadable"));
   if (left.categories.size > 0) throw new Refusal("metadataRemains", [...left.categories].join());
 
@@ -59,9 +92,10 @@ function signatureNotes(item: FileItem): Note[] {
   return item.isSigned ? ["signatureBroken"] : [];
 }
 
-async function readBack(result: OpenFile, item: FileItem, job: Job): Promise<FileKind> {
+async function readBack(result: OpenFile, item: FileItem, job: Job): Promise<Facts & { kind: FileKind }> {
   const kind = await detectKind(result).catch(blameOn("resultUnreadable"));
-  const { pageCount = null } = await FORMATS[kind].inspect(result, job).catch(blameOn("resultUnreadable"));
-  if (pageCount !== item.pageCount) throw new Refusal("resultUnreadable", "the page count changed");
-  return kind;
+  const facts = await FORMATS[kind].inspect(result, job).catch(blameOn("resultUnreadable"));
+  if ((facts.pageCount ?? null) !== item.pageCount)
+    throw new Refusal("resultUnreadable", "the page count changed");
+  return { ...facts, kind };
 }

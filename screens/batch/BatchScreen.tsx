@@ -1,8 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 
 import { useLeaveWhen } from "@/hooks/useLeaveWhen";
-import { closeBatch } from "@/services/batch/runs";
 import { isFinished } from "@/services/history/records";
 import { useHistory } from "@/services/history/store";
 import type { ScreenProps } from "@/services/ui/navigation";
@@ -13,14 +11,8 @@ import { Results } from "./Results";
 /** Processing while a batch runs, Results afterwards, and a past batch's details in History. */
 export function BatchScreen({ route }: ScreenProps<"Batch">): ReactNode {
   const { batchId, isFromHistory = false } = route.params;
-  const navigation = useNavigation();
   const record = useHistory(({ records }) => records[batchId]);
   useLeaveWhen(record === undefined);
-  useEffect(
-    () =>
-      isFromHistory ? undefined : navigation.addListener("beforeRemove", () => void closeBatch(batchId)),
-    [batchId, isFromHistory, navigation],
-  );
 
   if (!record) return null;
   return isFinished(record) ? (

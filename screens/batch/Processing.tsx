@@ -10,6 +10,7 @@ import { Page } from "@/components/base/Page";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import { FileCard } from "@/components/files/FileCard";
 import type { FileItem } from "@/engine/batch/model";
+import { useCommands } from "@/hooks/useCommands";
 import { usePalette } from "@/hooks/usePalette";
 import { cancelRun, useRuns } from "@/services/batch/runs";
 import type { BatchRecord } from "@/services/history/records";
@@ -20,6 +21,7 @@ const renderRow = (item: FileItem): ReactNode => <FileCard item={item} />;
 export function Processing({ batch, items }: BatchRecord): ReactNode {
   const { t } = useTranslation();
   const isCancelling = batch.state === "cancelling";
+  useCommands({ start: "batchRunning", preview: "batchRunning", share: "batchRunning" });
   const cancel = (
     <Button
       look="danger"
@@ -36,19 +38,16 @@ export function Processing({ batch, items }: BatchRecord): ReactNode {
         idOf={idOf}
         nameOf={(item) => item.name}
         renderRow={renderRow}
-        panel={<OverallProgress items={items} />}
+        panel={<OverallProgress />}
         panelPlace="header"
       />
     </Page>
   );
 }
 
-function OverallProgress({ items }: Pick<BatchRecord, "items">): ReactNode {
+function OverallProgress(): ReactNode {
   const { t } = useTranslation();
-  const fileProgress = useRuns((runs) => runs.fileProgress);
-  const total = items.length;
-  const current = items.findIndex(({ status }) => status === "queued" || status === "processing");
-  const ended = current < 0 ? total : current;
+  const { fileCount: total, endedCount: ended, fileProgress } = useRuns();
   return (
     <Card style={styles.card}>
       <ActivityIndicator aria-hidden size="large" color={usePalette().brand} />

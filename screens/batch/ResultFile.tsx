@@ -2,53 +2,69 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/base/AppText";
-import { IconButton } from "@/components/base/Button";
-import { Share2Icon } from "@/components/base/icons";
+import { Button, IconButton } from "@/components/base/Button";
+import { RotateCwIcon, Share2Icon } from "@/components/base/icons";
 import { Notice } from "@/components/base/Notice";
 import { FileCard } from "@/components/files/FileCard";
 import { FileNotes } from "@/components/files/FileNotes";
 import { OpenFileButton } from "@/components/files/OpenFileButton";
-import { type Batch, type FileItem, type FinishedItem, hasResult } from "@/engine/batch/model";
-import { nameInPath } from "@/engine/sandbox";
+import {
+  type Batch,
+  type FileItem,
+  type FinishedItem,
+  hasCopy,
+  hasResult,
+  shownName,
+} from "@/engine/batch/model";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { previewResult } from "@/services/batch/openPreview";
 import { share } from "@/services/batch/sending";
+import { tryAgain } from "@/services/batch/tryAgain";
 import {
+  formatFacts,
   formatFoundCategories,
+  formatPixels,
   formatSaving,
-  formatSize,
   formatSizeChange,
+  formatStep,
+  formatTargetMiss,
   joinFacts,
 } from "@/services/ui/formatting";
 import { showSheet } from "@/services/ui/overlays";
+
+/** Print in a picture that is narrower than this is hard to read. */
+const MIN_READABLE_SIDE_PX = 600;
 
 /** What a row opens: a cleaned file's metadata, or a compressed PDF's preview. */
 export function openerOf(item: FileItem): (() => void) | undefined {
   if (!hasResult(item)) return undefined;
   if (item.findings.length > 0) return () => showSheet(item);
-  return item.step ? () => previewResult(item) : undefined;
+  return item.kind === "pdf" ? () => previewResult(item) : undefined;
 }
 
 interface Props {
   readonly batch: Batch;
-  readonly item: FileItem;
+  readonly item: FinishedItem;
 }
 
-export const ResultFile = memo(function ResultFile({ batch, item }: Props): ReactNode {
+interface RowProps {
+  readonly batch: Batch;
+  readonly item: FileItem;
+  /** ⌘P would open this row. */
+  readonly showsShortcut: boolean;
+}
+
+export const ResultFile = memo(function ResultFile({ batch, item, showsShortcut }: RowProps): ReactNode {
   const { t } = useTranslation();
   const isSelected = useSelectedRowId() === item.id;
   if (!hasResult(item)) return <FileCard item={item} />;
-  const name = nameInPath(item.outUri);
+  const name = shownName(item);
   const open = openerOf(item);
-  const removed = formatFoundCategories(item);
+  const removed = formatFoundCategories([item]);
   return (
     <FileCard
       item={item}
-      title={name}
-      facts={joinFacts([
-        formatSizeChange(item.inBytes, item.outBytes),
-        formatSaving(item.inBytes, item.outBytes),
-      ])}
+      facts={factsOf({ batch, item })}
       corner={
         <IconButton
           icon={Share2Icon}
@@ -60,39 +76,66 @@ export const ResultFile = memo(function ResultFile({ batch, item }: Props): Reac
         />
       }
       onPress={open}
-      action={open && <OpenFileButton mode={batch.mode} subject={name} onPress={open} />}
+      action={
+        <>
+          {open && (
+            <OpenFileButton
+              mode={batch.mode}
+              subject={name}
+              onPress={open}
+              command={showsShortcut ? "preview" : undefined}
+            />
+          )}
+          {hasCopy(item) && (
+            <Button
+              look="link"
+              icon={RotateCwIcon}
+              label={t("results.tryAgain")}
+              subject={item.name}
+              onPress={() => tryAgain(batch, [item])}
+            />
+          )}
+        </>
+      }
     >
       {removed !== "" && <AppText type="detail">{t("metadata.removedList", { list: removed })}</AppText>}
-      <TargetNotes batch={batch} item={item} />
-      <FileNotes notes={item.notes} />
+      {item.status === "targetMissed" && batch.targetBytes !== null && (
+        <Notice
+          tone="warning"
+          text={t("results.targetMissed", formatTargetMiss(batch.targetBytes, item.outBytes))}
+        />
+      )}
+      <StepNote batch={batch} item={item} />
+      {becameNarrow(item) && <Notice tone="warning" text={t("controls.readabilityWarning")} />}
+      <FileNotes notes={item.notes} keptAttachments={item.keptAttachments} />
     </FileCard>
   );
 });
 
-function TargetNotes({ batch, item }: { readonly batch: Batch; readonly item: FinishedItem }): ReactNode {
+function factsOf({ batch, item }: Props): string {
+  const { inBytes, outBytes } = item;
+  if (batch.mode === "clean") return formatFacts({ ...item, inBytes: outBytes });
+  return joinFacts([
+    formatSizeChange(inBytes, outBytes),
+    formatSaving(inBytes, outBytes),
+    formatPixels(item.outWidthPx, item.outHeightPx),
+  ]);
+}
+
+function becameNarrow({ widthPx, heightPx, outWidthPx, outHeightPx }: FileItem): boolean {
+  const shortSide = Math.min(outWidthPx ?? Infinity, outHeightPx ?? Infinity);
+  return shortSide < Math.min(MIN_READABLE_SIDE_PX, widthPx ?? 0, heightPx ?? 0);
+}
+
+function StepNote({ batch, item: { step, notes } }: Props): ReactNode {
   const { t } = useTranslation();
-  const { status, outBytes, notes } = item;
   // Where no picture was changed, the step made no difference.
-  const step = notes.includes("pdfNoImages") || notes.includes("pdfImagesSmall") ? null : item.step;
-  const madeWith =
-    step && t("results.step", { step: t(`profiles.${batch.profile ?? "balanced"}`), dpi: step.dpi });
-  return (
-    <>
-      {status === "targetMissed" && batch.targetBytes !== null && (
-        <Notice
-          tone="warning"
-          text={t("results.targetMissed", {
-            target: formatSize(batch.targetBytes),
-            size: formatSize(outBytes),
-          })}
-        />
-      )}
-      {madeWith &&
-        (!step.isBelowProfile ? (
-          <Notice text={madeWith} />
-        ) : (
-          <Notice tone="warning" text={`${madeWith}. ${t("results.belowProfile")}`} />
-        ))}
-    </>
+  if (!step || !batch.profile || notes.includes("pdfNoImages") || notes.includes("pdfImagesSmall"))
+    return null;
+  const words = { profile: t(`profiles.${batch.profile}`), step: formatStep(step) };
+  return step.isBelowProfile ? (
+    <Notice tone="warning" text={t("results.belowProfile", words)} />
+  ) : (
+    <Notice text={t("results.onProfile", words)} />
   );
 }

@@ -1,143 +1,121 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
-import { AppText } from "@/components/base/AppText";
 import { Button } from "@/components/base/Button";
-import {
-  CheckIcon,
-  DownloadIcon,
-  RotateCwIcon,
-  Share2Icon,
-  TrashIcon,
-  TriangleAlertIcon,
-} from "@/components/base/icons";
+import { DownloadIcon, Share2Icon, TrashIcon } from "@/components/base/icons";
 import { ListWithPanel } from "@/components/base/ListWithPanel";
-import { Notice } from "@/components/base/Notice";
 import { Page } from "@/components/base/Page";
-import { Summary } from "@/components/base/Summary";
-import { hasResult } from "@/engine/batch/model";
-import { canRetry } from "@/engine/batch/workingCopy";
+import { hasResult, isLeftOut, shownName } from "@/engine/batch/model";
+import { useCommands } from "@/hooks/useCommands";
+import { useIsShort } from "@/hooks/useIsShort";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
-import { retryFailed, useRuns } from "@/services/batch/runs";
-import { imageResults, saveImagesToPhotos, share } from "@/services/batch/sending";
+import { previewResult } from "@/services/batch/openPreview";
+import { imageResults, saveImagesToPhotos, share, useSending } from "@/services/batch/sending";
+import { closeBatch } from "@/services/batch/workingCopies";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import type { BatchRecord } from "@/services/history/records";
-import { formatDate, formatSaving, formatSizeChange, joinFacts } from "@/services/ui/formatting";
 import { goBack } from "@/services/ui/navigation";
 
+import { Outcome, type ResultsProps } from "./Outcome";
 import { openerOf, ResultFile } from "./ResultFile";
 
-interface Props extends BatchRecord {
-  readonly isFromHistory: boolean;
-}
-
-export function Results(props: Props): ReactNode {
+export function Results(props: ResultsProps): ReactNode {
   const { t } = useTranslation();
   const { batch, items, isFromHistory } = props;
+  const isShort = useIsShort();
+  // Those left out come first, so that their reasons stand right below the line that counts them.
+  const rows = useMemo(
+    () => [...items.filter(isLeftOut), ...items.filter((item) => !isLeftOut(item))],
+    [items],
+  );
+  const selectedId = useSelectedRowId();
+  // Shortcuts act on the selected row, and with no selection on all.
+  const chosen = items.filter(hasResult).filter(({ id }) => id === (selectedId ?? id));
+  const pdf = batch.mode === "compress" ? chosen.find(({ kind }) => kind === "pdf") : undefined;
+  const noPreview =
+    batch.mode === "clean" ? "previewIsForCompress" : selectedId ? "rowHasNoPreview" : "noPdf";
+  useCommands({
+    preview: pdf ? () => previewResult(pdf) : noPreview,
+    share: chosen.length > 0 ? () => share(chosen) : selectedId ? "rowHasNoResult" : "noResults",
+  });
+  const actions = (
+    <View style={styles.bar}>
+      {!isShort && <SaveButton {...props} style={styles.wide} />}
+      <ShareAndLeave {...props} />
+    </View>
+  );
+  const panel = <Outcome {...props}>{isShort && <SaveButton {...props} />}</Outcome>;
   return (
-    <Page title={t(isFromHistory ? "history.details" : "results.title")} actions={<Actions {...props} />}>
+    <Page title={t(isFromHistory ? "history.details" : "results.title")} actions={actions}>
       <ListWithPanel
-        rows={items}
+        rows={rows}
         idOf={(item) => item.id}
-        nameOf={(item) => item.name}
-        renderRow={(item) => <ResultFile batch={batch} item={item} />}
+        nameOf={shownName}
+        renderRow={(item) => <ResultFile batch={batch} item={item} showsShortcut={item === pdf} />}
         onOpen={(item) => openerOf(item)?.()}
-        panel={<Outcome {...props} />}
+        panel={panel}
         panelPlace="header"
       />
     </Page>
   );
 }
 
-function Outcome({ batch, items, isFromHistory }: Props): ReactNode {
+function SaveButton({ batch, items, style }: BatchRecord & { readonly style?: ViewStyle }): ReactNode {
   const { t } = useTranslation();
-  const isRunning = useRuns((runs) => runs.active !== null);
-  const count = items.filter(hasResult).length;
-  const unfinished = items.filter((item) => item.reason !== null).length;
-  const allWentWell = items.every((item) => item.status === "done");
-  const { totalInBytes, totalOutBytes, profile } = batch;
+  const isSaving = useSending(({ saving }) => saving !== null);
+  const images = imageResults(items);
+  if (images.length === 0) return null;
   return (
-    <>
-      <Summary
-        icon={allWentWell ? CheckIcon : TriangleAlertIcon}
-        tone={allWentWell ? "success" : "warning"}
-        title={count > 0 ? t("results.ready", { count }) : t("results.none")}
-        hint={joinFacts([isFromHistory && formatDate(batch.createdAt), profile && t(`profiles.${profile}`)])}
-      >
-        {count > 0 && (
-          <AppText type="label" colour="success" centred>
-            {joinFacts([
-              formatSizeChange(totalInBytes, totalOutBytes),
-              formatSaving(totalInBytes, totalOutBytes),
-            ])}
-          </AppText>
-        )}
-      </Summary>
-      {batch.state === "cancelled" && <Notice text={t("results.cancelled")} />}
-      {count > 0 && unfinished > 0 && (
-        <Notice tone="warning" text={t("results.unfinished", { count: unfinished })} />
-      )}
-      {count > 0 && batch.mode === "clean" && <Notice text={t("metadata.nameStays")} />}
-      {items.some(canRetry) && (
-        <Button
-          look="outline"
-          icon={RotateCwIcon}
-          label={t("common.retry")}
-          disabled={isRunning}
-          onPress={() => retryFailed(batch.id)}
-        />
-      )}
-    </>
+    <Button
+      look="outline"
+      icon={DownloadIcon}
+      label={t(images.every((image) => image.savedToPhotos) ? "results.saveAgain" : "results.save")}
+      disabled={isSaving}
+      onPress={() => saveImagesToPhotos(batch.id)}
+      style={style}
+    />
   );
 }
 
-function Actions({ batch, items, isFromHistory }: Props): ReactNode {
+function ShareAndLeave({ batch, items, isFromHistory }: ResultsProps): ReactNode {
   const { t } = useTranslation();
   const results = items.filter(hasResult);
-  const images = imageResults(items);
   const selectedId = useSelectedRowId();
-  const areSaved = images.every((image) => image.savedToPhotos);
+  const done = (): void => {
+    goBack();
+    void closeBatch(batch.id);
+  };
   return (
-    <View style={styles.actions}>
-      {images.length > 0 && (
+    <View style={[styles.pair, styles.wide]}>
+      {results.length > 0 && (
         <Button
-          look="outline"
-          icon={areSaved ? CheckIcon : DownloadIcon}
-          label={t(areSaved ? "results.inPhotos" : "results.save")}
-          disabled={areSaved}
-          onPress={() => saveImagesToPhotos(batch.id)}
-          style={styles.wide}
+          icon={Share2Icon}
+          label={t(results.length > 1 ? "results.shareAll" : "results.share")}
+          command={selectedId === undefined ? "share" : undefined}
+          onPress={() => share(results)}
+          style={styles.share}
         />
       )}
-      <View style={[styles.actions, styles.wide]}>
-        {results.length > 0 && (
-          <Button
-            icon={Share2Icon}
-            label={t(results.length > 1 ? "results.shareAll" : "results.share")}
-            command={results.some(({ id }) => id === selectedId) ? undefined : "share"}
-            onPress={() => share(results)}
-            style={styles.half}
-          />
-        )}
-        {isFromHistory ? (
-          <Button
-            look="outline"
-            icon={TrashIcon}
-            label={t("common.delete")}
-            onPress={() => requestDeleteBatch(batch.id)}
-            style={styles.half}
-          />
-        ) : (
-          <Button look="outline" label={t("common.done")} onPress={goBack} style={styles.half} />
-        )}
-      </View>
+      {isFromHistory ? (
+        <Button
+          look="outline"
+          icon={TrashIcon}
+          label={t("common.delete")}
+          onPress={() => requestDeleteBatch(batch.id)}
+          style={styles.leave}
+        />
+      ) : (
+        <Button look="outline" label={t("common.done")} onPress={done} style={styles.leave} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  bar: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  pair: { flexDirection: "row", gap: 8 },
   wide: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
-  half: { flexGrow: 1, flexShrink: 1 },
+  share: { flexGrow: 1, flexShrink: 1 },
+  leave: { flexGrow: 1 },
 });

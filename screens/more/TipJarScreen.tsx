@@ -5,7 +5,7 @@ import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Card } from "@/components/base/Card";
 import { Choices } from "@/components/base/Choices";
-import { HeartIcon } from "@/components/base/icons";
+import { HeartIcon, RotateCwIcon } from "@/components/base/icons";
 import { Notice } from "@/components/base/Notice";
 import { Page } from "@/components/base/Page";
 import { ScrollArea } from "@/components/base/ScrollArea";
@@ -22,7 +22,10 @@ export function TipJarScreen(): ReactNode {
   const [products, setProducts] = useState<readonly TipProduct[] | null>(null);
   const [chosenId, setChosenId] = useState<string>();
   const [isPaying, setIsPaying] = useState(false);
-  useEffect(() => void loadTipProducts().then(setProducts), []);
+  const isLoading = products === null;
+  useEffect(() => {
+    if (isLoading) void loadTipProducts().then(setProducts);
+  }, [isLoading]);
 
   const productId = chosenId ?? products?.[0]?.productId ?? "";
   const pay = async (): Promise<void> => {
@@ -58,10 +61,18 @@ export function TipJarScreen(): ReactNode {
             />
           </Card>
         )}
-        {(products === null || isPaying) && (
+        {(isLoading || isPaying) && (
           <ActivityIndicator aria-label={t("tips.loading")} size="large" color={brand} />
         )}
         {products?.length === 0 && <Notice tone="warning" text={t("tips.offline")} />}
+        {products?.length === 0 && tipStore && (
+          <Button
+            look="outline"
+            icon={RotateCwIcon}
+            label={t("common.retry")}
+            onPress={() => setProducts(null)}
+          />
+        )}
         {!tipStore && <Notice text={t("tips.noStore")} />}
       </ScrollArea>
     </Page>

@@ -6,19 +6,13 @@ import { IconButton } from "@/components/base/Button";
 import { XIcon } from "@/components/base/icons";
 import { Notice } from "@/components/base/Notice";
 import { FileCard } from "@/components/files/FileCard";
+import { FileNotes } from "@/components/files/FileNotes";
 import { OpenFileButton } from "@/components/files/OpenFileButton";
 import { SwipeToRemove } from "@/components/files/SwipeToRemove";
 import type { Mode } from "@/engine/batch/model";
-import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { previewQueued } from "@/services/batch/openPreview";
-import {
-  canPreview,
-  isReady,
-  pdfToPreview,
-  type QueueRow,
-  removeRow,
-  useQueues,
-} from "@/services/batch/queue";
+import { canPreview, isReady, type QueueRow } from "@/services/batch/queue";
+import { removeFromList } from "@/services/batch/removing";
 import { formatFoundCategories } from "@/services/ui/formatting";
 import { showSheet } from "@/services/ui/overlays";
 
@@ -31,16 +25,16 @@ export function openerOf(mode: Mode, row: QueueRow): (() => void) | undefined {
 interface Props {
   readonly mode: Mode;
   readonly row: QueueRow;
+  /** ⌘P would open this row. */
+  readonly showsShortcut: boolean;
 }
 
-export const QueuedFile = memo(function QueuedFile({ mode, row }: Props): ReactNode {
+export const QueuedFile = memo(function QueuedFile({ mode, row, showsShortcut }: Props): ReactNode {
   const { t } = useTranslation();
   const { item } = row;
-  const selectedId = useSelectedRowId();
-  const showsShortcut = useQueues(({ compress }) => pdfToPreview(compress, selectedId) === item.id);
   const open = openerOf(mode, row);
-  const remove = (): Promise<void> => removeRow(mode, item.id);
-  const found = formatFoundCategories(item);
+  const remove = (): Promise<void> => removeFromList(mode, item);
+  const found = formatFoundCategories([item]);
   return (
     // The key keeps a recycled row from starting out swiped away.
     <SwipeToRemove key={item.id} onRemove={remove}>
@@ -70,7 +64,7 @@ export const QueuedFile = memo(function QueuedFile({ mode, row }: Props): ReactN
         {item.isSigned && isReady(row) && (
           <Notice tone="warning" text={t(mode === "clean" ? "metadata.signed" : "queue.signed")} />
         )}
-        {item.notes.includes("locationMayBeHidden") && <Notice text={t("notes.locationMayBeHidden")} />}
+        <FileNotes notes={item.findings.flatMap(({ note }) => note ?? [])} />
       </FileCard>
     </SwipeToRemove>
   );

@@ -5,7 +5,7 @@ import { newId } from "../ids";
 import { useSettings } from "../settings";
 import { t } from "../ui/i18n";
 import { goHome, openScreen } from "../ui/navigation";
-import { confirm, showToast } from "../ui/overlays";
+import { type Answer, ask, showToast } from "../ui/overlays";
 import { isReady, type QueueRow, takeRows, useQueues } from "./queue";
 import { run, useRuns } from "./runs";
 
@@ -26,8 +26,9 @@ export async function requestStart(mode: Mode): Promise<void> {
   const targetBytes = mode === "compress" ? parseTargetMb(targetText) : null;
   if (targetBytes === undefined) return showToast(t("controls.targetInvalid"));
 
-  const signed = rows.filter((row) => isReady(row) && row.item.isSigned).map((row) => row.item);
-  if (signed.length > 0 && !(await confirmBreakingSignatures(signed))) return;
+  const ready = rows.filter(isReady).map(({ item }) => item);
+  const answer = ready.some((item) => item.isSigned) ? await askAboutSignatures(ready) : null;
+  if (answer === "declined") return;
 
   const batch: Batch = {
     id: newId(),
@@ -35,15 +36,14 @@ export async function requestStart(mode: Mode): Promise<void> {
     createdAt: new Date().toISOString(),
     profile: mode === "compress" ? useSettings.getState().defaultProfile : null,
     targetBytes,
+    signedConfirmed: answer === "confirmed",
     state: "draft",
     totalInBytes: 0,
     totalOutBytes: 0,
   };
   // Only the rows that the dialog was about: a file shared in meanwhile has not been confirmed.
   const askedIds = rows.map(({ item }) => item.id);
-  const items = takeRows(mode, askedIds)
-    .filter(({ item }) => item.status !== "rejected")
-    .map(({ item }) => ({ ...item, batchId: batch.id }));
+  const items = takeRows(mode, askedIds).map((item) => ({ ...item, batchId: batch.id }));
   if (mode === "compress") useQueues.setState({ targetText: "" });
 
   const finished = run({ batch, items });
@@ -52,12 +52,15 @@ export async function requestStart(mode: Mode): Promise<void> {
   await finished;
 }
 
-function confirmBreakingSignatures(signed: readonly FileItem[]): Promise<boolean> {
+function askAboutSignatures(items: readonly FileItem[]): Promise<Answer> {
+  const signed = items.filter((item) => item.isSigned);
   const names = signed.slice(0, MAX_NAMES_IN_DIALOG).map((item) => item.name);
   if (signed.length > names.length) names.push("…");
-  return confirm({
+  const question = {
     title: t("signedDialog.title"),
     message: t("signedDialog.message", { count: signed.length, names: names.join(", ") }),
     confirmLabel: t("signedDialog.confirm"),
-  });
+  };
+  const hasOthers = signed.length < items.length;
+  return ask(question, hasOthers ? t("signedDialog.leaveOut", { count: signed.length }) : undefined);
 }

@@ -1,17 +1,17 @@
 import { create } from "zustand";
 
-import type { FileItem, Mode } from "@/engine/batch/model";
+import { type FileItem, hasResult, isUnfinished } from "@/engine/batch/model";
 import { runBatch } from "@/engine/batch/runBatch";
-import { canRetry, releaseWorkingCopies } from "@/engine/batch/workingCopy";
 import { CancelFlag } from "@/engine/cancelFlag";
 
-import { type BatchRecord, isFinished } from "../history/records";
+import { type BatchRecord, stopped } from "../history/records";
 import { changeItems, putRecord, recordOf, storeRecord } from "../history/store";
 import { host } from "../platform/host";
 import { stayActive } from "../platform/stayActive";
 import { hapticOutcome } from "../ui/haptics";
 import { t } from "../ui/i18n";
 import { announce, showToast } from "../ui/overlays";
+import { afterFileEnds, beforeBatchRuns } from "./workingCopies";
 
 /** Finer steps would redraw the bar on every slice without visibly moving it. */
 const PROGRESS_STEPS = 50;
@@ -19,70 +19,55 @@ const PROGRESS_STEPS = 50;
 interface Runs {
   /** One batch runs at a time, whatever its mode. */
   readonly active: { readonly batchId: string; readonly cancel: CancelFlag } | null;
+  /** How many files this run has to do. It leaves out what was refused or finished before. */
+  readonly fileCount: number;
+  readonly endedCount: number;
   /** How far the current file is, from 0 to 1. */
   readonly fileProgress: number;
-  /** Each tab's latest batch, until the person leaves its results. Only these hold working copies. */
-  readonly openBatchIds: Readonly<Partial<Record<Mode, string>>>;
 }
 
-export const useRuns = create<Runs>(() => ({ active: null, fileProgress: 0, openBatchIds: {} }));
+export const useRuns = create<Runs>(() => ({ active: null, fileCount: 0, endedCount: 0, fileProgress: 0 }));
 
-/** Makes a batch its tab's open one, and closes the one before. */
-export function openBatch({ batch }: BatchRecord): void {
-  const previous = useRuns.getState().openBatchIds[batch.mode];
-  if (previous && previous !== batch.id) void closeBatch(previous);
-  useRuns.setState(({ openBatchIds }) => ({ openBatchIds: { ...openBatchIds, [batch.mode]: batch.id } }));
-}
-
-/** Deletes the working copies that Retry and Preview needed. The results stay in History. */
-export async function closeBatch(batchId: string): Promise<void> {
-  const record = recordOf(batchId);
-  if (!record || !isFinished(record) || useRuns.getState().openBatchIds[record.batch.mode] !== batchId)
-    return;
-  useRuns.setState(({ openBatchIds }) => ({
-    openBatchIds: { ...openBatchIds, [record.batch.mode]: undefined },
-  }));
-  changeItems(batchId, (item) => ({ ...item, workingCopyUri: "" }));
-  await releaseWorkingCopies(host, record.items);
-  await storeRecord(batchId);
-}
-
-/** Runs a batch's queued files. Any signed PDF among them has been confirmed. */
-export async function run({ batch, items }: BatchRecord): Promise<void> {
+/** Runs a batch's queued files. */
+export async function run({ batch, items }: Pick<BatchRecord, "batch" | "items">): Promise<void> {
   const cancel = new CancelFlag();
-  useRuns.setState({ active: { batchId: batch.id, cancel }, fileProgress: 0 });
-  putRecord({ batch: { ...batch, state: "running" }, items });
-  openBatch({ batch, items });
+  const fileCount = items.filter(({ status }) => status === "queued").length;
+  useRuns.setState({ active: { batchId: batch.id, cancel }, fileCount, endedCount: 0, fileProgress: 0 });
+  putRecord({ batch: { ...batch, state: "running" }, items, isOpen: true });
+  // At once, so that the batch is stored ahead of the list that its files have left.
+  const stored = storeRecord(batch.id);
 
   const onItem = async (next: FileItem): Promise<void> => {
     changeItems(batch.id, (item) => (item.id === next.id ? next : item));
-    useRuns.setState({ fileProgress: 0 });
-    if (next.status !== "processing") await storeRecord(batch.id);
+    if (next.status === "processing") return;
+    useRuns.setState(({ endedCount }) => ({ endedCount: endedCount + 1, fileProgress: 0 }));
+    await afterFileEnds(batch.id, batch.mode, next);
   };
   const onProgress = (fraction: number): void => {
     const fileProgress = Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS;
     if (fileProgress > useRuns.getState().fileProgress) useRuns.setState({ fileProgress });
   };
-  const onStopped = async (ended: readonly FileItem[]): Promise<void> => {
-    // A cancel that came as the last file ended has cancelled nothing.
-    const state = ended.some((item) => item.status === "cancelled") ? "cancelled" : "done";
-    putRecord({ batch: { ...batch, state }, items: ended });
-    useRuns.setState({ active: null });
-    announce(t("queue.finished"));
-    hapticOutcome(ended.every((item) => item.status !== "failed"));
-    if (!(await storeRecord(batch.id))) showToast(t("history.notStored"));
-  };
   await stayActive(async () => {
-    await storeRecord(batch.id);
-    await runBatch(host, batch, items, {
-      cancel,
-      signedConfirmed: true,
-      onItem,
-      onProgress,
-      onStopped,
-      onBug: console.error,
-    });
+    await stored;
+    // Not awaited: deleting hundreds of copies must not hold up Cancel.
+    void beforeBatchRuns(batch.id, batch.mode);
+    await runBatch(host, batch, items, { cancel, onItem, onProgress, onBug: console.error });
+    await finish(stopped(recordOf(batch.id) as BatchRecord));
   });
+}
+
+async function finish(record: BatchRecord): Promise<void> {
+  putRecord(record);
+  useRuns.setState({ active: null });
+  announce(describeEnding(record));
+  hapticOutcome(record.items.every((item) => item.status !== "failed"));
+  if (!(await storeRecord(record.batch.id))) showToast(t("history.notStored"));
+}
+
+export function describeEnding({ items }: BatchRecord): string {
+  const count = items.filter(isUnfinished).length;
+  if (count > 0) return t("results.unfinished", { count });
+  return t(items.some(hasResult) ? "queue.finished" : "results.none");
 }
 
 export function cancelRun(): void {
@@ -93,10 +78,11 @@ export function cancelRun(): void {
   putRecord({ ...record, batch: { ...record.batch, state: "cancelling" } });
 }
 
-export async function retryFailed(batchId: string): Promise<void> {
+/** Carries on with the failed and cancelled files, on the batch's own profile and target. */
+export async function resume(batchId: string): Promise<void> {
   const record = recordOf(batchId);
-  if (!record || useRuns.getState().active) return;
+  if (!record?.items.some(isUnfinished) || useRuns.getState().active) return;
   const requeue = (item: FileItem): FileItem =>
-    canRetry(item) ? { ...item, status: "queued", reason: null } : item;
+    isUnfinished(item) ? { ...item, status: "queued", reason: null } : item;
   await run({ ...record, items: record.items.map(requeue) });
 }

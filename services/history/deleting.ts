@@ -1,10 +1,11 @@
-import { releaseWorkingCopies } from "@/engine/batch/workingCopy";
 import { resultsFolderOf } from "@/engine/sandbox";
 
+import { sendingEnds } from "../batch/sending";
+import { releaseCopies } from "../batch/workingCopies";
 import { host } from "../platform/host";
 import { outbox } from "../platform/outbox";
 import { t } from "../ui/i18n";
-import { confirm, type Question, showToast, useOverlays } from "../ui/overlays";
+import { confirm, type Question, showToast } from "../ui/overlays";
 import { isFinished } from "./records";
 import { allRecords, forgetRecords, recordOf, useHistory } from "./store";
 
@@ -29,20 +30,23 @@ export function requestClearHistory(): Promise<void> {
 
 async function deleteIfConfirmed(batchIds: readonly string[], question: Question): Promise<void> {
   if (!(await confirm({ ...question, isDestructive: true }))) return;
-  // A share sheet or a save to Photos may still be reading these files.
-  await useOverlays.getState().systemSheet;
+  await sendingEnds();
   const items = batchIds.flatMap((id) => recordOf(id)?.items ?? []);
   try {
     // The records go first: files that no record names are swept at the next launch.
     await forgetRecords(batchIds);
+  } catch {
+    return showToast(t("history.deleteFailed"));
+  }
+  await releaseCopies(items);
+  try {
+    await outbox.clearStaging();
     for (const id of batchIds) {
       await host.files.remove(resultsFolderOf(id));
       // Deleting is synchronous on phones, and there may be a thousand batches.
       await host.pause();
     }
-    await releaseWorkingCopies(host, items);
-    await outbox.clearStaging();
   } catch {
-    showToast(t("history.deleteFailed"));
+    showToast(t("history.copiesRemain"));
   }
 }

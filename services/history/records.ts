@@ -1,30 +1,50 @@
-import { type Batch, FILE_STATUSES, type FileItem } from "@/engine/batch/model";
+import { type Batch, FILE_STATUSES, type FileItem, hasCopy, MODES } from "@/engine/batch/model";
 import { resultsFolderOf, WORK_FOLDER } from "@/engine/sandbox";
 
 import { FORMAT_VERSION } from "../storedState";
+import { fromVersion1 } from "./version1";
 
 export interface BatchRecord {
   readonly batch: Batch;
   readonly items: readonly FileItem[];
+  /** Its tab still leads to it. Only an open batch holds working copies. */
+  readonly isOpen: boolean;
 }
 
 export function isFinished({ batch }: BatchRecord): boolean {
   return batch.state === "done" || batch.state === "cancelled";
 }
 
+/** Ends a batch whose work has stopped: what was not reached is cancelled, or failed if nobody asked to stop. */
+export function stopped(record: BatchRecord): BatchRecord {
+  const ending: Partial<FileItem> =
+    record.batch.state === "cancelling"
+      ? { status: "cancelled" }
+      : { status: "failed", reason: "interrupted" };
+  const items = record.items.map((item) =>
+    item.status === "queued" || item.status === "processing" ? { ...item, ...ending } : item,
+  );
+  // A cancel that came as the last file ended has cancelled nothing.
+  const state = items.some((item) => item.status === "cancelled") ? "cancelled" : "done";
+  return { ...record, batch: { ...record.batch, state }, items };
+}
+
 /** Where an original lives says something about its owner, and nothing needs it later. */
-export function encodeRecord({ batch, items }: BatchRecord): string {
-  const stored = items.map((item) => ({ ...item, sourceUri: "" }));
-  return JSON.stringify({ version: FORMAT_VERSION, batch, items: stored });
+export function withoutSource(item: FileItem): FileItem {
+  return { ...item, sourceUri: "" };
+}
+
+export function encodeRecord({ batch, items, isOpen }: BatchRecord): string {
+  return JSON.stringify({ version: FORMAT_VERSION, batch, items: items.map(withoutSource), isOpen });
 }
 
 /** Null for a record that is damaged, or from a later release. */
 export function decodeRecord(id: string, text: string | null): BatchRecord | null {
   try {
-    const { version, batch, items } = JSON.parse(text ?? "") as BatchRecord & { version: number };
-    const isWhole =
-      version === FORMAT_VERSION && isBatch(batch, id) && items.every((item) => isItem(item, id));
-    return isWhole ? { batch, items } : null;
+    const stored = JSON.parse(text ?? "");
+    if (stored.version !== 1 && stored.version !== FORMAT_VERSION) return null;
+    const { batch, items, isOpen }: BatchRecord = stored.version === 1 ? fromVersion1(stored) : stored;
+    return isBatch(batch, id) && items.every((item) => isItem(item, id)) ? { batch, items, isOpen } : null;
   } catch {
     return null;
   }
@@ -33,19 +53,20 @@ export function decodeRecord(id: string, text: string | null): BatchRecord | nul
 function isBatch(batch: Batch, id: string): boolean {
   return (
     batch.id === id &&
-    ["compress", "clean"].includes(batch.mode) &&
+    MODES.includes(batch.mode) &&
     [Date.parse(batch.createdAt), batch.totalInBytes, batch.totalOutBytes].every(Number.isFinite)
   );
 }
 
-function isItem(item: FileItem, batchId: string): boolean {
+/** Throws for some kinds of damage. */
+export function isItem(item: FileItem, batchId: string): boolean {
   return (
     typeof item.name === "string" &&
     FILE_STATUSES.includes(item.status) &&
     Number.isFinite(item.inBytes) &&
-    Array.isArray(item.notes) &&
+    [item.notes, item.keptAttachments].every(Array.isArray) &&
     item.findings.every((finding) => typeof finding.category === "string") &&
-    (item.workingCopyUri === "" || isIn(WORK_FOLDER, item.workingCopyUri)) &&
+    (!hasCopy(item) || isIn(WORK_FOLDER, item.workingCopyUri)) &&
     (item.outUri === null || (isIn(resultsFolderOf(batchId), item.outUri) && Number.isFinite(item.outBytes)))
   );
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 
-import { type FileItem, totalsOf } from "@/engine/batch/model";
+import { type FileItem, type Mode, totalsOf } from "@/engine/batch/model";
 
 import { type BatchRecord, decodeRecord, encodeRecord } from "./records";
 
@@ -24,6 +24,17 @@ export function allRecords({ records }: Pick<History, "records"> = useHistory.ge
   return Object.values(records) as BatchRecord[];
 }
 
+/** Newest first. */
+export function openRecords(mode: Mode, history: History = useHistory.getState()): BatchRecord[] {
+  return allRecords(history)
+    .filter(({ batch, isOpen }) => isOpen && batch.mode === mode)
+    .sort(newestFirst);
+}
+
+export function newestFirst(a: BatchRecord, b: BatchRecord): number {
+  return a.batch.createdAt < b.batch.createdAt ? 1 : -1;
+}
+
 export async function loadHistory(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   const records: Record<string, BatchRecord> = {};
@@ -40,8 +51,8 @@ export async function loadHistory(): Promise<void> {
 }
 
 /** In memory only; `storeRecord` makes it last. */
-export function putRecord({ batch, items }: BatchRecord): void {
-  const record = { batch: { ...batch, ...totalsOf(items) }, items };
+export function putRecord({ batch, items, isOpen }: BatchRecord): void {
+  const record = { batch: { ...batch, ...totalsOf(items) }, items, isOpen };
   useHistory.setState(({ records }) => ({ records: { ...records, [batch.id]: record } }));
 }
 
@@ -62,11 +73,12 @@ export async function storeRecord(batchId: string): Promise<boolean> {
   }
 }
 
+/** Throws, and forgets none, when the device would not delete them. */
 export async function forgetRecords(batchIds: readonly string[]): Promise<void> {
+  await AsyncStorage.multiRemove(batchIds.map((id) => KEY_PREFIX + id));
   const gone = new Set(batchIds);
   useHistory.setState(({ records, unreadableIds }) => ({
     records: Object.fromEntries(Object.entries(records).filter(([id]) => !gone.has(id))),
     unreadableIds: unreadableIds.filter((id) => !gone.has(id)),
   }));
-  await AsyncStorage.multiRemove(batchIds.map((id) => KEY_PREFIX + id));
 }

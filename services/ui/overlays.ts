@@ -1,9 +1,11 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, AppState } from "react-native";
 import { create } from "zustand";
 
 import type { FileItem } from "@/engine/batch/model";
 
 const TOAST_MS = 3500;
+/** A system sheet is up by then, so a later press can only have reached the app because the sheet has gone. */
+const SHEET_OPENING_MS = 2000;
 
 export interface Question {
   readonly title: string;
@@ -14,6 +16,8 @@ export interface Question {
 
 export interface OpenDialog extends Question {
   answer(confirmed: boolean): void;
+  /** A third answer, beside Cancel and the confirmation. */
+  readonly alternative?: { readonly label: string; choose(): void };
 }
 
 export interface ToastMessage {
@@ -27,8 +31,8 @@ interface Overlays {
   readonly sheet: FileItem | null;
   readonly toast: ToastMessage | null;
   readonly announcement: string;
-  /** The work of a picker, share sheet or permission prompt, while one covers the app. */
-  readonly systemSheet: Promise<void> | null;
+  /** A picker, share sheet or permission prompt, while one covers the app. */
+  readonly systemSheet: { readonly openedAtMs: number; end(): void } | null;
 }
 
 export const useOverlays = create<Overlays>(() => ({
@@ -39,16 +43,29 @@ export const useOverlays = create<Overlays>(() => ({
   systemSheet: null,
 }));
 
+export type Answer = "declined" | "confirmed" | "alternative";
+
 /** Drawn by the app, since shortcuts cannot see the system's alert on Android. A second question is declined. */
-export function confirm(question: Question): Promise<boolean> {
+export function ask(question: Question, alternativeLabel?: string): Promise<Answer> {
   return new Promise((resolve) => {
-    if (useOverlays.getState().dialog) return resolve(false);
-    const answer = (confirmed: boolean): void => {
+    if (useOverlays.getState().dialog) return resolve("declined");
+    const close = (answer: Answer): void => {
       useOverlays.setState({ dialog: null });
-      resolve(confirmed);
+      resolve(answer);
     };
-    useOverlays.setState({ dialog: { ...question, answer } });
+    const dialog: OpenDialog = {
+      ...question,
+      answer: (confirmed) => close(confirmed ? "confirmed" : "declined"),
+      alternative: alternativeLabel
+        ? { label: alternativeLabel, choose: () => close("alternative") }
+        : undefined,
+    };
+    useOverlays.setState({ dialog });
   });
+}
+
+export async function confirm(question: Question): Promise<boolean> {
+  return (await ask(question)) === "confirmed";
 }
 
 export function showSheet(sheet: FileItem | null): void {
@@ -77,11 +94,25 @@ export function showToast(text: string, kind: ToastMessage["kind"] = "plain"): v
   toastTimer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS);
 }
 
-/** Runs work that puts a system sheet over the app, unless one is up already. A fault shows `failure`. */
-export async function withSystemSheet(failure: string, work: () => Promise<void>): Promise<void> {
-  if (useOverlays.getState().systemSheet) return;
-  const systemSheet = work().catch(() => showToast(failure));
-  useOverlays.setState({ systemSheet });
-  await systemSheet;
-  useOverlays.setState({ systemSheet: null });
+/**
+ * Runs work that puts a system sheet over the app, unless one is just opening. A fault shows `failure`. Some sheets
+ * never answer, so this also ends when the app comes back to the front or another sheet is asked for. The work goes
+ * on regardless, and its late answer counts.
+ */
+export function withSystemSheet(failure: string, work: () => Promise<void>): Promise<void> {
+  return new Promise((resolve) => {
+    const previous = useOverlays.getState().systemSheet;
+    if (previous && Math.abs(Date.now() - previous.openedAtMs) < SHEET_OPENING_MS) return resolve();
+    previous?.end();
+    const returns = AppState.addEventListener("change", (state) => state === "active" && end());
+    const end = (): void => {
+      returns.remove();
+      if (useOverlays.getState().systemSheet?.end === end) useOverlays.setState({ systemSheet: null });
+      resolve();
+    };
+    useOverlays.setState({ systemSheet: { openedAtMs: Date.now(), end } });
+    void work()
+      .catch(() => showToast(failure))
+      .then(end);
+  });
 }

@@ -39,15 +39,16 @@ test("what format 1 stored opens whole, in the stored language", async () => {
     await store(storedV1);
     await writeResult(RECORD.items[0].outUri);
   });
-  expect(allRecords()).toEqual([{ batch: RECORD.batch, items: RECORD.items }]);
+  const items = RECORD.items.map((item) => ({ ...item, workingCopyUri: null }));
+  expect(allRecords()).toMatchObject([{ batch: RECORD.batch, items, isOpen: false }]);
   expect(useSettings.getState()).toEqual({ language: "de", defaultProfile: "small", lastMode: "clean" });
   expect(useTips.getState().tips).toEqual(storedV1.tips.tips);
   expect(phone.readSandbox(RECORD.items[0].outUri)).toHaveLength(9);
 
   await openTab("Verlauf");
-  await tap(/Bereinigen · 2 Dateien/);
+  await tap(/Bereinigen · 1 von 2 Dateien/);
   await sees("Gefunden und entfernt: Ort");
-  await sees("Nicht genug Speicherplatz");
+  await sees(/^Nicht genug Speicherplatz/);
 });
 
 test("a batch, the profile and the mode survive a restart, and no metadata value or source is stored", async () => {
@@ -103,7 +104,7 @@ const withItem = (changes) => ({
 
 test.each([
   ["cut off", JSON.stringify(recordWithId("bad")).slice(0, 200)],
-  ["of a later format", JSON.stringify({ ...recordWithId("bad"), version: 2 })],
+  ["of a later format", JSON.stringify({ ...recordWithId("bad"), version: 3 })],
   ["without its findings", JSON.stringify(withItem({ findings: null }))],
   ["with a path outside its folder", JSON.stringify(withItem({ outUri: "results/bad/../../x.jpg" }))],
 ])("a record %s hides no other, and its files are left alone", async (_, text) => {
@@ -116,13 +117,14 @@ test.each([
   expect(phone.readSandbox("results/bad/kept.jpg")).toHaveLength(9);
 });
 
-test("when History cannot be read at all, no result is swept", async () => {
+test("when History cannot be read at all, no result or copy is swept", async () => {
   const phone = await install();
   await runBatchOf(phone, [photoFile()]);
+  const files = phone.appFiles();
   AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error("The database is locked"));
   await relaunch();
   await sees("The device's storage could not be read or written");
-  expect(phone.appFiles()).toEqual([expect.stringContaining("photo-compressed.jpg")]);
+  expect(phone.appFiles()).toEqual(files);
 });
 
 test("of 1,000 batches, only the rows in view are drawn", async () => {
@@ -131,7 +133,7 @@ test("of 1,000 batches, only the rows in view are drawn", async () => {
   await openTab("History");
   await sees("1,000 batches");
   expect(button("Clear all")).toBeEnabled();
-  expect(screen.getAllByText(/Clean · 2 files/).length).toBeLessThan(50);
+  expect(screen.getAllByText(/Clean · 1 of 2 files/).length).toBeLessThan(50);
 });
 
 test("a deleted batch's screen leaves its tab, also from under another screen", async () => {

@@ -8,34 +8,25 @@ import {
   install,
   leftovers,
   openTab,
+  queuedNames,
   runBatchOf,
   screen,
   sees,
   settle,
+  startAndHold,
+  statuses,
   tap,
   until,
 } from "@/tests/support/app";
 
 import { act } from "@testing-library/react-native";
 
-import { useQueues } from "@/services/batch/queue";
 import { requestStart } from "@/services/batch/requestStart";
 import { cancelRun } from "@/services/batch/runs";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import { allRecords } from "@/services/history/store";
 import { outbox } from "@/services/platform/outbox";
 import { photoFile, signedFile, textFile } from "@/tests/support/everydayFiles";
-
-const statuses = () => allRecords().map(({ items }) => items.map((item) => item.status));
-const queuedNames = (mode) => useQueues.getState()[mode].map(({ item }) => item.name);
-
-async function startAndHold(phone, files, object = host.codec, method = "convert") {
-  await addFiles(phone, files);
-  const hold = holdCall(object, method);
-  await tap("Start");
-  await hold.reached();
-  return hold;
-}
 
 test("Start twice runs one batch", async () => {
   const phone = await install();
@@ -53,16 +44,17 @@ test("Start twice on a signed PDF asks once and runs one batch", async () => {
   expect(statuses()).toEqual([["done"]]);
 });
 
-test("after Cancel twice, a new batch runs while the abandoned codec call is still out", async () => {
+test("after Cancel twice, a new batch is undisturbed by the abandoned codec call", async () => {
   const phone = await install();
   const codec = await startAndHold(phone, [photoFile("a.jpg"), photoFile("b.jpg")]);
   await act(async () => void [cancelRun(), cancelRun()]);
   await sees("No file was finished");
   await tap("Done");
 
-  await runBatchOf(phone, [photoFile("c.jpg")]);
+  await addFiles(phone, [photoFile("c.jpg")]);
+  await tap("Start");
   await codec.release();
-  await host.codec.convert.mock.results[0].value.catch(() => undefined);
+  await tap("Done");
   await until(() => expect(leftovers(phone)).toEqual([]));
   expect(statuses()).toEqual([["cancelled", "cancelled"], ["done"]]);
   expect(phone.appFiles()).toEqual([expect.stringContaining("c-compressed.jpg")]);
@@ -70,7 +62,7 @@ test("after Cancel twice, a new batch runs while the abandoned codec call is sti
 
 test("Cancel as the last file ends keeps its result, and the batch counts as done", async () => {
   const phone = await install();
-  const rename = await startAndHold(phone, [photoFile()], host.files, "rename");
+  const rename = await startAndHold(phone, [photoFile()], 1, host.files, "rename");
   await tap("Cancel");
   await rename.release();
   await batchEnds();
@@ -81,7 +73,7 @@ test("leaving Processing does not cancel, and the tab leads back to the results"
   const phone = await install();
   const codec = await startAndHold(phone, [photoFile()]);
   await tap("Back");
-  await sees("A batch is running");
+  await sees(/^A batch is running/);
   await codec.release();
   await sees("Your results are ready");
   await tap("View");
@@ -111,7 +103,7 @@ test("a batch that is being shared is deleted only when the sheet has closed", a
   await act(async () => void requestDeleteBatch(allRecords()[0].batch.id));
   await tap("Delete");
   await settle();
-  expect(phone.appFiles()).toHaveLength(2);
+  expect(phone.appFiles()).toHaveLength(4);
 
   await sheet.release();
   await until(() => expect(phone.appFiles()).toEqual([]));

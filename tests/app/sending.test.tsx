@@ -1,4 +1,4 @@
-import { button, install, openTab, runBatchOf, screen, sees, tap, until } from "@/tests/support/app";
+import { install, openTab, runBatchOf, screen, sees, tap, until } from "@/tests/support/app";
 import { photoFile, screenshotFile, textFile } from "@/tests/support/everydayFiles";
 
 const namesOf = (files) => files.map((file) => file.name);
@@ -24,7 +24,9 @@ describe.each(["ios", "android"])("on %s", (platform) => {
       "d-compressed.png",
     ]);
     expect(phone.originalsAreIntact()).toBe(true);
-    expect(button("Saved to Photos")).toBeDisabled();
+
+    await tap("Save to Photos again");
+    await until(() => expect(phone.savedPhotos).toHaveLength(8));
   });
 
   test("one result, all results, and a past batch's results can be shared", async () => {

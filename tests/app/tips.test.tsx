@@ -21,7 +21,7 @@ test("a tip is thanked for, and its record survives a restart", async () => {
   await sees("Thank you");
 
   const tips = [{ productId: "tip.medium", purchasedAt: expect.stringMatching(/^\d{4}-.*Z$/) }];
-  expect(JSON.parse(await AsyncStorage.getItem("tips"))).toEqual({ version: 1, tips });
+  expect(JSON.parse(await AsyncStorage.getItem("tips"))).toEqual({ version: 2, tips });
   await relaunch();
   expect(useTips.getState().tips).toEqual(tips);
 });
@@ -42,10 +42,15 @@ test("a tip that is approved later is recorded on any screen", async () => {
   expect(useTips.getState().tips).toMatchObject([{ productId: "tip.large" }]);
 });
 
-test("an unreachable store shows the offline message", async () => {
-  await openTipJar("unreachable");
+test("an unreachable store shows the offline message, and can be tried again", async () => {
+  const phone = await openTipJar("unreachable");
   await sees("Tips unavailable offline");
   expect(button("Leave a tip")).toBeDisabled();
+
+  phone.store = "succeed";
+  await tap("Retry");
+  await sees("$0.99");
+  expect(screen.queryByText("Tips unavailable offline")).toBeNull();
 });
 
 test("a slow store shows a spinner, and is given up on after ten seconds", async () => {

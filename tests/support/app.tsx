@@ -6,14 +6,20 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { setImmediate } from "node:timers/promises";
 
 import { App } from "@/App";
+import { useImports } from "@/services/batch/importing";
 import { useQueues } from "@/services/batch/queue";
 import { useRuns } from "@/services/batch/runs";
-import { useHistory } from "@/services/history/store";
+import { useSending } from "@/services/batch/sending";
+import { allRecords, useHistory } from "@/services/history/store";
 import { useFocus } from "@/services/keyboard/focus";
 import { useKeyboard } from "@/services/keyboard/state";
+import { useLaunch } from "@/services/launch";
 import { device } from "@/services/platform/device";
 import { host } from "@/services/platform/host";
 import { useOverlays } from "@/services/ui/overlays";
+import { useTapGuard } from "@/services/ui/tapGuard";
+
+import { killApp } from "./appProcess";
 
 export { screen };
 
@@ -34,28 +40,62 @@ export const tap = async (name) => fireEvent.press(await until(() => button(name
 export const openTab = (name) => fireEvent.press(screen.getByRole("tab", { name }));
 export const settle = () => act(() => setImmediate());
 
-/** Ends the app as the system does, with no warning, and starts it on what it had stored. */
-export async function relaunch() {
+async function stop() {
+  await killApp();
   await rendered?.unmount();
-  for (const store of [useHistory, useFocus, useKeyboard, useOverlays, useQueues, useRuns]) {
-    store.setState(store.getInitialState(), true);
-  }
-  useKeyboard.setState({ isTablet: device.isTablet() });
+  rendered = undefined;
+}
+
+async function mount() {
   rendered = await render(<App />);
   await until(() => screen.getAllByRole("tab"));
   await settle();
 }
 
+async function start() {
+  // The stores that are also on the device are loaded anew instead, since a change would be written there.
+  for (const store of [
+    useHistory,
+    useFocus,
+    useImports,
+    useKeyboard,
+    useLaunch,
+    useOverlays,
+    useRuns,
+    useSending,
+    useTapGuard,
+  ]) {
+    store.setState(store.getInitialState(), true);
+  }
+  useKeyboard.setState({ isTablet: device.isTablet() });
+  await mount();
+}
+
+/** Ends the app as the system does, with no warning, and starts it on what it had stored. */
+export async function relaunch() {
+  await stop();
+  await start();
+}
+
+/** As Android does: the screens are mounted anew, while the stores and any work live on. */
+export async function remount(meanwhile = undefined) {
+  await rendered.unmount();
+  await meanwhile?.();
+  await mount();
+}
+
 /** `prepare` runs on the new phone before the first launch. */
 export async function install(options = {}, prepare = undefined) {
-  await rendered?.unmount();
-  rendered = undefined;
+  await stop();
   const phone = newPhone(options);
   await AsyncStorage.clear();
   await prepare?.(phone);
-  await relaunch();
+  await start();
   return phone;
 }
+
+export const queuedNames = (mode = "compress") => useQueues.getState()[mode].map(({ item }) => item.name);
+export const statuses = () => allRecords().map(({ items }) => items.map((item) => item.status));
 
 export function filesAreChecked() {
   const rows = () => [...useQueues.getState().compress, ...useQueues.getState().clean];
@@ -95,6 +135,15 @@ export function holdCall(object, method, nth = 1) {
     release: () => act(async () => open()),
     forget: () => spy.mockRestore(),
   };
+}
+
+/** Starts a batch of these files, and holds it at its nth call of a method. */
+export async function startAndHold(phone, files, nth = 1, object = host.codec, method = "convert") {
+  await addFiles(phone, files);
+  const hold = holdCall(object, method, nth);
+  await tap("Start");
+  await hold.reached();
+  return hold;
 }
 
 /** The app's files outside its results. */

@@ -1,6 +1,5 @@
 import { createHash } from "node:crypto";
 
-import { hasResult } from "@/engine/batch/model";
 import { runFiles } from "@/tools/node/runFiles";
 import { nodeZlib } from "@/tools/node/zlib";
 
@@ -77,13 +76,9 @@ export function watchedBatch(files) {
       outBytes,
       result: outUri && digest(disk.get(outUri)),
     }),
-    /** Empty when all is well. A failed row keeps its copy for Retry, and a compressed PDF for Preview. */
+    /** Empty when all is well: the disk holds what the rows name, and nothing else. */
     messAfter(rows) {
-      const keepsCopy = (row) => row.workingCopyUri && (row.status === "failed" || row.step);
-      const needed = [
-        ...rows.filter(hasResult).map((row) => row.outUri),
-        ...rows.filter(keepsCopy).map((row) => row.workingCopyUri),
-      ];
+      const needed = rows.flatMap((row) => [row.outUri, row.workingCopyUri]).filter(Boolean);
       return [
         ...files.flatMap(({ name, bytes }, index) =>
           bytes.equals(contents[index]) ? [] : `changed ${name}`,

@@ -5,7 +5,9 @@ import { type Batch, type FileItem, newItem } from "@/engine/batch/model";
 import { runBatch, type RunOptions } from "@/engine/batch/runBatch";
 import type { Host, Original } from "@/engine/ports";
 
-export type Request = Pick<Batch, "mode" | "profile" | "targetBytes"> & ImportOptions & RunOptions;
+export type Request = Pick<Batch, "mode" | "profile" | "targetBytes" | "signedConfirmed"> &
+  ImportOptions &
+  RunOptions;
 
 interface Queue {
   readonly items: readonly FileItem[];
@@ -18,12 +20,13 @@ export async function importFiles(
   originals: readonly Original[],
   request: Request,
 ): Promise<Queue> {
-  const { mode, profile, targetBytes } = request;
+  const { mode, profile, targetBytes, signedConfirmed } = request;
   const batch: Batch = {
     id: randomUUID(),
     mode,
     profile,
     targetBytes,
+    signedConfirmed,
     createdAt: new Date().toISOString(),
     state: "running",
     totalInBytes: 0,

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { importFile } from "@/engine/batch/importFile";
 import { newItem } from "@/engine/batch/model";
 import { CancelFlag } from "@/engine/cancelFlag";
@@ -19,13 +21,14 @@ async function imported(bytes, { name = "input", mode = "compress", copyTo, ...o
   const original = { ...memoryOriginal(disk, name, bytes), release: jest.fn(async () => undefined) };
   if (copyTo) original.copyTo = (path) => (disk.set(path, bytes.subarray(0, 9)), copyTo());
   const row = await importFile(host, original, newItem("id", "batch", name, name), { mode, ...options });
+  await setImmediate();
   return { ...row, copies: disk.size, released: original.release.mock.calls.length };
 }
 
 const refused = (reason, status = "rejected") => ({
   status,
   reason,
-  workingCopyUri: "",
+  workingCopyUri: null,
   copies: 0,
   released: 1,
 });
@@ -75,6 +78,23 @@ describe("a file that cannot be had says why, and keeps no copy", () => {
     const cancel = new CancelFlag();
     cancel.raise();
     expect(await imported(files.jpeg, { cancel })).toMatchObject(refused(null, "cancelled"));
+  });
+
+  test("when its row is removed while the cloud stalls, whenever that copy ends", async () => {
+    const { host, disk } = watchedBatch([]);
+    const cancel = new CancelFlag();
+    let endCopy;
+    const copyTo = (path) => {
+      setImmediate().then(() => cancel.raise());
+      return new Promise((resolve) => (endCopy = () => resolve(disk.set(path, files.jpeg))));
+    };
+    const original = { copyTo, release: jest.fn(async () => undefined) };
+    const row = await importFile(host, original, newItem("id", "", "a", "a"), { mode: "compress", cancel });
+    expect(row).toMatchObject({ status: "cancelled", workingCopyUri: null });
+
+    endCopy();
+    await setImmediate();
+    expect([disk.size, original.release.mock.calls.length]).toEqual([0, 1]);
   });
 });
 

@@ -1,8 +1,7 @@
 import sharp from "sharp";
 
 import { FORMATS } from "@/engine/batch/formats";
-import { totalsOf } from "@/engine/batch/model";
-import { canRetry } from "@/engine/batch/workingCopy";
+import { isUnfinished, totalsOf } from "@/engine/batch/model";
 import { copyInto } from "@/engine/bytes/sources";
 import { clean, compress } from "@/tests/support/engine";
 import { photo } from "@/tests/support/jpeg";
@@ -47,14 +46,14 @@ describe.each(["compress", "clean"])("%s", (mode) => {
     const rig = rigOf(...lengths.map((each) => files[kind].subarray(0, each)));
     const rows = await rig.run(mode);
     expect(rows.map(({ reason }) => reason)).toEqual(lengths.map(() => "cutOff"));
-    expect(rig.disk.size).toBe(0);
+    expect(rig.messAfter(rows)).toEqual([]);
   });
 
   test("a signed PDF is skipped until the person agrees", async () => {
     const rig = rigOf(signedPdf());
     const rows = await rig.run(mode, { signedConfirmed: false });
     expect(rows).toMatchObject([{ isSigned: true, status: "skipped", reason: "signedUnconfirmed" }]);
-    expect(rig.disk.size).toBe(0);
+    expect(rig.messAfter(rows)).toEqual([]);
     expect(await rig.run(mode, { signedConfirmed: true })).toMatchObject([{ status: "done" }]);
   });
 
@@ -67,7 +66,7 @@ describe.each(["compress", "clean"])("%s", (mode) => {
 
     expect(rows).toMatchObject([{ status: "failed", reason: "unexpected" }, { status: "done" }]);
     expect(onBug.mock.calls).toEqual([[bug]]);
-    expect(rows.map(canRetry)).toEqual([true, false]);
+    expect(rows.map(isUnfinished)).toEqual([true, false]);
     expect(rig.messAfter(rows)).toEqual([]);
   });
 
@@ -100,18 +99,33 @@ describe("Compress", () => {
     expect(row.output).toEqual(original);
   });
 
-  test("kept bytes that hold a location say so", async () => {
-    jest
-      .spyOn(FORMATS.jpeg, "compress")
-      .mockImplementation(async (file, _, job) => ({ path: await copyOf(file, job) }));
-    const row = await compress(files.jpeg);
-    expect(row).toMatchObject({ notes: ["alreadyOptimal", "keepsLocation"], output: files.jpeg });
+  test.each([
+    [[], ["metadataOnly"]],
+    [["heicToJpeg"], ["metadataOnly"]],
+    [["coloursKept"], ["coloursKept"]],
+  ])(
+    "a picture that does not shrink, with the notes %j, still loses its location",
+    async (notes, expected) => {
+      jest
+        .spyOn(FORMATS.jpeg, "compress")
+        .mockImplementation(async (file, _, job) => ({ path: await copyOf(file, job), notes }));
+      const row = await compress(files.jpeg);
+      expect(row).toMatchObject({ notes: expected, output: (await clean(files.jpeg)).output });
+    },
+  );
+
+  test("a picture's row has the pixel size of its result", async () => {
+    const row = await compress(files.png, { profile: "small" });
+    expect(row).toMatchObject({ widthPx: 2600, outWidthPx: 1600, outHeightPx: 1 });
   });
 
   test("a target applies to PDFs alone, and a missed one keeps the best result", async () => {
     const rig = rigOf(files.pdf, files.jpeg);
     const rows = await rig.run("compress", { targetBytes: 10 });
-    expect(rows).toMatchObject([{ status: "targetMissed", step: "floor" }, { status: "done" }]);
+    expect(rows).toMatchObject([
+      { status: "targetMissed", step: { dpi: 72, isBelowProfile: true } },
+      { status: "done" },
+    ]);
     expect((await readPdf(rig.disk.get(rows[0].outUri))).pageCount).toBe(1);
     expect(rig.messAfter(rows)).toEqual([]);
   });
@@ -136,9 +150,10 @@ describe("Clean", () => {
   test("a result that still holds metadata is never given out", async () => {
     jest.spyOn(FORMATS.jpeg, "clean").mockImplementation(copyOf);
     const rig = rigOf(files.jpeg);
-    const [row] = await rig.run("clean");
+    const rows = await rig.run("clean");
+    const [row] = rows;
     expect(row).toMatchObject({ status: "skipped", reason: "metadataRemains" });
     expect(row.findings.some(({ removed }) => removed)).toBe(false);
-    expect(rig.disk.size).toBe(0);
+    expect(rig.messAfter(rows)).toEqual([]);
   });
 });

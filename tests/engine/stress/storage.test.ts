@@ -1,5 +1,5 @@
+import { isUnfinished } from "@/engine/batch/model";
 import { runBatch } from "@/engine/batch/runBatch";
-import { canRetry } from "@/engine/batch/workingCopy";
 import { Job } from "@/engine/job";
 import { Refusal } from "@/engine/outcomes";
 import { requestFor } from "@/tests/support/engine";
@@ -84,9 +84,9 @@ describe.each(CASES)("%s of a %s, and a second file after it", (mode, kind) => {
     for (const n of writes()) {
       const { rig, rows, seen } = await runFailing(n, once("noSpace"));
       expect(seen).toEqual({ n, reasons: ["noSpace"], mess: [] });
-      if (!rows.some(canRetry)) continue;
+      if (!rows.some(isUnfinished)) continue;
 
-      const again = rows.map((row) => (canRetry(row) ? { ...row, status: "queued", reason: null } : row));
+      const again = rows.map((row) => (isUnfinished(row) ? { ...row, status: "queued", reason: null } : row));
       const request = requestFor(mode);
       const retried = await runBatch(rig.host, { ...request, id: rows[0].batchId }, again, request);
       expect([n, retried.map(rig.outcomeOf), rig.messAfter(retried)]).toEqual([n, expected, []]);
