@@ -104,6 +104,10 @@ export function characterNamed(name: string): number | undefined {
   return digits ? parseInt(digits[1] ?? digits[2], 16) : CHARACTERS_BY_NAME.get(name);
 }
 
+export function isKnownName(name: string): boolean {
+  return CHARACTERS_BY_NAME.has(name);
+}
+
 /** What the code stands for in any of the encodings that a viewer may assume. */
 export function charactersCoded(code: number): number[] {
   return [

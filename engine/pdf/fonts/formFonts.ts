@@ -1,4 +1,4 @@
-import { PDFDict, PDFHexString, type PDFRef, PDFString } from "pdf-lib";
+import { PDFDict, PDFHexString, PDFRef, PDFString } from "pdf-lib";
 
 import { appearancesOf } from "../content/appearances";
 import { perDocument } from "../content/perDocument";
@@ -43,7 +43,7 @@ export class FormFonts {
       const field = await doc.resolve(object);
       if (!(field instanceof PDFDict)) continue;
       await this.addField(field);
-      for (const kid of await doc.list(field, "Kids")) fields.add(kid);
+      for (const kid of await doc.list(field, "Kids")) if (kid instanceof PDFRef) fields.add(kid);
     }
   }
 

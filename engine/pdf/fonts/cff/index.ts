@@ -1,6 +1,6 @@
 import { latin1 } from "../../../bytes/fields";
 import { doubt } from "../../doubt";
-import { characterNamed, standardString, standardStringId } from "../characters";
+import { characterNamed, standardString, standardStringId, withTwins } from "../characters";
 import type { Effort } from "../effort";
 import { type Character, type Demand, type FontProgram } from "../program";
 import { type CffParts, readCff } from "./read";
@@ -8,6 +8,7 @@ import { Tracer } from "./tracer";
 import { writeCff } from "./write";
 
 const STANDARD_STRING_COUNT = 391;
+const SPACE = 32;
 const LONGEST_NAME = 127;
 /** A width, and the end. */
 const LONGEST_BLANK_BYTES = 4;
@@ -85,7 +86,7 @@ export class CffFont implements FontProgram {
     for (const [code, glyph] of encoding.values.glyphs) if (codes.has(code)) glyphs.add(glyph);
     const strings = new Set(encoding.values.strings.filter(([code]) => codes.has(code)).map(([, id]) => id));
 
-    const missing = new Set([...names].filter((name) => characterNamed(name) === undefined));
+    const foundNames = new Set<string>();
     const found = new Set<number | undefined>();
     const variants = new Map<number, number | undefined>();
     await this.effort.repeat(this.glyphCount, (glyph) => {
@@ -93,7 +94,7 @@ export class CffFont implements FontProgram {
       const name = this.stringAt(id);
       const [base, suffix] = name.split(".");
       const character = characterNamed(base);
-      missing.delete(name);
+      if (names.has(name)) foundNames.add(name);
       if (names.has(name) || strings.has(id)) glyphs.add(glyph);
       if (!unicodes.has(character)) return;
       if (suffix !== undefined) return void variants.set(glyph, character);
@@ -102,7 +103,17 @@ export class CffFont implements FontProgram {
     });
     // FreeType lets a variant such as "a.alt" stand in for a letter that the font lacks.
     for (const [glyph, character] of variants) if (!found.has(character)) glyphs.add(glyph);
-    if (missing.size > 0) throw doubt("an unknown glyph name");
+    // Viewers know more names for a character than are known here.
+    for (const { name, declared } of characters) {
+      const character = name === undefined ? declared : characterNamed(name);
+      const isFound = character !== undefined && withTwins(character).some((twin) => found.has(twin));
+      if (
+        !isFound &&
+        (name === undefined ? declared !== undefined && declared !== SPACE : !foundNames.has(name))
+      ) {
+        throw doubt("a glyph may go by another name");
+      }
+    }
   }
 
   private stringAt(id: number): string {

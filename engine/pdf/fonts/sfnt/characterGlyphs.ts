@@ -1,5 +1,5 @@
 import { doubt } from "../../doubt";
-import { characterNamed, macCodeOf } from "../characters";
+import { characterNamed, isKnownName, macCodeOf } from "../characters";
 import type { Effort } from "../effort";
 import { type Character } from "../program";
 import { forEachCode, MAC_ROMAN, subtablesIn, WINDOWS_UNICODE } from "./cmap";
@@ -18,8 +18,7 @@ export async function glyphsOfCharacters(
   const unicodes = new Set<number>();
   const codes = new Set<number>();
   await effort.repeat(characters.length, (index) => {
-    const { code, name, unicodes: own } = characters[index];
-    if (name && characterNamed(name) === undefined) throw doubt("an unknown glyph name");
+    const { code, unicodes: own } = characters[index];
     for (const unicode of own) unicodes.add(unicode);
     for (const page of SYMBOL_PAGES) codes.add(page + code);
   });
@@ -38,7 +37,12 @@ export async function glyphsOfCharacters(
       if (isUnicode && glyph > 0) plainlyMapped.add(code);
     });
   }
-  // As a last resort, a code is taken for a glyph's number.
-  for (const { code, declared } of characters) if (!plainlyMapped.has(declared)) glyphs.add(code);
+  for (const { code, name, declared } of characters) {
+    // Viewers know more names than are known here, also for a character that is given by its number.
+    if (name && !isKnownName(name) && !plainlyMapped.has(characterNamed(name)))
+      throw doubt("an unknown name");
+    // As a last resort, a code is taken for a glyph's number.
+    if (!plainlyMapped.has(declared)) glyphs.add(code);
+  }
   return glyphs;
 }

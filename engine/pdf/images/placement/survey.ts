@@ -11,8 +11,6 @@ import type { PdfDocument } from "../../read/document";
 import { mayShrink, withMasks } from "../image";
 import type { PageSize, Placement } from "./placement";
 
-export type { Placement };
-
 /** Of each side of the page. A picture may also overhang by as much. */
 const MIN_COVER = 0.9;
 
@@ -34,11 +32,7 @@ export class Survey implements Visitor {
   private mayBeSole = false;
   private isPageRead = false;
 
-  readonly drawn = new Set<PDFRef>();
-  private readonly readsAll: boolean;
-
-  constructor(doc: PdfDocument, { readsAll = false } = {}) {
-    this.readsAll = readsAll;
+  constructor(doc: PdfDocument) {
     this.doc = doc;
     this.walk = new ContentWalk(doc, this);
     this.reach = new Reach(doc, async ({ image }) => {
@@ -61,8 +55,7 @@ export class Survey implements Visitor {
   }
 
   async wants(scope: Scope): Promise<boolean> {
-    const isWanted =
-      this.readsAll || (await this.reach.mayPass(scope)) || (this.isPageRead && this.mayBeSole);
+    const isWanted = (await this.reach.mayPass(scope)) || (this.isPageRead && this.mayBeSole);
     this.mayBeSole &&= isWanted;
     return isWanted;
   }
@@ -76,8 +69,7 @@ export class Survey implements Visitor {
     this.mayBeSole = false;
   }
 
-  async onUse({ image, drawing }: Resource, setting: Setting): Promise<void> {
-    if (image || drawing) this.drawn.add((image?.ref ?? drawing?.streams[0]) as PDFRef);
+  async onUse({ image }: Resource, setting: Setting): Promise<void> {
     if (!image) return;
     this.mayBeSole &&= !this.candidate && !(setting.effects & (Effect.indirect | Effect.masking));
     if (this.mayBeSole) this.candidate = { image, setting };

@@ -38,7 +38,7 @@ test.each([
   ["a name of the font's own", renamed("star150"), {}],
   ["another name for its character", renamed("ccaron"), { names: { 150: "uni010D" } }],
   ["a ligature's standard name", renamed("ffi"), { names: { 150: 267 } }],
-  ["a variant of a letter that is missing", renamed("a"), { names: { 150: "a.alt" } }],
+  ["a variant of a letter that is missing", "", { names: { 150: "uni0001.alt" } }],
   ["a letter, and not its variant", renamed("a"), { names: { 150: 66, 151: "a.alt" } }],
   ["the font's own codes", "", { encoding: [0, 151, ...Array(149).fill(99), 1, 2] }],
   ["the font's own ranges of codes", "", { encoding: [1, 2, 100, 147, 0, 2] }],
@@ -67,6 +67,12 @@ const withLetter = (...code) => ({ glyphs: { [glyphOf("A")]: charString(...code)
 
 test.each([
   ["a name that the font lacks and that is not known", {}, "/Encoding << /Differences [65 /afii10017] >>"],
+  [
+    "a character under a name that is not known",
+    { names: { 150: "afii10024" } },
+    "/Encoding << /Differences [65 /uni0416] >>",
+  ],
+  ["a letter that it seems to lack", { names: { [glyphOf("A")]: "Alias" } }],
   ["a subroutine whose number is computed", withLetter(1, 2, [12, 10], [10], [14])],
   ["a subroutine that is not there", withLetter(999, [10], [14])],
   ["an accent that is not there", withLetter(0, 0, 66, 194, [14])],

@@ -37,7 +37,7 @@ test.each([
     "in a named appearance",
     {},
     form(SHOW, `/Resources << ${FONTS} >>`),
-    "/Names << /AP << /Kids [<< /Names [(a) 6 0 R] >>] >> >>",
+    "/Names << /AP << /Names [(a) 6 0 R] >> >>",
   ],
   [
     "in a font that a graphics state sets",

@@ -78,6 +78,11 @@ test.each([
 
 test.each([
   ["a name that is not known", {}, (program) => simpleFont(program, renamed("afii10017"))],
+  [
+    "a character that it may have under another name",
+    {},
+    (program) => simpleFont(program, renamed("uni0416")),
+  ],
   ["the expert encoding", {}, (program) => simpleFont(program, "/Encoding /MacExpertEncoding")],
   ["a name that implies an encoding", {}, (program) => simpleFont(program, "/BaseFont /Symbol")],
   ["a name that implies its widths", {}, (program) => simpleFont(program, "/BaseFont /Arial")],
