@@ -13,7 +13,8 @@ export class BufferedSink implements Sink {
   size = 0;
   private readonly target: Sink;
   private readonly job: Slicer;
-  private readonly buffer = new Uint8Array(BUFFER_BYTES);
+  /** Grows as needed: a PDF can make thousands of small files. */
+  private buffer = new Uint8Array(0);
   private used = 0;
 
   constructor(target: Sink, job: Slicer) {
@@ -26,6 +27,7 @@ export class BufferedSink implements Sink {
     this.size += bytes.length;
     if (this.used + bytes.length > BUFFER_BYTES) await this.flush();
     if (bytes.length >= BUFFER_BYTES) return this.target.write(bytes);
+    if (this.used + bytes.length > this.buffer.length) this.grow(this.used + bytes.length);
     this.buffer.set(bytes, this.used);
     this.used += bytes.length;
   }
@@ -33,6 +35,12 @@ export class BufferedSink implements Sink {
   async flush(): Promise<void> {
     if (this.used > 0) await this.target.write(this.buffer.subarray(0, this.used));
     this.used = 0;
+  }
+
+  private grow(neededBytes: number): void {
+    const larger = new Uint8Array(Math.min(BUFFER_BYTES, 4 * neededBytes));
+    larger.set(this.buffer);
+    this.buffer = larger;
   }
 }
 
@@ -47,7 +55,7 @@ export class MemorySink implements Sink {
   }
 
   bytes(): Uint8Array {
-    return concat(this.parts);
+    return this.parts.length === 1 ? this.parts[0] : concat(this.parts);
   }
 }
 

@@ -15,6 +15,10 @@ interface Binding {
   readonly _writeState: Uint32Array;
 }
 
+/** For the buffer that Node gives each stream, which is not used. */
+const chunkSize = constants.Z_MIN_CHUNK;
+let output = new Uint8Array(0);
+
 function synchronous(stream: unknown): ZlibStream {
   const { _handle: handle, _writeState: leftOver } = stream as Binding;
   let unread: Uint8Array = new Uint8Array(0);
@@ -26,13 +30,13 @@ function synchronous(stream: unknown): ZlibStream {
       // Node would abort the process.
       if (isReleased) throw new Error("the stream was released");
       const source = input.length > 0 ? input : unread;
-      const output = Buffer.allocUnsafeSlow(maxBytes);
+      if (output.length < maxBytes) output = new Uint8Array(maxBytes);
       const flush = isLast ? constants.Z_FINISH : constants.Z_NO_FLUSH;
       fault = undefined;
       handle.writeSync(flush, source, 0, source.length, output, 0, maxBytes);
       if (fault) throw new Error(fault);
       unread = new Uint8Array(source.subarray(source.length - leftOver[1]));
-      return new Uint8Array(output.subarray(0, maxBytes - leftOver[0]));
+      return output.slice(0, maxBytes - leftOver[0]);
     },
     release() {
       isReleased = true;
@@ -42,7 +46,7 @@ function synchronous(stream: unknown): ZlibStream {
 }
 
 function inflater(): Inflater {
-  const stream = synchronous(createInflateRaw());
+  const stream = synchronous(createInflateRaw({ chunkSize }));
   return {
     push: (input, _isLast, maxBytes) => stream.push(input, false, maxBytes),
     /** Node does not pass on zlib's status, but it refuses to finish a stream that has not ended. */
@@ -60,6 +64,6 @@ function inflater(): Inflater {
 
 export const nodeZlib: Zlib = {
   inflater,
-  deflater: (level) => synchronous(createDeflate({ level })),
+  deflater: (level) => synchronous(createDeflate({ level, chunkSize })),
   crc32,
 };
