@@ -13,7 +13,7 @@ const DEFLATE_STEP_BYTES = 32 * 1024;
 const SLOW_DEFLATE_STEP_BYTES = 8 * 1024;
 const QUICK_LEVEL = 7;
 const BEST_LEVEL = 9;
-const MAX_BEST_LEVEL_BYTES = 6 * 1024 * 1024;
+const MAX_BEST_LEVEL_BYTES = 3 * 1024 * 1024;
 const NO_INPUT = new Uint8Array(0);
 
 /** From 0, which only wraps the bytes, to 9. */

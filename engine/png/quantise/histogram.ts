@@ -1,10 +1,13 @@
-import { OPAQUE } from "../rgba";
+import { isOpaque, OPAQUE } from "../rgba";
+import { runEnd } from "./runs";
 
 /** A run this long is a flat colour, such as a background, and is counted exactly. */
 const FLAT_RUN_PX = 8;
 const MAX_FLAT_COLOURS = 4096;
 /** The palette's cost grows with this, and its quality hardly does. */
 const MAX_CELLS = 16_384;
+/** Once there are that many colours, grain is counted in one row of so many. Flat and translucent pixels always count. */
+const PHOTO_ROW_STEP = 3;
 /** Blue and alpha, then red, then green. */
 const BITS_IN_TURN = [0x01010000, 0x000001, 0x000100];
 
@@ -14,22 +17,33 @@ export interface Tally {
   count: number;
 }
 
-/** Counts every pixel, so that no small detail is missed. With many colours, near ones share a cell. */
+/** Counts a picture's colours. With many of them, near ones share a cell. */
 export class Histogram {
   private readonly flats = new Map<number, Tally>();
   private cells = new Map<number, Tally>();
   private mask = -1;
   private coarsenings = 0;
+  private rowCount = 0;
+  /** Until then no row may be passed over, or the palette could lack an opaque colour. */
+  private hasOpaque = false;
 
   /** Fully transparent pixels all count as zero. */
-  addRow(pixels: Int32Array, start: number, end: number): void {
-    for (let x = start; x < end;) {
-      const runStart = x;
-      const seen = pixels[x++];
-      while (x < end && pixels[x] === seen) x++;
-      const pixel = seen >> 24 === 0 ? 0 : seen;
-      if (pixel === 0 || x - runStart >= FLAT_RUN_PX) this.addFlat(pixel, x - runStart);
-      else this.addToCell(pixel, x - runStart);
+  addRow(row: Int32Array): void {
+    const step = this.coarsenings > 0 && this.hasOpaque ? PHOTO_ROW_STEP : 1;
+    const opaqueWeight = this.rowCount++ % step === 0 ? step : 0;
+    for (let x = 0, end = row.length; x < end;) {
+      const pixel = row[x++];
+      let count = 1;
+      if (row[x] === pixel) {
+        const start = x - 1;
+        x = runEnd(row, x, pixel);
+        count = x - start;
+      }
+      const alpha = pixel >>> 24;
+      if (alpha === 0) this.addFlat(0, count);
+      else if (count >= FLAT_RUN_PX) this.addFlat(pixel, count);
+      else if (alpha !== 255) this.addToCell(pixel, count);
+      else if (opaqueWeight > 0) this.addToCell(pixel, count * opaqueWeight);
     }
     if (this.cells.size > MAX_CELLS) this.coarsen();
   }
@@ -51,7 +65,10 @@ export class Histogram {
     const key = pixel >> 24 === -1 ? (pixel & this.mask) | OPAQUE : pixel & this.mask;
     const tally = this.cells.get(key);
     if (tally) tally.count += count;
-    else this.cells.set(key, { pixel, count, isFlat: false });
+    else {
+      this.cells.set(key, { pixel, count, isFlat: false });
+      if (isOpaque(pixel)) this.hasOpaque = true;
+    }
   }
 
   private coarsen(): void {

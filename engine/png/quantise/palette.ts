@@ -36,13 +36,19 @@ interface Cluster {
   readonly axis: keyof Point;
 }
 
+interface Palette {
+  readonly colours: number[];
+  /** The root mean square error outside flat areas, in levels of 255. */
+  readonly error: number;
+}
+
 /** Cuts the cluster with the largest error until the tolerance is met or the palette is full, then takes one k-means step. */
 export async function choosePalette(
   tallies: readonly Tally[],
   maxColours: number,
   tolerance: number,
   job: Job,
-): Promise<number[]> {
+): Promise<Palette> {
   const opaque: Sample[] = [];
   const translucent: Sample[] = [];
   let allowance = 0;
@@ -57,11 +63,17 @@ export async function choosePalette(
   const clusters = await clustersOf([opaque, translucent], job);
   const isGrey = opaque.every(({ red, green, blue }) => red === green && green === blue);
   const allowedError = allowance * ONE_LEVEL * (isGrey ? tolerance * GREY_STRICTNESS : tolerance) ** 2;
-  while (clusters.length < maxColours && clusters.reduce((sum, { error }) => sum + error, 0) > allowedError) {
+  while (clusters.length < maxColours && errorOf(clusters) > allowedError) {
     const worst = clusters.reduce((first, second) => (second.error > first.error ? second : first));
     clusters.splice(clusters.indexOf(worst), 1, ...(await clustersOf(halves(worst), job)));
   }
-  return (await regroup(clusters, job)).map((cluster) => pixelOf(centreOf(cluster)));
+  const regrouped = await regroup(clusters, job);
+  const error = Math.sqrt(Math.max(0, errorOf(regrouped)) / (allowance * ONE_LEVEL));
+  return { colours: regrouped.map((cluster) => pixelOf(centreOf(cluster))), error };
+}
+
+function errorOf(clusters: readonly Cluster[]): number {
+  return clusters.reduce((sum, { error }) => sum + error, 0);
 }
 
 function halves({ samples, mean, axis }: Cluster): Sample[][] {

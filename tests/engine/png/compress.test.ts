@@ -110,6 +110,46 @@ test("a gradient that must share the palette with a photo shows no bands", async
   expect(Math.max(...seen)).toBeLessThan(paletteStep / 4);
 });
 
+test.each([
+  ["across", (x) => x],
+  ["down", (_, y) => y],
+  ["in rings", (x, y) => 2 * Math.hypot(x - 150, y - 150)],
+])(
+  "a logo with a gradient %s and a shadow is no larger on a lower profile, and has no bands",
+  async (_, along) => {
+    const pixel = (x, y) => {
+      const outside = Math.hypot(x - 150, y - 150) - 90;
+      const level = Math.round(along(x, y) * 0.8);
+      return outside < 0
+        ? [level, 240 - level, 90, 255]
+        : [0, 0, 0, Math.round(120 * Math.exp(-((outside / 25) ** 2)))];
+    };
+    const file = buildPng({ width: 300, height: 300, colourType: 6, pixel });
+    const [high, small] = [
+      await compress(file, { profile: "high" }),
+      await compress(file, { profile: "small" }),
+    ];
+    expect(typesOf(small.output)).toContain("PLTE");
+    expect(small.outBytes).toBeLessThanOrEqual(high.outBytes);
+    const [before, after] = [await rgbaOf(file), await rgbaOf(small.output)];
+    expect(
+      after.data.reduce((most, level, at) => Math.max(most, Math.abs(level - before.data[at])), 0),
+    ).toBeLessThanOrEqual(4);
+  },
+);
+
+test.each([
+  [255, 100],
+  [255, 0],
+  [100, 255],
+])("among very many colours of alpha %i, a lone pixel keeps its alpha of %i", async (usual, lone) => {
+  const colourAt = (x, y) => [0, 1, 2].map((channel) => 255 * noise(x, y, channel));
+  const pixel = (x, y) => [...colourAt(x, y), x === 9 && y === 148 ? lone : usual];
+  const { output } = await compress(buildPng({ width: 150, height: 150, colourType: 6, pixel }));
+  expect(typesOf(output)).toContain("PLTE");
+  expect((await rgbaOf(output)).data[4 * (150 * 148 + 9) + 3]).toBe(lone);
+});
+
 test("a lower profile gives a grey photo fewer levels and fewer bytes", async () => {
   const file = buildPng({ ...SIZE, colourType: 0, pixel: (x, y) => photo(x, y).slice(0, 1) });
   const [high, balanced, small] = await Promise.all(
