@@ -77,6 +77,17 @@ test("the keys scroll Help, and tab hints line up in a narrow window", async ({ 
   expect(tops).toEqual(Array(4).fill(tops[0]));
 });
 
+/** At once, since a real picker would take the keys that come while it is open. */
+function answerPickers(files) {
+  HTMLInputElement.prototype.showPicker = function answer() {
+    const chosen = new DataTransfer();
+    for (const { name, bytes } of files.slice(0, 4)) chosen.items.add(new File([new Uint8Array(bytes)], name));
+    files.push(...files.splice(0, 3));
+    this.files = chosen.files;
+    this.dispatchEvent(new Event("change"));
+  };
+}
+
 const KEYS = [
   ...[..."oorrp.s11234/"].map((key) => `Meta+${key}`),
   ..."Tab Tab Tab Tab Shift+Tab Shift+Tab Enter Enter Space Delete Escape Escape".split(" "),
@@ -88,9 +99,7 @@ for (const [seed, width, height] of process.env.SEEDS ? JSON.parse(process.env.S
     await resize(page, width, height);
     const random = randomFrom(seed);
     const files = [await photoFile("a.jpg", 64, 64), ...pdfs(5), signedFile()];
-    page.on("filechooser", (chooser) =>
-      chooser.setFiles(files.filter(() => random() < 0.6).map(({ name, bytes }) => ({ name, mimeType: "", buffer: bytes }))),
-    );
+    await page.evaluate(answerPickers, files.map(({ name, bytes }) => ({ name, bytes: [...bytes] })));
     const pressed = [];
     while (pressed.length < (+process.env.N || 80)) {
       pressed.push(KEYS[Math.floor(random() * KEYS.length)]);

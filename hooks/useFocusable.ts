@@ -3,7 +3,6 @@ import type { ViewInstance, ViewStyle } from "react-native";
 
 import { markFocus, registerFocusable, settleFocusSoon, useFocus } from "@/services/keyboard/focus";
 import type { Focusable, FocusTraits, Layer } from "@/services/keyboard/focusOrder";
-import type { Direction } from "@/services/keyboard/keys";
 import { useKeyboard, usesKeys } from "@/services/keyboard/state";
 
 import { useLatest } from "./useLatest";
@@ -17,9 +16,9 @@ export const NearestList = createContext<Focusable | null>(null);
 export const NearestCard = createContext<RefObject<ViewInstance | null> | null>(null);
 
 interface Options extends Partial<FocusTraits> {
+  readonly name: string;
   /** Return and Space. */
   readonly onPress?: () => void;
-  readonly onAdjust?: (direction: Direction) => void;
 }
 
 interface FocusableView<Node> {
@@ -42,16 +41,15 @@ export function useFocusRing(isShown: boolean): ViewStyle | undefined {
 export function useFocusable<Node extends ViewInstance = ViewInstance>(
   options: Options,
 ): FocusableView<Node> {
-  const { onPress, onAdjust, keys, disabled, isDefault } = options;
+  const { onPress, keys, disabled, isDefault } = options;
   const ref = useRef<Node>(null);
   const scroller = useContext(NearestScroller);
   const card = useContext(NearestCard);
   const traits = useLatest<FocusTraits>({
-    name: "",
     isInView: (scrolledBy) => scroller?.shows(ref.current, scrolledBy) ?? true,
     reveal: () => scroller?.reveal(ref.current, card?.current),
     ...options,
-    keys: { press: onPress, horizontal: onAdjust, ...keys },
+    keys: { press: onPress, ...keys },
   });
   const layer = useContext(NearestLayer);
   const list = useContext(NearestList);
