@@ -1,5 +1,14 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useCallback, useContext, useLayoutEffect, useRef } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from "react";
 import { StyleSheet, View, type ViewInstance } from "react-native";
 
 import { GUTTER, RADIUS } from "@/constants/theme";
@@ -9,10 +18,17 @@ import { type RowKeys, useRowFocus } from "@/hooks/useRowFocus";
 import { Reachable } from "@/hooks/useScreenKeys";
 import { NearestScroller, type ScrollNode, useScroller } from "@/hooks/useScroller";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
-import { revealFocus, useFocus } from "@/services/keyboard/focus";
+import { focusFrom, revealFocus, useFocus } from "@/services/keyboard/focus";
 import type { Focusable, FocusNode } from "@/services/keyboard/focusOrder";
+import { usesKeys } from "@/services/keyboard/state";
+
+export interface RowListHandle {
+  /** Scrolls to the footer. While keys are in use, the focus goes there too. */
+  showFooter(): void;
+}
 
 export interface RowListProps<Row> extends RowKeys<Row> {
+  readonly ref?: Ref<RowListHandle>;
   readonly renderRow: (row: Row) => ReactNode;
   readonly header?: ReactElement;
   readonly footer?: ReactElement;
@@ -20,10 +36,17 @@ export interface RowListProps<Row> extends RowKeys<Row> {
 
 /** A recycling list whose rows the keys move through. */
 export function RowList<Row>(props: RowListProps<Row>): ReactNode {
-  const { rows, idOf, renderRow, header, footer } = props;
+  const { ref, rows, idOf, renderRow, header, footer } = props;
   const list = useRef<FlashListRef<Row>>(null);
   const scroller = useScroller(() => list.current?.getNativeScrollRef() as ScrollNode | null | undefined);
   const { anchor, control, rowNodes } = useRowFocus(props, list, scroller);
+  const footerFrame = useRef<ViewInstance>(null);
+  useImperativeHandle(ref, () => ({
+    showFooter() {
+      scroller.reveal(footerFrame.current);
+      if (footerFrame.current && usesKeys()) focusFrom(footerFrame.current);
+    },
+  }));
   const shownRows = useGradualRows(rows);
   const renderItem = useCallback(
     ({ item }: { readonly item: Row }) => (
@@ -50,9 +73,9 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
             </>
           }
           ListHeaderComponentStyle={header && styles.header}
-          ListFooterComponent={footer}
+          ListFooterComponent={footer && <View ref={footerFrame}>{footer}</View>}
           onContentSizeChange={scroller.onContentChange}
- onCommitLayoutEffect={scroller.onContentChange}
+          onCommitLayoutEffect={scroller.onContentChange}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}

@@ -8,22 +8,28 @@ import { NearestScroller, useScroller } from "@/hooks/useScroller";
 import { revealFocus } from "@/services/keyboard/focus";
 
 interface Props {
-  /** Beside a list, which has the arrow keys. So where it overflows, it is a stop in the Tab order. */
+  /** Beside a list, which then has the arrow keys. */
   readonly isSidePanel?: boolean;
   /** Not held to a reading width. */
   readonly isFullWidth?: boolean;
   readonly children: ReactNode;
 }
 
+/** While it overflows it is a stop in the Tab order, so that keys can scroll it where the screen has other uses for them. */
 export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): ReactNode {
   const scrollView = useRef<ScrollViewInstance>(null);
   const scroller = useScroller(() => scrollView.current);
   const [overflows, setOverflows] = useState(false);
-  const { ref, ring } = useFocusable({ name: "sidePanel", disabled: !overflows, keys: scroller.keys });
+  const { ref, ring } = useFocusable({
+    name: "scrollArea",
+    kind: "scrollArea",
+    disabled: !overflows,
+    keys: scroller.keys,
+  });
   useScreenKeys(isSidePanel ? {} : scroller.keys, "scrolling");
   const measuring = (handler: () => void) => (): void => {
     const node = scrollView.current;
-    if (isSidePanel && node) setOverflows(node.scrollHeight > node.clientHeight);
+    if (node) setOverflows(node.scrollHeight > node.clientHeight);
     handler();
   };
   return (

@@ -17,13 +17,11 @@ export function RunningBatch({ shownBatchId }: { readonly shownBatchId: string |
   const { t } = useTranslation();
   const backgroundColor = usePalette().brandTint;
   const batchId = useRuns(({ active }) => active?.batchId);
-  const record = useHistory(({ records }) => (batchId && batchId !== shownBatchId ? records[batchId] : null));
-  if (!record) return null;
+  const total = useRuns(({ fileCount }) => fileCount);
+  const current = useRuns(({ endedCount }) => Math.min(endedCount + 1, total));
+  const batch = useHistory(({ records }) => records[batchId ?? ""]?.batch);
+  if (!batch || batch.id === shownBatchId) return null;
 
-  const { batch, items } = record;
-  const total = items.length;
-  const waiting = items.filter(({ status }) => status === "queued").length;
-  const progress = t("processing.progress", { current: Math.max(1, total - waiting), total });
   const view = (): void => {
     goHome(batch.mode);
     openScreen("Batch", { batchId: batch.id });
@@ -32,7 +30,7 @@ export function RunningBatch({ shownBatchId }: { readonly shownBatchId: string |
     <View style={{ backgroundColor }}>
       <View style={styles.line}>
         <AppText type="label" colour="onBrandTint">
-          {joinFacts([t("queue.running"), progress])}
+          {joinFacts([t("queue.running"), t("processing.progress", { current, total })])}
         </AppText>
         <Button look="link" label={t("queue.view")} onPress={view} />
       </View>

@@ -13,11 +13,7 @@ import { Button } from "../base/Button";
 import { Card } from "../base/Card";
 import { Scrim } from "./Scrim";
 
-interface Props extends OpenDialog {
-  readonly alternative?: { readonly label: string; choose(): void };
-}
-
-export function Dialog(props: Props): ReactNode {
+export function Dialog(props: OpenDialog): ReactNode {
   const { title, message, confirmLabel, isDestructive, alternative, answer } = props;
   const { t } = useTranslation();
   const words = useRef<ScrollViewInstance>(null);

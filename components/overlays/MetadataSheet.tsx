@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, READING_WIDTH } from "@/constants/theme";
-import { type FileItem, hasResult, type MetadataFinding } from "@/engine/batch/model";
-import { nameInPath } from "@/engine/sandbox";
+import { type FileItem, hasResult, type MetadataFinding, shownName } from "@/engine/batch/model";
 import { usePalette } from "@/hooks/usePalette";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
 import { type ScrollNode, useScroller } from "@/hooks/useScroller";
@@ -29,7 +28,7 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
   const insets = useSafeAreaInsets();
   const scrollView = useRef<BottomSheetScrollViewMethods & ScrollNode>(null);
   useScreenKeys(useScroller(() => scrollView.current).keys);
-  const name = hasResult(item) ? nameInPath(item.outUri) : item.name;
+  const name = shownName(item);
   return (
     <View
       role="dialog"
@@ -75,7 +74,7 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
               {t("metadata.safety")}
             </AppText>
             {item.isSigned && !hasResult(item) && <Notice tone="warning" text={t("metadata.signed")} />}
-            <FileNotes notes={item.notes} />
+            <FileNotes notes={item.notes} keptAttachments={item.keptAttachments} />
             <Notice text={t("metadata.nameStays")} />
           </View>
         </BottomSheetScrollView>
@@ -84,10 +83,11 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
   );
 }
 
-function Finding({ category, present, removed }: MetadataFinding): ReactNode {
+function Finding({ category, present, removed, note }: MetadataFinding): ReactNode {
   const { t } = useTranslation();
-  const state = removed ? "removed" : present ? "present" : "absent";
-  const tones = { removed: "success", present: "warning", absent: "neutral" } as const;
+  const found = note === "locationHidden" ? "hidden" : "present";
+  const state = removed ? "removed" : present ? found : "absent";
+  const tones = { removed: "success", present: "warning", hidden: "warning", absent: "neutral" } as const;
   return (
     <View accessible testID={`finding-${category}`} style={styles.line}>
       <AppText type="label">{t(`metadata.categories.${category}`)}</AppText>

@@ -2,11 +2,14 @@ import { expect } from "./app";
 
 const MAX_TABS = 20;
 
-/** The name of whatever wears a ring, and whether a part of it is covered or off the screen. */
+/** The name of whatever wears the app's ring or the browser's, and whether a part of it is covered or off the screen. */
 function readRings() {
   const isRinged = (node) => {
     const { outlineStyle, outlineWidth } = getComputedStyle(node);
-    return outlineStyle !== "none" && outlineWidth !== "0px" && node.checkVisibility({ visibilityProperty: true });
+    return (
+      (outlineStyle === "auto" || (outlineStyle === "solid" && outlineWidth === "3px")) &&
+      node.checkVisibility({ visibilityProperty: true })
+    );
   };
   return [...document.querySelectorAll("body *")].filter(isRinged).map((node) => {
     const { left, width, top, height } = node.getBoundingClientRect();

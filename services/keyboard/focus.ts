@@ -4,9 +4,12 @@ import {
   canTakeFocus,
   controlsInOrder,
   defaultOf,
+  enabledIn,
   type Focusable,
+  type FocusNode,
   type Layer,
   neighboursOf,
+  precedes,
   reachable,
   rememberedIn,
   substituteIn,
@@ -128,6 +131,12 @@ export function focusDefault(): boolean {
   return Boolean(control);
 }
 
+/** The first control inside a view, or after it. */
+export function focusFrom(node: FocusNode): void {
+  const control = enabledIn(front).find((candidate) => precedes(node, candidate.node()));
+  if (control) focus(control);
+}
+
 function focusedIndexIn(controls: readonly Focusable[]): number {
   return controls.findIndex((control) => control === useFocus.getState().focused);
 }
@@ -141,7 +150,7 @@ export function moveFocus(direction: Direction): void {
 
 /** An arrow: within the layer, stopping at its ends. */
 export function stepFocus(direction: Direction): void {
-  const controls = controlsInOrder().filter((control) => control.layer === front && canTakeFocus(control));
+  const controls = enabledIn(front).filter((control) => control.traits().kind !== "scrollArea");
   const from = focusedIndexIn(controls);
   const next = from < 0 ? controls[0] : controls[from + direction];
   if (next) focus(next);

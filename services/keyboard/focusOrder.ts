@@ -21,7 +21,7 @@ export interface FocusTraits {
   /** Finds the control again when a change of layout has made it anew. */
   readonly name: string;
   /** A list is one stop in the Tab order, and its selected row wears the ring. */
-  readonly kind?: "field" | "list";
+  readonly kind?: "field" | "list" | "scrollArea";
   readonly disabled?: boolean;
   /** Has the focus when its layer opens. */
   readonly isDefault?: boolean;
@@ -50,15 +50,18 @@ export function canTakeFocus(control: Focusable): boolean {
   return reachable.has(control) && !control.traits().disabled;
 }
 
+/** A view also precedes those inside it. */
+export function precedes(node: FocusNode, other: FocusNode | null): boolean {
+  return other !== null && (node.compareDocumentPosition(other as never) & DOCUMENT_POSITION_FOLLOWING) !== 0;
+}
+
 /** In the order of the view tree. */
 export function controlsInOrder(): Focusable[] {
   const placed = [...reachable].flatMap((control) => {
     const node = control.node();
     return node ? [{ control, node }] : [];
   });
-  placed.sort((a, b) =>
-    a.node.compareDocumentPosition(b.node as never) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1,
-  );
+  placed.sort((a, b) => (precedes(a.node, b.node) ? -1 : 1));
   return placed.map(({ control }) => control);
 }
 
@@ -69,7 +72,7 @@ export function neighboursOf(control: Focusable): Focusable[] {
   const rank = (other: Focusable): number => {
     if (other === control.list) return 0;
     const { kind, keys } = other.traits();
-    // The half step puts the next control before the previous one.
+    // The offset puts the next control before the previous one.
     const distance = Math.abs(siblings.indexOf(other) - own - 0.25);
     return kind || keys?.horizontal || keys?.vertical ? siblings.length + distance : distance;
   };
@@ -78,7 +81,7 @@ export function neighboursOf(control: Focusable): Focusable[] {
     .sort((a, b) => rank(a) - rank(b));
 }
 
-function enabledIn(layer: Layer | null): Focusable[] {
+export function enabledIn(layer: Layer | null): Focusable[] {
   return controlsInOrder().filter((control) => control.layer === layer && canTakeFocus(control));
 }
 
@@ -100,7 +103,7 @@ export function substituteIn(layer: Layer): Focusable | undefined {
     layer.place?.neighbours.find(canTakeFocus) ??
     defaultOf(layer) ??
     controls.find((control) => control.traits().kind === "list") ??
-    controls.find((control) => control.traits().kind !== "field") ??
+    controls.find((control) => !control.traits().kind) ??
     defaultOf(null)
   );
 }
