@@ -1,6 +1,6 @@
 import { CompressCleaner } from "../clean/forCompress";
 import { isXmp } from "../clean/recognise";
-import { cutFont } from "../fonts";
+import { cutFont, withSubsetNames } from "../fonts";
 import { refuseXfa } from "../inspect";
 import { dictOf, nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
@@ -37,7 +37,11 @@ export async function writeCompressed(
   const plan: WalkPlan = {
     trailer: dictOf({ Root, Info, ID }),
     mergesCopies: true,
-    editText: (text, number) => cleaner.editText(text, number),
+    editText(text, number) {
+      const named = withSubsetNames(doc, text);
+      const clean = (edited: string): Promise<string> | string => cleaner.editText(edited, number);
+      return typeof named === "string" ? clean(named) : named.then(clean);
+    },
     editStream,
     onProgress,
   };
