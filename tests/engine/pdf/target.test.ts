@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { fitBelow } from "@/engine/pdf/target";
 import { PROFILES } from "@/engine/profiles";

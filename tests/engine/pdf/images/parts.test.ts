@@ -3,7 +3,6 @@ import * as fc from "fast-check";
 import { FaxEncoder } from "@/engine/pdf/images/recode/faxEncoder";
 import { Resampler } from "@/engine/pdf/images/recode/resampler";
 
-import { inJob } from "../../../support/engine";
 import { bytesOf, renderPage, stream } from "../../../support/pdf";
 import { draw, imagePdf, packed, pixels, randomFrom } from "../../../support/pdfImages";
 
