@@ -36,10 +36,10 @@ const TOLERANCE = 0.005;
 /** The print layer's dpi at the floor, and from Small upwards. */
 const LOWEST_PRINT_DPI = 200;
 const HIGHEST_PRINT_DPI = 250;
-/** One bit a pixel is too little for a scan below the first of these, so it is enlarged, and below the second, left. */
-const MIN_UNENLARGED_DPI = 190;
+/** One bit a pixel needs more pixels than grey does, so a coarse scan is enlarged, within these bounds. */
+const MIN_ENLARGEMENT = 1.1;
+const MAX_ENLARGEMENT = 1.4;
 const MIN_SCAN_DPI = 140;
-const ENLARGEMENT = 1.4;
 /** In square inches, a little under A5 and A6. A smaller picture that shares its page is a figure. */
 const MIN_SHEET_AREA = 40;
 const MIN_JPEG_SHEET_AREA = 20;
@@ -67,8 +67,8 @@ export function printSizingFor(image: PdfImage, step: Step): PrintSizing | null 
   if (step.pdfImageDpi >= PROFILES.balanced.pdfImageDpi || !isSheet || !isFine) return null;
   const rise = (step.pdfImageDpi - FLOOR.pdfImageDpi) / (PROFILES.small.pdfImageDpi - FLOOR.pdfImageDpi);
   const wanted = LOWEST_PRINT_DPI + Math.min(1, rise) * (HIGHEST_PRINT_DPI - LOWEST_PRINT_DPI);
-  const best = Math.min(wanted, dpi < MIN_UNENLARGED_DPI ? dpi * ENLARGEMENT : dpi);
-  const size = scaled(image, Math.min(best / dpi, Math.sqrt(MAX_PRINT_PIXELS / (width * height))));
+  const scale = Math.min(wanted / dpi, MAX_ENLARGEMENT, Math.sqrt(MAX_PRINT_PIXELS / (width * height)));
+  const size = scaled(image, scale < MIN_ENLARGEMENT ? Math.min(1, scale) : scale);
   // Below Small a plain page is unreadable, so layers may take what Small's would. Only the floor puts size first.
   const allowance = rise > 0 ? Math.max(1, PROFILES.small.pdfImageDpi / step.pdfImageDpi) ** 2 : 1;
   return size.dpi >= MIN_SCAN_DPI ? { ...size, allowance } : null;

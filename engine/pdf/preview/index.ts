@@ -58,11 +58,3 @@ export async function forecast(file: OpenFile, settings: CompressSettings, job: 
   const fitsTarget = targetBytes === null ? null : bytes <= targetBytes;
   return { step: recoder.step, used: stepUsedBy(recoder, profile), bytes, fitsTarget };
 }
-
-export async function estimateSize(
-  file: OpenFile,
-  profile: CompressSettings["profile"] | Step,
-  job: Job,
-): Promise<number> {
-  return (await forecast(file, { profile: { id: "balanced", ...profile }, targetBytes: null }, job)).bytes;
-}
