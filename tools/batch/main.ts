@@ -69,10 +69,10 @@ async function main(): Promise<void> {
 
 /** Moves a result out of the sandbox, under a name that overwrites nothing. */
 function deliver(item: FileItem, mode: Mode, sandbox: string, out: string): FileItem {
-  if (!hasResult(item)) return { ...item, workingCopyUri: "" };
+  if (!hasResult(item)) return { ...item, workingCopyUri: null };
   const outUri = join(out, resultName(item.name, mode, kindOfResult(item.outUri), fs.readdirSync(out)));
   fs.renameSync(join(sandbox, item.outUri), outUri);
-  return { ...item, workingCopyUri: "", outUri };
+  return { ...item, workingCopyUri: null, outUri };
 }
 
 main().catch((error: Error) => {
