@@ -226,6 +226,20 @@ export const HIDING_PLACES = {
       annotation: `<< /Subtype /Widget /Rect [0 0 0 0] /Parent ${add(`<< /FT /Tx /FilledBy (${secret}) >>`)} >>`,
     }),
   ],
+  "a private entry of a tag's attributes": [
+    "xmp",
+    (secret) => ({
+      catalog: `/StructTreeRoot << /K << /S /P /A [<< /O /Layout /SetBy (${secret}) >>] >> >>`,
+    }),
+  ],
+  "a deleted page that a link points at": [
+    "xmp",
+    (secret, add) => ({
+      annotation: link(
+        `/S /GoTo /D [${add(`<< /Type /Page /Parent 2 0 R /Contents ${add(stream("", textContent(secret)))} >>`)} /Fit]`,
+      ),
+    }),
+  ],
   "a comment's identifier": ["xmp", (secret) => ({ annotation: comment(`/NM (${secret})`) })],
   "a layer's user": [
     "author",

@@ -2,12 +2,10 @@ import { type PDFDict, PDFRef } from "pdf-lib";
 
 import type { Mode } from "../../batch/model";
 import type { Category } from "../../format";
-import { Refusal } from "../../outcomes";
 import { nameOf, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
-import { withShortNames } from "./attachmentNames";
 import { dictText, type Entries, entriesOf, isDictText, valuesIn } from "./entries";
 import {
   firstThatHolds,
@@ -17,7 +15,9 @@ import {
   type PrivateKey,
   privateKeysLike,
 } from "./keys";
-import { isStandardKey, joined, keyListOf, type Kind, kindOf, kindOfStreamAt, UNKNOWN } from "./kinds";
+import { includes, keyListOf, type Kind, kindOf, UNKNOWN } from "./kinds";
+import { PathNames } from "./pathNames";
+import { Places } from "./places";
 import { textEditOf } from "./texts";
 
 /** It points back at a page, which must not take on the kind of what holds it. */
@@ -39,13 +39,12 @@ export interface RemovalListener {
  * each object that another refers to. For Compress it is only what is bulky or a location.
  */
 export class KeyRemover {
+  /** Only Clean fills it in. */
+  readonly places = new Places();
   private readonly doc: PdfDocument;
   private readonly isCleaning: boolean;
   private readonly listener?: RemovalListener;
-  /** By object number. */
-  private readonly places = new Map<number, Kind>();
-  /** By object number: the keys that went only because its kind has no use for them. */
-  private readonly lostKeys = new Map<number, { keys: Set<string>; isStream: boolean }>();
+  private readonly pathNames: PathNames;
   /**
    * Objects without their numbers, in which there was nothing to do. Most objects of a large document are tags or links
    * that differ only in those.
@@ -59,19 +58,15 @@ export class KeyRemover {
     this.doc = doc;
     this.isCleaning = mode === "clean";
     this.listener = listener;
+    this.pathNames = new PathNames(doc);
     const root = doc.trailer.get(nameOf("Root"));
-    if (root instanceof PDFRef) this.places.set(root.objectNumber, "catalog");
-  }
-
-  /** The kind that the references to an object give it. Only Clean follows them. */
-  placeOf(number: number): Kind {
-    return this.places.get(number) ?? UNKNOWN;
+    if (root instanceof PDFRef) this.places.add(root.objectNumber, "catalog");
   }
 
   /** Gives the same text where there is nothing to remove. */
   editText(text: string, number: number): Promise<string> | string {
     if (!this.isCleaning && !MAY_GO_IN_COMPRESS.test(text)) return text;
-    const place = this.placeOf(number);
+    const place = this.places.of(number);
     if (!isDictText(text)) return this.editValue(text, place);
     const form = text.length < LONGEST_FORM_CHARS ? place + text.replace(NUMBERS, " ") : "";
     return this.plainForms.has(form) ? text : this.editObject(text, number, form);
@@ -82,7 +77,7 @@ export class KeyRemover {
     if (!this.isCleaning && !MAY_GO_IN_COMPRESS.test(text)) return;
     const edited = await this.editDict(
       text,
-      number === undefined ? UNKNOWN : this.placeOf(number),
+      number === undefined ? UNKNOWN : this.places.of(number),
       true,
       number,
     );
@@ -94,7 +89,7 @@ export class KeyRemover {
 
   private async editObject(text: string, number: number, form: string): Promise<string> {
     this.isPlain = true;
-    const edited = await this.editDict(text, this.placeOf(number), false, number);
+    const edited = await this.editDict(text, this.places.of(number), false, number);
     if (form && this.isPlain && edited === text && this.plainForms.size < MAX_REMEMBERED)
       this.plainForms.add(form);
     return edited;
@@ -110,7 +105,12 @@ export class KeyRemover {
     }
     if (!followsKind) return text;
     if (text[0] === "(" || text[0] === "<") return this.editString(text, kind);
-    if (isReference(text)) this.place(parseInt(text, 10), kind);
+    if (text[0] === "/" && includes(kind, "destination"))
+      return this.renamed(text, this.pathNames.ofDestination(text));
+    if (isReference(text)) {
+      this.isPlain = false;
+      this.places.add(parseInt(text, 10), kind);
+    }
     return text;
   }
 
@@ -136,11 +136,18 @@ export class KeyRemover {
     return edited;
   }
 
+  private renamed(text: string, edited: string): string {
+    if (edited !== text) this.listener?.onTextChanged(["xmp"]);
+    return edited;
+  }
+
   private async editDict(original: string, place: Kind, isStream: boolean, number?: number): Promise<string> {
     const { doc } = this;
-    const renamed = place === "attachments" && this.isCleaning ? await withShortNames(doc, original) : null;
-    if (renamed) this.listener?.onTextChanged(["xmp"]);
-    const text = renamed ?? original;
+    let text = original;
+    if (this.isCleaning && place === "attachments")
+      text = this.renamed(text, await this.pathNames.inAttachments(text));
+    if (this.isCleaning && place === "*destination")
+      text = this.renamed(text, await this.pathNames.inDestinations(text));
     // Always awaited: that also unwinds the native stack, which deep nesting overflows on Hermes.
     const values = await valuesIn(text, doc.job);
     const entries = entriesOf(values);
@@ -159,12 +166,13 @@ export class KeyRemover {
           ? others === undefined || this.rulesFor(key).length > 0
           : mayBeGeographic(key);
       if (mayGo && (await this.removes(key, value, kind, isStream, number))) {
-        hasChanged = entries.delete(key);
+        entries.delete(key);
       } else {
         const editing = this.editValue(value, valueKind ?? others ?? UNKNOWN);
         const edited = typeof editing === "string" ? editing : await editing;
-        if (edited !== value) hasChanged = !!entries.set(key, edited);
+        if (edited !== value) entries.set(key, edited);
       }
+      hasChanged ||= entries.get(key) !== value;
       if (++count % 64 === 0) await doc.job.checkpoint();
     }
     const listening = this.listener?.onKept(kind, entries);
@@ -195,25 +203,9 @@ export class KeyRemover {
     const rule =
       value && (await firstThatHolds(rules, others === undefined || isStream ? kind : null, value, doc));
     if (!rule && !isForeign) return false;
-    if (!rule && number !== undefined && isStandardKey(key)) {
-      const lost = this.lostKeys.get(number) ?? { keys: new Set(), isStream };
-      this.lostKeys.set(number, { ...lost, keys: lost.keys.add(key) });
-    }
+    if (!rule && number !== undefined) this.places.noteLoss(number, key, isStream);
     if (value) await listener?.onRemoved(key, value, rule?.categories);
     return true;
-  }
-
-  private place(number: number, kind: Kind): void {
-    this.isPlain = false;
-    const known = this.places.get(number);
-    if (known === kind) return;
-    this.places.set(number, joined(known ?? UNKNOWN, kind));
-    const lost = this.lostKeys.get(number);
-    if (!lost) return;
-    const { keys, others } = keyListOf(lost.isStream ? kindOfStreamAt(kind) : kind, lost.isStream);
-    if (others !== undefined || [...lost.keys].some((key) => keys.has(key))) {
-      throw new Refusal("unsupportedStructure", `object ${number} serves as two things`);
-    }
   }
 
   private async resolve(text: string): Promise<PdfValue | undefined> {

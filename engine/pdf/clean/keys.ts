@@ -56,7 +56,7 @@ const PRIVATE_KEYS: readonly PrivateKey[] = [
 
 /** An object whose text lacks all of these has nothing for Compress to drop. */
 export const MAY_GO_IN_COMPRESS =
-  /\/(?:Metadata|PieceInfo|Thumb|VP|Measure|LGIDict|PtData|GEO|GPS|Gps|L[ao][tnc]|City|State|Province|Country|Subl|World)|#/;
+  /\/(?:Metadata|PieceInfo|Thumb|VP|Measure|LGIDict|PtData|GEO|GPS|Gps|Latitude|Longt?itude|Location|City|State|Province|Country|Subl|World)|#/;
 
 /** Standard keys that go where they tie the page to the Earth. A drawing's scale has the same keys, and stays. */
 export function mayBeGeographic(key: string): boolean {

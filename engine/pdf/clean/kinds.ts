@@ -33,6 +33,8 @@ const KINDS_OF_TYPES = new Map<string, Kind>(
   }).flatMap(([kind, types]) => types.split(" ").map((type) => [`/${type}`, kind] as const)),
 );
 const LINK_SUBTYPE = /^\/(?:Link|FileAttachment|Screen|Movie|Sound|RichMedia|3D)$/;
+/** Owners of attributes whose names come from another standard, or from the author (ISO 32000-2, table 376). */
+const FOREIGN_OWNER = /^\/(?:XML|HTML|OEB|RTF|CSS|RDFa|ARIA|NSO|UserProperties)/;
 /** Kinds that a dictionary has on top of the one that its place gives it. */
 const MAX_KINDS = 4;
 
@@ -58,6 +60,7 @@ export function kindOf(place: Kind, entries: Entries, subtype: string | undefine
   if (type === "/Metadata" && !isStream && (given === "properties" || given === UNKNOWN))
     return "packetHolder";
   if (given === "halftone" && entries.get("HalftoneType") === "5") return "*halftone";
+  if (given === "attributes" && FOREIGN_OWNER.test(entries.get("O") ?? "")) return "*";
   const declared = (type && KINDS_OF_TYPES.get(type)) || kindOfSubtype(subtype, entries);
   const kind = joined(declared, given) || guessedKind(entries);
   return kind.includes("annotation") ? kind.replace("annotation", kindOfAnnotation(subtype, entries)) : kind;

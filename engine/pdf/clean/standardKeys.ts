@@ -86,10 +86,14 @@ export const STANDARD_KEYS: Record<string, string | undefined> = {
     RBGroups Locked Event Category`,
   layerUsage: `>layerUsage Language Export Zoom Print View PageElement Lang Preferred ExportState min max PrintState
     ViewState`,
-  // An attribute's keys depend on its owner, which may be any program.
-  structure: `K=structure IDTree=# ParentTree=# ParentTreeNextKey RoleMap=* ClassMap=** Namespaces=structure
-    PronunciationLexicon=file S P ID Ref Pg A=* C R T=label Lang Alt=label E ActualText NS=structure PhoneticAlphabet
+  structure: `K=structure IDTree=# ParentTree=# ParentTreeNextKey RoleMap=* ClassMap=*attributes Namespaces=structure
+    PronunciationLexicon=file S P ID Ref Pg A=attributes C R T=label Lang Alt=label E ActualText NS=structure PhoneticAlphabet
     Phoneme Stm StmOwn MCID Obj Schema=file RoleMapNS=*`,
+  attributes: `O NS Placement WritingMode BackgroundColor BorderColor BorderStyle BorderThickness Padding Color SpaceBefore
+    SpaceAfter StartIndent EndIndent TextIndent TextAlign BBox Width Height BlockAlign InlineAlign TBorderStyle TPadding
+    BaselineShift LineHeight TextPosition TextDecorationColor TextDecorationThickness TextDecorationType RubyAlign
+    RubyPosition GlyphOrientationVertical ColumnCount ColumnGap ColumnWidths ListNumbering ContinuedList ContinuedFrom Role
+    Checked checked Desc=label RowSpan ColSpan Headers Scope Summary Short NoteType`,
   bookmark:
     "First=bookmark Last Count Title=label Parent Prev Next=bookmark Dest=destination A=action SE C F",
   thread: "F=thread I=thread Title=label T N=thread V P R",

@@ -17,9 +17,10 @@ export async function stripStream(
   key: string,
   options: PictureOptions,
 ): Promise<Replacement | null> {
-  const plain = stream.dict.has(nameOf("N"))
-    ? await stripProfile(doc, stream, options.report)
-    : await stripPictures(doc, stream, key, options);
+  const plain =
+    stream.dict.has(nameOf("N")) && !stream.dict.has(nameOf("Subtype"))
+      ? await stripProfile(doc, stream, options.report)
+      : await stripPictures(doc, stream, key, options);
   return plain && !options.report ? withData(doc, stream, plain) : null;
 }
 

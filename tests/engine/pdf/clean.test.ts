@@ -262,6 +262,16 @@ test("a page that a destination reaches first is still cleaned as a page", async
   expect((await readPdf(output)).texts).toEqual(["Page 1"]);
 });
 
+test("a page that is only a template, and a tag's attributes from another standard, stay", async () => {
+  const catalog =
+    "/OpenAction [4 0 R /Fit] /Names << /Templates << /Names [(t) 4 0 R] >> >> " +
+    "/StructTreeRoot << /K << /S /P /A << /O /CSS-3.00 /font-size (Large) >> >> >>";
+  const objects = { 4: "<< /Type /Page /Contents 5 0 R >>", 5: stream("", "(Spare) Tj") };
+  const { present, output } = await clean(textPdf(1, { catalog, objects }));
+  expect(present).toEqual([]);
+  expect(output.toString("latin1")).toMatch(/Large[^]*Spare/);
+});
+
 test("the first value of a repeated key goes", async () => {
   const { output } = await clean(textPdf(1, { catalog: "/Lang (SECRET) /Lang (en)" }));
   expect(output.toString("latin1")).toMatch(/\/Pages 2 0 R\/Lang\(en\)>>/);

@@ -17,6 +17,7 @@ test.each([
   ["~ann/a.doc", "a.doc"],
   ["/Volumes/Ann's disk/a.doc", "a.doc"],
   ["../../../home/ann/a.doc", "a.doc"],
+  ["../../ann/Documents/a.doc", "a.doc"],
   ["Macintosh HD:Users:ann:a.png", "a.png"],
   ["file:///home/ann/Reports/", "Reports"],
   ["file:///home/ann/", ""],
@@ -50,6 +51,7 @@ test.each([
   ["/usr/bin/ls", "/usr/bin/ls"],
   ["C:\\Windows\\System32", "C:\\Windows\\System32"],
   ["Plan A: input/output.txt", "Plan A: input/output.txt"],
+  ["The main file: src/app/main.c", "The main file: src/app/main.c"],
   ["Work/home/school.", "Work/home/school."],
 ])("the title %j becomes %j", (title, short) => {
   expect(shortLabel(title)).toBe(short);
@@ -80,4 +82,22 @@ test("attachments whose names become equal all stay, apart and in order", async 
     .map((item) => (item instanceof PDFDict ? item.get(PDFName.of("F")) : item).decodeText());
   expect(texts).toEqual(["2 b.txt", "b.txt", "a.txt", "a.txt", "b.txt", "b.txt", "z.txt", "z.txt"]);
   expect(output.includes("ann")).toBe(false);
+});
+
+test("destinations that are called after paths stay apart, and links still find them", async () => {
+  const [first, second] = ["a", "b"].map(
+    (folder) => `/file#3a#2f#2f#2fhome#2fann#2f${folder}#2findex.html#23top`,
+  );
+  const entries = `/Annots [<< /Subtype /Link /Dest ${second.replaceAll("#2f", "#2F")} >>]`;
+  const catalog = `/Dests << ${first} [100 0 R /Fit] ${second} [100 0 R /FitB] >>`;
+  const { output, present } = await clean(pagePdf([{ entries }], { catalog }));
+  const doc = await loaded(output);
+  const name = doc.getPage(0).node.Annots().lookup(0).get(PDFName.of("Dest"));
+  const destinations = doc.catalog.lookup(PDFName.of("Dests"));
+  expect(destinations.keys().map((key) => key.decodeText())).toEqual([
+    "1-index.html#top",
+    "2-index.html#top",
+  ]);
+  expect(String(destinations.lookup(name).get(1))).toBe("/FitB");
+  expect(present).toEqual(["xmp"]);
 });
