@@ -1,7 +1,7 @@
 import { latin1, latin1Bytes } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import { memorySource } from "../bytes/sources";
-import { deflate, inflate } from "../bytes/zlib";
+import { deflate, inflate, levelFor } from "../bytes/zlib";
 import type { Job } from "../job";
 import { cleanProfile, isStockText } from "../metadata/icc";
 import { Refusal } from "../outcomes";
@@ -31,7 +31,7 @@ export async function keptProfile(png: Png, chunk: Chunk, job: Job): Promise<Kep
   const toldOfDevice = cleaned !== profile;
   // The name is free text, such as its owner's display or a path.
   if (!toldOfDevice && isStockText(latin1(data, 0, nameEnd))) return [chunk];
-  const newPacked = toldOfDevice ? await deflate(cleaned, 6, job) : packed;
+  const newPacked = toldOfDevice ? await deflate(cleaned, levelFor(cleaned.length), job) : packed;
   const newData = concat([latin1Bytes(PLAIN_NAME), data.subarray(nameEnd, packedStart), newPacked]);
   return [{ ...chunk, newData, toldOfDevice }];
 }

@@ -17,7 +17,7 @@ const KEPT_FIELDS = [
 /** 1 January 2000, since validators want a real date. */
 const PLAIN_DATE = Uint8Array.of(0x07, 0xd0, 0, 1, 0, 1);
 /** Every profile must have these two. Their words are stock ones, so a cleaned profile counts as stock. */
-const PLAIN_TEXTS = { desc: "Custom colour profile", cprt: "None" };
+const PLAIN_TEXTS = { desc: "Custom", cprt: "None" };
 /** The Unicode and Macintosh forms of a version 2 description, both empty. */
 const EMPTY_TRANSLATIONS_BYTES = 78;
 

@@ -6,7 +6,7 @@ const TEXT_TAG = /^(?:desc|dscm|cprt|dmnd|dmdd|vued)$/;
 /** The standard's viewing conditions, observer and kind of device, as numbers. */
 const CONDITIONS_TAG = /^(?:view|meas|tech)$/;
 const SPACE_NAME =
-  /^[\0\s]*$|RGB|P3|A98|Gr[ae]?y|CMYK|Lab|Dot Gain|ProPhoto|709|2020|2100|Wide Color|Google\/Skia|^(?:c2(?:ci)?|adhoc|Custom colour profile)\b/i;
+  /^[\0\s]*$|RGB|P3|A98|Gr[ae]?y|CMYK|Lab|Dot Gain|ProPhoto|709|2020|2100|Wide Color|Google\/Skia|^(?:c2(?:ci)?|adhoc|Custom)\b/i;
 const PRESS_NAME =
   /SWOP|FOGRA|GRACoL|ISO ?(?:coated|uncoated|news|web)|PSO|Japan|Euroscale|U\.?S\.? |CGATS|IFRA|Chemical proof/i;
 /** The tags that come with one family of profiles: a press standard's measurements, and Apple's idle calibration. */
