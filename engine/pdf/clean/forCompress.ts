@@ -28,6 +28,11 @@ export class CompressCleaner {
     this.attachments = new Attachments(doc, outermost(doc.fileBytes), { clean, findMetadata });
   }
 
+  /** The info dictionary and the file identifier stay. */
+  trailer(): PDFDict {
+    return this.remover.trailerOf(["Root", "Info", "ID"]);
+  }
+
   editText(text: string, number: number): Promise<string> | string {
     return this.remover.editText(text, number);
   }

@@ -4,7 +4,7 @@ import { Refusal } from "../../outcomes";
 import type { Source } from "../../ports";
 import { isUndrawnPicture } from "../content/undrawn";
 import { refuseXfa } from "../inspect";
-import { dictOf, nameOf } from "../objects";
+import { nameOf } from "../objects";
 import { PdfDocument } from "../read/document";
 import { claimedStandard } from "../standards";
 import { rewrite, walk, type WalkPlan } from "../write/walk";
@@ -56,7 +56,7 @@ function cleaningPlan(doc: PdfDocument, nesting: Nesting, findings?: Findings): 
     return "null";
   };
   return {
-    trailer: dictOf({ Root: doc.trailer.get(nameOf("Root")) }),
+    trailer: remover.trailerOf(["Root"]),
     // Pictures that differ only in their metadata would merge on a second cleaning, which must change nothing.
     mergesCopies: false,
     editText: (text, number) =>

@@ -1,8 +1,8 @@
-import { type PDFDict, PDFRef } from "pdf-lib";
+import { PDFDict, PDFRef } from "pdf-lib";
 
 import type { Mode } from "../../batch/model";
 import type { Category } from "../../format";
-import { nameOf, type PdfValue } from "../objects";
+import { dictOf, nameOf, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
@@ -59,8 +59,19 @@ export class KeyRemover {
     this.isCleaning = mode === "clean";
     this.listener = listener;
     this.pathNames = new PathNames(doc);
-    const root = doc.trailer.get(nameOf("Root"));
-    if (root instanceof PDFRef) this.places.add(root.objectNumber, "catalog");
+  }
+
+  /** A trailer of just these keys. A walk edits only indirect objects, so a dictionary written in place becomes one. */
+  trailerOf(keys: readonly string[]): PDFDict {
+    const { doc } = this;
+    const trailer = dictOf({});
+    for (const key of keys) {
+      const written = doc.trailer.get(nameOf(key));
+      const value = written instanceof PDFDict ? doc.add(written) : written;
+      if (value) trailer.set(nameOf(key), value);
+      if (key === "Root" && value instanceof PDFRef) this.places.add(value.objectNumber, "catalog");
+    }
+    return trailer;
   }
 
   /** Gives the same text where there is nothing to remove. */
