@@ -1,6 +1,8 @@
 import { MAX_NESTING } from "@/engine/pdf/limits";
 import { canRunHermes, runOnHermes, runOnNode } from "@/tests/support/hermes";
+import { paperwork, scanPdf } from "@/tests/support/paperwork";
 import { pagePdf } from "@/tests/support/pdf";
+import { jpegObject } from "@/tests/support/pdfImages";
 import { allSamples } from "@/tests/support/samples";
 import { smallFiles } from "@/tests/support/smallFiles";
 
@@ -8,8 +10,8 @@ import { smallFiles } from "@/tests/support/smallFiles";
 const fileOf = (bytes) => ({ name: "cafe\u0301 📷 写真", content: bytes.toString("latin1") });
 
 /** Gives the rows of both modes. */
-async function compareOnBoth(contents) {
-  const files = contents.map(fileOf);
+async function compareOnBoth(contents, profile) {
+  const files = contents.map((bytes) => ({ ...fileOf(bytes), profile }));
   const { outcomes, answers } = await runOnNode(files);
   expect(await runOnHermes(files, answers)).toEqual(outcomes);
   return outcomes.flatMap(({ compressed, cleaned }) => [compressed.row, cleaned.row]);
@@ -22,6 +24,11 @@ async function compareOnBoth(contents) {
       ({ status, notes }) => status === "done" && !notes.includes("alreadyOptimal"),
     );
     expect(new Set(rewritten.map(({ kind }) => kind))).toEqual(new Set(["pdf", "jpeg", "png", "heic"]));
+  });
+
+  test("for a scan that is split into layers", async () => {
+    const [compressed] = await compareOnBoth([scanPdf([await jpegObject(await paperwork())])], "small");
+    expect(compressed.status).toBe("done");
   });
 
   test("for files that are refused", async () => {

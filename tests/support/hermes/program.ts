@@ -1,7 +1,7 @@
 import { latin1, latin1Bytes } from "@/engine/bytes/fields";
 import { CancelFlag } from "@/engine/cancelFlag";
 import { withJob } from "@/engine/job";
-import { estimateSize, extractPage } from "@/engine/pdf/preview";
+import { extractPage, forecast } from "@/engine/pdf/preview";
 import { PROFILES } from "@/engine/profiles";
 import { zlib } from "@/services/platform/web/zlib";
 import { runFiles } from "@/tools/node/runFiles";
@@ -22,13 +22,13 @@ function memoryHost(disk, convert) {
   };
 }
 
-async function process({ name, content }, mode, convert) {
+async function process({ name, content, profile = "balanced" }, mode, convert) {
   const disk = new Map();
   const original = memoryOriginal(disk, name, latin1Bytes(content));
   const bugs = [];
   const [row] = await runFiles(memoryHost(disk, convert), [original], {
     mode,
-    profile: "balanced",
+    profile,
     targetBytes: null,
     cancel: new CancelFlag(),
     signedConfirmed: true,
@@ -48,7 +48,10 @@ function preview({ content }, convert) {
   return withJob(memoryHost(disk, convert), {}, async (job) => {
     const file = await job.open("input");
     const page = latin1(disk.get(await extractPage(file, 1, PROFILES.small, job)));
-    return { page, estimate: await estimateSize(file, PROFILES.small, job) };
+    return {
+      page,
+      estimate: (await forecast(file, { profile: PROFILES.small, targetBytes: null }, job)).bytes,
+    };
   });
 }
 
