@@ -1,6 +1,6 @@
 import type { Job } from "../job";
 import { Refusal } from "../outcomes";
-import type { Sink, Source, ZlibStream } from "../ports";
+import type { Inflater, Sink, Source } from "../ports";
 import { rowSink } from "./rows";
 import { MemorySink } from "./sinks";
 
@@ -24,32 +24,47 @@ export function levelFor(plainBytes: number): DeflateLevel {
   return plainBytes <= MAX_BEST_LEVEL_BYTES ? BEST_LEVEL : QUICK_LEVEL;
 }
 
+class BadData extends Error {}
+
 /**
- * Inflates in slices. Bad or unfinished data is "damaged", after the sink has had the pieces before it; more output
+ * Inflates in slices. Bad or unfinished data is "damaged", after the sink has had what came before it; more output
  * than `maxBytes` is "tooComplex". The checksum, which real PDFs often lack, and all that follows it are ignored.
  */
 export async function inflateInto(sink: Sink, source: Source, maxBytes: number, job: Job): Promise<void> {
-  const first = await source.read(0, READ_BYTES);
-  const [method, flags] = [first[0], first[1]];
-  const isZlib = first.length > HEADER_BYTES && (method & 15) === 8 && (method * 256 + flags) % 31 === 0;
+  const [method, flags] = await source.read(0, HEADER_BYTES);
+  const isZlib = source.size > HEADER_BYTES && (method & 15) === 8 && (method * 256 + flags) % 31 === 0;
   if (!isZlib || flags & 32) throw new Refusal("damaged", "no zlib header");
 
-  await job.withZlib(
-    (zlib) => zlib.inflater(),
-    async (stream) => {
-      let total = 0;
-      const next = (input: Uint8Array): Uint8Array => {
-        const piece = inflatePiece(stream, input);
-        if ((total += piece.length) > maxBytes) throw new Refusal("tooComplex", "inflates past its limit");
-        return piece;
-      };
-      await drain(next, first.subarray(HEADER_BYTES), sink, job);
-      for (let offset = READ_BYTES; !stream.hasEnded(); offset += READ_BYTES) {
-        if (offset >= source.size) throw new Refusal("damaged", "a deflated stream has no end");
-        await drain(next, await source.read(offset, READ_BYTES), sink, job);
+  let givenBytes = 0;
+  const run = async (stream: Inflater, pieceBytes: number): Promise<void> => {
+    let skippedBytes = givenBytes;
+    for (let offset = HEADER_BYTES; offset < source.size; offset += READ_BYTES) {
+      for (let input = await source.read(offset, READ_BYTES), isFull = true; isFull; input = NO_INPUT) {
+        const wanted = skippedBytes > 0 ? Math.min(skippedBytes, PIECE_BYTES) : pieceBytes;
+        const piece = inflatePiece(stream, input, wanted);
+        isFull = piece.length === wanted;
+        if (job.isDue()) await job.checkpoint();
+        if (skippedBytes > 0) skippedBytes -= piece.length;
+        else if ((givenBytes += piece.length) > maxBytes)
+          throw new Refusal("tooComplex", "inflates past its limit");
+        else if (piece.length > 0) await sink.write(piece);
       }
-    },
-  );
+      if (stream.hasEnded()) return;
+    }
+    throw new Refusal("damaged", "a deflated stream has no end");
+  };
+  // Bad data costs the whole piece that it lies in, which viewers draw. So that piece is made again, in finer ones.
+  for (const pieceBytes of [PIECE_BYTES, 256, 1]) {
+    try {
+      return await job.withZlib(
+        (zlib) => zlib.inflater(),
+        (stream) => run(stream, pieceBytes),
+      );
+    } catch (error) {
+      if (!(error instanceof BadData)) throw error;
+    }
+  }
+  throw new Refusal("damaged", "bad deflated data");
 }
 
 export async function inflate(source: Source, maxBytes: number, job: Job): Promise<Uint8Array> {
@@ -68,11 +83,17 @@ export function deflateInto(
   return job.withZlib(
     (zlib) => zlib.deflater(level),
     async (stream) => {
-      const push = (bytes: Uint8Array, isLast = false): Promise<void> =>
-        drain((input) => stream.push(input, isLast, PIECE_BYTES), bytes, sink, job);
+      const push = async (bytes: Uint8Array, isLast = false): Promise<void> => {
+        for (let input = bytes, isFull = true; isFull; input = NO_INPUT) {
+          const piece = stream.push(input, isLast, PIECE_BYTES);
+          isFull = piece.length === PIECE_BYTES;
+          if (piece.length > 0) await sink.write(piece);
+        }
+      };
       const steps = rowSink(level > QUICK_LEVEL ? SLOW_DEFLATE_STEP_BYTES : DEFLATE_STEP_BYTES, job, push);
       await fill(steps);
       await push(steps.rest(), true);
+      await job.checkpoint();
     },
   );
 }
@@ -83,24 +104,10 @@ export async function deflate(bytes: Uint8Array, level: DeflateLevel, job: Job):
   return sink.bytes();
 }
 
-function inflatePiece(stream: ZlibStream, input: Uint8Array): Uint8Array {
+function inflatePiece(stream: Inflater, input: Uint8Array, maxBytes: number): Uint8Array {
   try {
-    return stream.push(input, false, PIECE_BYTES);
-  } catch (error) {
-    throw new Refusal("damaged", String(error));
-  }
-}
-
-/** Passes on all the output that one input gives. */
-async function drain(
-  next: (input: Uint8Array) => Uint8Array,
-  input: Uint8Array,
-  sink: Sink,
-  job: Job,
-): Promise<void> {
-  for (let piece = next(input); ; piece = next(NO_INPUT)) {
-    if (job.isDue()) await job.checkpoint();
-    if (piece.length > 0) await sink.write(piece);
-    if (piece.length < PIECE_BYTES) return;
+    return stream.push(input, false, maxBytes);
+  } catch {
+    throw new BadData();
   }
 }

@@ -40,9 +40,10 @@ function inflater(): Inflater {
   return {
     push(input, _isLast, maxBytes) {
       if (input.length > 0) unread = new Uint8Array(input);
+      const stepBytes = Math.min(maxBytes, INFLATE_STEP_BYTES);
       while (unread.length > 0 && backlog.bytes.length < maxBytes && !isPastLastBlock(stream)) {
-        stream.push(unread.subarray(0, INFLATE_STEP_BYTES));
-        unread = unread.subarray(INFLATE_STEP_BYTES);
+        stream.push(unread.subarray(0, stepBytes));
+        unread = unread.subarray(stepBytes);
       }
       return backlog.take(maxBytes);
     },

@@ -135,6 +135,19 @@ describe.each(Object.entries(ADAPTERS))("on the %s zlib", (_, zlib) => {
   test("a block of an unknown type is damaged", () =>
     expect(inflated(Buffer.from([0x78, 0x9c, 0x07, 0, 0, 0]))).rejects.toMatchObject({ reason: "damaged" }));
 
+  test.each([9000, 200_000])("the %i bytes before bad data are given, once", (size) =>
+    inJob(async (job) => {
+      const bytes = Buffer.alloc(size, TEXT);
+      const sound = deflateSync(bytes, { level: 1, finishFlush: constants.Z_SYNC_FLUSH });
+      const sink = new MemorySink();
+      const source = memorySource(Buffer.concat([sound, Buffer.of(7, 0, 0)]));
+      await expect(inflateInto(sink, source, size, job)).rejects.toMatchObject({ reason: "damaged" });
+      expect(bytes.subarray(0, sink.size).equals(sink.bytes())).toBe(true);
+      // fflate cannot stop inside a step of its input.
+      expect(size - sink.size).toBeLessThanOrEqual(zlib === browserZlib ? 4000 : 1);
+    }),
+  );
+
   test("the level is passed on", () =>
     inJob(async (job) => {
       expect((await deflate(TEXT, 0, job)).length).toBeGreaterThan(TEXT.length);
