@@ -2,7 +2,6 @@ import { CompressCleaner } from "../clean/forCompress";
 import { isXmp } from "../clean/recognise";
 import { cutFont, withSubsetNames } from "../fonts";
 import { refuseXfa } from "../inspect";
-import { dictOf, nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { claimedStandard } from "../standards";
 import { onePageTrailer } from "./onePage";
@@ -33,9 +32,8 @@ export async function writeCompressed(
     const cut = key.startsWith("FontFile") ? await cutFont(doc, stream) : null;
     return cut ?? repacker.repack(stream);
   };
-  const [Root, Info, ID] = ["Root", "Info", "ID"].map((key) => doc.trailer.get(nameOf(key)));
   const plan: WalkPlan = {
-    trailer: dictOf({ Root, Info, ID }),
+    trailer: cleaner.trailer(),
     mergesCopies: true,
     editText(text, number) {
       const named = withSubsetNames(doc, text);
