@@ -13,22 +13,14 @@ const FIT_WIDTH = 0;
 const SCALES = { minScale: 0.1, maxScale: 10 };
 
 /** Any change of a prop reloads the document, so none ever changes: the viewport goes as a command. */
-export function PdfPage({
-  path,
-  width,
-  height,
-  viewport,
-  label,
-  onLoad,
-  onError,
-}: PdfPageProps): ReactElement {
+export function PdfPage({ path, viewport, label, onLoad, onError }: PdfPageProps): ReactElement {
   const viewer = useRef<Viewer>(null);
   // Android loads it again after another screen has covered it.
   const [loadCount, setLoadCount] = useState(0);
   const { zoom, x, y } = viewport;
   useEffect(() => {
     if (loadCount > 0) viewer.current?.setViewport(zoom, x, y);
-  }, [loadCount, width, height, zoom, x, y]);
+  }, [loadCount, zoom, x, y]);
   return (
     <View accessible accessibilityRole="image" accessibilityLabel={label} style={styles.frame}>
       <Pdf

@@ -5,30 +5,44 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/base/AppText";
 import { ProgressBar } from "@/components/base/ProgressBar";
 import type { Forecast } from "@/engine/pdf/preview";
+import type { ProfileId } from "@/engine/profiles";
 import type { JobState } from "@/hooks/useJobResult";
-import { formatSize } from "@/services/ui/formatting";
+import { formatSize, formatTarget, formatTargetMiss } from "@/services/ui/formatting";
 
 interface Props extends JobState<Forecast> {
   readonly inBytes: number;
+  readonly profileId: ProfileId;
   readonly targetBytes: number | null;
 }
 
-export function ExpectedSize({ result, progress, inBytes, targetBytes }: Props): ReactNode {
+export function ExpectedSize({ result, progress, inBytes, profileId, targetBytes }: Props): ReactNode {
   const { t } = useTranslation();
-  const size = result
-    ? t("preview.estimate", { size: formatSize(result.bytes), original: formatSize(inBytes) })
-    : t(result === null ? "preview.noEstimate" : "preview.estimating");
+  const hasTarget = targetBytes !== null;
+  if (!result) {
+    const text = t(result === null ? "preview.noEstimate" : "preview.estimating");
+    return (
+      <View aria-live="polite" style={styles.lines}>
+        <AppText type="detail">{text}</AppText>
+        {hasTarget && result === undefined && (
+          <View style={styles.progress}>
+            <ProgressBar fraction={progress} label={text} />
+          </View>
+        )}
+      </View>
+    );
+  }
+  const { bytes, fitsTarget, used } = result;
+  const size = hasTarget && !fitsTarget ? formatTargetMiss(targetBytes, bytes).size : formatSize(bytes);
+  const verdict = !fitsTarget ? "misses" : used.isBelowProfile ? "fitsBelowProfile" : "fits";
   return (
     <View aria-live="polite" style={styles.lines}>
-      <AppText type="detail">{size}</AppText>
-      {targetBytes !== null && result === undefined && (
-        <View style={styles.progress}>
-          <ProgressBar fraction={progress} label={size} />
-        </View>
-      )}
-      {targetBytes !== null && result && (
-        <AppText type="detail" colour={result.fitsTarget ? "success" : "warning"}>
-          {t(result.fitsTarget ? "preview.fits" : "preview.misses", { target: formatSize(targetBytes) })}
+      <AppText type="detail">{t("preview.estimate", { size, original: formatSize(inBytes) })}</AppText>
+      {hasTarget && (
+        <AppText type="detail" colour={fitsTarget ? "success" : "warning"}>
+          {t(`preview.${verdict}`, {
+            target: formatTarget(targetBytes),
+            profile: t(`profiles.${profileId}`),
+          })}
         </AppText>
       )}
     </View>

@@ -9,7 +9,7 @@ import { CheckIcon } from "@/components/base/icons";
 import { Notice } from "@/components/base/Notice";
 import { Page } from "@/components/base/Page";
 import { ScrollArea } from "@/components/base/ScrollArea";
-import { type FileItem, type FinishedItem, hasResult } from "@/engine/batch/model";
+import { type FileItem, type FinishedItem, hasResult, shownName } from "@/engine/batch/model";
 import type { Job } from "@/engine/job";
 import { forecast } from "@/engine/pdf/preview";
 import { parseTargetMb, PROFILE_IDS, PROFILES } from "@/engine/profiles";
@@ -72,7 +72,12 @@ function QueuedPreview({ item, path }: { readonly item: FileItem; readonly path:
     >
       <ScrollArea isFullWidth>
         <Heading name={item.name}>
-          <ExpectedSize {...expected} inBytes={item.inBytes} targetBytes={targetBytes} />
+          <ExpectedSize
+            {...expected}
+            inBytes={item.inBytes}
+            profileId={profileId}
+            targetBytes={targetBytes}
+          />
         </Heading>
         <Comparison sides={sides} pageCount={item.pageCount ?? 1}>
           <Choices
@@ -100,7 +105,7 @@ function ResultPreview({ item }: { readonly item: FinishedItem }): ReactNode {
   return (
     <Page title={t("preview.title")}>
       <ScrollArea isFullWidth>
-        <Heading name={item.name}>
+        <Heading name={shownName(item)}>
           <AppText type="detail">
             {t("preview.resultSize", { size: formatSize(item.outBytes), original: formatSize(item.inBytes) })}
           </AppText>

@@ -128,7 +128,7 @@ export interface Viewport {
 export interface PdfPageProps {
   /** In the sandbox. Another file needs another `PdfPage`. */
   readonly path: string;
-  /** Of its parent, which it fills. */
+  /** Of its parent, which it fills. A phone's viewer follows that by itself. */
   readonly width: number;
   readonly height: number;
   readonly viewport: Viewport;

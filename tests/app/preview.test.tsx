@@ -76,8 +76,8 @@ describe("the size and page that are shown", () => {
   });
 
   it.each([
-    [true, 1_900_000, /^Expected to fit the target of 2\sMB/],
-    [false, 2_400_000, /^Not expected to fit the target of 2\sMB/],
+    [true, 1_900_000, /^Expected to fit the target of 2\sMB, by compressing more than Balanced/],
+    [false, 2_001_000, /^Not expected to fit the target of 2\sMB/],
   ])("are those of the step that a target needs (fits: %s)", async (fitsTarget, bytes, verdict) => {
     let answer;
     forecast.mockImplementation(async (_file, _settings, job) => {
