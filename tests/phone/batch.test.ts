@@ -2,7 +2,7 @@ import sharp from "sharp";
 
 import { textPdf } from "@/tests/support/pdf";
 
-import { launch, photo, PLATFORMS } from "./launch";
+import { besidesWorkingCopies, launch, photo, PLATFORMS } from "./launch";
 
 const resultFiles = (items) =>
   items.flatMap(({ outUri }) => (outUri ? `app/Documents/sandbox/${outUri}` : [])).sort();
@@ -26,7 +26,7 @@ describe.each(PLATFORMS)("a batch on %s", (platform) => {
       expect(bytes.length).toBeLessThan(photos[index].bytes.length);
       expect((await sharp(bytes).raw().toBuffer()).length).toBe(320 * 240 * 3);
     }
-    expect([phone.originalsAreIntact(), phone.appFiles()]).toEqual([true, resultFiles(items)]);
+    expect([phone.originalsAreIntact(), besidesWorkingCopies(phone)]).toEqual([true, resultFiles(items)]);
   });
 
   it("cleans a photo and a PDF from the file browser", async () => {
@@ -45,7 +45,10 @@ describe.each(PLATFORMS)("a batch on %s", (platform) => {
     ]);
     expect(picture.notes.includes("locationMayBeHidden")).toBe(platform === "android");
     expect(document).toMatchObject({ status: "done", pageCount: 3 });
-    expect([phone.originalsAreIntact(), phone.appFiles()]).toEqual([true, resultFiles([picture, document])]);
+    expect([phone.originalsAreIntact(), besidesWorkingCopies(phone)]).toEqual([
+      true,
+      resultFiles([picture, document]),
+    ]);
   });
 
   it("fails the file that does not fit, and goes on to the next", async () => {
@@ -55,7 +58,7 @@ describe.each(PLATFORMS)("a batch on %s", (platform) => {
     phone.leaveRoom(30_000);
     const [large, small] = await run(originals);
     expect([large.reason, small.status]).toEqual(["noSpace", "done"]);
-    expect([phone.originalsAreIntact(), phone.appFiles()]).toEqual([true, resultFiles([small])]);
+    expect([phone.originalsAreIntact(), besidesWorkingCopies(phone)]).toEqual([true, resultFiles([small])]);
   });
 
   it("leaves no partial file when it is cancelled inside the codec", async () => {
@@ -80,6 +83,6 @@ describe.each(PLATFORMS)("a batch on %s", (platform) => {
     expect(calls).toHaveLength(2);
     await Promise.allSettled(calls).then(host.pause);
     expect(items.map(({ status }) => status)).toEqual(["done", "cancelled", "cancelled"]);
-    expect([phone.appFiles(), phone.heldPictureCount]).toEqual([resultFiles(items), 0]);
+    expect([besidesWorkingCopies(phone), phone.heldPictureCount]).toEqual([resultFiles(items), 0]);
   });
 });

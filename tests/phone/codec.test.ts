@@ -46,6 +46,8 @@ describe.each(PLATFORMS)("the codec on %s", (platform) => {
     ["png", 1150, 600, true],
     ["png", 1150, 400, true],
     ["png", 1151, 230, false],
+    ["png", 1151, 288, true],
+    ["png", 1151, 560, false],
     ["jpeg", 1151, 576, false],
     ["jpeg", 1150, 600, true],
     ["jpeg", 1151, 230, true],

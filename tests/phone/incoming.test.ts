@@ -1,6 +1,8 @@
 import { setImmediate } from "node:timers/promises";
 
-import { importTexts, launch, PLATFORMS, relaunch, textFile } from "./launch";
+import { gpsPhotoFile } from "@/tests/support/everydayFiles";
+
+import { besidesWorkingCopies, importTexts, launch, photo, PLATFORMS, relaunch, textFile } from "./launch";
 
 const TWINS = [textFile("scan #1 100%.pdf", "first"), textFile("scan #1 100%.pdf", "second")];
 
@@ -39,7 +41,42 @@ describe.each(PLATFORMS)("on %s", (platform) => {
     const { phone, pickers } = launch({ platform });
     phone.willPick([textFile("a.jpg")]);
     phone.leaveRoom(6);
-    await expect(pickers.pickPhotos()).rejects.toMatchObject({ reason: "noSpace" });
+    const [picked] = await pickers.pickPhotos();
+    await expect(picked.copyTo("copy")).rejects.toMatchObject({ reason: "noSpace" });
+    expect(phone.appFiles()).toEqual([]);
+  });
+
+  it("rejects by name a photo that cannot be loaded, takes the others, and leaves no copy", async () => {
+    const app = launch({ platform });
+    const [first, last] = [await photo("a.jpg", 32, 32), await photo("c.jpg", 32, 32)];
+    app.phone.willPick([first, { ...first, name: "b.jpg", isUnavailable: true }, last]);
+    const items = await app.run(await app.pickers.pickPhotos());
+    expect(items.map(({ name, status, reason }) => [name, status, reason])).toEqual([
+      ["a.jpg", "done", null],
+      [platform === "ios" ? "b.jpg" : "Photo 1", "rejected", "unreadable"],
+      ["c.jpg", "done", null],
+    ]);
+    expect(besidesWorkingCopies(app.phone).filter((path) => !path.includes("/results/"))).toEqual([]);
+  });
+
+  it("keeps the copies of photos that are still loading, or waiting, when another picker closes", async () => {
+    const app = launch({ platform });
+    app.phone.willPick([textFile("waiting.jpg")]);
+    const waiting = await app.pickers.pickPhotos();
+    const library = jest.requireMock("expo-image-picker");
+    app.phone.willPick([textFile("loading.jpg")]);
+    const loaded = await library.launchImageLibraryAsync({
+      quality: 1,
+      preferredAssetRepresentationMode: "current",
+    });
+    let finish;
+    jest
+      .spyOn(library, "launchImageLibraryAsync")
+      .mockReturnValueOnce(new Promise((done) => (finish = done)));
+    const loading = app.pickers.pickPhotos();
+    await app.pickers.pickFiles();
+    finish(loaded);
+    expect(await importTexts(app, [...waiting, ...(await loading)])).toEqual(["waiting.jpg", "loading.jpg"]);
   });
 
   it("delivers the files that launched the app, which the sweep leaves alone", async () => {
@@ -71,6 +108,32 @@ describe.each(PLATFORMS)("on %s", (platform) => {
     app.phone.shareIn(TWINS);
     expect(await take()).toEqual([]);
     expect(await (await watch(app))()).toHaveLength(2);
+  });
+});
+
+it.each([
+  ["android", ["18.jpg", "1000000019.heic"], ["Photo 1-compressed.jpg", "Photo 2-compressed.jpg"]],
+  ["android", ["0f8fad5b-d9cb-469f-a165-70867728950e-1_all_7.jpg"], ["Photo 1-compressed.jpg"]],
+  ["android", ["20260106_110411.jpg"], ["20260106_110411-compressed.jpg"]],
+  ["ios", ["18.jpg"], ["18-compressed.jpg"]],
+])("on %s, the photos %j give results that a person would send", async (platform, names, resultNames) => {
+  const app = launch({ platform });
+  app.phone.willPick(await Promise.all(names.map((name) => photo(name, 32, 32))));
+  const items = await app.run(await app.pickers.pickPhotos());
+  expect(items.map(({ outUri }) => outUri.split("/").pop())).toEqual(resultNames);
+});
+
+it.each([
+  ["android", "locationHidden"],
+  ["ios", null],
+])("on %s, Clean finds and removes a picked photo's location, with the note %s", async (platform, note) => {
+  const app = launch({ platform });
+  app.phone.willPick([await gpsPhotoFile()]);
+  const [{ findings }] = await app.run(await app.pickers.pickPhotos(), "clean");
+  expect(findings.find(({ category }) => category === "location")).toMatchObject({
+    present: true,
+    removed: true,
+    note,
   });
 });
 

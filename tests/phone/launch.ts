@@ -47,3 +47,6 @@ export async function importTexts({ phone, host }, originals) {
   await host.files.remove("copy");
   return texts;
 }
+
+/** The app's files, less the working copies, which the stores delete and the runner does not. */
+export const besidesWorkingCopies = (phone) => phone.appFiles().filter((path) => !path.includes("/work/"));

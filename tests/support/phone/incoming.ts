@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import * as fs from "node:fs";
 import { extname, join } from "node:path";
 
-import { APP_GROUP, CACHE, put, TEMPORARY, uriOf } from "./disk";
+import { APP_GROUP, CACHE, freeBytes, put, TEMPORARY, uriOf } from "./disk";
+import { withLocationBlanked } from "./redaction";
 import { events, isAndroid, later, needRoom, ownFile, state, subscribe } from "./state";
 
 function copyTo(path, bytes) {
@@ -30,14 +31,20 @@ export const documentPicker = {
 export const imagePicker = {
   UIImagePickerPreferredAssetRepresentationMode: { Current: "current" },
   launchImageLibraryAsync: ({ quality, allowsEditing, preferredAssetRepresentationMode }) =>
-    openPicker(({ name, bytes }) => {
+    openPicker(({ name, bytes, isUnavailable }) => {
       if (quality !== 1 || allowsEditing || preferredAssetRepresentationMode !== "current") {
         throw new Error("With these options the picker re-encodes the photo");
       }
       ownFile(bytes);
       // Android gives the copy of a HEIC this extension too.
       const extension = isAndroid() ? ".jpeg" : extname(name);
-      return { fileName: name, uri: copyTo(join(CACHE, "ImagePicker", randomUUID() + extension), bytes) };
+      const copy = join(CACHE, "ImagePicker", randomUUID() + extension);
+      if (isUnavailable || bytes.length > freeBytes()) {
+        // As patched: it goes on to the next photo, and leaves what it had written of this one.
+        put(copy, bytes.subarray(0, Math.min(freeBytes(), bytes.length / 2)));
+        return { fileName: isAndroid() ? null : name, uri: "" };
+      }
+      return { fileName: name, uri: copyTo(copy, isAndroid() ? withLocationBlanked(bytes) : bytes) };
     }),
 };
 

@@ -40,7 +40,10 @@ export const imageManipulator = {
           saveAsync: (options) => save(image, options),
         });
       }
-      return held({ resize: (size) => void sizes.push(size), renderAsync: () => later(render) });
+      function resize({ width, height }) {
+        sizes.push({ width: Math.trunc(width), height: Math.trunc(height) });
+      }
+      return held({ resize, renderAsync: () => later(render) });
     },
   },
 };
