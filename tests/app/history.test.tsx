@@ -14,12 +14,15 @@ import {
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent } from "@testing-library/react-native";
 
+import { useQueues } from "@/services/batch/queue";
+import { decodeRecord, encodeRecord } from "@/services/history/records";
 import { allRecords } from "@/services/history/store";
 import { useSettings } from "@/services/settings";
 import { useTips } from "@/services/tips";
 import { gpsPhotoFile, photoFile } from "@/tests/support/everydayFiles";
 
 import storedV1 from "./storedV1.json";
+import storedV2 from "./storedV2.json";
 
 const BATCH_KEY = Object.keys(storedV1).find((key) => key.startsWith("batch/"));
 const RECORD = storedV1[BATCH_KEY];
@@ -49,6 +52,55 @@ test("what format 1 stored opens whole, in the stored language", async () => {
   await tap(/Bereinigen · 1 von 2 Dateien/);
   await sees("Gefunden und entfernt: Ort");
   await sees(/^Nicht genug Speicherplatz/);
+});
+
+test.each([
+  ["high", "high", 200, false],
+  ["high", "balanced", 150, true],
+  ["small", "small", 100, false],
+  ["balanced", "floor", 72, true],
+])("a format 1 PDF on %s with the step %s opens as %i dpi", (profile, step, dpi, isBelowProfile) => {
+  const [done, failed] = RECORD.items;
+  const items = [
+    { ...done, step },
+    { ...failed, isSigned: true, workingCopyUri: "work/b.pdf" },
+  ];
+  const text = JSON.stringify({ ...RECORD, batch: { ...RECORD.batch, mode: "compress", profile }, items });
+  const record = decodeRecord(RECORD.batch.id, text);
+  expect(record).toMatchObject({
+    batch: { signedConfirmed: true },
+    items: [{ step: { dpi, printDpi: null, isBelowProfile } }, { workingCopyUri: "work/b.pdf" }],
+    isOpen: true,
+  });
+  expect(decodeRecord(RECORD.batch.id, encodeRecord(record))).toEqual(record);
+});
+
+test("what format 2 stored opens whole, and its Results tell the truth about sizes", async () => {
+  const { settings, tips, drafts, ...batches } = storedV2;
+  const [{ version, ...record }] = Object.values(batches);
+  const paths = [...drafts.compress, ...drafts.clean, ...record.items]
+    .flatMap((item) => [item.workingCopyUri, item.outUri])
+    .filter(Boolean);
+  const phone = await install({}, async () => {
+    await store(storedV2);
+    for (const path of paths) await writeResult(path);
+  });
+  expect(allRecords()).toMatchObject([record]);
+  expect(useQueues.getState()).toMatchObject({
+    compress: [{ item: drafts.compress[0] }],
+    clean: [{ item: drafts.clean[0] }],
+    targetText: "1,5",
+  });
+  expect(settings).toMatchObject(useSettings.getState());
+  expect(useTips.getState().tips).toEqual(tips.tips);
+  expect(phone.appFiles()).toHaveLength(paths.length);
+
+  await tap("View");
+  await sees("1 PDF is still larger than your target of 1.22 MB");
+  await sees("The target of 1.22 MB could not be reached safely. The best result, 1.223 MB, is kept.");
+  await sees(/^Compressed more than Balanced.* sharp, at 200 dots per inch; paper and pictures have up to 72\./);
+  await sees(/192 × 2560 px$/);
+  expect(screen.getAllByText(/^Compression can reduce readability/)).toHaveLength(1);
 });
 
 test("a batch, the profile and the mode survive a restart, and no metadata value or source is stored", async () => {
@@ -112,9 +164,45 @@ test.each([
     await store({ [BATCH_KEY]: RECORD });
     await AsyncStorage.setItem("batch/bad", text);
     await writeResult("results/bad/kept.jpg");
+    await writeResult("work/kept.jpg");
   });
   expect(allRecords().map(({ batch }) => batch.id)).toEqual([RECORD.batch.id]);
-  expect(phone.readSandbox("results/bad/kept.jpg")).toHaveLength(9);
+  expect(phone.appFiles()).toHaveLength(2);
+});
+
+test("a damaged list opens empty, and the copies that it may name are left alone", async () => {
+  const compress = [{ ...storedV2.drafts.compress[0], workingCopyUri: "results/x/../../y" }];
+  const phone = await install({}, async () => {
+    await store({ drafts: { ...storedV2.drafts, compress } });
+    await writeResult("work/kept.jpg");
+  });
+  await sees("Add PDFs or images");
+  expect(phone.appFiles()).toHaveLength(1);
+});
+
+test("when Clear all fails, History shows the batches that remain", async () => {
+  const phone = await install();
+  await runBatchOf(phone, [photoFile()]);
+  await openTab("History");
+  const clear = async () => {
+    await tap("Clear all");
+    await sees("Clear all history?");
+    await tap("Clear all");
+  };
+  AsyncStorage.multiRemove.mockRejectedValueOnce(new Error("The database is locked"));
+  await clear();
+  await sees("That could not be deleted. Try again.");
+  await sees("1 batch");
+  expect(phone.appFiles()).toHaveLength(2);
+
+  // Files that will not go are no batch to try again with.
+  jest.spyOn(host.files, "remove").mockRejectedValue(new Error("Busy"));
+  await clear();
+  await sees(/The app deletes them when it next starts/);
+  await sees("No batches yet");
+  host.files.remove.mockRestore();
+  await relaunch();
+  expect(phone.appFiles()).toEqual([]);
 });
 
 test("when History cannot be read at all, no result or copy is swept", async () => {
@@ -146,4 +234,6 @@ test("a deleted batch's screen leaves its tab, also from under another screen", 
   await openTab(/^Compress/);
   await tap("Back");
   await sees("Add PDFs or images");
+  expect(screen.queryByText("Your results are ready")).toBeNull();
+  await until(() => expect(phone.appFiles()).toEqual([]));
 });

@@ -21,11 +21,13 @@ import {
 
 import { act } from "@testing-library/react-native";
 
+import { enqueue } from "@/services/batch/importing";
 import { requestStart } from "@/services/batch/requestStart";
 import { cancelRun } from "@/services/batch/runs";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import { allRecords } from "@/services/history/store";
 import { outbox } from "@/services/platform/outbox";
+import { useOverlays } from "@/services/ui/overlays";
 import { photoFile, signedFile, textFile } from "@/tests/support/everydayFiles";
 
 test("Start twice runs one batch", async () => {
@@ -49,6 +51,7 @@ test("after Cancel twice, a new batch is undisturbed by the abandoned codec call
   const codec = await startAndHold(phone, [photoFile("a.jpg"), photoFile("b.jpg")]);
   await act(async () => void [cancelRun(), cancelRun()]);
   await sees("No file was finished");
+  expect(useOverlays.getState().announcement).toBe("2 files are unfinished");
   await tap("Done");
 
   await addFiles(phone, [photoFile("c.jpg")]);
@@ -93,6 +96,17 @@ test("a row removed while it is inspected stays gone and leaves no copy", async 
   await filesAreChecked();
   expect(queuedNames("compress")).toEqual(["c.jpg"]);
   expect(leftovers(phone)).toHaveLength(1);
+});
+
+test("a row removed while its copy from the cloud is stalled holds up no other import", async () => {
+  const phone = await install();
+  const stalled = { name: "cloud.pdf", uri: "", copyTo: () => new Promise(() => undefined) };
+  await act(async () => void enqueue("compress", [stalled]));
+  await act(async () => phone.shareIn([textFile()]));
+  await sees("letter.pdf");
+  await tap("Take cloud.pdf off the list");
+  await sees("cloud.pdf was taken off the list");
+  await until(() => expect(button("Start")).toBeEnabled());
 });
 
 test("a batch that is being shared is deleted only when the sheet has closed", async () => {
