@@ -1,5 +1,5 @@
 import type { CancelFlag } from "../cancelFlag";
-import { Job } from "../job";
+import { Job, type JobOptions } from "../job";
 import type { Host } from "../ports";
 import { nameInPath, resultsFolderOf } from "../sandbox";
 import { type BugListener, withFailure } from "./failure";
@@ -7,7 +7,7 @@ import { type Batch, type FileItem, hasResult } from "./model";
 import { processFile, type UnnamedResult } from "./processFile";
 import { resultName } from "./resultName";
 
-export interface RunOptions {
+export interface RunOptions extends Pick<JobOptions, "onImageKept"> {
   readonly cancel: CancelFlag;
   /** Hears of a row when it starts and when it ends. The next file waits for it, so it can store the row. */
   readonly onItem?: (item: FileItem) => void | Promise<void>;
@@ -32,7 +32,7 @@ export async function runBatch(
   host: Host,
   batch: Batch,
   queue: readonly FileItem[],
-  { cancel, onItem, onProgress, onBug }: RunOptions,
+  { cancel, onItem, onProgress, onBug, onImageKept }: RunOptions,
 ): Promise<FileItem[]> {
   const items = [...queue];
   const takenNames = items.filter(hasResult).map((item) => nameInPath(item.outUri));
@@ -40,6 +40,7 @@ export async function runBatch(
   const begin = (item: FileItem): FileWork => {
     const job = new Job(host, {
       cancel,
+      onImageKept,
       onProgress: (fraction) => item === current && onProgress?.(fraction),
     });
     const result = processFile(item, batch, job);
