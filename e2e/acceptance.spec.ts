@@ -36,7 +36,7 @@ test("acceptance 2: a 2 MB JPEG, a 3-page PDF and a PNG are all done on Balanced
   ];
   expect(originals[0].bytes.length).toBeGreaterThan(2_000_000);
   await app.add(originals);
-  await expect(app.row("photo.jpg")).toContainText(/JPEG · 2[.\d]* MB · 2900 × 1900 px/);
+  await expect(app.row("photo.jpg")).toContainText(/JPEG · 2[.\d]*\sMB · 2900\s×\s1900\spx/);
   await expect(app.row("scan.pdf")).toContainText("3 pages");
   await page.getByRole("radio", { name: /^Balanced/ }).click();
   await app.run();
@@ -65,7 +65,8 @@ test("acceptance 3: a 6000×5000 image is rejected for its size, and Start ignor
   await app.add([photoFile()]);
   await app.run();
   await expect(app.text("1 file is ready")).toBeVisible();
-  await expect(app.row("huge.jpg")).toHaveCount(0);
+  await expect(app.text("1 file was left out")).toBeInViewport();
+  await expect(app.row("huge.jpg")).toContainText(`Rejected${TOO_LARGE}`);
 });
 
 test("acceptance 4: a 17,000×800 image is rejected for the dimension limit", async ({ app }) => {
@@ -117,7 +118,8 @@ test("acceptance 6: a 0.05 MB target on a 10 MB scan is missed, with the best ou
 
   await expect(app.row("scan.pdf")).toContainText("Target missed");
   await expect(app.row("scan.pdf")).toContainText("The target of 50 kB could not be reached safely");
-  await expect(app.row("scan.pdf")).toContainText(/Made with Smallest \(72 dpi\).*still readable/);
+  await expect(app.row("scan.pdf")).toContainText(/more than Balanced.* 72\b.*still readable/);
+  await expect(app.text("1 PDF is still larger than your target of 50 kB")).toBeInViewport();
   const [result] = await app.downloads(1, () => app.button("Share").click());
   expect(result.bytes.length).toBeLessThan(1_000_000);
   expect((await readPdf(result.bytes)).pageCount).toBe(7);
@@ -144,9 +146,10 @@ test("acceptance 7: Cancel after file 3 of 20 keeps the finished results, and no
     await page.mouse.wheel(0, 5000);
     await expect(app.row("20.jpg")).toContainText("Cancelled", { timeout: 500 });
   }).toPass();
-  await expect
-    .poll(app.sandbox)
-    .toEqual([1, 2, 3].map((n) => expect.stringMatching(`^results/.*/${n}-compressed.jpg$`)));
+  const results = [1, 2, 3].map((n) => expect.stringMatching(`^results/.*/${n}-compressed.jpg$`));
+  await expect.poll(app.sandbox).toEqual([...results, ...files.map(() => expect.stringMatching(/^work\//))]);
+  await app.button("Done").click();
+  await expect.poll(app.sandbox).toEqual(results);
 });
 
 // Acceptance 8 needs a photo library: it is in tests/app/sending.test.tsx, on the phone's adapters.

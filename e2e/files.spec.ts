@@ -62,6 +62,7 @@ test("after a reload in mid-batch, finished results stay and the rest is failed 
   expect(await app.sandbox()).toEqual([
     expect.stringMatching(/photo-compressed.jpg$/),
     expect.stringMatching(/^work\//),
+    expect.stringMatching(/^work\//),
   ]);
 
   await app.button("Retry").click();

@@ -100,6 +100,8 @@ export const test = base.extend({
     });
     page.on("pageerror", (error) => faults.push(error.stack));
     page.on("console", (message) => message.type() === "error" && faults.push(message.text()));
+    // Listening from the start, or a picker that a key opens at once could be missed.
+    page.on("filechooser", () => undefined);
     await page.goto("/", { waitUntil: "networkidle" });
     await expect(page.getByRole("tab")).toHaveCount(4);
     await page.evaluate(() => new Promise(requestIdleCallback));

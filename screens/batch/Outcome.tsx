@@ -52,6 +52,7 @@ export function Outcome({ children, ...props }: ResultsProps & { readonly childr
           text={t("results.aboveTarget", { count: missed.length, target: formatTarget(batch.targetBytes) })}
         />
       )}
+      {leftOut > 0 && <Notice tone="warning" text={t("results.leftOut", { count: leftOut })} />}
       {batch.state === "cancelled" && <Notice text={t("results.cancelled")} />}
       <Unfinished {...props} />
       {adjustable.length > 0 && (
@@ -63,7 +64,6 @@ export function Outcome({ children, ...props }: ResultsProps & { readonly childr
       )}
       {count > 0 && batch.mode === "clean" && <Notice text={t("metadata.nameStays")} />}
       {children}
-      {leftOut > 0 && <Notice tone="warning" text={t("results.leftOut", { count: leftOut })} />}
     </>
   );
 }
@@ -92,13 +92,13 @@ function Unfinished({ batch, items, isFromHistory }: ResultsProps): ReactNode {
   if (count === 0) return null;
   return (
     <>
-      <Notice tone="warning" text={t(isFromHistory ? "history.waiting" : "results.waiting", { count })} />
       <Button
         icon={RotateCwIcon}
         label={batch.state === "cancelled" ? t("results.resume", { count }) : t("common.retry")}
         disabled={isRunning}
         onPress={() => resume(batch.id)}
       />
+      <Notice tone="warning" text={t(isFromHistory ? "history.waiting" : "results.waiting", { count })} />
     </>
   );
 }

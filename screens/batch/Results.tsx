@@ -24,7 +24,7 @@ export function Results(props: ResultsProps): ReactNode {
   const { t } = useTranslation();
   const { batch, items, isFromHistory } = props;
   const isShort = useIsShort();
-  // Those left out come first, so that their reasons stand right below the line that counts them.
+  // Those left out come first, so that their reasons are seen without scrolling.
   const rows = useMemo(
     () => [...items.filter(isLeftOut), ...items.filter((item) => !isLeftOut(item))],
     [items],

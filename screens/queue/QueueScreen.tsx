@@ -1,9 +1,10 @@
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ListWithPanel } from "@/components/base/ListWithPanel";
 import { Page } from "@/components/base/Page";
+import type { RowListHandle } from "@/components/base/RowList";
 import { ScrollArea } from "@/components/base/ScrollArea";
 import { Summary } from "@/components/base/Summary";
 import { ListHeading } from "@/components/files/ListHeading";
@@ -40,6 +41,7 @@ function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
   const { t } = useTranslation();
   const rows = useQueues((queues) => queues[mode]);
   const isRunning = useRuns((runs) => runs.active !== null);
+  const list = useRef<RowListHandle>(null);
   const selectedId = useSelectedRowId();
   const pdfId = mode === "compress" ? pdfToPreview(rows, selectedId) : null;
   const blocker = startBlocker(rows, isRunning);
@@ -71,10 +73,13 @@ function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
     );
   }
 
-  const start = <StartBar mode={mode} disabled={blocker !== null} onChangeSettings={() => undefined} />;
+  const start = (
+    <StartBar mode={mode} disabled={blocker !== null} onChangeSettings={() => list.current?.showFooter()} />
+  );
   return (
     <Page {...heading} actions={start}>
       <ListWithPanel
+        ref={list}
         rows={rows}
         idOf={idOf}
         nameOf={({ item }) => item.name}

@@ -31,29 +31,32 @@ function receivingMode(): Mode {
 
 export function pick(picker: keyof Pickers): Promise<void> {
   const mode = receivingMode();
-  goHome(mode);
+  const askedFrom = currentRoute().key;
   const isPhotos = picker === "pickPhotos";
   return withSystemSheet(t(isPhotos ? "queue.photosFailed" : "queue.pickerFailed"), async () => {
     const awaited = { mode };
     if (isPhotos) useImports.setState({ awaitedPhotos: awaited });
     try {
       const originals = await pickers[picker]();
-      if (originals.length === 0) return;
-      void enqueue(mode, originals);
       // A late answer must not pull the person away from where they have gone meanwhile.
-      const isInView = navigationRef.isReady() && currentTab() === mode && currentRoute().name === "Home";
-      if (!isInView) showToast(t("queue.added", { count: originals.length }));
+      list(originals, mode, navigationRef.isReady() && currentRoute().key === askedFrom);
     } finally {
       if (useImports.getState().awaitedPhotos === awaited) useImports.setState({ awaitedPhotos: null });
     }
   });
 }
 
-/** Lists files from another app. During a batch they wait for the next one. */
+/** Lists files from another app. */
 export function receive(originals: readonly Original[]): void {
-  const mode = receivingMode();
+  list(originals, receivingMode(), true);
+}
+
+/** During a batch they wait for the next one. */
+function list(originals: readonly Original[], mode: Mode, mayNavigate: boolean): void {
+  if (originals.length === 0) return;
   void enqueue(mode, originals);
-  if (useRuns.getState().active) return showToast(t("queue.added", { count: originals.length }));
+  if (!mayNavigate || useRuns.getState().active)
+    return showToast(t("queue.added", { count: originals.length }));
   showSheet(null);
   goHome(mode);
 }

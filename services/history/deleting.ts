@@ -1,5 +1,6 @@
 import { resultsFolderOf } from "@/engine/sandbox";
 
+import { useRuns } from "../batch/runs";
 import { sendingEnds } from "../batch/sending";
 import { releaseCopies } from "../batch/workingCopies";
 import { host } from "../platform/host";
@@ -28,9 +29,11 @@ export function requestClearHistory(): Promise<void> {
   });
 }
 
-async function deleteIfConfirmed(batchIds: readonly string[], question: Question): Promise<void> {
+async function deleteIfConfirmed(askedIds: readonly string[], question: Question): Promise<void> {
   if (!(await confirm({ ...question, isDestructive: true }))) return;
   await sendingEnds();
+  // One of them may have been continued meanwhile.
+  const batchIds = askedIds.filter((id) => id !== useRuns.getState().active?.batchId);
   const items = batchIds.flatMap((id) => recordOf(id)?.items ?? []);
   try {
     // The records go first: files that no record names are swept at the next launch.

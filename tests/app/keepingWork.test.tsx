@@ -23,7 +23,13 @@ import sharp from "sharp";
 import { cancelRun } from "@/services/batch/runs";
 import { allRecords } from "@/services/history/store";
 import { useOverlays } from "@/services/ui/overlays";
-import { gpsPhotoFile, photoFile, plainPictureFile, signedFile, textFile } from "@/tests/support/everydayFiles";
+import {
+  gpsPhotoFile,
+  photoFile,
+  plainPictureFile,
+  signedFile,
+  textFile,
+} from "@/tests/support/everydayFiles";
 import { pagePdf } from "@/tests/support/pdf";
 
 const letters = (count) => Array.from({ length: count }, (_, index) => textFile(`${index + 1}.pdf`, 1));
@@ -88,7 +94,7 @@ test("Start uses the profile that is shown beside it, and a result can be tried 
   await tap("Try again: wide.jpg");
   await choose("High");
   await tap("Start");
-  await sees(/2000 × 16 px$/);
+  await sees(/saved · 2000 × 16 px$/);
   expect(screen.queryByText(/^Compression can reduce readability/)).toBeNull();
   const results = allRecords().map(({ items }) => sharp(phone.readSandbox(items[0].outUri)).metadata());
   expect(await Promise.all(results)).toMatchObject([{ width: 1600 }, { width: 2000 }]);
@@ -122,7 +128,10 @@ test("both lists and the typed target outlast a restart, and a list can be empti
 
 test("refused files are counted at the top of Results, and listed first with their reasons", async () => {
   const phone = await install();
-  const locked = { name: "locked.pdf", bytes: Buffer.from(pagePdf([{}], { trailer: "/Encrypt << /V 1 >>" })) };
+  const locked = {
+    name: "locked.pdf",
+    bytes: Buffer.from(pagePdf([{}], { trailer: "/Encrypt << /V 1 >>" })),
+  };
   const files = [...letters(2), plainPictureFile("wide.jpg", 17_000, 8), locked];
   const naming = await startAndHold(phone, files, 2, host.files, "rename");
   await sees("2 of 2");

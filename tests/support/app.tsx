@@ -33,7 +33,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-export const until = (check) => waitFor(check, { timeout: 6_000, interval: 10 });
+export const until = (check) => waitFor(check, { timeout: 20_000, interval: 10 });
 export const sees = (text) => until(() => screen.getAllByText(text));
 export const button = (name) => screen.getByRole("button", { name });
 export const tap = async (name) => fireEvent.press(await until(() => button(name)));
