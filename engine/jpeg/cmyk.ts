@@ -2,7 +2,7 @@ import type { Job } from "../job";
 import { isSrgb } from "../metadata/icc";
 import type { Sink } from "../ports";
 import { writeStripped } from "./clean";
-import { blocksPerMcu, MAX_MCU_BLOCKS, type Plane } from "./coefficients/plane";
+import { blocksIn, blocksPerMcu, MAX_MCU_BLOCKS, type Plane } from "./coefficients/plane";
 import { readPlanes } from "./coefficients/read";
 import { encodePlanes } from "./coefficients/write";
 import { type CodecRequest, runCodec } from "./convert";
@@ -39,6 +39,8 @@ export async function shrinkCmyk(
 export interface InkGroup {
   readonly path: string;
   readonly channelCount: number;
+  /** Its sampling factors, where the inks are not all equally fine. */
+  readonly sampling?: Pick<Plane, "across" | "down">;
 }
 
 /** Takes each file through the codec, discards it, and gives all their channels as one picture's, numbered from 1. */
@@ -50,18 +52,47 @@ export async function joinThroughCodec(
   const joined: Plane[] = [];
   try {
     for (const group of groups) {
-      const planes = await throughCodec(group, box, job);
+      const planes = await (joined.length === 0
+        ? firstThroughCodec(group, box, job)
+        : furtherThroughCodec(group, groups[0], joined[0], box, job));
       if (!planes) return null;
-      const { across, down, width, height } = joined[0] ?? planes[0];
-      if (planes[0].width !== width || planes[0].height !== height) return null;
-      // Black is as fine as the luma beside it; four inks need no sampling at all.
-      const sampling = groups[0].channelCount > 1 ? { across, down } : { across: 1, down: 1 };
-      joined.push({ ...planes[0], ...sampling }, ...planes.slice(1));
+      joined.push(...planes);
     }
   } finally {
     for (const { path } of groups) await job.discard(path);
   }
   return blocksPerMcu(joined) > MAX_MCU_BLOCKS ? null : numbered(joined);
+}
+
+const FULL = { across: 1, down: 1 };
+
+/** A colour picture is sampled as the codec likes, and a lone ink as it was. */
+async function firstThroughCodec(group: InkGroup, box: CodecRequest, job: Job): Promise<Plane[] | null> {
+  const planes = await throughCodec(group, box, job);
+  return planes && group.channelCount === 1 ? [{ ...planes[0], ...(group.sampling ?? FULL) }] : planes;
+}
+
+/** An ink stays as much coarser than the first as it was, as Ghostscript and Distiller write magenta and yellow. */
+async function furtherThroughCodec(
+  group: InkGroup,
+  firstGroup: InkGroup,
+  first: Plane,
+  box: CodecRequest,
+  job: Job,
+): Promise<Plane[] | null> {
+  const [own, finest] = [group.sampling ?? FULL, firstGroup.sampling ?? FULL];
+  const [shareAcross, shareDown] = [own.across / finest.across, own.down / finest.down];
+  const [across, down] = [first.across * shareAcross, first.down * shareDown];
+  const [width, height] = [Math.ceil(first.width * shareAcross), Math.ceil(first.height * shareDown)];
+  if (!Number.isInteger(across) || !Number.isInteger(down)) return null;
+  const ownBox = shareAcross * shareDown === 1 ? box : { ...box, maxWidth: width, maxHeight: height };
+  const [plane] = (await throughCodec(group, ownBox, job)) ?? [];
+  // A codec may round a side down by a pixel, for which the last block's padding stands in.
+  const fits = (got: number, wanted: number): boolean =>
+    wanted - got <= 1 && blocksIn(got) === blocksIn(wanted);
+  return plane && fits(plane.width, width) && fits(plane.height, height)
+    ? [{ ...plane, across, down, width, height }]
+    : null;
 }
 
 /** With no JFIF segment, the numbers 1, 2 and 3 are what marks channels as YCbCr. */
@@ -80,7 +111,11 @@ async function splitToFiles(picture: Picture, job: Job): Promise<InkGroup[] | nu
     : planes.map((each) => [each])) {
     const coding = await encodePlanes(numbered(group), "quick", job);
     const path = await job.write("jpg", (file) => writeStripped(file, { picture, kept: [], coding }));
-    groups.push({ path, channelCount: group.length });
+    groups.push({
+      path,
+      channelCount: group.length,
+      sampling: { across: group[0].across, down: group[0].down },
+    });
   }
   return groups;
 }

@@ -15,7 +15,7 @@ const MAX_PAPER_DEPTH = 0.17;
 const MIN_INK_DEPTH = 0.85;
 const EDGE_DEPTH = 0.44;
 /** A pixel this near the edge follows the one above it, which smooths strokes and shortens their code. */
-const LEEWAY = 0.06;
+const LEEWAY = 0.08;
 /** A hairline is this much deeper than what lies on both sides of it. */
 const MIN_RIDGE = 0.13;
 /** With fewer pixels of ink, a cell may hold only the pale fringe of a stroke. With more, it is a patch of ink. */

@@ -2,6 +2,7 @@ import { deflateSync } from "node:zlib";
 
 import sharp from "sharp";
 
+import { codedJpeg } from "../../../support/jpegBlocks";
 import { jpegImage, renderPage, stream } from "../../../support/pdf";
 import {
   BLUE_GROUND,
@@ -91,6 +92,42 @@ test.each([
   const { output, images } = await compressed(input);
   expect(images).toMatchObject([{ width: 300, height: 300, filter: "/DCTDecode" }]);
   expect(await colourShift(input, output)).toBeLessThan(6);
+});
+
+test.each([600, 610])(
+  "a CMYK JPEG %d px wide whose magenta and yellow are coarser shrinks too",
+  async (width) => {
+    const sampling = [
+      [2, 2],
+      [1, 1],
+      [1, 1],
+      [2, 2],
+    ];
+    const blockAt = (ink, x, y) => [
+      Math.round(60 * Math.sin(ink + (x + 2 * y) / sampling[ink][0] / 30)),
+      1,
+      0,
+      0,
+      -1,
+    ];
+    const jpeg = codedJpeg({ width, height: 600, sampling, blockAt });
+    const input = imagePdf(jpegImage(jpeg, width, 600, "/ColorSpace /DeviceCMYK"));
+    const { output, images } = await compressed(input);
+    expect(images).toMatchObject([{ width: width / 2, height: 300 }]);
+    expect(await colourShift(input, output)).toBeLessThan(6);
+  },
+);
+
+test("a soft mask in JPEG shrinks, and its clear and opaque parts stay exact", async () => {
+  const alpha = pixels(600, 600, 1, (x, y) => (x < 200 ? 0 : x > 400 ? 255 : 128 + 100 * Math.sin(x * y)));
+  const input = imagePdf(flateObject(photo(4, 4), `${RGB} /SMask 5 0 R`), { 5: await jpegObject(alpha) });
+  const mask = (await compressed(input)).images.find(({ filter }) => filter === "/DCTDecode");
+  expect(mask).toMatchObject({ width: 300, space: "/DeviceGray" });
+  const row = await sharp(mask.data).extractChannel(0).raw().toBuffer();
+  expect([new Set(row.subarray(0, 88)), new Set(row.subarray(212, 300))]).toEqual([
+    new Set([0]),
+    new Set([255]),
+  ]);
 });
 
 test("a grey image stays one channel", async () => {
