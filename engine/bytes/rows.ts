@@ -1,6 +1,9 @@
 import type { Job } from "../job";
 import type { Sink } from "../ports";
 
+/** A look at the clock costs more than a row of a few bytes does. */
+const MIN_CHECKED_BYTES = 128;
+
 /** The row is reused, so copy what must outlive the call, and never write into it. It starts on a 4-byte boundary. */
 export type RowListener = (row: Uint8Array) => Promise<void> | void;
 
@@ -9,10 +12,11 @@ export interface RowSink extends Sink {
   rest(): Uint8Array;
 }
 
-/** Turns a stream of bytes into whole rows of at least one byte, with a checkpoint after each. */
+/** Turns a stream of bytes into whole rows of at least one byte, with checkpoints between them. */
 export function rowSink(rowBytes: number, job: Job, onRow: RowListener): RowSink {
   const row = new Uint8Array(rowBytes);
   let used = 0;
+  let uncheckedBytes = 0;
   return {
     rest: () => row.subarray(0, used),
     async write(bytes) {
@@ -23,7 +27,10 @@ export function rowSink(rowBytes: number, job: Job, onRow: RowListener): RowSink
         used += count;
         if (used < rowBytes) return;
         used = 0;
-        await onRow(row);
+        const handling = onRow(row);
+        if (handling) await handling;
+        if ((uncheckedBytes += rowBytes) < MIN_CHECKED_BYTES) continue;
+        uncheckedBytes = 0;
         if (job.isDue()) await job.checkpoint();
       }
     },

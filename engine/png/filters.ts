@@ -39,7 +39,9 @@ export function unfilteringSink(shape: RowShape, job: Job, onRow: RowListener): 
   let line = newLine(shape);
   let above = newLine(shape);
   return rowSink(shape.rowBytes + 1, job, (filtered) => {
-    [line, above] = [above, line];
+    const spare = above;
+    above = line;
+    line = spare;
     line.row.set(filtered.subarray(1));
     const filter = filtered[0];
     if (filter === SUB) undoSub(line, shape.pixelBytes);

@@ -75,7 +75,7 @@ export class PdfDocument extends DictReader {
 
   /** Undefined for a free object. A reference with any other generation means null (ISO 32000-1, 7.3.10). */
   generationOf(number: number): number | undefined {
-    if (!this.isAdded(number)) return this.xref.entries.find(number)?.generation;
+    if (!this.isAdded(number)) return this.xref.entries.generationOf(number);
     return this.added[number - this.xref.entries.size] && ADDED_GENERATION;
   }
 

@@ -22,7 +22,7 @@ import {
 
 const BLOCK_BYTES = 32 * 1024;
 const MAX_BLOCKS = 128;
-const FIRST_LOOK_BYTES = 512;
+const FIRST_LOOK_BYTES = 320;
 /** Enough to see the keyword that follows a value. */
 const KEYWORD_BYTES = 32;
 const OBJECT_START_BYTES = 128;
@@ -115,8 +115,13 @@ export class FileReader {
       const skipped = offset % BLOCK_BYTES;
       const block = this.blocks.get(offset - skipped);
       if (!block) return undefined;
-      this.window = { start: offset, text: latin1(block, skipped, skipped + PLAIN_VALUE_BYTES) };
-      match = matchAt(PLAIN_OBJECT, this.window.text, 0);
+      // Making text of a stream's data is slow and of no use, so a long look is taken only where none has been seen.
+      const isRun = offset > start && offset <= start + text.length && !text.includes("stream");
+      for (const length of isRun ? [PLAIN_VALUE_BYTES] : [FIRST_LOOK_BYTES, PLAIN_VALUE_BYTES]) {
+        this.window = { start: offset, text: latin1(block, skipped, skipped + length) };
+        match = matchAt(PLAIN_OBJECT, this.window.text, 0);
+        if (match || this.window.text.includes("stream")) break;
+      }
     }
     if (!match) {
       this.lastMiss = offset;

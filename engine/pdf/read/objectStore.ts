@@ -114,7 +114,7 @@ export class ObjectStore {
     const container = await ObjectStream.unpack(this.dicts, stream).finally(() =>
       this.waiting.delete(-number),
     );
-    if (isFirstTime) this.packedUnread += container.offsets.size;
+    if (isFirstTime) this.packedUnread += container.objectCount;
 
     this.unpackedBytes += container.text.length;
     if (this.unpackedBytes > maxDecodedBytes(this.reader.source.size)) {

@@ -22,12 +22,14 @@ const PLAIN_OBJECT = new RegExp(PLAIN_VALUE, "y");
 /** An unpacked object stream (ISO 32000-1, 7.5.7). */
 export class ObjectStream {
   readonly text: string;
-  /** By object number. */
-  readonly offsets: ReadonlyMap<number, number>;
+  readonly objectCount: number;
+  /** By object number less that of the first. Numbers mostly run on, and a map would take several times the memory. */
+  private readonly offsets: number[] = [];
+  private firstNumber = 0;
 
-  private constructor(text: string, offsets: ReadonlyMap<number, number>) {
+  private constructor(text: string, objectCount: number) {
     this.text = text;
-    this.offsets = offsets;
+    this.objectCount = objectCount;
   }
 
   static async unpack(dicts: DictReader, stream: StreamContent): Promise<ObjectStream> {
@@ -39,28 +41,29 @@ export class ObjectStream {
     await unpackInto(sink, dicts, stream, MAX_HELD_BYTES);
     const text = parts.join("");
 
-    const offsets = new Map<number, number>();
+    const container = new ObjectStream(text, count);
     for (let index = 1, at = 0; index <= count; index++) {
       const pair =
         matchAt(NUMBER_AND_OFFSET, text, at) ?? matchAt(NUMBER_AND_OFFSET, text, skipBlank(text, at));
       if (!pair) throw new Refusal("damaged", "an object stream lists too few objects");
-      offsets.set(Number(pair[1]), first + Number(pair[2]));
+      if (index === 1) container.firstNumber = Number(pair[1]);
+      container.offsets[Number(pair[1]) - container.firstNumber] = first + Number(pair[2]);
       at = pair.index + pair[0].length;
       if (index % STEPS_PER_LOOK === 0) await dicts.job.checkpoint();
     }
-    return new ObjectStream(text, offsets);
+    return container;
   }
 
   /** Undefined where it takes `read`. */
   readPlain(number: number): string | undefined {
-    const offset = this.offsets.get(number) ?? this.text.length;
+    const offset = this.offsets[number - this.firstNumber] ?? this.text.length;
     const window = this.text.slice(offset, offset + PLAIN_VALUE_BYTES);
     const end = matchEnd(PLAIN_OBJECT, window, 0);
     return end < 0 ? undefined : window.slice(0, end);
   }
 
   async read(number: number, dicts: DictReader): Promise<ScannedValue> {
-    const offset = this.offsets.get(number);
+    const offset = this.offsets[number - this.firstNumber];
     if (offset === undefined) throw new Refusal("brokenXref", "an object is not in its object stream");
     const value = await scanValue(this.text, skipBlank(this.text, offset), dicts.job);
     if (!value) throw new Refusal("damaged", "an object has no end");

@@ -1,6 +1,6 @@
 import type { PDFDict } from "pdf-lib";
 
-import { rowSink } from "../../bytes/rows";
+import { type RowListener, rowSink } from "../../bytes/rows";
 import { Refusal } from "../../outcomes";
 import { unfilteringSink } from "../../png/filters";
 import type { Sink } from "../../ports";
@@ -33,18 +33,24 @@ export async function withPredictorUndone(
     throw new Refusal("damaged", "a predictor's rows have no shape");
 
   // A cross-reference stream has very many rows of a few bytes.
-  const batches = rowSink(Math.max(rowBytes, BATCH_BYTES), dicts.job, (batch) => sink.write(batch));
+  const batch = new Uint8Array(rowBytes * Math.ceil(BATCH_BYTES / rowBytes));
+  let used = 0;
+  const gather: RowListener = (row) => {
+    batch.set(row, used);
+    used = (used + rowBytes) % batch.length;
+    return used === 0 ? sink.write(batch) : undefined;
+  };
   if (predictor >= FIRST_PNG_PREDICTOR) {
     const shape = { rowBytes, pixelBytes: Math.ceil((colours * bits) / 8) };
-    await fill(unfilteringSink(shape, dicts.job, batches.write), 1 + 2 / rowBytes);
+    await fill(unfilteringSink(shape, dicts.job, gather), 1 + 2 / rowBytes);
   } else if (predictor === TIFF_PREDICTOR && 16 % bits === 0) {
     const undo = bits === 8 ? addLeftBytes : addLeftSamples;
     await fill(
-      rowSink(rowBytes, dicts.job, (row) => batches.write(undo(new Uint8Array(row), colours, bits))),
+      rowSink(rowBytes, dicts.job, (row) => gather(undo(new Uint8Array(row), colours, bits))),
       1,
     );
   } else throw new Refusal("damaged", "an unknown predictor");
-  await sink.write(batches.rest());
+  await sink.write(batch.subarray(0, used));
 }
 
 function addLeftBytes(row: Uint8Array, colours: number): Uint8Array {

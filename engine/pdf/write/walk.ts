@@ -25,14 +25,15 @@ export interface WalkPlan {
   readonly onProgress?: (fraction: number) => void;
 }
 
+/** Objects that wait for their turn, as three lists: a record for each would take several times the memory. */
 interface Reached {
-  readonly number: number;
-  readonly key: string;
-  readonly newNumber: number;
+  readonly numbers: number[];
+  readonly newNumbers: number[];
+  readonly keys: string[];
 }
 
-/** Above every object number. */
-const GENERATION_UNIT = 2 ** 24;
+const noneReached = (): Reached => ({ numbers: [], newNumbers: [], keys: [] });
+
 /** Objects between looks at the clock. */
 const OBJECTS_PER_LOOK = 8;
 
@@ -49,43 +50,41 @@ export function rewrite(doc: PdfDocument, plan: WalkPlan, style: OutputStyle): P
  * Objects are renumbered in the order reached, which depends on their content alone. Gives the renumbered trailer.
  */
 export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): Promise<string> {
-  // By number and generation: pdf-lib would keep a `PDFRef` for each object for as long as the app runs.
-  const newNumbers = new Map<number, number>();
-  let reached: Reached[] = [];
+  // By object number: pdf-lib would keep a `PDFRef` for each object for as long as the app runs.
+  let newNumbers = new Int32Array(0);
+  let reached = noneReached();
   let key = "";
   /** Text that may name a nearer key. It is searched only when a new object is reached. */
   let unsearched = "";
-  const renumber = (number: number, generation: number): string => {
-    const id = number + generation * GENERATION_UNIT;
-    let newNumber = newNumbers.get(id);
-    if (newNumber === undefined) {
+  const renumber = (number: number): string => {
+    if (!newNumbers[number]) {
+      if (number >= newNumbers.length) newNumbers = grown(newNumbers, 2 * number);
       if (unsearched) key = lastKeyIn(unsearched) ?? key;
       unsearched = "";
-      newNumbers.set(id, (newNumber = output ? output.newNumber() : 0));
-      reached.push({ number, key, newNumber });
+      reached.numbers.push(number);
+      reached.newNumbers.push((newNumbers[number] = output ? output.newNumber() : 1));
+      reached.keys.push(key);
     }
-    return `${newNumber} 0 R`;
+    return `${newNumbers[number]} 0 R`;
   };
-  const renumberFirst = (first: number): string => renumber(first, doc.generationOf(first) ?? 0);
   const follow = ({ number, generation, before }: Reference): string | Promise<string> => {
     if (before.includes("/")) unsearched = before;
-    const known =
-      number < GENERATION_UNIT ? newNumbers.get(number + generation * GENERATION_UNIT) : undefined;
-    if (known !== undefined) return `${known} 0 R`;
     if (doc.generationOf(number) !== generation) return "null";
-    const first = plan.mergesCopies ? doc.copies.firstNumberOf(number) : number;
-    if (first === number) return renumber(number, generation);
-    return typeof first === "number" ? renumberFirst(first) : first.then(renumberFirst);
+    const first = plan.mergesCopies && !newNumbers[number] ? doc.copies.firstNumberOf(number) : number;
+    return typeof first === "number" ? renumber(first) : first.then(renumber);
   };
 
   let bytesDone = 0;
   let objectCount = 0;
   const trailer = await replaceReferences(formatValue(plan.trailer), doc.job, follow);
   // On an interpreter an await costs as much as a plain object does, so none is made without need.
-  while (reached.length > 0) {
+  while (reached.numbers.length > 0) {
     const level = reached;
-    reached = [];
-    for (const { number, newNumber, key: firstKey } of level) {
+    reached = noneReached();
+    for (let index = 0; index < level.numbers.length; index++) {
+      const number = level.numbers[index];
+      const newNumber = level.newNumbers[index];
+      const firstKey = level.keys[index];
       const { text = "null", stream } = doc.readAtOnce(number) ?? (await doc.read(number)) ?? {};
       const edited =
         stream && (await editStream(doc, plan, new PdfStream(doc.refTo(number), stream), firstKey));
@@ -106,6 +105,12 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
     }
   }
   return trailer;
+}
+
+function grown(numbers: Int32Array, length: number): Int32Array<ArrayBuffer> {
+  const larger = new Int32Array(length);
+  larger.set(numbers);
+  return larger;
 }
 
 async function editStream(

@@ -102,6 +102,20 @@ test.each([
   expect(await textsOf(pdf)).toEqual(TWO_PAGES);
 });
 
+test("an object stream may list its objects in any order", async () => {
+  // Keys that are no plain numbers keep their order.
+  const objects = Object.entries(pageObjects([{}, {}])).reverse();
+  const reversed = Object.fromEntries(
+    objects.map(([key, object]) => [key === "1" ? key : `0${key}`, object]),
+  );
+  expect(await textsOf(buildPdf(reversed, { xref: "stream" }))).toEqual(TWO_PAGES);
+});
+
+test("a reference with the wrong generation is null, also to an object that was reached before", async () => {
+  const pdf = pagePdf([{}, { content: "" }]);
+  expect(await textsOf(edited(pdf, "/Contents 103 0 R", "/Contents 101 1 R"))).toEqual(["Page 1", ""]);
+});
+
 test("a cross-reference stream whose deflater was flushed but not finished is read", async () => {
   const entry = Buffer.of(1, plain.length >> 8, plain.length);
   const data = deflateSync(entry, { finishFlush: constants.Z_SYNC_FLUSH });

@@ -27,6 +27,8 @@ export class XrefEntries {
   private readonly subsections: Subsection[] = [];
   /** For each object number, its subsection's place in `subsections` plus one. */
   private readonly newest: Uint32Array;
+  /** One more than each generation that has been looked up: every reference asks for one. */
+  private readonly generations: Uint32Array;
 
   constructor(newestFirst: readonly Revision[]) {
     let size = 0;
@@ -37,6 +39,7 @@ export class XrefEntries {
     if (size > MAX_OBJECT_NUMBER) throw new Refusal("tooComplex", "too many objects");
     this.size = size;
     this.newest = new Uint32Array(size);
+    this.generations = new Uint32Array(size);
     for (const { subsections, hidden } of [...newestFirst].reverse()) {
       for (const subsection of subsections) {
         this.newest.fill(
@@ -53,6 +56,14 @@ export class XrefEntries {
   find(number: number): XrefEntry | null {
     const subsection = number > 0 && this.newest[number] ? this.subsections[this.newest[number] - 1] : null;
     return subsection && subsection.entryAt(number - subsection.first);
+  }
+
+  generationOf(number: number): number | undefined {
+    const known = this.generations[number];
+    if (known) return known - 1;
+    const generation = this.find(number)?.generation;
+    if (generation !== undefined) this.generations[number] = generation + 1;
+    return generation;
   }
 
   private reveal(hidden: Subsection, olderSubsections: number): void {
