@@ -97,7 +97,8 @@ export class FileReader {
       }
       if (isAtEnd) throw new Refusal("damaged", "an object has no end");
       if (window.length >= MAX_OBJECT_BYTES) throw new Refusal("tooComplex", "an object is too long");
-      window += await this.textAt(offset + window.length, Math.max(FIRST_LOOK_BYTES, window.length * 3));
+      const wanted = Math.min(Math.max(FIRST_LOOK_BYTES, window.length * 4), MAX_OBJECT_BYTES);
+      window += await this.textAt(offset + window.length, wanted - window.length);
     }
   }
 

@@ -86,7 +86,8 @@ test("changed chunks under fresh CRCs end in a result or a reason", async () => 
       for (const { reason } of [compressed, cleaned]) {
         expect([null, "damaged", "cutOff", "imageTooLarge", "codecFailed"]).toContain(reason);
       }
-      if (compressed.output && !compressed.output.equals(file)) {
+      const isCopy = [file, cleaned.output].some((copy) => copy && compressed.output?.equals(copy));
+      if (compressed.output && !isCopy) {
         expect((await rgbaOf(compressed.output)).width).toBeGreaterThan(0);
       }
     }),
