@@ -1,11 +1,10 @@
 import { latin1 } from "../../bytes/fields";
 import { unlessRefused } from "../../outcomes";
 import type { PdfDocument } from "../read/document";
-import { forEachPage } from "../read/pages";
 import { perDocument } from "./perDocument";
-import { Reach } from "./reach";
 import { readersOf } from "./reader";
-import { type Drawing, resourcesOf } from "./resources";
+import type { Drawing } from "./resources";
+import { forEachListedContent } from "./streams";
 
 const STEP_BYTES = 64 * 1024;
 const IMAGE_START = /BI\s*\//;
@@ -14,16 +13,12 @@ const OVERLAP_BYTES = 16;
 /** Whether a page, form or pattern holds an image in its content (ISO 32000-1, 8.9.7). Glyphs do not count. */
 export const hasInlineImage = perDocument(async (doc: PdfDocument): Promise<boolean> => {
   let isFound = false;
-  const search = async (streams: Drawing["streams"]): Promise<boolean> =>
-    (isFound ||= await holdsInlineImage(doc, streams));
-  const reach = new Reach(
-    doc,
-    ({ drawing }, category) => category !== "Font" && !!drawing && search(drawing.streams),
-  );
+  const seen = new Set<string>();
   await unlessRefused(
-    forEachPage(doc, async ({ dict }) => {
-      if (await search(await doc.list(dict, "Contents"))) return;
-      await reach.mayPass({ ...(await resourcesOf(doc).scopeOf(dict)), Font: undefined });
+    forEachListedContent(doc, async (streams) => {
+      if (isFound || seen.has(streams.join())) return;
+      seen.add(streams.join());
+      isFound = await holdsInlineImage(doc, streams);
     }),
   );
   return isFound;

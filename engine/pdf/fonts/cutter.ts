@@ -3,11 +3,11 @@ import type { PDFRef } from "pdf-lib";
 import { deflate } from "../../bytes/zlib";
 import { unlessRefused } from "../../outcomes";
 import { perDocument } from "../content/perDocument";
+import { storedContentBytes } from "../content/streams";
 import { doubt } from "../doubt";
-import { nameOf, PdfStream } from "../objects";
+import { nameOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { unpack } from "../read/filters";
-import { forEachPage } from "../read/pages";
 import { CffFont } from "./cff";
 import { isCff } from "./cff/read";
 import { demandOn } from "./demand";
@@ -21,10 +21,12 @@ import { ShownText } from "./shownText";
 const MIN_STORED_BYTES = 6 * 1024;
 /** A font with fewer has most likely been cut by its producer. */
 const MIN_WHOLE_OUTLINES = 150;
+/** Even so, pages that were taken out of a longer document leave glyphs behind. */
+const SPARE_SHARE_OF_SUBSET = 0.1;
 /** What a blank glyph's metrics and codes take, deflated. */
 const BLANK_GLYPH_BYTES = 3;
 /** Content is read for a font that may save this much, and this share of the content's stored size. */
-const MIN_GAIN_BYTES = 4 * 1024;
+const MIN_GAIN_BYTES = 2 * 1024;
 const MIN_GAIN_SHARE = 0.1;
 const MAX_REMEMBERED_BYTES = 24 * 1024 * 1024;
 const LONGEST_AT_LEVEL_9 = 512 * 1024;
@@ -92,17 +94,7 @@ class Cutter {
 }
 
 function likelyGain({ glyphCount, outlineCount, outlineBytes }: FontProgram, storedShare: number): number {
-  const ofOutlines = outlineCount >= MIN_WHOLE_OUTLINES ? outlineBytes * storedShare : 0;
+  const ofOutlines =
+    outlineBytes * storedShare * (outlineCount >= MIN_WHOLE_OUTLINES ? 1 : SPARE_SHARE_OF_SUBSET);
   return ofOutlines + (glyphCount - outlineCount) * BLANK_GLYPH_BYTES;
-}
-
-async function storedContentBytes(doc: PdfDocument): Promise<number> {
-  let bytes = 0;
-  await forEachPage(doc, async ({ dict }) => {
-    for (const item of await doc.list(dict, "Contents")) {
-      const stream = await doc.resolve(item);
-      if (stream instanceof PdfStream) bytes += stream.data.size;
-    }
-  });
-  return bytes;
 }

@@ -8,6 +8,10 @@ import type { GlyphNames } from "./post";
 /** Where symbol fonts put their 256 codes (ISO 32000-1, 9.6.6.4). */
 const SYMBOL_PAGES = [0xf000, 0xf100, 0xf200];
 
+export function isSimpleCode(code: number): boolean {
+  return code < 256 || SYMBOL_PAGES.includes(code & ~255);
+}
+
 /** Viewers choose different maps and fall back in different orders, so every glyph that any way leads to is found. */
 export async function glyphsOfCharacters(
   characters: readonly Character[],

@@ -19,6 +19,8 @@ export interface Subtable {
   readonly data: Uint8Array;
 }
 
+type CodeTest = (code: number, glyph: number) => boolean;
+
 export const WINDOWS_UNICODE = 0x30001;
 export const MAC_ROMAN = 0x10000;
 
@@ -73,19 +75,15 @@ export async function forEachCode(
   }
 }
 
-/** With only the codes of these glyphs, from which a viewer may still tell the text. */
-export async function cmapFor(
-  cmap: Uint8Array,
-  glyphs: ReadonlySet<number>,
-  effort: Effort,
-): Promise<Uint8Array> {
+/** With only the codes that `keeps` passes. */
+export async function cmapFor(cmap: Uint8Array, keeps: CodeTest, effort: Effort): Promise<Uint8Array> {
   const subtables = subtablesIn(cmap);
   const records: { id: number; offset: number }[] = [];
   const bodies: Uint8Array[] = [];
   const count = subtables.reduce((sum, { ids }) => sum + ids.length, 0);
   let offset = 4 + 8 * count;
   for (const subtable of subtables) {
-    const body = await subtableFor(subtable, glyphs, effort);
+    const body = await subtableFor(subtable, keeps, effort);
     records.push(...subtable.ids.map((id) => ({ id, offset })));
     bodies.push(body);
     offset += body.length;
@@ -95,29 +93,26 @@ export async function cmapFor(
   return concat([uint16s([0, count]), ...fields, ...bodies]);
 }
 
-async function subtableFor(
-  subtable: Subtable,
-  glyphs: ReadonlySet<number>,
-  effort: Effort,
-): Promise<Uint8Array> {
+async function subtableFor(subtable: Subtable, keeps: CodeTest, effort: Effort): Promise<Uint8Array> {
   const { format, data } = subtable;
   if (format !== 4 && format !== 12) return partOf(data, 0, fieldAt(data, 2, 2));
-  const codes: number[] = [];
-  const found: number[] = [];
+  const runs: { first: number; last: number; delta: number }[] = [];
   await forEachCode(subtable, effort, (code, glyph) => {
-    if (glyph === 0 || !glyphs.has(glyph) || code === 0xffff) return;
-    if (code <= codes[codes.length - 1] || codes.length >= MAX_SEGMENTS)
-      throw doubt("codes cannot be listed");
-    codes.push(code);
-    found.push(glyph);
+    if (glyph === 0 || code === 0xffff || !keeps(code, glyph)) return;
+    const run = runs[runs.length - 1];
+    if (code <= run?.last || runs.length >= MAX_SEGMENTS) throw doubt("codes cannot be listed");
+    if (run?.last === code - 1 && run.delta === glyph - code) run.last = code;
+    else runs.push({ first: code, last: code, delta: glyph - code });
   });
   if (format === 12) {
-    const groups = codes.flatMap((code, at) => [code >> 16, code, code >> 16, code, 0, found[at]]);
-    const length = 16 + 2 * groups.length;
-    return uint16s([12, 0, length >> 16, length, 0, 0, 0, codes.length].concat(groups));
+    const groups = runs.flatMap(({ first, last, delta }) => [first, last, first + delta]);
+    const fields = [12 << 16, 16 + 4 * groups.length, 0, runs.length].concat(groups);
+    return uint16s(fields.flatMap((field) => [field >>> 16, field]));
   }
-  const deltas = [...codes.map((code, at) => found[at] - code), 1];
-  const count = codes.push(0xffff);
+  const count = runs.push({ first: 0xffff, last: 0xffff, delta: 1 });
+  const [lasts, firsts, deltas] = (["last", "first", "delta"] as const).map((key) =>
+    runs.map((run) => run[key]),
+  );
   const header = [4, 16 + 8 * count, 0, 2 * count, ...searchFields(count, 2)];
-  return uint16s(header.concat(codes, 0, codes, deltas, new Array<number>(count).fill(0)));
+  return uint16s(header.concat(lasts, 0, firsts, deltas, new Array<number>(count).fill(0)));
 }

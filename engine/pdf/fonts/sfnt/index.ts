@@ -3,7 +3,7 @@ import { doubt } from "../../doubt";
 import { CffFont } from "../cff";
 import type { Effort } from "../effort";
 import type { Demand, FontProgram } from "../program";
-import { glyphsOfCharacters } from "./characterGlyphs";
+import { glyphsOfCharacters, isSimpleCode } from "./characterGlyphs";
 import { cmapFor } from "./cmap";
 import { Outlines } from "./outlines";
 import { GlyphNames } from "./post";
@@ -72,11 +72,13 @@ async function cutGlyphs(
   tables.set("hmtx", { data: await metrics(requiredTable(tables, "hmtx"), "hhea") });
   await replaceTable(tables, "vmtx", async (data) => metrics(data, "vhea"));
   if (names) await replaceTable(tables, "post", () => names.keepOnly(glyphs));
-  // For a simple font, a viewer chooses among the maps by what else they hold.
-  if (characters.length === 0) await replaceTable(tables, "cmap", (cmap) => cmapFor(cmap, glyphs, effort));
+  // A viewer may tell the text from a glyph's code. For a simple font, it also chooses a map by the codes that it has.
+  const keeps = (code: number, glyph: number): boolean =>
+    glyphs.has(glyph) || (characters.length > 0 && isSimpleCode(code));
+  await replaceTable(tables, "cmap", (cmap) => cmapFor(cmap, keeps, effort));
 }
 
-/** A table that is absent, or in doubt, stays so. */
+/** A table stays as it is where it is in doubt, or would grow. */
 async function replaceTable(
   tables: Tables,
   tag: string,
@@ -84,5 +86,5 @@ async function replaceTable(
 ): Promise<void> {
   const table = tables.get(tag);
   const data = table && (await unlessRefused(make(table.data)));
-  if (data) tables.set(tag, { data });
+  if (data && data.length <= table.data.length) tables.set(tag, { data });
 }

@@ -5,6 +5,10 @@ import { fieldAt, partOf, uint16s } from "../program";
 
 /** The copyright, the version, and the names by which systems know a font. Descriptions and samples come after. */
 const LAST_KEPT_NAME = 6;
+/** The copyright, the family and the PostScript name. */
+const KEPT_IN_ANY_LANGUAGE = [0, 1, 6];
+/** On the Mac, and on Windows. */
+const ENGLISH = [0, 0x409];
 const NAME_RECORD_BYTES = 12;
 const MAX_NAME_RECORDS = 4096;
 
@@ -15,8 +19,8 @@ export function shortNames(table: Uint8Array): Uint8Array {
   const texts: Uint8Array[] = [];
   let textBytes = 0;
   for (let at = 6; at < 6 + count * NAME_RECORD_BYTES; at += NAME_RECORD_BYTES) {
-    const [id, length, offset] = [6, 8, 10].map((field) => fieldAt(table, at + field, 2));
-    if (id > LAST_KEPT_NAME) continue;
+    const [language, id, length, offset] = [4, 6, 8, 10].map((field) => fieldAt(table, at + field, 2));
+    if (id > LAST_KEPT_NAME || !(ENGLISH.includes(language) || KEPT_IN_ANY_LANGUAGE.includes(id))) continue;
     records.push(table.subarray(at, at + 10), uint16s([textBytes]));
     texts.push(partOf(table, textAt + offset, textAt + offset + length));
     if ((textBytes += length) > 0xffff) throw doubt("names are too long");

@@ -146,6 +146,12 @@ test.each([
   },
 );
 
+test("a simple font's map keeps every one-byte code, in runs, since viewers choose a map by those", async () => {
+  const program = trueTypeFont({ cmaps: [[3, 1, { ...CAPITALS, 0x416: 9, 0xf041: 8 }]] });
+  const { cmap } = tablesOf(await programIn(await cut(fontPdf(program, simpleFont(program), "(B)"))));
+  expect(cmap.toString("hex", 26, 46)).toBe("005af041ffff00000041f041ffff00870fc70001");
+});
+
 test("a real font shrinks to an eighth, and gives the same text and picture", async () => {
   const program = readFileSync(require.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"));
   const pdf = fontPdf(program, simpleFont(program), "(Cr\\350me \\223\\305\\224.)");
