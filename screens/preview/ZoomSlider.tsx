@@ -36,6 +36,8 @@ export function ZoomSlider({ zoom, onChange }: Props): ReactNode {
         minimumValue={MIN_ZOOM}
         maximumValue={MAX_ZOOM}
         tapToSeek
+        // In a browser, a press is dropped if it moves the focus from the scrolling area to anything else.
+        tabIndex={-1}
         step={ZOOM_STEP}
         value={zoom}
         onValueChange={onChange}
