@@ -23,7 +23,7 @@ export function mayBePage(text: string): boolean {
 /** A page that was taken out of the document stays in the file, whole, while a bookmark, link or tag points at it. */
 export async function isDeletedPage(doc: PdfDocument, number: number): Promise<boolean> {
   const ref = doc.refTo(number);
-  if ((await pagesOf(doc))?.has(ref) !== false) return false;
+  if (doc.isAdded(number) || (await pagesOf(doc))?.has(ref) !== false) return false;
   const page = await doc.resolve(ref);
   return (
     page instanceof PDFDict &&

@@ -45,7 +45,7 @@ export class Findings implements RemovalListener {
     }
   }
 
-  onTextChanged(categories: readonly Category[]): void {
+  onChanged(categories: readonly Category[]): void {
     this.add(categories);
   }
 

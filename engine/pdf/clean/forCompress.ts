@@ -44,11 +44,14 @@ export class CompressCleaner {
   /** Null where the stream's data holds nothing that is to go. */
   async strip(stream: PdfStream, key: string): Promise<Replacement | "omit" | null> {
     const { doc } = this;
-    if (isAttachment(stream, key))
-      return this.attachments.clean(stream, (found) => found.categories.has("location"));
-    if (!isXmp(stream) && stream.ref !== doc.catalog.get(nameOf("Metadata"))) {
-      return unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));
-    }
+    if (isXmp(stream) || stream.ref === doc.catalog.get(nameOf("Metadata"))) return this.stripPacket(stream);
+    return isAttachment(stream, key)
+      ? this.attachments.clean(stream, (found) => found.categories.has("location"))
+      : unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));
+  }
+
+  private async stripPacket(stream: PdfStream): Promise<Replacement | "omit" | null> {
+    const { doc } = this;
     const packet = await unlessRefused(unpack(doc, stream));
     const edited = packet && (await withoutLocation(packet, doc.job));
     if (!edited) return "omit";

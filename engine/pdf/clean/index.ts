@@ -9,7 +9,6 @@ import { PdfDocument } from "../read/document";
 import { claimedStandard } from "../standards";
 import { rewrite, walk, type WalkPlan } from "../write/walk";
 import { Attachments, type Nesting, outermost } from "./attachments";
-import { isDeletedPage, mayBePage } from "./deletedPages";
 import { Findings } from "./findings";
 import { KeyRemover } from "./keyRemover";
 import { includes } from "./kinds";
@@ -50,19 +49,11 @@ export async function findMetadata(
 function cleaningPlan(doc: PdfDocument, nesting: Nesting, findings?: Findings): WalkPlan {
   const remover = new KeyRemover(doc, "clean", findings);
   const attachments = new Attachments(doc, nesting, { clean, findMetadata });
-  const editStrayPage = async (text: string, number: number): Promise<string> => {
-    if (!(await isDeletedPage(doc, number))) return remover.editText(text, number);
-    findings?.report.categories.add("xmp");
-    return "null";
-  };
   return {
     trailer: remover.trailerOf(["Root"]),
     // Pictures that differ only in their metadata would merge on a second cleaning, which must change nothing.
     mergesCopies: false,
-    editText: (text, number) =>
-      mayBePage(text) && !includes(remover.places.of(number), "page")
-        ? editStrayPage(text, number)
-        : remover.editText(text, number),
+    editText: (text, number) => remover.editText(text, number),
     async editStream(stream, key) {
       const number = stream.ref.objectNumber;
       const type = stream.dict.get(nameOf("Type"));

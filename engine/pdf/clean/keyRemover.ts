@@ -6,6 +6,7 @@ import { dictOf, nameOf, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
+import { isDeletedPage, mayBePage } from "./deletedPages";
 import { dictText, type Entries, entriesOf, isDictText, valuesIn } from "./entries";
 import {
   firstThatHolds,
@@ -29,7 +30,7 @@ const NUMBERS = /[ [][\d .-]+/g;
 export interface RemovalListener {
   /** `categories` is undefined for a key of no known meaning. */
   onRemoved(key: string, value: PdfValue, categories?: readonly Category[]): Promise<void>;
-  onTextChanged(categories: readonly Category[]): void;
+  onChanged(categories: readonly Category[]): void;
   /** Hears of each dictionary that stays, with what is left of it. */
   onKept(kind: Kind, entries: Entries): Promise<void> | void;
 }
@@ -76,11 +77,8 @@ export class KeyRemover {
 
   /** Gives the same text where there is nothing to remove. */
   editText(text: string, number: number): Promise<string> | string {
-    if (!this.isCleaning && !MAY_GO_IN_COMPRESS.test(text)) return text;
-    const place = this.places.of(number);
-    if (!isDictText(text)) return this.editValue(text, place);
-    const form = text.length < LONGEST_FORM_CHARS ? place + text.replace(NUMBERS, " ") : "";
-    return this.plainForms.has(form) ? text : this.editObject(text, number, form);
+    const mayBeDeleted = mayBePage(text) && !includes(this.places.of(number), "page");
+    return mayBeDeleted ? this.editPage(text, number) : this.editObject(text, number);
   }
 
   async editStreamDict(dict: PDFDict, number?: number): Promise<void> {
@@ -98,7 +96,21 @@ export class KeyRemover {
     for (const [key, value] of newDict.entries()) dict.set(key, value);
   }
 
-  private async editObject(text: string, number: number, form: string): Promise<string> {
+  private async editPage(text: string, number: number): Promise<string> {
+    if (!(await isDeletedPage(this.doc, number))) return this.editObject(text, number);
+    this.listener?.onChanged(["xmp"]);
+    return "null";
+  }
+
+  private editObject(text: string, number: number): Promise<string> | string {
+    if (!this.isCleaning && !MAY_GO_IN_COMPRESS.test(text)) return text;
+    const place = this.places.of(number);
+    if (!isDictText(text)) return this.editValue(text, place);
+    const form = text.length < LONGEST_FORM_CHARS ? place + text.replace(NUMBERS, " ") : "";
+    return this.plainForms.has(form) ? text : this.editNewForm(text, number, form);
+  }
+
+  private async editNewForm(text: string, number: number, form: string): Promise<string> {
     this.isPlain = true;
     const edited = await this.editDict(text, this.places.of(number), false, number);
     if (form && this.isPlain && edited === text && this.plainForms.size < MAX_REMEMBERED)
@@ -143,12 +155,12 @@ export class KeyRemover {
     const rule = textEditOf(kind);
     if (rule) this.isPlain = false;
     const edited = rule?.edit(written) ?? written;
-    if (rule && edited !== written) this.listener?.onTextChanged(rule.categories);
+    if (rule && edited !== written) this.listener?.onChanged(rule.categories);
     return edited;
   }
 
   private renamed(text: string, edited: string): string {
-    if (edited !== text) this.listener?.onTextChanged(["xmp"]);
+    if (edited !== text) this.listener?.onChanged(["xmp"]);
     return edited;
   }
 
@@ -172,11 +184,11 @@ export class KeyRemover {
     let count = 0;
     for (const [key, value] of entries) {
       const valueKind = keys.get(key);
-      const mayGo =
-        valueKind === undefined
-          ? others === undefined || this.rulesFor(key).length > 0
-          : mayBeGeographic(key);
-      if (mayGo && (await this.removes(key, value, kind, isStream, number))) {
+      const isUnlisted = valueKind === undefined && (others === undefined || this.rulesFor(key).length > 0);
+      if (
+        (mayBeGeographic(key) && (await this.removesMap(key, value))) ||
+        (isUnlisted && (await this.removes(key, value, kind, isStream, number)))
+      ) {
         entries.delete(key);
       } else {
         const editing = this.editValue(value, valueKind ?? others ?? UNKNOWN);
@@ -191,6 +203,13 @@ export class KeyRemover {
     return hasChanged ? dictText(entries) : text;
   }
 
+  private async removesMap(key: string, text: string): Promise<boolean> {
+    const value = await this.resolve(text);
+    if (!value || !(await isGeographic(value, this.doc))) return false;
+    await this.listener?.onRemoved(key, value, ["location"]);
+    return true;
+  }
+
   private async removes(
     key: string,
     text: string,
@@ -199,13 +218,7 @@ export class KeyRemover {
     number?: number,
   ): Promise<boolean> {
     const { doc, listener } = this;
-    const { keys, others } = keyListOf(kind, isStream);
-    if (keys.has(key)) {
-      const value = await this.resolve(text);
-      if (!value || !(await isGeographic(value, doc))) return false;
-      await listener?.onRemoved(key, value, ["location"]);
-      return true;
-    }
+    const { others } = keyListOf(kind, isStream);
     // Compress keeps the document's own XMP.
     if (!this.isCleaning && kind === "catalog" && key === "Metadata") return false;
     const isForeign = this.isCleaning && others === undefined;

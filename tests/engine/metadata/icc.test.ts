@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import sharp from "sharp";
 
 import { cleanProfile } from "@/engine/metadata/icc";
@@ -62,6 +63,18 @@ test.each(["Display", "sRGB 2026-03-01", "sRGB 84213377", "sRGB 山田"])(
 
 test("bytes after a stock profile's last tag go", async () => {
   expect(spelled(cleanProfile(joined(await builtInProfile("p3"), "SECRET")))).not.toContain("SECRET");
+});
+
+test("a profile with any bytes changed is cleaned to one that needs no more", async () => {
+  const profiles = [await displayProfile(), await builtInProfile("srgb")];
+  const edits = fc.array(fc.tuple(fc.nat(479), fc.nat(255)), { minLength: 1, maxLength: 6 });
+  const check = (profile, changes, length) => {
+    const mutant = Buffer.from(profile);
+    for (const [at, byte] of changes) mutant[at] = byte;
+    const cleaned = cleanProfile(mutant.subarray(0, length));
+    return cleanProfile(cleaned) === cleaned;
+  };
+  fc.assert(fc.property(fc.constantFrom(...profiles), edits, fc.nat(2000), check), { seed: 1, numRuns: 500 });
 });
 
 test("the header loses its time, makers and identifier", async () => {

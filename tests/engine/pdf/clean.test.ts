@@ -47,11 +47,12 @@ test.each(PLACES)("what hides in %s is reported and removed, and the page looks 
   expect((await renderPage(output)).data.equals((await renderPage(pdf)).data)).toBe(true);
 });
 
-test.each(
-  PLACES.filter(
+test.each([
+  ...PLACES.filter(
     (place) => ["location", "device"].includes(HIDING_PLACES[place][0]) && !place.includes("intent"),
   ),
-)("Compress too takes out %s", async (place) =>
+  "a deleted page that a link points at",
+])("Compress too takes out %s", async (place) =>
   expectAbsent((await compress(await pdfHiding("SECRETMARKER", [place]))).output, "SECRETMARKER"),
 );
 

@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { PDFDict, PDFName } from "pdf-lib";
 
 import { shortAddress, shortFileName, shortLabel } from "@/engine/pdf/clean/paths";
@@ -55,6 +56,33 @@ test.each([
   ["Work/home/school.", "Work/home/school."],
 ])("the title %j becomes %j", (title, short) => {
   expect(shortLabel(title)).toBe(short);
+});
+
+test("cutting a path twice changes nothing more", () => {
+  const pieces = [
+    "file:",
+    "C:",
+    "/",
+    "\\",
+    "%5C",
+    "..",
+    "Users",
+    "home",
+    "ann",
+    "a.doc",
+    "#",
+    ":",
+    " ",
+    "~",
+    "\r",
+  ];
+  const paths = fc
+    .array(fc.constantFrom(...pieces), { maxLength: 14, size: "max" })
+    .map((parts) => parts.join(""));
+  for (const shorten of [shortAddress, shortFileName, shortLabel]) {
+    const isStable = (path) => shorten(shorten(path)) === shorten(path);
+    fc.assert(fc.property(paths, isStable), { seed: 1, numRuns: 3000 });
+  }
 });
 
 test("a title keeps its encoding", async () => {
