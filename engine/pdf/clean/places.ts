@@ -3,19 +3,19 @@ import { isStandardKey, joined, keyListOf, type Kind, kindOfStreamAt, UNKNOWN } 
 
 /** The kind that each object has by the references to it, as far as a walk has met them. */
 export class Places {
-  /** By object number. */
-  private readonly kinds = new Map<number, Kind>();
+  /** By object number. A map would take several times the memory. */
+  private readonly kinds: Kind[] = [];
   private readonly losses = new Map<number, { readonly keys: Set<string>; readonly isStream: boolean }>();
 
   of(number: number): Kind {
-    return this.kinds.get(number) ?? UNKNOWN;
+    return this.kinds[number] ?? UNKNOWN;
   }
 
   /** Refuses the file where the object has already been written without a key that it needs in this place. */
   add(number: number, kind: Kind): void {
     const known = this.of(number);
     if (known === kind) return;
-    this.kinds.set(number, joined(known, kind));
+    this.kinds[number] = joined(known, kind);
     const loss = this.losses.get(number);
     if (!loss) return;
     const { keys, others } = keyListOf(loss.isStream ? kindOfStreamAt(kind) : kind, loss.isStream);
