@@ -77,6 +77,14 @@ test("a profile with any bytes changed is cleaned to one that needs no more", as
   fc.assert(fc.property(fc.constantFrom(...profiles), edits, fc.nat(2000), check), { seed: 1, numRuns: 500 });
 });
 
+test("curves that shared their bytes still do", async () => {
+  const profile = joined(await builtInProfile("p3"), "trailer");
+  const cleaned = Buffer.from(cleanProfile(profile));
+  const { rTRC, gTRC } = tagsOf(cleaned);
+  expect(rTRC.byteOffset).toBe(gTRC.byteOffset);
+  expect(coloursOf(cleaned)).toEqual(coloursOf(profile));
+});
+
 test("the header loses its time, makers and identifier", async () => {
   const profile = await displayProfile();
   profile.fill("T", 24, 36).fill("M", 40, 64).fill("I", 80, 128);

@@ -359,3 +359,17 @@ describe("Compress and the document's XMP", () => {
     expect(text.replace(/\0/g, "")).not.toContain("Town");
   });
 });
+
+test("of two objects of the same form, each leads to its own cleaning", async () => {
+  const objects = {
+    4: "<< /Subtype /Link /A 6 0 R >>",
+    5: "<< /Subtype /Link /A 7 0 R >>",
+    6: "<< /S /Named >>",
+    7: "<< /S /Named /By (SECRET) >>",
+    8: "<< /ByteRange [0] /Contents < 0000> >>",
+    9: "<< /ByteRange [0] /Contents < 3082> >>",
+  };
+  const entries = "/Annots [4 0 R 5 0 R << /FT /Sig /V 8 0 R >> << /FT /Sig /V 9 0 R >>]";
+  const { output } = await clean(pagePdf([{ entries }], { objects }));
+  expect(output.toString("latin1")).not.toMatch(/SECRET|3082/);
+});

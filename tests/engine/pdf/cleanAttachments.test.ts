@@ -2,7 +2,7 @@ import { decodePDFRawStream, PDFName, PDFRawStream } from "pdf-lib";
 
 import { memorySource } from "@/engine/bytes/sources";
 import { findMetadata } from "@/engine/pdf/clean";
-import { clean, inJob } from "@/tests/support/engine";
+import { clean, compress, inJob } from "@/tests/support/engine";
 import { richExif } from "@/tests/support/exif";
 import { phonePhoto } from "@/tests/support/heif";
 import { bytesOf, flateStream, signedPdf, textPdf } from "@/tests/support/pdf";
@@ -84,4 +84,13 @@ test("attachments that unpack past their common budget stay, and are named", asy
     textPdf(1, { catalog, objects: { 4: inner("first.jpg"), 5: inner("second.jpg") } }),
   );
   expect(report.notes).toContain("attachmentsStay");
+});
+
+test("Compress cleans an attachment only if it holds a location", async () => {
+  const authored = await pdfHiding("SECRET", ["the info dictionary"]);
+  expect((await attachmentOf((await compress(pdfWithAttachment(authored))).output)).equals(authored)).toBe(
+    true,
+  );
+  const { output } = await compress(pdfWithAttachment(await located()));
+  expect((await attachmentOf(output)).equals(await barePhoto())).toBe(true);
 });
