@@ -18,7 +18,7 @@ const MAX_HELD_RESULT_BYTES = 1024 * 1024;
 /** About what page content and flat pictures unpack to, for each stored byte. */
 const USUAL_EXPANSION = 8;
 /** Deflating again costs time by the unpacked byte. A document may try this many, and each byte saved earns more. */
-const TRIAL_BYTES = { weak: 8 * 1024 * 1024, sound: 256 * 1024 };
+const TRIAL_BYTES = { weak: 8 * 1024 * 1024, sound: 1024 * 1024 };
 const EARNED_PER_SAVED_BYTE = 100;
 const DYNAMIC_BLOCK = 2;
 

@@ -182,8 +182,8 @@ test("streams that claim to be well deflated are done again while that pays", as
     const data = deflateSync(`${longContent} % ${index}`, { strategy: constants.Z_HUFFMAN_ONLY });
     return { content: stream("/Filter /FlateDecode", data.fill(0x9c, 1, 2)) };
   };
-  const output = await rewritten(pagePdf(Array.from({ length: 20 }, (_, index) => poorly(index))));
-  expect(output.length).toBeLessThan(10_000);
+  const output = await rewritten(pagePdf(Array.from({ length: 40 }, (_, index) => poorly(index))));
+  expect(output.length).toBeLessThan(20_000);
 });
 
 test("a damaged stream is copied as it is", async () => {
