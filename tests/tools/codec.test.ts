@@ -40,6 +40,30 @@ test("a scan above 24 MP is shrunk", async () => {
   });
 });
 
+describe("PHONE_CODEC", () => {
+  const before = process.env;
+  afterEach(() => void (process.env = before));
+
+  async function jpegFrom(model) {
+    process.env = { ...before, PHONE_CODEC: model };
+    const png = await plain(64, 64).png().toBuffer();
+    return inSandbox(async ({ codec }, sandbox) => {
+      fs.writeFileSync(join(sandbox, "in"), png);
+      await codec.convert({ input: "in", format: "jpeg", maxWidth: 20, maxHeight: 20, quality: 0.5 }, "out");
+      return fs.readFileSync(join(sandbox, "out"));
+    });
+  }
+
+  test("gives the same picture from either phone's model, with optimal Huffman tables from Android's", async () => {
+    const [plainNode, ios, android] = [await jpegFrom(""), await jpegFrom("ios"), await jpegFrom("android")];
+    expect(ios).toEqual(plainNode);
+    expect(await sharp(android).raw().toBuffer()).toEqual(await sharp(ios).raw().toBuffer());
+    expect(android.length).toBeLessThan(ios.length);
+  });
+
+  test("refuses any other name", () => expect(jpegFrom("iphone")).rejects.toThrow("ios or android"));
+});
+
 test("the bundled batch command decodes HEIC with no JIT", () =>
   inSandbox(async (_, sandbox) => {
     fs.writeFileSync(join(sandbox, "photo.heic"), phonePhoto());
