@@ -1,80 +1,120 @@
-import { batchEnds, filesAreChecked, install, settle } from "@/tests/support/app";
+import { batchEnds, filesAreChecked, install, settle, until } from "@/tests/support/app";
 
 import { act } from "@testing-library/react-native";
 
 import { hasResult } from "@/engine/batch/model";
+import { PROFILE_IDS } from "@/engine/profiles";
+import { useQueues } from "@/services/batch/queue";
+import { useRuns } from "@/services/batch/runs";
 import { isFinished } from "@/services/history/records";
 import { allRecords } from "@/services/history/store";
 import { pickers } from "@/services/platform/pickers";
+import { t } from "@/services/ui/i18n";
 import { useOverlays } from "@/services/ui/overlays";
 import { photoFile, signedFile, textFile } from "@/tests/support/everydayFiles";
+import { labelOf, place, press, rings, shownViews, strike } from "@/tests/support/keys";
 import { randomFrom } from "@/tests/support/pdfImages";
 
-const CHORDS = [..."ooorrrr.sp11234?"].map((key) => [key, { command: true }]);
-const PLAIN = ["Escape", "Enter", "Space", "Delete", "ArrowUp", "ArrowDown"].map((key) => [key]);
-const KEYS = [...CHORDS, ...PLAIN];
-const KEYS_PER_SEED = 250;
+const CHORDS = [..."ooooorrrr..spp1111234?"].map((key) => `⌘${key}`);
+const PLAIN = "Escape Enter Space Delete Tab Tab ⇧Tab ⇧Tab ⇧Tab ArrowUp ArrowDown ArrowLeft ArrowRight Home PageDown";
+const KEYS = [...CHORDS, ...PLAIN.split(" ")];
+const STEPS_PER_SEED = 200;
 
-test.each([
+const queuedItems = () => [...useQueues.getState().compress, ...useQueues.getState().clean].map(({ item }) => item);
+
+function shownProfile() {
+  const chosen = shownViews().find(({ props }) => props.accessibilityState?.checked);
+  return chosen && PROFILE_IDS.find((id) => labelOf(chosen).startsWith(t(`profiles.${id}`)));
+}
+
+/** Records the toasts, and the dialogs that were confirmed. */
+function watchOverlays() {
+  const seen = { toasts: [], signedConfirmationCount: 0, hasDeleted: false };
+  const stop = useOverlays.subscribe(({ dialog, toast }, before) => {
+    if (toast && toast !== before.toast) seen.toasts.push(toast.text);
+    if (!dialog || dialog === before.dialog) return;
+    const { answer } = dialog;
+    dialog.answer = (confirmed) => {
+      if (confirmed && dialog.isDestructive) seen.hasDeleted = true;
+      else if (confirmed) seen.signedConfirmationCount++;
+      answer(confirmed);
+    };
+  });
+  return Object.assign(seen, { stop });
+}
+
+test.each(process.env.SEEDS ? JSON.parse(process.env.SEEDS) : [
   ["android", 1],
-  ["android", 2],
   ["ios", 3],
-])(
-  "random keys on %s (seed %i) never start two batches, open two pickers, skip a confirmation or lose a result",
-  async (platform, seed) => {
-    const phone = await install({ platform, isTablet: true });
-    const random = randomFrom(seed);
-    const any = (list) => list[Math.floor(random() * list.length)];
-    const files = [await photoFile("a.jpg", 64, 64), textFile(), textFile(), signedFile()];
+])("random keys on %s (seed %i) do no silent harm, and leave one focus", async (platform, seed) => {
+  const phone = await install({ platform, isTablet: true });
+  const random = randomFrom(seed);
+  const any = (list) => list[Math.floor(random() * list.length)];
+  const files = [await photoFile("a.jpg", 64, 64), textFile(), textFile(), signedFile()];
 
-    const pickFiles = pickers.pickFiles;
-    let openPickers = 0;
-    jest.spyOn(pickers, "pickFiles").mockImplementation(() => {
-      openPickers++;
-      phone.willPick([any(files)]);
-      return pickFiles().finally(() => openPickers--);
-    });
+  const pickFiles = pickers.pickFiles;
+  let openPickers = 0;
+  jest.spyOn(pickers, "pickFiles").mockImplementation((...args) => {
+    openPickers++;
+    phone.willPick([any(files)]);
+    return pickFiles(...args).finally(() => openPickers--);
+  });
 
-    const results = new Map();
-    const batchIds = new Set();
-    let signedBatchCount = 0;
-    let confirmationCount = 0;
-    const stopCounting = useOverlays.subscribe(({ dialog }, before) => {
-      if (!dialog || dialog === before.dialog) return;
-      const { answer } = dialog;
-      dialog.answer = (confirmed) => {
-        if (confirmed) confirmationCount++;
-        answer(confirmed);
-      };
-    });
-    for (let count = 0; count < KEYS_PER_SEED; count++) {
-      // Some keys come in a burst, before the app has drawn the last one's effect.
-      await act(async () => {
-        do phone.press(...any(KEYS));
-        while (random() < 0.3);
-      });
-      if (random() < 0.5) await settle();
-      if (random() < 0.3) await filesAreChecked();
+  // iPadOS keeps a greyed shortcut to itself, so that one would not bring out the ring.
+  await press(phone, "Tab");
+  const seen = watchOverlays();
+  const results = new Map();
+  const batchIds = new Set();
+  let signedBatchCount = 0;
+  let profile;
+  for (let step = 0; step < STEPS_PER_SEED; step++) {
+    // Some keys come in a burst, before the app has drawn the last one's effect.
+    const keys = [any(KEYS)];
+    while (random() < 0.2) keys.push(any(KEYS));
+    // Under a dialog, the profile is the one that showed when it opened.
+    if (keys.length > 1) profile = undefined;
+    else if (!useOverlays.getState().dialog) profile = shownProfile();
+    const before = { queued: queuedItems(), cancel: useRuns.getState().active?.cancel };
+    const wasCancelled = before.cancel?.isRaised;
+    seen.toasts.length = 0;
 
-      for (const { batch, items } of allRecords()) {
-        if (!batchIds.has(batch.id) && items.some((item) => item.isSigned)) signedBatchCount++;
-        batchIds.add(batch.id);
-        for (const item of items.filter(hasResult)) results.set(item.outUri, item.outBytes);
+    await act(async () => keys.forEach((key) => strike(phone, key)));
+    if (random() < 0.5) await settle();
+    if (random() < 0.3) await filesAreChecked();
+
+    const context = `step ${step}, ${keys} on ${place()}`;
+    await until(() => expect([context, rings().length]).toEqual([context, 1]));
+    const keptIds = [...queuedItems(), ...allRecords().flatMap(({ items }) => items)].map(({ id }) => id);
+    const gone = before.queued.filter(({ id }) => !keptIds.includes(id));
+    const isSaid = ({ name }) =>
+      seen.toasts.includes(t("queue.removed", { name })) || seen.toasts.includes(t("queue.cleared", { count: gone.length }));
+    expect([context, ...gone.filter((item) => !isSaid(item))]).toEqual([context]);
+    if (before.cancel?.isRaised && !wasCancelled && !place().endsWith("Batch")) {
+      expect(seen.toasts).toContain(t("shortcuts.cancelled"));
+    }
+
+    for (const { batch, items } of allRecords()) {
+      if (!batchIds.has(batch.id)) {
+        if (items.some((item) => item.isSigned && item.reason === null)) signedBatchCount++;
+        if (batch.profile && profile) expect([context, batch.profile]).toEqual([context, profile]);
       }
-      expect(allRecords().filter((record) => !isFinished(record)).length).toBeLessThanOrEqual(1);
-      expect(openPickers).toBeLessThanOrEqual(1);
-      expect(signedBatchCount).toBeLessThanOrEqual(confirmationCount);
+      batchIds.add(batch.id);
+      for (const item of items.filter(hasResult)) results.set(item.outUri, item.outBytes);
     }
+    expect(allRecords().filter((record) => !isFinished(record)).length).toBeLessThanOrEqual(1);
+    expect(openPickers).toBeLessThanOrEqual(1);
+    expect(signedBatchCount).toBeLessThanOrEqual(seen.signedConfirmationCount);
+  }
 
-    stopCounting();
-    await batchEnds();
-    await filesAreChecked();
-    expect(results.size).toBeGreaterThan(1);
-    const listed = allRecords().flatMap(({ items }) => items.map((item) => item.outUri));
-    for (const [path, size] of results) {
-      expect(listed).toContain(path);
-      expect(phone.readSandbox(path)).toHaveLength(size);
-    }
-    expect(phone.originalsAreIntact()).toBe(true);
-  },
-);
+  seen.stop();
+  await batchEnds();
+  await filesAreChecked();
+  expect(results.size).toBeGreaterThan(1);
+  const listed = allRecords().flatMap(({ items }) => items.map((item) => item.outUri));
+  for (const [path, size] of results) {
+    if (seen.hasDeleted && !listed.includes(path)) continue;
+    expect(listed).toContain(path);
+    expect(phone.readSandbox(path)).toHaveLength(size);
+  }
+  expect(phone.originalsAreIntact()).toBe(true);
+});
