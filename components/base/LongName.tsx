@@ -11,7 +11,7 @@ const MAX_END_LENGTH = 30;
 
 /** Between two words where that is near, and never inside a character. */
 function split(name: string): [start: string, end: string] {
-  const characters = [...name];
+  const characters = [...name.normalize()];
   const latest = characters.length - MIN_END_LENGTH;
   let cut = latest;
   while (cut >= characters.length - MAX_END_LENGTH && !/[ _-]/.test(characters[cut - 1])) cut--;

@@ -20,7 +20,7 @@ export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): React
   const scrollView = useRef<ScrollViewInstance>(null);
   const scroller = useScroller(() => scrollView.current);
   const [overflows, setOverflows] = useState(false);
-  const { ref, ring } = useFocusable({
+  const { ref, ring, isFocused } = useFocusable({
     name: "scrollArea",
     kind: "scrollArea",
     disabled: !overflows,
@@ -33,7 +33,7 @@ export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): React
     handler();
   };
   return (
-    <View ref={ref} tabIndex={-1} style={[styles.frame, ring, styles.ringInside]}>
+    <View ref={ref} tabIndex={-1} style={styles.frame}>
       <ScrollView
         ref={scrollView}
         tabIndex={0}
@@ -48,13 +48,16 @@ export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): React
       >
         <NearestScroller value={scroller}>{children}</NearestScroller>
       </ScrollView>
+      {/* Over the content, which would otherwise scroll across it. */}
+      {isFocused && <View style={[styles.ringFrame, ring]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, borderRadius: RADIUS.card },
-  ringInside: { outlineOffset: -3 },
+  // A browser would draw a ring of its own.
+  frame: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
+  ringFrame: { position: "absolute", inset: 6, borderRadius: RADIUS.control, pointerEvents: "none" },
   content: { flexGrow: 1, width: "100%", alignSelf: "center", padding: GUTTER, gap: 10 },
   reading: { maxWidth: READING_WIDTH },
   sidePanel: { paddingLeft: 0 },

@@ -54,6 +54,7 @@ export function Dialog(props: OpenDialog): ReactNode {
           <Button
             look={isDestructive ? "danger" : "main"}
             label={confirmLabel}
+            isDefault={false}
             onPress={() => answer(true)}
             style={styles.button}
           />

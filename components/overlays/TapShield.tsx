@@ -6,7 +6,7 @@ import { TAP_GUARD_RADIUS, useTapGuard } from "@/services/ui/tapGuard";
 /** Just over the slowest double tap. */
 const SHIELD_MS = 400;
 
-/** Unseen. It takes the second tap of a double tap, also where a field or a swipe would have had it. */
+/** Unseen. It takes the second tap of a double tap, also where a text field would have had it. */
 export function TapShield(): ReactNode {
   const point = useTapGuard((guard) => guard.point);
   useEffect(() => {

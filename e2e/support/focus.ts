@@ -11,7 +11,9 @@ function readRings() {
       node.checkVisibility({ visibilityProperty: true })
     );
   };
-  return [...document.querySelectorAll("body *")].filter(isRinged).map((node) => {
+  return [...document.querySelectorAll("body *")].filter(isRinged).map((ringed) => {
+    // A scrolling area's ring is drawn over it.
+    const node = getComputedStyle(ringed).pointerEvents === "none" ? ringed.parentElement : ringed;
     const { left, width, top, height } = node.getBoundingClientRect();
     const shows = (y) => node.contains(document.elementFromPoint(left + width / 2, y));
     const name = node.ariaLabel ?? node.querySelector("[aria-label]")?.ariaLabel ?? node.textContent;

@@ -26,7 +26,7 @@ import { openScreen } from "@/services/ui/navigation";
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const isTablet = useKeyboard((state) => state.isTablet);
-  useScreenKeys({ vertical: stepFocus });
+  useScreenKeys({ vertical: stepFocus, edge: (direction) => stepFocus(direction * Infinity) });
   return (
     <Page title={t("tabs.more")} subtitle={t("more.subtitle")}>
       <ScrollArea>

@@ -5,14 +5,15 @@ import {
   controlsInOrder,
   defaultOf,
   enabledIn,
+  firstIn,
   type Focusable,
   type FocusNode,
   type Layer,
+  neighbourIn,
   neighboursOf,
   precedes,
   reachable,
   rememberedIn,
-  substituteIn,
 } from "./focusOrder";
 import type { Direction } from "./keys";
 import { selectRow, usesKeys } from "./state";
@@ -66,8 +67,13 @@ export function focus(control: Focusable, isChosen = true): void {
 function settle(): void {
   const { focused, isChosen } = useFocus.getState();
   if (!front || (focused && isChosen && canTakeFocus(focused))) return;
-  const next = rememberedIn(front) ?? (usesKeys() || front.isOverlay ? substituteIn(front) : undefined);
-  if (next && next !== focused) focus(next, false);
+  const isNeeded = usesKeys() || front.isOverlay;
+  const near = rememberedIn(front) ?? (isNeeded ? neighbourIn(front) : undefined);
+  const next = near ?? (isNeeded ? firstIn(front) : undefined);
+  // A control that is only disabled gets the focus back. One that has gone is forgotten.
+  const hasGone = front.place !== null && !reachable.has(front.place.control);
+  if (hasGone) front.place = null;
+  if (next && (next !== focused || hasGone)) focus(next, hasGone && next === near);
 }
 
 /** Waits for the end of the commit, in which other controls may come and go. */
@@ -119,7 +125,7 @@ export function enterLayer(layer: Layer): () => void {
 export function leaveField(): void {
   const layer = useFocus.getState().focused?.layer;
   if (!layer) return;
-  const next = usesKeys() ? substituteIn(layer) : undefined;
+  const next = usesKeys() ? (neighbourIn(layer) ?? firstIn(layer)) : undefined;
   layer.place = null;
   markFocus(next ?? null);
 }
@@ -148,11 +154,10 @@ export function moveFocus(direction: Direction): void {
   if (from >= 0) focus(controls[(from + direction + controls.length) % controls.length]);
 }
 
-/** An arrow: within the layer, stopping at its ends. */
-export function stepFocus(direction: Direction): void {
+/** Some controls on or back, within the layer and stopping at its ends. */
+export function stepFocus(count: number): void {
   const controls = enabledIn(front).filter((control) => control.traits().kind !== "scrollArea");
-  const from = focusedIndexIn(controls);
-  const next = from < 0 ? controls[0] : controls[from + direction];
+  const next = controls[Math.max(0, Math.min(controls.length - 1, focusedIndexIn(controls) + count))];
   if (next) focus(next);
 }
 

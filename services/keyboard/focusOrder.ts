@@ -85,8 +85,9 @@ export function enabledIn(layer: Layer | null): Focusable[] {
   return controlsInOrder().filter((control) => control.layer === layer && canTakeFocus(control));
 }
 
+/** Of two, the later one, which is the one pinned under the content. */
 export function defaultOf(layer: Layer | null): Focusable | undefined {
-  return enabledIn(layer).find((control) => control.traits().isDefault);
+  return enabledIn(layer).findLast((control) => control.traits().isDefault);
 }
 
 /** The control that the person left the focus on, or the one that was made in its stead. */
@@ -96,11 +97,14 @@ export function rememberedIn(layer: Layer): Focusable | undefined {
   return enabledIn(layer).find((control) => control.traits().name === last.traits().name);
 }
 
-/** Where the focus goes when the remembered control cannot take it. A screen with no controls has its tab. */
-export function substituteIn(layer: Layer): Focusable | undefined {
+export function neighbourIn(layer: Layer): Focusable | undefined {
+  return layer.place?.neighbours.find(canTakeFocus);
+}
+
+/** Where the focus starts. A screen with no controls has its tab. */
+export function firstIn(layer: Layer): Focusable | undefined {
   const controls = enabledIn(layer);
   return (
-    layer.place?.neighbours.find(canTakeFocus) ??
     defaultOf(layer) ??
     controls.find((control) => control.traits().kind === "list") ??
     controls.find((control) => !control.traits().kind) ??

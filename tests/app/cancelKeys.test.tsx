@@ -47,6 +47,7 @@ test("a second ⌘. stays on the cancelled batch's results, where the keys act o
   await press(phone, "⌘.");
   await batchEnds();
   await settle();
+  expect(rings()).toEqual(["Share"]);
   await press(phone, "⌘. ⌘.");
   expect([place(), toast()]).toEqual(["compress/Batch", "The batch has already ended. Esc goes back."]);
 

@@ -1,4 +1,16 @@
-import { addFiles, batchEnds, filesAreChecked, install, queuedNames, runBatchOf, screen, sees, settle, tap, until } from "@/tests/support/app";
+import {
+  addFiles,
+  batchEnds,
+  filesAreChecked,
+  install,
+  queuedNames,
+  runBatchOf,
+  screen,
+  sees,
+  settle,
+  tap,
+  until,
+} from "@/tests/support/app";
 
 import { fireEvent } from "@testing-library/react-native";
 
@@ -87,6 +99,19 @@ test("in Preview the focus leaves a disabled button, Escape restores the page, a
   await batchEnds();
   expect(allRecords()[0].batch.profile).toBe("high");
   await until(() => expect(rings()).toEqual(["Share"]));
+});
+
+test("a new list starts with the ring on Start, wherever it was in the last one", async () => {
+  const phone = await install(TABLET);
+  await addFiles(phone, [textFile()]);
+  await tabTo(phone, TARGET);
+  await press(phone, "⌘r");
+  await batchEnds();
+  await walk(phone, [["Escape", ""]]);
+  phone.willPick([textFile()]);
+  await press(phone, "⌘o");
+  await filesAreChecked();
+  await until(() => expect(rings()).toEqual(["Start"]));
 });
 
 test("in History Delete asks first, and the focus goes to the batch beside the deleted one", async () => {

@@ -16,11 +16,13 @@ import { labelOf, place, press, rings, shownViews, strike } from "@/tests/suppor
 import { randomFrom } from "@/tests/support/pdfImages";
 
 const CHORDS = [..."ooooorrrr..spp1111234?"].map((key) => `⌘${key}`);
-const PLAIN = "Escape Enter Space Delete Tab Tab ⇧Tab ⇧Tab ⇧Tab ArrowUp ArrowDown ArrowLeft ArrowRight Home PageDown";
+const PLAIN =
+  "Escape Enter Space Delete Tab Tab ⇧Tab ⇧Tab ⇧Tab ArrowUp ArrowDown ArrowLeft ArrowRight Home PageDown";
 const KEYS = [...CHORDS, ...PLAIN.split(" ")];
 const STEPS_PER_SEED = 200;
 
-const queuedItems = () => [...useQueues.getState().compress, ...useQueues.getState().clean].map(({ item }) => item);
+const queuedItems = () =>
+  [...useQueues.getState().compress, ...useQueues.getState().clean].map(({ item }) => item);
 
 function shownProfile() {
   const chosen = shownViews().find(({ props }) => props.accessibilityState?.checked);
@@ -43,10 +45,14 @@ function watchOverlays() {
   return Object.assign(seen, { stop });
 }
 
-test.each(process.env.SEEDS ? JSON.parse(process.env.SEEDS) : [
-  ["android", 1],
-  ["ios", 3],
-])("random keys on %s (seed %i) do no silent harm, and leave one focus", async (platform, seed) => {
+test.each(
+  process.env.SEEDS
+    ? JSON.parse(process.env.SEEDS)
+    : [
+        ["android", 1],
+        ["ios", 3],
+      ],
+)("random keys on %s (seed %i) do no silent harm, and leave one focus", async (platform, seed) => {
   const phone = await install({ platform, isTablet: true });
   const random = randomFrom(seed);
   const any = (list) => list[Math.floor(random() * list.length)];
@@ -65,7 +71,7 @@ test.each(process.env.SEEDS ? JSON.parse(process.env.SEEDS) : [
   const seen = watchOverlays();
   const results = new Map();
   const batchIds = new Set();
-  let signedBatchCount = 0;
+  const signedBatchIds = new Set();
   let profile;
   for (let step = 0; step < STEPS_PER_SEED; step++) {
     // Some keys come in a burst, before the app has drawn the last one's effect.
@@ -87,23 +93,23 @@ test.each(process.env.SEEDS ? JSON.parse(process.env.SEEDS) : [
     const keptIds = [...queuedItems(), ...allRecords().flatMap(({ items }) => items)].map(({ id }) => id);
     const gone = before.queued.filter(({ id }) => !keptIds.includes(id));
     const isSaid = ({ name }) =>
-      seen.toasts.includes(t("queue.removed", { name })) || seen.toasts.includes(t("queue.cleared", { count: gone.length }));
+      seen.toasts.includes(t("queue.removed", { name })) ||
+      seen.toasts.includes(t("queue.cleared", { count: gone.length }));
     expect([context, ...gone.filter((item) => !isSaid(item))]).toEqual([context]);
     if (before.cancel?.isRaised && !wasCancelled && !place().endsWith("Batch")) {
       expect(seen.toasts).toContain(t("shortcuts.cancelled"));
     }
 
     for (const { batch, items } of allRecords()) {
-      if (!batchIds.has(batch.id)) {
-        if (items.some((item) => item.isSigned && item.reason === null)) signedBatchCount++;
-        if (batch.profile && profile) expect([context, batch.profile]).toEqual([context, profile]);
-      }
+      if (!batchIds.has(batch.id) && batch.profile && profile)
+        expect([context, batch.profile]).toEqual([context, profile]);
+      if (items.some((item) => item.isSigned && hasResult(item))) signedBatchIds.add(batch.id);
       batchIds.add(batch.id);
       for (const item of items.filter(hasResult)) results.set(item.outUri, item.outBytes);
     }
     expect(allRecords().filter((record) => !isFinished(record)).length).toBeLessThanOrEqual(1);
     expect(openPickers).toBeLessThanOrEqual(1);
-    expect(signedBatchCount).toBeLessThanOrEqual(seen.signedConfirmationCount);
+    expect(signedBatchIds.size).toBeLessThanOrEqual(seen.signedConfirmationCount);
   }
 
   seen.stop();

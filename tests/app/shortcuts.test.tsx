@@ -66,7 +66,6 @@ const SCREENS = {
   "Help, over a list": [steps(add(photoFile), (phone) => chord(phone, "?")), "o.1234?"],
 };
 
-
 function available(phone) {
   const enabled = phone.bindings
     .filter((binding) => binding.command && binding.enabled)

@@ -33,7 +33,13 @@ export const labelOf = ({ props }) => props["aria-label"] ?? props.accessibility
 export function rings() {
   return shownViews()
     .filter(({ props }) => StyleSheet.flatten(props.style)?.outlineWidth === 3)
-    .map((view) => shownViews(view).map(labelOf).find(Boolean).replace(/ (Ctrl\+|⌘)./, ""));
+    .map((view) =>
+      shownViews(view)
+        .map(labelOf)
+        .concat("unnamed")
+        .find(Boolean)
+        .replace(/ (Ctrl\+|⌘)./, ""),
+    );
 }
 
 export async function tabTo(phone, name) {
