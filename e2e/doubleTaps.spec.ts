@@ -12,7 +12,10 @@ async function doubleTap(page, control, gapMs) {
   await page.clock.resume();
 }
 
-test("a double tap acts once, a slower second tap counts, and the page buttons count every tap", async ({ app, page }) => {
+test("a double tap acts once, a slower second tap counts, and the page buttons count every tap", async ({
+  app,
+  page,
+}) => {
   const rows = page.getByRole("group", { name: /\.pdf$/ }).filter({ visible: true });
   const cross = page.getByRole("button", { name: /^Take / }).first();
   await app.add(["a", "b", "c", "d", "e"].map((name) => textFile(`${name}.pdf`)));
@@ -20,7 +23,7 @@ test("a double tap acts once, a slower second tap counts, and the page buttons c
   await doubleTap(page, cross, 80);
   await doubleTap(page, cross, 350);
   await expect(rows).toHaveCount(3);
-  await doubleTap(page, cross, 450);
+  await doubleTap(page, cross, 500);
   await expect(rows).toHaveCount(1);
 
   await app.button("Preview page: e.pdf").click();
@@ -39,6 +42,12 @@ test("long names lose their middle, and keep the end in which they differ", asyn
   const start = "Minutes of the annual general meeting of the allotment society, 2027, ";
   await app.add([textFile(`${start}part 1.pdf`)]);
   const row = app.row(`${start}part 1.pdf`);
-  const isCut = (text) => row.getByText(text).evaluate((node) => node.scrollWidth > node.clientWidth || node.scrollHeight > node.clientHeight);
-  expect([await isCut(/^Minutes of.*allotment.$/), await isCut(/^society, 2027, part 1.pdf$/)]).toEqual([true, false]);
+  const isCut = (text) =>
+    row
+      .getByText(text)
+      .evaluate((node) => node.scrollWidth > node.clientWidth || node.scrollHeight > node.clientHeight);
+  expect([await isCut(/^Minutes of.*allotment.$/), await isCut(/^society, 2027, part 1.pdf$/)]).toEqual([
+    true,
+    false,
+  ]);
 });

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { TAP_GUARD_RADIUS, useTapGuard } from "@/services/ui/tapGuard";
 
-/** Just over the slowest double tap. */
-const SHIELD_MS = 400;
+/** A slow double tap leaves 350 ms between its taps, and the second one takes time too. */
+const SHIELD_MS = 450;
 
 /** Unseen. It takes the second tap of a double tap, also where a text field would have had it. */
 export function TapShield(): ReactNode {

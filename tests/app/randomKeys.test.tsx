@@ -45,14 +45,10 @@ function watchOverlays() {
   return Object.assign(seen, { stop });
 }
 
-test.each(
-  process.env.SEEDS
-    ? JSON.parse(process.env.SEEDS)
-    : [
-        ["android", 1],
-        ["ios", 3],
-      ],
-)("random keys on %s (seed %i) do no silent harm, and leave one focus", async (platform, seed) => {
+test.each([
+  ["android", 1],
+  ["ios", 3],
+])("random keys on %s (seed %i) do no silent harm, and leave one focus", async (platform, seed) => {
   const phone = await install({ platform, isTablet: true });
   const random = randomFrom(seed);
   const any = (list) => list[Math.floor(random() * list.length)];
