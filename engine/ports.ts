@@ -57,7 +57,7 @@ export interface Conversion {
   /** The upright picture is shrunk to fit this box, keeping its shape, and is never enlarged. */
   readonly maxWidth: number;
   readonly maxHeight: number;
-  /** From 0 to 1. */
+  /** From 0 to 1, on libjpeg's scale for a JPEG. */
   readonly quality: number;
 }
 

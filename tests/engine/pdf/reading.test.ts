@@ -82,6 +82,10 @@ test.each([
     edited(plain, /(00000 n \n)0{10} 65535 f/, "$10000000015 00000 n"),
   ],
   ["a stale entry that leads nowhere", edited(plain, /(00000 n \n)0{10} 65535 f/, "$10000000030 00000 n")],
+  [
+    "an object of generation 1",
+    edited(edited(plain, /102 0 (obj|R)/g, "102 1 $1"), /00000(?= n \n.*\ntrailer)/, "00001"),
+  ],
   ["a /Size that is too small", edited(plain, /\/Size \d+/, "/Size 3")],
   ["a /Prev of 0", textPdf(2, { trailer: "/Prev 0" })],
   ["a missing endobj", edited(plain, "endobj", "      ")],
@@ -100,6 +104,14 @@ test.each([
   ["a malformed number in a page", pagePdf([{ entries: "/PieceInfo << >> /Dur --1.2.3" }, {}])],
 ])("a file with %s is read", async (_, pdf) => {
   expect(await textsOf(pdf)).toEqual(TWO_PAGES);
+});
+
+test("objects are read whole from a file larger than the reader's memory of it", async () => {
+  const padding = " ".repeat(32 * 1024);
+  const pages = Array.from({ length: 140 }, (_, index) => ({
+    content: textContent(`Page ${index}`) + padding,
+  }));
+  expect(await textsOf(pagePdf(pages))).toEqual(pages.map((_, index) => `Page ${index}`));
 });
 
 test("an object stream may list its objects in any order", async () => {
@@ -126,6 +138,13 @@ test("a cross-reference stream whose deflater was flushed but not finished is re
   expect(await textsOf(pdf)).toEqual(TWO_PAGES);
 });
 
+/** Each would open: the first by way of the second. */
+function betweenSections() {
+  const at = plain.indexOf("xref\n0 ");
+  const [first, gap] = ["xref trailer<</Root 1 0 R/Prev ", 40];
+  return slipped(edited(plain, "xref\n0 ", `${`${first}${at + gap}>>`.padEnd(gap)}xref\n0 `), gap / 2);
+}
+
 const updated = buildPdf({ 103: stream("", textContent("Changed")) }, { base: plain });
 
 test.each([
@@ -134,11 +153,8 @@ test.each([
   ["shifted objects", "brokenXref", edited(plain, "1 0 obj", "        1 0 obj")],
   ["a table that starts at 2", "brokenXref", edited(plain, "xref\n0 ", "xref\n2 ")],
   ["a startxref far from its table", "brokenXref", slipped(plain, -40)],
-  [
-    "a startxref between two sections",
-    "brokenXref",
-    slipped(edited(plain, "xref\n0 ", "xref\n0 0 trailer<<>>\nxref\n0 "), 6),
-  ],
+  ["a startxref between two sections", "brokenXref", betweenSections()],
+  ["an entry that leads to another page", "brokenXref", edited(plain, "102 0 obj", "100 0 obj")],
   ["a false entry for a page's content", "brokenXref", edited(plain, "103 0 obj", "107 0 obj")],
   [
     "an unused entry that leads to an unlisted object",

@@ -138,6 +138,28 @@ test.each([
   },
 );
 
+test("a gradient that the palette comes close to gets no noise, so its rows stay alike", async () => {
+  const file = buildPng({ width: 600, height: 40, level: 0, pixel: (x) => [x / 2.4, 255 - x / 3.1, x / 5] });
+  const { data } = await rgbaOf((await compress(file)).output);
+  expect(data.subarray(4 * 600)).toEqual(data.subarray(0, -4 * 600));
+});
+
+test("a gradient in two directions, which no palette comes close to, is dithered", async () => {
+  const file = buildPng({ width: 256, height: 256, level: 0, pixel: (x, y) => [x, y, 128] });
+  const { data } = await rgbaOf((await compress(file)).output);
+  const reds = Array.from({ length: 256 }, (_, x) => data[4 * (256 * 100 + x)]);
+  expect(reds.filter((red, x) => red < reds[x - 1]).length).toBeGreaterThan(20);
+});
+
+test("fine grain is not taken for a gradient, and shrinks on a lower profile", async () => {
+  const file = buildPng({ width: 200, height: 60, colourType: 0, pixel: (x, y) => [x + 3 * noise(x, y, 0)] });
+  const [high, small] = [
+    await compress(file, { profile: "high" }),
+    await compress(file, { profile: "small" }),
+  ];
+  expect(dataIn(small.output, "PLTE").length).toBeLessThan(dataIn(high.output, "PLTE").length / 2);
+});
+
 test.each([
   [255, 100],
   [255, 0],

@@ -55,8 +55,7 @@ async function rightlyNumbered(subsection: Subsection, reader: FileReader): Prom
   for (let index = 0; index < Math.min(count, MAX_PROBED_ENTRIES); index++) {
     const entry = entryAt(index);
     const number = entry && entry.container === undefined && (await reader.objectNumberAt(entry.offset));
-    if (number === first + index) break;
-    if (number === meant + index) return { first: meant, count, entryAt };
+    if (number) return number === meant + index ? { first: meant, count, entryAt } : subsection;
   }
   return subsection;
 }
