@@ -6,6 +6,7 @@ import { AppText } from "@/components/base/AppText";
 import { Button } from "@/components/base/Button";
 import { Choices } from "@/components/base/Choices";
 import { CheckIcon } from "@/components/base/icons";
+import { LongName } from "@/components/base/LongName";
 import { Notice } from "@/components/base/Notice";
 import { Page } from "@/components/base/Page";
 import { ScrollArea } from "@/components/base/ScrollArea";
@@ -121,9 +122,7 @@ function ResultPreview({ item }: { readonly item: FinishedItem }): ReactNode {
 function Heading({ name, children }: { readonly name: string; readonly children: ReactNode }): ReactNode {
   return (
     <View style={styles.heading}>
-      <AppText type="label" numberOfLines={1} ellipsizeMode="middle">
-        {name}
-      </AppText>
+      <LongName name={name} />
       {children}
     </View>
   );
