@@ -98,7 +98,7 @@ test("acceptance 5: Preview of page 2 shows the original and compressed renders 
       });
   await expect.poll(() => barWidth("Original, page 2")).toBe(2);
   await expect.poll(() => barWidth("Compressed, page 2")).toBe(2);
-  await expect(page.getByText(/^Estimated size: about [\d.]+ [kM]B/)).toBeVisible();
+  await expect(page.getByText(/^Estimated size: about [\d.]+\s[kM]B/)).toBeVisible();
 
   await page.getByRole("radio", { name: "Small", exact: true }).click();
   await app.button("Use this profile").click();

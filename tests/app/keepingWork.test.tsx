@@ -2,6 +2,7 @@ import {
   addFiles,
   batchEnds,
   button,
+  filesAreChecked,
   host,
   install,
   leftovers,
@@ -17,7 +18,7 @@ import {
   until,
 } from "@/tests/support/app";
 
-import { fireEvent } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import sharp from "sharp";
 
 import { cancelRun } from "@/services/batch/runs";
@@ -92,6 +93,7 @@ test("Start uses the profile that is shown beside it, and a result can be tried 
   await sees(/^Compression can reduce readability/);
 
   await tap("Try again: wide.jpg");
+  await until(() => expect(allRecords()[0].items[0].workingCopyUri).toBeNull());
   await choose("High");
   await tap("Start");
   await sees(/saved · 2000 × 16 px$/);
@@ -121,9 +123,12 @@ test("both lists and the typed target outlast a restart, and a list can be empti
   expect(queuedNames()).toEqual(["1.pdf", "2.pdf", "3.pdf"]);
   await tap("Clear list");
   await sees("Take all files off the list?");
+  await act(async () => phone.shareIn([textFile("late.pdf")]));
   await tap("Clear list");
   await sees("3 files were taken off the list");
-  await until(() => expect(leftovers(phone)).toEqual([]));
+  await filesAreChecked();
+  expect(queuedNames()).toEqual(["late.pdf"]);
+  await until(() => expect(leftovers(phone)).toHaveLength(1));
 });
 
 test("refused files are counted at the top of Results, and listed first with their reasons", async () => {

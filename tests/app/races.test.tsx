@@ -125,6 +125,21 @@ test("a batch that is being shared is deleted only when the sheet has closed", a
   await sees("Add PDFs or images");
 });
 
+test("a batch whose images are being saved is deleted only when they are in Photos", async () => {
+  const phone = await install();
+  await runBatchOf(phone, [photoFile("a.jpg", 64, 64)]);
+  const saving = holdCall(outbox, "saveToPhotos");
+  await tap("Save images to Photos");
+  await saving.reached();
+  await act(async () => void requestDeleteBatch(allRecords()[0].batch.id));
+  await tap("Delete");
+  await settle();
+  expect(allRecords()).toHaveLength(1);
+  await saving.release();
+  await until(() => expect(phone.appFiles()).toEqual([]));
+  expect(phone.savedPhotos).toHaveLength(1);
+});
+
 describe.each(["ios", "android"])("files shared in on %s", (platform) => {
   test("land in Compress on a cold start, and two of one name stay two", async () => {
     const files = [await photoFile("a.jpg"), await photoFile("a.jpg", 64, 64)];
