@@ -13,8 +13,11 @@ export const glyphOf = (letter) => 200 + letter.charCodeAt(0) - 65;
 const words = (...values) => Buffer.from(Uint16Array.from(values.flat()).buffer).swap16();
 const longs = (...values) => Buffer.from(Uint32Array.from(values.flat()).buffer).swap32();
 const range = (count, at) => Array.from({ length: count }, (_, index) => at(index));
-const startsOf = (parts, first) =>
-  parts.reduce((starts, { length }) => [...starts, starts.at(-1) + length], [first]);
+function startsOf(parts, first) {
+  const starts = [first];
+  for (const { length } of parts) starts.push(starts.at(-1) + length);
+  return starts;
+}
 
 /** The steps around a ragged star, from the origin. */
 function starSteps(seed) {
@@ -243,7 +246,7 @@ export function cffFont({
     GLYPH_COUNT,
     (glyph) => glyphs[glyph] ?? charString(stems, subroutineOf(glyph) - 107, [10], [14]),
   );
-  const bias = GLYPH_COUNT + spareSubroutines < 1240 ? 107 : 1131;
+  const bias = spareSubroutines < 940 ? 107 : spareSubroutines < 33_600 ? 1131 : 32_768;
   const globals = range(GLYPH_COUNT + spareSubroutines, (at) =>
     charString(at < GLYPH_COUNT ? starPath(at) : [], [11]),
   );

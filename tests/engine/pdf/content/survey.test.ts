@@ -96,6 +96,7 @@ test.each([
     form("S"),
   ],
   ["drawn twice", `${FULL} 9 0 0 9 0 0 cm /Im Do`],
+  ["that shares an earlier page", [`${FULL} S`, FULL]],
   ["that shares another page", [FULL, `${FULL} S`]],
   [
     "in a form that shares another page",

@@ -13,13 +13,15 @@ import {
   starPath,
 } from "@/tests/support/fonts";
 
+import { stream } from "@/tests/support/pdf";
+
 import { cut, keptGlyphs } from "./support";
 
 const shown = (program, string, entries = undefined) =>
   fontPdf(program, simpleFont(program, entries), string);
 const renamed = (name) => `/Encoding << /Differences [1 /${name}] >>`;
 
-test.each([0, 1000])(
+test.each([0, 940, 33_600])(
   "only the glyphs shown stay, with their subroutines (%i more of those)",
   async (spareSubroutines) => {
     const pdf = shown(cffFont({ spareSubroutines }), "(BAD)");
@@ -98,4 +100,18 @@ test("a glyph whose subroutines call each other without end is given up on", asy
   // The first global subroutine now calls itself.
   charString(-107, [29]).copy(program, program.indexOf(starPath(0)));
   expect(await programIn(await cut(shown(program, "(A)")))).toEqual(program);
+});
+
+test("a font whose subroutines are out of order stays as it is", async () => {
+  const program = cffFont();
+  // The offset of the last global subroutine but one, just before the first one's code.
+  program.writeUInt32BE(1, program.indexOf(starPath(0)) - 12);
+  expect(await programIn(await cut(shown(program, "(A)")))).toEqual(program);
+});
+
+test("a map from CIDs to glyphs counts both ways, since only some viewers apply it to CFF", async () => {
+  const program = cffFont();
+  const font = compositeFont(program, "/Identity-H", "/CIDToGIDMap 6 0 R");
+  const objects = { 6: stream("", Buffer.of(0, 0, 0, 50)) };
+  expect(await keptGlyphs(fontPdf(program, font, hexOf(1), { objects }))).toEqual([1, 50]);
 });

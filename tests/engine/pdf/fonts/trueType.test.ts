@@ -146,6 +146,18 @@ test.each([
   },
 );
 
+test("a cut font states its length, and the checksums by which FreeType knows some fonts", async () => {
+  const program = trueTypeFont();
+  program.writeUInt32BE(0xcafe, program.indexOf("head") + 4);
+  const output = await cut(byGlyph(program, 9));
+  const font = await programIn(output);
+  const { glyf } = tablesOf(font);
+  let sum = 0;
+  for (let at = 0; at < glyf.length; at += 4) sum = (sum + glyf.readUInt32BE(at)) >>> 0;
+  expect(["head", "glyf"].map((tag) => font.readUInt32BE(font.indexOf(tag) + 4))).toEqual([0xcafe, sum]);
+  expect(searchableText(output)).toContain(`/Length1 ${font.length}`);
+});
+
 test("a simple font's map keeps every one-byte code, in runs, since viewers choose a map by those", async () => {
   const program = trueTypeFont({ cmaps: [[3, 1, { ...CAPITALS, 0x416: 9, 0xf041: 8 }]] });
   const { cmap } = tablesOf(await programIn(await cut(fontPdf(program, simpleFont(program), "(B)"))));
