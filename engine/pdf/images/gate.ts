@@ -48,7 +48,7 @@ const WHOLE_BYTES_PER_PIXEL = 0.09;
 /** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
 const PALETTE_SCALE = 0.6;
 /** Unpacking more than this takes too long. It also keeps bombs out. */
-const MAX_BYTES_READ_PER_BYTE_SAVED = 100;
+const MAX_BYTES_READ_PER_BYTE_SAVED = 200;
 
 /** The one place that decides whether an image may be touched. The refusal's message says why it may not. */
 export async function admit(doc: PdfDocument, placement: Placement, step: Step): Promise<Permit> {
@@ -116,7 +116,7 @@ function lossyFor(image: PdfImage, space: ColourSpace, step: Step, jpegQuality =
   if (image.hasColourKey) return "transparency by exact colours";
   if (image.hasTransfer) return "a transfer function or blend mode that magnifies small changes";
   if (size.width * size.height > MAX_CODEC_PIXELS) return "too many pixels for the codec";
-  if (!isShrunk && image.isMask) return "a mask that is no finer than the step";
+  if (!isShrunk && image.isMask && image.isJpeg) return "a mask that is no finer than the step";
   if (!isShrunk && jpegQuality <= step.jpegQuality + QUALITY_MARGIN) return "no finer than the step";
 
   const hasOwnMask = ["SMask", "Mask", "Alternates"].some((key) => image.stream.dict.has(nameOf(key)));

@@ -24,9 +24,14 @@ export interface Traits {
 
 const USUAL_BYTES_PER_PIXEL = 0.15;
 /** Even twins by their traits shrink differently, by about this share. */
-const MIN_DISTANCE = 0.07;
+const MIN_DISTANCE = 0.06;
+/** Pages of another pixel size come from another scanner or camera. */
+const SAME_AREA = 0.02;
+const MIN_DISTANCE_ACROSS_SOURCES = 0.25;
 /** Sampling stops once the guessed part of the result is expected to be off by less than this share of it. */
-const MAX_EXPECTED_ERROR = 0.07;
+const MAX_EXPECTED_ERROR = 0.06;
+/** So few images are all recoded, since one odd page would be a large part of the error. */
+const MAX_TAKEN_WHOLE = 3;
 const MAX_SAMPLES = 32;
 /** About twelve A4 pages on Balanced. */
 const MAX_SAMPLED_PIXELS = 26_000_000;
@@ -61,7 +66,8 @@ export function distance(one: Traits, other: Traits): number {
   if (one === other) return 0;
   if (one.kind !== other.kind) return 1;
   const apart = (key: "density" | "shrinkage" | "area"): number => Math.abs(one[key] - other[key]);
-  const spread = MIN_DISTANCE + 0.5 * apart("density") + 0.5 * apart("shrinkage") + 0.2 * apart("area");
+  const least = apart("area") > SAME_AREA ? MIN_DISTANCE_ACROSS_SOURCES : MIN_DISTANCE;
+  const spread = least + 0.5 * apart("density") + 0.5 * apart("shrinkage") + 0.2 * apart("area");
   return spread / (1 + spread);
 }
 
@@ -74,13 +80,15 @@ export async function chooseSample(
   otherBytes: number,
   doc: PdfDocument,
 ): Promise<PDFRef[]> {
+  if (images.length <= MAX_TAKEN_WHOLE) return images.map(({ ref }) => ref);
   const candidates = candidatesOf(images);
   const total = candidates.reduce((sum, { weight }) => sum + weight, otherBytes);
   const sample: Traits[] = [];
   let errors = candidates.map(({ weight }) => weight);
   const sumOf = (list: readonly number[]): number => list.reduce((sum, each) => sum + each, 0);
   const isSpent = (): boolean =>
-    sample.length >= MAX_SAMPLES || sumOf(sample.map((each) => each.resultPixels)) >= MAX_SAMPLED_PIXELS;
+    sample.length >= MAX_SAMPLES ||
+    sumOf(sample.map((each) => Math.min(each.resultPixels, MAX_SAMPLED_PIXELS / 8))) >= MAX_SAMPLED_PIXELS;
   while (sumOf(errors) > (sample.length > 0 ? total * MAX_EXPECTED_ERROR : 0) && !isSpent()) {
     const options: { image: Traits; errors: number[] }[] = [];
     for (const { image } of candidates.filter((each) => !sample.includes(each.image))) {

@@ -7,6 +7,7 @@ import { filteringSink } from "../../../png/filters";
 import { MAX_COLOURS, quantise } from "../../../png/quantise";
 import { OPAQUE } from "../../../png/rgba";
 import type { Sink } from "../../../ports";
+import { doubt } from "../../doubt";
 import { CONTEXT } from "../../objects";
 import type { PdfImage } from "../image";
 import type { Samples } from "../samples";
@@ -23,12 +24,12 @@ export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recode
   const { width, channels, data } = samples;
   const shape = { rowBytes: width * channels, pixelBytes: channels };
   const DecodeParms = { Predictor: PNG_PREDICTOR, Colors: channels, Columns: width };
-  return writeDeflated(image, samples, { DecodeParms }, (plain) =>
+  return writeDeflated(image, samples, isExact(image, samples), { DecodeParms }, (plain) =>
     copyInto(filteringSink(plain, shape, image.doc.job), data),
   );
 }
 
-/** Line art in a palette, which takes a third of the bytes. At its own size it keeps every colour, or stays. */
+/** Line art in a palette, which takes a third of the bytes. At its own size, a palette that can hold every colour does. */
 export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<Recoded> {
   const { job } = image.doc;
   const { width, height, channels } = samples;
@@ -45,17 +46,18 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   const rows = rowSink(width * channels, job, (row) => {
     const packed = pixels.subarray(y * width, ++y * width);
     (channels === 1 ? packGreys : packColours)(row, packed);
-    if (!isShrunk) addColours(packed, colours);
-    if (colours.size > MAX_COLOURS) throw noGain("line art of many colours");
+    if (!isShrunk && colours.size <= MAX_COLOURS) addColours(packed, colours);
   });
   await copyInto(rows, samples.data);
-  const fidelity = { exactColours: isShrunk ? 0 : MAX_COLOURS, tolerance: EDGE_TOLERANCE };
+  const isLossless = !isShrunk && colours.size <= MAX_COLOURS;
+  if (!isLossless && image.hasMatte) throw doubt("line art that was blended with a matte");
+  const fidelity = { exactColours: isLossless ? MAX_COLOURS : 0, tolerance: EDGE_TOLERANCE };
   const { palette, nextRow } = await quantise({ width, height, pixels }, fidelity, job);
   const lookup = palette.flatMap((pixel) => [pixel, pixel >> 8, pixel >> 16].slice(0, channels));
   const hex = PDFHexString.of(lookup.map((sample) => (sample & 255).toString(16).padStart(2, "0")).join(""));
   // As an object of its own: MuPDF takes a direct palette over an indirect base for the base itself.
   const ColorSpace = image.doc.add(CONTEXT.obj(["Indexed", image.space?.base, palette.length - 1, hex]));
-  return writeDeflated(image, samples, { ColorSpace, Decode: undefined }, async (plain) => {
+  return writeDeflated(image, samples, isLossless, { ColorSpace, Decode: undefined }, async (plain) => {
     for (let row = 0; row < height; row++) {
       await plain.write(nextRow());
       await job.checkpoint();
@@ -98,10 +100,10 @@ function addColours(pixels: Int32Array, colours: Set<number>): void {
 function writeDeflated(
   image: PdfImage,
   samples: Samples,
+  isLossless: boolean,
   entries: Entries,
   fill: (plain: Sink) => Promise<void>,
 ): Promise<Recoded> {
-  const isLossless = isExact(image, samples);
   return writeRecoded(image, isLossless ? null : samples.dpi, async (sink) => {
     const write = (bytes: Uint8Array): Promise<void> => {
       if (sink.size > maxBytes(image, isLossless)) throw noGain();

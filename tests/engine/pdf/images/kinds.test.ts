@@ -270,9 +270,9 @@ describe("transparency", () => {
 
 describe("line art", () => {
   test.each([
-    ["few colours", 0],
-    ["more colours than a palette holds", 1],
-  ])("at the profile's dpi, with %s, it keeps every pixel", async (_title, tint) => {
+    ["few colours, it keeps every pixel", 0],
+    ["more colours than a palette holds, they move only a little", 1],
+  ])("at the profile's dpi, with %s", async (_title, tint) => {
     const art = lineArt(299, 300);
     const tinted = art.data.map((sample, at) =>
       sample < 255 && at % 3 === 2 ? sample + tint * (at % 31) : sample,
@@ -280,8 +280,11 @@ describe("line art", () => {
     const input = imagePdf(flateObject({ ...art, data: tinted }));
     const { output, images } = await compressed(input);
     expect(images).toMatchObject([{ width: 299, filter: "/FlateDecode" }]);
-    expect(images[0].space === "/DeviceRGB").toBe(tint === 1);
-    expect((await renderPage(output, 0, 3)).data.equals((await renderPage(input, 0, 3)).data)).toBe(true);
+    expect(images[0].family).toBe("/Indexed");
+    expect((await renderPage(output, 0, 3)).data.equals((await renderPage(input, 0, 3)).data)).toBe(
+      tint === 0,
+    );
+    expect(await colourShift(input, output)).toBeLessThan(2);
   });
 
   test("its palette is an object of its own, since MuPDF misreads a direct one over an indirect base", async () => {
