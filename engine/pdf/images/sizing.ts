@@ -71,7 +71,7 @@ export function printSizingFor(image: PdfImage, step: Step): PrintSizing | null 
   const size = scaled(image, scale < MIN_ENLARGEMENT ? Math.min(1, scale) : scale);
   // Below Small a plain page is unreadable, so layers may take what Small's would. Only the floor puts size first.
   const allowance = rise > 0 ? Math.max(1, PROFILES.small.pdfImageDpi / step.pdfImageDpi) ** 2 : 1;
-  return size.dpi >= MIN_SCAN_DPI ? { ...size, allowance } : null;
+  return size.dpi * MIN_ENLARGEMENT >= LOWEST_PRINT_DPI ? { ...size, allowance } : null;
 }
 
 function scaled(image: PdfImage, scale: number): Sizing {

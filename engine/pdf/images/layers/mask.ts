@@ -19,7 +19,7 @@ const LEEWAY = 0.08;
 /** A hairline is this much deeper than what lies on both sides of it. */
 const MIN_RIDGE = 0.13;
 /** With fewer pixels of ink, a cell may hold only the pale fringe of a stroke. With more, it is a patch of ink. */
-const MIN_OWN_PIXELS = 8;
+const MIN_OWN_PIXELS = 17;
 const MIN_PATCH_PIXELS = 48;
 
 export async function maskOf(raster: Raster, print: PrintAreas): Promise<Mask> {
@@ -73,21 +73,7 @@ function maskCell(
         const up = pixels[at - 2 * stride];
         const down = pixels[at + 2 * stride];
         if (8 * pixel - left - right - up - down >= (above & bit ? edgeBelowPaper : edgeBelowInk)) {
-          const flank = pixel + ridge;
-          const over = pixels[at - stride];
-          const under = pixels[at + stride];
-          const before = pixels[at - 1];
-          const after = pixels[at + 1];
-          const isCrest =
-            (pixel <= over &&
-              pixel < under &&
-              (up > flank || over > flank) &&
-              (down > flank || under > flank)) ||
-            (pixel <= before &&
-              pixel < after &&
-              (left > flank || before > flank) &&
-              (right > flank || after > flank));
-          if (!isCrest) continue;
+          if (!isCrest(pixels, at, stride, 1, ridge) && !isCrest(pixels, at, 1, stride, ridge)) continue;
         }
       }
       byte ^= bit;
@@ -100,4 +86,24 @@ function maskCell(
   // A stroke takes the tone of its core, since it gives up its blurred edges.
   tones[cell] =
     count >= MIN_PATCH_PIXELS ? sum / count : (count < MIN_OWN_PIXELS ? print.dark : raster.lows)[cell];
+}
+
+/** Whether a pixel is the darkest across a line, which goes on along it as a speck of a tint's screen does not. */
+function isCrest(
+  pixels: Uint8ClampedArray,
+  at: number,
+  across: number,
+  along: number,
+  ridge: number,
+): boolean {
+  const pixel = pixels[at];
+  const before = pixels[at - across];
+  const after = pixels[at + across];
+  if (pixel > before || pixel >= after) return false;
+  const flank = pixel + ridge;
+  return (
+    (before > flank || pixels[at - 2 * across] > flank) &&
+    (after > flank || pixels[at + 2 * across] > flank) &&
+    (pixels[at - 2 * along] < flank || pixels[at + 2 * along] < flank)
+  );
 }

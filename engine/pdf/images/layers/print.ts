@@ -24,10 +24,10 @@ export interface PrintAreas {
   readonly pictureShare: number;
 }
 
-/** In 256ths of the paper's level. Between the first two, a whole mark is judged by its median, against the third. */
+/** In 256ths of the paper's level. Between the first two, a whole mark is judged as one, against the third. */
 const MIN_PALE_CONTRAST = 40;
 const MIN_SURE_CONTRAST = 115;
-const MIN_MARK_CONTRAST = 80;
+const MIN_MARK_CONTRAST = 76;
 const MAX_GRAIN = 70;
 /** On anything darker, grain would pass for print. */
 const MIN_LEVEL = 72;
@@ -47,8 +47,8 @@ export function looksLikePaper({ dc, steps }: Plane): boolean {
 export async function findPrint(raster: Raster): Promise<PrintAreas> {
   const dark = await lowestAround(raster, raster.lows);
   const light = await highestAround(raster, raster.highs);
-  // Drawn back further than it was spread, so that the rim of a tinted box is not taken for a stroke.
-  const levels = await lowestAround(raster, await lowestAround(raster, light));
+  // Spread and drawn back again, which closes over strokes and leaves wider areas their own tone.
+  const levels = await lowestAround(raster, light);
 
   const shade = await findShade(raster, levels);
   const pictures = await findPictures(raster, shade);
@@ -70,7 +70,7 @@ export async function findPrint(raster: Raster): Promise<PrintAreas> {
     }
   });
   await forEachArea(raster, pale, async (mark) => {
-    if (sampledQuantile(mark.length, 0.5, (at) => contrastAt(mark[at])) - grain < MIN_MARK_CONTRAST) return;
+    if (sampledQuantile(mark.length, 0.7, (at) => contrastAt(mark[at])) - grain < MIN_MARK_CONTRAST) return;
     await forEachOf(mark, raster, (cell) => void (cells[cell] = 1));
   });
   return { cells, levels, dark, pictureShare: pictureCells / cells.length };

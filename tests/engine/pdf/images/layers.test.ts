@@ -152,7 +152,7 @@ test.each([
 });
 
 test("a page whose two inks lie too close to be told apart fails its comparison", async () => {
-  const twoInks = pixels(...SHEET_PX, 1, (x, y) => (y % 40 > 5 || x % 16 > 10 ? 245 : x % 16 < 3 ? 0 : 115));
+  const twoInks = pixels(...SHEET_PX, 1, (x, y) => (y % 40 > 3 ? 245 : x % 8 < 2 ? 0 : 115));
   const row = await compressed(scanPdf([await jpegObject(twoInks)]), SMALL);
   expect(filtersOf(row)).toEqual(["/DCTDecode"]);
 });
