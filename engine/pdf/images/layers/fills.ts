@@ -13,6 +13,8 @@ const MIN_FILL_CELLS = 12;
 const MAX_STRAY = 20;
 const MIN_MARK = 44;
 const MAX_UNEVEN_SHARE = 0.15;
+/** An area with this much picture in it is one picture. */
+const MIN_PICTURE_SHARE = 0.5;
 /** Light print on a band reaches at least this far from its tone to the paper's. */
 const MIN_LIGHT_PRINT = 0.6;
 
@@ -31,6 +33,10 @@ export async function levelFills(
   const grounds = newMap(raster);
   await forEachArea(raster, shade.cells, async (cells) => {
     if (cells.length < MIN_FILL_CELLS) return;
+    const isPicture =
+      sampledQuantile(cells.length, 1 - MIN_PICTURE_SHARE, (at) => around.pictures[cells[at]]) > 0;
+    // Nothing is darker than this, so no part of a picture becomes print.
+    if (isPicture) return forEachOf(cells, raster, (cell) => void (grounds[cell] = 1));
     if (!(await isBand(cells, raster, around, shade))) {
       return forEachOf(cells, raster, (cell) => void (grounds[cell] = highs[cell] | 1));
     }
