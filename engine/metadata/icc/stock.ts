@@ -23,7 +23,7 @@ const STOCK_WORDS = new Set(
   perceptual intent beta appearance built internal generated compact adhoc ci profile profiles icc icm iccprofile ps
   equivalent custom unknown none creator manufacturer model iec iso cie cgats tr crpc swop fogra gracol pso japan
   euroscale snap wan ifra us web sheetfed coated uncoated isocoated isouncoated isonewspaper isowebcoated psocoated
-  psouncoated newspaper newsprint grade paper offset print printing commercial special type matte specialty acccording jc gloss amd chemical proof
+  psouncoated newspaper newsprint grade paper offset print printing commercial special type matte specialty acccording screen ruling cm jc gloss amd chemical proof
   adobe acrobat reader apple artifex google skia samsung hewlett packard hp microsoft kodak eastman gimp lcms fb eci european
   initiative international consortium idealliance rite heidelberger druckmaschinen toolbox basiccolor cmykick
   solutions logo steinfurt graeme gill elle stone srgbtrc ninedegreesbelow electronics computer computers standard software systems

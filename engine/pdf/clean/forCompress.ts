@@ -10,7 +10,7 @@ import type { Replacement } from "../write/walk";
 import { Attachments, outermost } from "./attachments";
 import { clean, findMetadata } from "./index";
 import { KeyRemover } from "./keyRemover";
-import { isXmp } from "./recognise";
+import { isUntypedXml, isXmp } from "./recognise";
 import { stripStream, withData } from "./streams";
 
 /** The keys under which a file specification holds its data (ISO 32000-1, 7.11.3). */
@@ -44,8 +44,10 @@ export class CompressCleaner {
   /** Null where the stream's data holds nothing that is to go. */
   async strip(stream: PdfStream, key: string): Promise<Replacement | "omit" | null> {
     const { doc } = this;
-    if (isXmp(stream) || stream.ref === doc.catalog.get(nameOf("Metadata"))) return this.stripPacket(stream);
-    return isAttachment(stream, key)
+    const isOwnMetadata = stream.ref === doc.catalog.get(nameOf("Metadata"));
+    if (isXmp(stream) || (isOwnMetadata && (await isUntypedXml(stream, doc))))
+      return this.stripPacket(stream);
+    return isOwnMetadata || isAttachment(stream, key)
       ? this.attachments.clean(stream, (found) => found.categories.has("location"))
       : unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));
   }

@@ -4,8 +4,8 @@ import { editBytes } from "./edits";
 import { mutatePdf, objectsOf } from "./pdf";
 import { mutateHeif, mutateJpeg, mutatePng } from "./pictures";
 
-/** PDF comes twice, for its structure and for its images. */
-export const FAMILIES = ["pdf", "pdfImages", "jpeg", "png", "heif"];
+/** PDF comes three times: for its structure, its images and its fonts. */
+export const FAMILIES = ["pdf", "pdfImages", "pdfFonts", "jpeg", "png", "heif"];
 const PICTURE_MUTATORS = { jpeg: mutateJpeg, png: mutatePng, heif: mutateHeif };
 
 /** Gives `mutantOf(seed, index)`, which always makes the same `{ family, bytes }` of the same two numbers. */
