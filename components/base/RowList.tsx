@@ -9,11 +9,12 @@ import {
   useLayoutEffect,
   useRef,
 } from "react";
-import { StyleSheet, View, type ViewInstance } from "react-native";
+import { StyleSheet, View, type ViewInstance, type ViewProps } from "react-native";
 
 import { GUTTER, RADIUS } from "@/constants/theme";
 import { NearestList, useFocusRing } from "@/hooks/useFocusable";
 import { useGradualRows } from "@/hooks/useGradualRows";
+import { useLatest } from "@/hooks/useLatest";
 import { type RowKeys, useRowFocus } from "@/hooks/useRowFocus";
 import { Reachable } from "@/hooks/useScreenKeys";
 import { NearestScroller, type ScrollNode, useScroller } from "@/hooks/useScroller";
@@ -66,6 +67,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
           data={shownRows}
           keyExtractor={idOf}
           renderItem={renderItem}
+          CellRendererComponent={Cell}
           ListHeaderComponent={
             <>
               {header}
@@ -83,6 +85,12 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
       </NearestScroller>
     </View>
   );
+}
+
+/** A browser reports a layout late, to the handler of that time, and FlashList throws if the row's index has gone. */
+function Cell({ onLayout, ...view }: ViewProps): ReactNode {
+  const latest = useLatest(onLayout);
+  return <View {...view} onLayout={(event) => latest.current?.(event)} />;
 }
 
 interface FrameProps {
