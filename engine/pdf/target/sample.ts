@@ -24,17 +24,19 @@ export interface Traits {
 
 const USUAL_BYTES_PER_PIXEL = 0.15;
 /** Even twins by their traits shrink differently, by about this share. */
-const MIN_DISTANCE = 0.06;
+const MIN_DISTANCE = 0.05;
 /** Pages of another pixel size come from another scanner or camera. */
 const SAME_AREA = 0.02;
-const MIN_DISTANCE_ACROSS_SOURCES = 0.25;
+const MIN_DISTANCE_ACROSS_SOURCES = 0.45;
 /** Sampling stops once the guessed part of the result is expected to be off by less than this share of it. */
-const MAX_EXPECTED_ERROR = 0.06;
+const MAX_EXPECTED_ERROR = 0.05;
 /** So few images are all recoded, since one odd page would be a large part of the error. */
 const MAX_TAKEN_WHOLE = 3;
 const MAX_SAMPLES = 32;
 /** About twelve A4 pages on Balanced. */
 const MAX_SAMPLED_PIXELS = 26_000_000;
+/** Small images are so quick that this many pixels of them are sampled in any case. */
+const MIN_SAMPLED_PIXELS = 1_000_000;
 const MAX_CANDIDATES = 64;
 
 export async function traitsOf(doc: PdfDocument, placements: Placements): Promise<Traits[]> {
@@ -86,10 +88,13 @@ export async function chooseSample(
   const sample: Traits[] = [];
   let errors = candidates.map(({ weight }) => weight);
   const sumOf = (list: readonly number[]): number => list.reduce((sum, each) => sum + each, 0);
-  const isSpent = (): boolean =>
-    sample.length >= MAX_SAMPLES ||
-    sumOf(sample.map((each) => Math.min(each.resultPixels, MAX_SAMPLED_PIXELS / 8))) >= MAX_SAMPLED_PIXELS;
-  while (sumOf(errors) > (sample.length > 0 ? total * MAX_EXPECTED_ERROR : 0) && !isSpent()) {
+  const needsMore = (): boolean => {
+    const pixels = sumOf(sample.map((each) => Math.min(each.resultPixels, MAX_SAMPLED_PIXELS / 8)));
+    if (sample.length >= Math.min(MAX_SAMPLES, candidates.length) || pixels >= MAX_SAMPLED_PIXELS)
+      return false;
+    return pixels < MIN_SAMPLED_PIXELS || sumOf(errors) > total * MAX_EXPECTED_ERROR;
+  };
+  while (needsMore()) {
     const options: { image: Traits; errors: number[] }[] = [];
     for (const { image } of candidates.filter((each) => !sample.includes(each.image))) {
       await doc.job.checkpoint();
