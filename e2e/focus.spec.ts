@@ -45,9 +45,11 @@ test("the keys move through a long list, and Delete leaves a row alone that is s
     ["PageDown", /^[4-8]\.pdf$/],
     ["PageUp", /^[12]\.pdf$/],
     ["End", "19.pdf"],
+    ["Tab", "Take 19.pdf off the list"],
   ]);
   await app.row("19.pdf").hover();
   await page.mouse.wheel(0, -5000);
+  await expect(app.row("19.pdf")).toHaveCount(0);
   await expect(app.row("1.pdf")).toBeInViewport();
   await walk(page, [
     ["Delete", "19.pdf"],

@@ -18,7 +18,9 @@ test.describe("on a tablet", () => {
   test("the whole compress trip needs only the keyboard", async ({ app, page }) => {
     const press = (key) => page.keyboard.press(key);
     const selected = page.getByTestId("selected-row");
-    await app.add([photoFile(), textFile("unwanted.pdf"), scanFile("scan.pdf", 3)], () => press("Meta+o"));
+    await app.add([photoFile(), textFile("unwanted.pdf"), scanFile("scan.pdf", 2, 400)], () =>
+      press("Meta+o"),
+    );
 
     await press("ArrowDown");
     await press("ArrowDown");

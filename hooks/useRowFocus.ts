@@ -3,7 +3,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useLayoutEffect, useRef, useState } from "react";
 import type { ViewInstance } from "react-native";
 
-import { focus, focusDefault, revealFocus } from "@/services/keyboard/focus";
+import { focus, focusDefault } from "@/services/keyboard/focus";
 import type { Focusable } from "@/services/keyboard/focusOrder";
 import type { Direction } from "@/services/keyboard/keys";
 import { selectRow, useKeyboard } from "@/services/keyboard/state";
@@ -80,7 +80,7 @@ export function useRowFocus<Row>(
     if (selectedIndex() >= 0) lastIndex.current = selectedIndex();
     else if (selectedId() !== undefined) {
       select(lastIndex.current);
-      revealFocus();
+      control.traits().reveal();
     }
   });
 

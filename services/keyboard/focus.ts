@@ -71,9 +71,12 @@ function settle(): void {
   const near = rememberedIn(front) ?? (isNeeded ? neighbourIn(front) : undefined);
   const next = near ?? (isNeeded ? firstIn(front) : undefined);
   // A control that is only disabled gets the focus back. One that has gone is forgotten.
-  const hasGone = front.place !== null && !reachable.has(front.place.control);
-  if (hasGone) front.place = null;
-  if (next && (next !== focused || hasGone)) focus(next, hasGone && next === near);
+  const gone = front.place && !reachable.has(front.place.control) ? front.place.control : null;
+  if (gone) front.place = null;
+  if (!next || (next === focused && !gone)) return;
+  // A row's button also goes when a finger scrolls the row away, and that must not be undone.
+  if (next === gone?.list) markFocus(next);
+  else focus(next, gone !== null && next === near);
 }
 
 /** Waits for the end of the commit, in which other controls may come and go. */
