@@ -34,8 +34,8 @@ interface Reached {
 
 const noneReached = (): Reached => ({ numbers: [], newNumbers: [], keys: [] });
 
-/** Objects between looks at the clock. */
-const OBJECTS_PER_LOOK = 8;
+/** Text between looks at the clock, each of which costs as much as a short object. */
+const BYTES_PER_LOOK = 512;
 
 /** Writes what is reachable as one fresh revision, and gives the scratch file's path. */
 export function rewrite(doc: PdfDocument, plan: WalkPlan, style: OutputStyle): Promise<string> {
@@ -75,7 +75,7 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
   };
 
   let bytesDone = 0;
-  let objectCount = 0;
+  let uncheckedBytes = 0;
   const trailer = await replaceReferences(formatValue(plan.trailer), doc.job, follow);
   // On an interpreter an await costs as much as a plain object does, so none is made without need.
   while (reached.numbers.length > 0) {
@@ -99,7 +99,8 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
         await edited.release?.();
       } else if (output?.add(newNumber, newText)) await output.flush();
       bytesDone += stream ? stream.data.size : text.length / 4;
-      if (!stream && ++objectCount % OBJECTS_PER_LOOK !== 0) continue;
+      if (!stream && (uncheckedBytes += text.length) < BYTES_PER_LOOK) continue;
+      uncheckedBytes = 0;
       plan.onProgress?.(Math.min(1, bytesDone / doc.fileBytes));
       if (doc.job.isDue()) await doc.job.checkpoint();
     }
