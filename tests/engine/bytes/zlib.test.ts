@@ -14,7 +14,7 @@ import { drivenZlib } from "@/tests/support/drivenZlib";
 import { nodeZlib } from "@/tools/node/zlib";
 
 /** `check:native` runs these cases on the Kotlin and Swift streams. */
-const { ZLIB_DRIVER } = process.env;
+const ZLIB_DRIVER = process.env.ZLIB_DRIVER;
 const ADAPTERS = ZLIB_DRIVER ? { native: drivenZlib(ZLIB_DRIVER) } : { Node: nodeZlib, browser: browserZlib };
 const hostWith = (zlib) => ({ zlib, codec: {}, pause: async () => undefined });
 
