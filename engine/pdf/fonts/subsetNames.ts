@@ -12,7 +12,9 @@ import { embeddedFont, programsIn } from "./embedded";
 
 const LEADS_TO_PROGRAM = /\/(?:FontDescriptor|DescendantFonts|FontFile[23])/;
 const TAG = /^[A-Z]{6}\+/;
-const TAG_LETTERS = 6;
+const TAG_LENGTH = 6;
+/** No D: MuPDF hints a font whose name starts with DF or DLC, taking it for one that needs that. */
+const LETTERS = "ABCEFGHIJKLMNOPQRSTUVWXYZ";
 
 const standardOf = perDocument(claimedStandard);
 
@@ -55,6 +57,7 @@ async function renameFont(doc: PdfDocument, dict: PDFDict): Promise<boolean> {
 /** From the checksum that ends the deflated font. */
 function tagOf({ deflated }: Cut): string {
   const checksum = readUint(deflated, deflated.length - 4, 4);
-  const letterAt = (place: number): number => 65 + (Math.floor(checksum / 26 ** place) % 26);
-  return String.fromCharCode(...Array.from({ length: TAG_LETTERS }, (_, place) => letterAt(place)));
+  const letterAt = (place: number): string =>
+    LETTERS[Math.floor(checksum / LETTERS.length ** place) % LETTERS.length];
+  return Array.from({ length: TAG_LENGTH }, (_, place) => letterAt(place)).join("");
 }

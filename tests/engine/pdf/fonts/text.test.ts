@@ -142,6 +142,12 @@ test("a cut font is named as a subset, and by its glyphs", async () => {
   expect(other).not.toBe(names[0]);
 });
 
+test("no tag has a D, which would have MuPDF hint some fonts", async () => {
+  for (let glyph = 1; glyph <= 20; glyph++) {
+    expect(namesIn(await rewritten(fontPdf(PROGRAM, FONT, hexOf(glyph))))[0]).toMatch(/^[ABCE-Z]{6}\+/);
+  }
+});
+
 test("PDF/A-1 keeps its fonts' names, since a subset would need a list of its glyphs", async () => {
   const output = await rewritten(
     pdfWith({}, stream("/Type /Metadata", "<pdfaid:part>1<"), "/Metadata 6 0 R"),
