@@ -38,9 +38,10 @@ export async function valuesIn(text: string, job: Job): Promise<string[]> {
 }
 
 /** As in viewers, a later key replaces an earlier one, and what is no name in a key's place is passed over. */
-export function entriesOf(values: readonly string[]): Entries {
+export async function entriesOf(values: readonly string[], job: Job): Promise<Entries> {
   const entries: Entries = new Map();
   for (let i = 0, last = values.length - 1; i < last; i++) {
+    if (i > STEPS_PER_LOOK && job.isDue()) await job.checkpoint();
     const key = values[i];
     if (key[0] !== "/") continue;
     entries.set((key.includes("#") ? nameOf(key.slice(1)).asString() : key).slice(1), values[++i]);

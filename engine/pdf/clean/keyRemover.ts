@@ -173,7 +173,7 @@ export class KeyRemover {
       text = this.renamed(text, await this.pathNames.inDestinations(text));
     // Always awaited: that also unwinds the native stack, which deep nesting overflows on Hermes.
     const values = await valuesIn(text, doc.job);
-    const entries = entriesOf(values);
+    const entries = await entriesOf(values, doc.job);
     const written = entries.get("Subtype");
     const subtype = written && isReference(written) ? String(await this.resolve(written)) : written;
     const kind = kindOf(place, entries, subtype, isStream);
