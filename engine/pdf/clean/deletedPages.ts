@@ -3,16 +3,22 @@ import { PDFDict, type PDFObject } from "pdf-lib";
 import { unlessRefused } from "../../outcomes";
 import { namedObjects } from "../content/nameTree";
 import { perDocument } from "../content/perDocument";
+import { doubt } from "../doubt";
 import { nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { forEachPage } from "../read/pages";
+import { forEachPage, type Page } from "../read/pages";
 
 const PAGE_TYPE = /\/Type\s*\/Page\b/;
 
 /** Null where the tree cannot be followed. A script may add a template to the pages. */
 const pagesOf = perDocument(async (doc): Promise<ReadonlySet<PDFObject> | null> => {
   const pages = new Set(await namedObjects(doc, "Templates"));
-  const done = await unlessRefused(forEachPage(doc, async ({ ref }) => void pages.add(ref)));
+  const add = async ({ ref }: Page): Promise<void> => {
+    pages.add(ref);
+    if (!(await doc.read(ref.objectNumber))?.text.startsWith("<<"))
+      throw doubt("a page is listed through another reference");
+  };
+  const done = await unlessRefused(forEachPage(doc, add));
   return done === null ? null : pages;
 });
 

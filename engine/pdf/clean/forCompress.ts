@@ -13,8 +13,11 @@ import { KeyRemover } from "./keyRemover";
 import { isUntypedXml, isXmp } from "./recognise";
 import { stripStream, withData } from "./streams";
 
-/** The keys under which a file specification holds its data (ISO 32000-1, 7.11.3). */
-const FILE_KEY = /^(?:F|UF|DOS|Mac|Unix)$/;
+/** What pages, fonts, images, forms and profiles are known by. Looking into each of those would be slow. */
+const PART_KEY = /^(?:Contents|FontFile|ToUnicode)/;
+const PART_ENTRIES = ["Width", "BBox", "N"];
+/** No file that holds a location is smaller, and most glyphs are. */
+const MIN_FILE_BYTES = 128;
 
 /** The part of cleaning that Compress does too: what is bulky, every location, and what profiles tell of a device. */
 export class CompressCleaner {
@@ -47,7 +50,7 @@ export class CompressCleaner {
     const isOwnMetadata = stream.ref === doc.catalog.get(nameOf("Metadata"));
     if (isXmp(stream) || (isOwnMetadata && (await isUntypedXml(stream, doc))))
       return this.stripPacket(stream);
-    return isOwnMetadata || isAttachment(stream, key)
+    return mayBeFile(stream, key)
       ? this.attachments.clean(stream, (found) => found.categories.has("location"))
       : unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));
   }
@@ -61,7 +64,12 @@ export class CompressCleaner {
   }
 }
 
-function isAttachment({ dict }: PdfStream, key: string): boolean {
-  const isDrawn = dict.has(nameOf("Width")) || dict.has(nameOf("BBox"));
-  return dict.get(nameOf("Type")) === nameOf("EmbeddedFile") || (FILE_KEY.test(key) && !isDrawn);
+/** An attachment need not say that it is one. */
+function mayBeFile({ dict, data }: PdfStream, key: string): boolean {
+  if (dict.get(nameOf("Type")) === nameOf("EmbeddedFile")) return true;
+  return (
+    data.size >= MIN_FILE_BYTES &&
+    !PART_KEY.test(key) &&
+    !PART_ENTRIES.some((entry) => dict.has(nameOf(entry)))
+  );
 }

@@ -273,6 +273,13 @@ test("a page that is only a template, and a tag's attributes from another standa
   expect(output.toString("latin1")).toMatch(/Large[^]*Spare/);
 });
 
+test("a page that the tree lists through another reference is not taken for a deleted one", async () => {
+  const objects = { 2: "<< /Type /Pages /Count 1 /Kids [4 0 R] >>", 4: pageRef(0) };
+  const pdf = textPdf(1, { objects, catalog: `/OpenAction [${pageRef(0)} /Fit]` });
+  for (const mode of [clean, compress])
+    expect(searchableText((await mode(pdf)).output)).toContain("(Page 1)");
+});
+
 test("the first value of a repeated key goes", async () => {
   const { output } = await clean(textPdf(1, { catalog: "/Lang (SECRET) /Lang (en)" }));
   expect(output.toString("latin1")).toMatch(/\/Pages 2 0 R\/Lang\(en\)>>/);
