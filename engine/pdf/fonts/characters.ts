@@ -1,3 +1,5 @@
+export const SPACE_CODE = 32;
+
 /** CFF's first standard strings, which count from 1 (Technical Note 5176, appendix A), and their characters. */
 const STANDARD_NAMES = (
   "space exclam quotedbl numbersign dollar percent ampersand quoteright parenleft parenright asterisk " +
@@ -118,7 +120,7 @@ export function charactersCoded(code: number): number[] {
 
 /** Undefined for any encoding but the two by which all viewers find a TrueType glyph in the same way. */
 export function declaredCharacter(encoding: string | undefined, code: number): number | undefined {
-  if (code < 32) return undefined;
+  if (code < SPACE_CODE) return undefined;
   if (encoding === "WinAnsiEncoding") return WINDOWS.charCodeAt(code - 127) || code;
   return encoding === "MacRomanEncoding" ? MAC_ROMAN.charCodeAt(code - 128) || code : undefined;
 }

@@ -5,13 +5,12 @@ import { doubt } from "../doubt";
 import { numberIn, textOfName } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decode } from "../read/filters";
-import { characterNamed, charactersCoded, declaredCharacter, withTwins } from "./characters";
+import { characterNamed, charactersCoded, declaredCharacter, SPACE_CODE, withTwins } from "./characters";
 import { effortOn } from "./effort";
 import type { Character, Demand } from "./program";
 import type { ShownFont, ShownText } from "./shownText";
 import { readToUnicode } from "./toUnicode";
 
-const SPACE = 32;
 const STEPS_PER_CHARACTER = 64;
 const STEPS_PER_NAME = 16;
 const ALL_CAPITALS = 1 << 16;
@@ -85,7 +84,7 @@ async function charactersOf(
     for (const code of [...codes]) if (code > 96) codes.add(code - 32);
   }
   await effortOn(doc).pay((codes.size + 1) * STEPS_PER_CHARACTER);
-  return [...codes.add(SPACE)].map((code) => {
+  return [...codes.add(SPACE_CODE)].map((code) => {
     const name = differences.get(code);
     const named = name === undefined ? undefined : characterNamed(name);
     const unicodes = [named, texts?.get(code), ...charactersCoded(code)].filter((one) => one !== undefined);

@@ -1,15 +1,12 @@
-import { latin1 } from "../../../bytes/fields";
 import { doubt } from "../../doubt";
-import { characterNamed, standardString, standardStringId, withTwins } from "../characters";
+import { standardStringId } from "../characters";
 import type { Effort } from "../effort";
-import { type Character, type Demand, type FontProgram } from "../program";
+import type { Demand, FontProgram } from "../program";
+import { glyphsOfCharacters } from "./characterGlyphs";
 import { type CffParts, readCff } from "./read";
 import { Tracer } from "./tracer";
 import { writeCff } from "./write";
 
-const STANDARD_STRING_COUNT = 391;
-const SPACE = 32;
-const LONGEST_NAME = 127;
 /** A width, and the end. */
 const LONGEST_BLANK_BYTES = 4;
 
@@ -54,7 +51,9 @@ export class CffFont implements FontProgram {
         this.glyphCount,
         (glyph) => ids.has(charset.values[glyph]) && glyphs.add(glyph),
       );
-    } else if (characters.length > 0) await this.addCharacters(characters, glyphs);
+    } else if (characters.length > 0) {
+      for (const glyph of await glyphsOfCharacters(characters, this.parts, this.effort)) glyphs.add(glyph);
+    }
     return glyphs;
   }
 
@@ -71,53 +70,5 @@ export class CffFont implements FontProgram {
       }
     }
     return writeCff(parts, glyphs, tracer, effort);
-  }
-
-  /** By name, by the character that a name stands for, and by the font's own encoding. */
-  private async addCharacters(characters: readonly Character[], glyphs: Set<number>): Promise<void> {
-    const { charset, encoding } = this.parts;
-    const [codes, unicodes, names] = [new Set<number>(), new Set<number | undefined>(), new Set<string>()];
-    await this.effort.repeat(characters.length, (index) => {
-      const { code, name, unicodes: own } = characters[index];
-      codes.add(code);
-      for (const unicode of own) unicodes.add(unicode);
-      if (name) names.add(name);
-    });
-    for (const [code, glyph] of encoding.values.glyphs) if (codes.has(code)) glyphs.add(glyph);
-    const strings = new Set(encoding.values.strings.filter(([code]) => codes.has(code)).map(([, id]) => id));
-
-    const foundNames = new Set<string>();
-    const found = new Set<number | undefined>();
-    const variants = new Map<number, number | undefined>();
-    await this.effort.repeat(this.glyphCount, (glyph) => {
-      const id = charset.values[glyph];
-      const name = this.stringAt(id);
-      const [base, suffix] = name.split(".");
-      const character = characterNamed(base);
-      if (names.has(name)) foundNames.add(name);
-      if (names.has(name) || strings.has(id)) glyphs.add(glyph);
-      if (!unicodes.has(character)) return;
-      if (suffix !== undefined) return void variants.set(glyph, character);
-      glyphs.add(glyph);
-      found.add(character);
-    });
-    // FreeType lets a variant such as "a.alt" stand in for a letter that the font lacks.
-    for (const [glyph, character] of variants) if (!found.has(character)) glyphs.add(glyph);
-    // Viewers know more names for a character than are known here.
-    for (const { name, declared } of characters) {
-      const character = name === undefined ? declared : characterNamed(name);
-      const isFound = character !== undefined && withTwins(character).some((twin) => found.has(twin));
-      if (
-        !isFound &&
-        (name === undefined ? declared !== undefined && declared !== SPACE : !foundNames.has(name))
-      ) {
-        throw doubt("a glyph may go by another name");
-      }
-    }
-  }
-
-  private stringAt(id: number): string {
-    if (id < STANDARD_STRING_COUNT) return standardString(id) ?? "";
-    return latin1(this.parts.strings.at(id - STANDARD_STRING_COUNT), 0, LONGEST_NAME);
   }
 }
