@@ -1,7 +1,7 @@
 import { BufferedSink } from "./bytes/sinks";
 import { windowed } from "./bytes/sources";
 import { CancelFlag } from "./cancelFlag";
-import { inTurn } from "./codecQueue";
+import { inTurn } from "./codec/queue";
 import { endsFile, Refusal } from "./outcomes";
 import type { Closable, Conversion, Host, Sink, Source, Zlib, ZlibStream } from "./ports";
 import { SCRATCH_FOLDER } from "./sandbox";

@@ -1,4 +1,4 @@
-import type { Codec } from "./ports";
+import type { Codec } from "../ports";
 
 const lastCalls = new WeakMap<Codec, Promise<unknown>>();
 
