@@ -41,7 +41,7 @@ export async function paperwork({ seed = 1, channels = 3, scale = 1 } = {}) {
   const ten = (shape) => Array.from({ length: 10 }, (_, at) => shape(at * 28)).join("");
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="750" height="1000">
     <rect width="750" height="1000" fill="${PAPER}"/>
-    ${box("white print on a band", "#19326e")}${printLine(51, PAPER, random)}
+    ${box("white print on a band", "#19326e")}${printLine(51, PAPER, random, 400)}
     ${box("black print on a grey strip", "#848484")}${printLine(119, "#111", random)}
     ${box("highlighter", "#fff078")}${printLine(176, "#111", random)}
     ${ten((x) => `<path d="M${46 + x} 236v28" stroke="#111" stroke-width="4"/>`)}

@@ -1,9 +1,9 @@
 import { PDFArray, PDFHexString, type PDFObject, PDFString } from "pdf-lib";
 
+import { doubt } from "../doubt";
 import { itemsOf, numberIn, PdfStream, textOfName } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decode } from "../read/filters";
-import { doubt } from "../doubt";
 
 export interface ColourSpace {
   /** For a palette, those of its entries. */

@@ -1,10 +1,10 @@
 import { PDFArray, PDFBool } from "pdf-lib";
 
+import type { PixelSize } from "../../codec/size";
 import { nameOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { type Filter, filtersOf, isImageCodec } from "../read/filters";
 import { type ColourSpace, readColourSpace } from "./colourSpace";
-import type { PixelSize } from "../../codec/size";
 import type { Placement } from "./placement/placement";
 
 const MIN_STREAM_BYTES = 2048;

@@ -1,8 +1,8 @@
 import { type RowListener, rowSink } from "../../bytes/rows";
 import type { Source } from "../../ports";
+import { doubt } from "../doubt";
 import { decodeInto } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
-import { doubt } from "../doubt";
 import type { PdfImage } from "./image";
 import type { Sizing } from "./sizing";
 

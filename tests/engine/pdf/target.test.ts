@@ -49,3 +49,10 @@ test("where both steps turn out too large, the floor is taken", async () => {
   };
   expect(await fitBelow(sizes, PROFILES.balanced, 120_000, noStages)).toBe(72);
 });
+
+test("the step above the floor is taken even where it only just fits", async () => {
+  const bytesAt = async (dpi) => (dpi === 72 ? 70_000 : 98_000 + 2000 * (dpi - 73));
+  expect(await fitBelow({ estimate: bytesAt, measure: bytesAt }, PROFILES.balanced, 100_000, noStages)).toBe(
+    73,
+  );
+});

@@ -1,16 +1,16 @@
 import { memorySource } from "../../../bytes/sources";
+import type { PixelSize } from "../../../codec/size";
 import { sizeOfStripped, writeStripped } from "../../../jpeg/clean";
 import type { Effort } from "../../../jpeg/coefficients/write";
 import { type CodecRequest, type CodecJpeg, runCodec } from "../../../jpeg/convert";
 import { stripEmbedded } from "../../../jpeg/embedded";
 import { optimise } from "../../../jpeg/rewrite";
 import { isSrgb } from "../../../metadata/icc";
-import { dictOf } from "../../objects";
 import { doubt } from "../../doubt";
-import type { PdfImage } from "../image";
+import { dictOf } from "../../objects";
 import type { Lossy } from "../gate";
+import type { PdfImage } from "../image";
 import { type Entries, maxBytes, noGain, type Recoded, sampleEntries, using, writeRecoded } from "./recoded";
-import type { PixelSize } from "../../../codec/size";
 
 /** Codecs round the shorter side in their own ways. */
 export const SIZE_TOLERANCE_PX = 1.5;
