@@ -7,7 +7,7 @@ import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
 import { isDeletedPage, mayBePage } from "./deletedPages";
-import { dictText, type Entries, entriesOf, isDictText, valuesIn } from "./entries";
+import { dictText, type Entries, entriesOf, hidesAValue, isDictText, valuesIn } from "./entries";
 import {
   firstThatHolds,
   isGeographic,
@@ -179,8 +179,7 @@ export class KeyRemover {
     const kind = kindOf(place, entries, subtype, isStream);
     const { keys, others } = keyListOf(kind, isStream);
 
-    // A repeated key hides its first value.
-    let hasChanged = this.isCleaning && 2 * entries.size < values.length;
+    let hasChanged = this.isCleaning && hidesAValue(values, entries);
     let count = 0;
     for (const [key, value] of entries) {
       const valueKind = keys.get(key);
