@@ -49,9 +49,9 @@ export async function entriesOf(values: readonly string[], job: Job): Promise<En
   return entries;
 }
 
-/** Whether a key is repeated. With a stray token it cannot be told, since viewers then pair the rest in their own ways. */
-export function hidesAValue(values: readonly string[], entries: Entries): boolean {
-  return 2 * entries.size < values.length && values.every((value, at) => at % 2 === 1 || value[0] === "/");
+/** Whether something that is no name stands in a key's place. Viewers then pair the rest in their own ways. */
+export function hasStrayToken(values: readonly string[]): boolean {
+  return values.some((value, at) => at % 2 === 0 && value[0] !== "/");
 }
 
 export function dictText(entries: Entries): string {

@@ -2,12 +2,13 @@ import { PDFDict, PDFRef } from "pdf-lib";
 
 import type { Mode } from "../../batch/model";
 import type { Category } from "../../format";
+import { Refusal } from "../../outcomes";
 import { dictOf, nameOf, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
 import { isDeletedPage, mayBePage } from "./deletedPages";
-import { dictText, type Entries, entriesOf, hidesAValue, isDictText, valuesIn } from "./entries";
+import { dictText, type Entries, entriesOf, hasStrayToken, isDictText, valuesIn } from "./entries";
 import {
   firstThatHolds,
   isGeographic,
@@ -16,7 +17,7 @@ import {
   type PrivateKey,
   privateKeysLike,
 } from "./keys";
-import { includes, keyListOf, type Kind, kindOf, UNKNOWN } from "./kinds";
+import { includes, isStandardKey, keyListOf, type Kind, kindOf, UNKNOWN } from "./kinds";
 import { PathNames } from "./pathNames";
 import { Places } from "./places";
 import { textEditOf } from "./texts";
@@ -179,7 +180,10 @@ export class KeyRemover {
     const kind = kindOf(place, entries, subtype, isStream);
     const { keys, others } = keyListOf(kind, isStream);
 
-    let hasChanged = this.isCleaning && hidesAValue(values, entries);
+    const isUneven = 2 * entries.size < values.length;
+    const isMalformed = isUneven && hasStrayToken(values);
+    // A repeated key hides its first value.
+    let hasChanged = this.isCleaning && isUneven && !isMalformed;
     let count = 0;
     for (const [key, value] of entries) {
       const valueKind = keys.get(key);
@@ -188,6 +192,8 @@ export class KeyRemover {
         (mayBeGeographic(key) && (await this.removesMap(key, value))) ||
         (isUnlisted && (await this.removes(key, value, kind, isStream, number)))
       ) {
+        if (isMalformed && isStandardKey(value.slice(1)))
+          throw new Refusal("damaged", "a value may be a key");
         entries.delete(key);
       } else {
         const editing = this.editValue(value, valueKind ?? others ?? UNKNOWN);

@@ -280,6 +280,12 @@ test("a page that the tree lists through another reference is not taken for a de
     expect(searchableText((await mode(pdf)).output)).toContain("(Page 1)");
 });
 
+test("a file is rejected where a stray token may have made a needed key look like a private one's value", async () => {
+  const withFont = (entries) => clean(textPdf(1, { objects: { 3: `<< /Subtype /Type1 ${entries} >>` } }));
+  expect(await withFont("stray /Helvetica /Encoding /WinAnsiEncoding")).toMatchObject({ reason: "damaged" });
+  expect(await withFont("/BaseFont /Arial Bold /Owner (Ann)")).toMatchObject({ status: "done" });
+});
+
 test("the first value of a repeated key goes", async () => {
   const { output } = await clean(textPdf(1, { catalog: "/Lang (SECRET) /Lang (en)" }));
   expect(output.toString("latin1")).toMatch(/\/Pages 2 0 R\/Lang\(en\)>>/);
