@@ -45,5 +45,5 @@ export async function withData(doc: PdfDocument, stream: PdfStream, data: Source
   const codecAt = filters.findIndex(isImageCodec);
   const left = codecAt < 0 ? [] : filters.slice(codecAt);
   const plain = { dict: withFilters(stream.dict, left), data };
-  return (left.length < filters.length && (await new Repacker(doc).deflatePicture(plain))) || plain;
+  return (left.length < filters.length && (await new Repacker(doc).deflate(plain))) || plain;
 }

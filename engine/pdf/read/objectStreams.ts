@@ -59,14 +59,20 @@ export class ObjectStream {
     const offset = this.offsets[number - this.firstNumber] ?? this.text.length;
     const window = this.text.slice(offset, offset + PLAIN_VALUE_BYTES);
     const end = matchEnd(PLAIN_OBJECT, window, 0);
-    return end < 0 ? undefined : window.slice(0, end);
+    return end < 0 || this.overruns(number, offset + end) ? undefined : window.slice(0, end);
   }
 
   async read(number: number, dicts: DictReader): Promise<ScannedValue> {
     const offset = this.offsets[number - this.firstNumber];
     if (offset === undefined) throw new Refusal("brokenXref", "an object is not in its object stream");
     const value = await scanValue(this.text, skipBlank(this.text, offset), dicts.job);
-    if (!value) throw new Refusal("damaged", "an object has no end");
+    if (!value || this.overruns(number, value.end)) throw new Refusal("damaged", "an object has no end");
     return value;
+  }
+
+  /** Viewers stop where the next object starts. */
+  private overruns(number: number, end: number): boolean {
+    const at = number - this.firstNumber;
+    return this.offsets[at + 1] > this.offsets[at] && this.offsets[at + 1] < end - 1;
   }
 }

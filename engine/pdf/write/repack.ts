@@ -58,7 +58,7 @@ export class Repacker {
   }
 
   /** Puts deflate around whatever filters the stream has: it can halve even the JPEG of a blank page. */
-  async deflatePicture(stream: StreamContent): Promise<Replacement | null> {
+  async deflate(stream: StreamContent): Promise<Replacement | null> {
     const left = [FLATE, ...(await filtersOf(this.doc, stream))];
     return this.convert(stream, { removed: [], left, deflates: true });
   }

@@ -12,6 +12,10 @@ function unendedAlphaType() {
 test.each([
   ["a PDF object that is only the word stream", () => pagePdf([{}], { objects: { 3: "stream" } })],
   ["a PDF array that a dictionary's bracket closes", () => pagePdf([{ entries: "/CropBox [0 0 9 9 >>" }])],
+  [
+    "a packed PDF object that ends only in the next one",
+    () => pagePdf([{}], { xref: "stream", objects: { 3: "<< /Widths <<", 4: ">> >>" } }),
+  ],
   ["a HEIF alpha plane whose type has no end", unendedAlphaType],
 ])("%s is refused as damaged", async (_, build) => {
   for (const process of [compress, clean])
