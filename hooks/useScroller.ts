@@ -21,7 +21,10 @@ export interface Measurable {
 }
 
 /** The part of a scroll view that React Native and the browser share. */
-export interface ScrollNode extends Pick<ViewInstance, "getBoundingClientRect" | "scrollTop" | "scrollHeight"> {
+export interface ScrollNode extends Pick<
+  ViewInstance,
+  "getBoundingClientRect" | "scrollTop" | "scrollHeight"
+> {
   scrollTo(options: { y: number; animated: boolean }): void;
 }
 

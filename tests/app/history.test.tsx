@@ -98,7 +98,9 @@ test("what format 2 stored opens whole, and its Results tell the truth about siz
   await tap("View");
   await sees("1 PDF is still larger than your target of 1.22 MB");
   await sees("The target of 1.22 MB could not be reached safely. The best result, 1.223 MB, is kept.");
-  await sees(/^Compressed more than Balanced.* sharp, at 200 dots per inch; paper and pictures have up to 72\./);
+  await sees(
+    /^Compressed more than Balanced.* sharp, at 200 dots per inch; paper and pictures have up to 72\./,
+  );
   await sees(/192 × 2560 px$/);
   expect(screen.getAllByText(/^Compression can reduce readability/)).toHaveLength(1);
 });

@@ -67,7 +67,10 @@ test("a full disk takes the copies of finished files, to make room for the rest"
   const phone = await install();
   await addFiles(phone, [textFile("a.pdf"), textFile("b.pdf")]);
   const { rename } = host.files;
-  jest.spyOn(host.files, "rename").mockImplementationOnce(rename).mockRejectedValueOnce(new Refusal("noSpace"));
+  jest
+    .spyOn(host.files, "rename")
+    .mockImplementationOnce(rename)
+    .mockRejectedValueOnce(new Refusal("noSpace"));
   await tap("Start");
   await sees(/^1 file is unfinished/);
   expect(leftovers(phone)).toHaveLength(1);

@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { FaxEncoder } from "@/engine/pdf/images/recode/faxEncoder";
 import { Resampler } from "@/engine/pdf/images/recode/resampler";
 
-import { bytesOf, renderPage, stream } from "../../../support/pdf";
+import { renderPage, stream } from "../../../support/pdf";
 import { draw, imagePdf, packed, pixels, randomFrom } from "../../../support/pdfImages";
 
 function rowsOf({ height, data }) {
