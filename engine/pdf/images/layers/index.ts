@@ -7,6 +7,7 @@ import { encodePlanes } from "../../../jpeg/coefficients/write";
 import { runCodec } from "../../../jpeg/convert";
 import { END_BYTES, START_BYTES } from "../../../jpeg/markers";
 import { doubt } from "../../doubt";
+import type { PdfStream } from "../../objects";
 import type { Lossy, Permit } from "../gate";
 import type { PdfImage } from "../image";
 import { withCodecInput } from "../recode/codecInput";
@@ -14,12 +15,15 @@ import { FaxEncoder } from "../recode/faxEncoder";
 import { type Entries, maxBytes, noGain, type Recoded, using } from "../recode/recoded";
 import { codecRequestFor, EFFORT, readAnswer } from "../recode/toJpeg";
 import type { PrintSizing } from "../sizing";
+import { looksLikePaper } from "./firstLook";
 import { FORM_BYTES, layeredForm } from "./form";
-import { looksLikePaper } from "./print";
 import { type Layers, separate } from "./separate";
 
 /** Fine enough to leave strokes whole, and coarse enough to drop the grain that would be slow to read. */
 const FINE_QUALITY = 0.8;
+
+/** A target tries an image at several steps, and a photo need only be found out once. */
+const photos = new WeakSet<PdfStream>();
 
 /** Makes a scanned page into sharp one-bit print over a small picture of its paper. */
 export async function layerPage(
@@ -30,6 +34,7 @@ export async function layerPage(
   const { image } = permit;
   const { job } = image.doc;
   const { size, print } = lossy;
+  if (photos.has(image.stream)) throw doubt("no page of print");
   // The codec never enlarges.
   const scanned = print.width > image.width ? image : print;
   const [plain, fine] = await withCodecInput(permit, lossy, scanned, async (input) => {
@@ -38,6 +43,10 @@ export async function layerPage(
     return [small, await planesOf(image, input, scanned, FINE_QUALITY)];
   });
   const layers = await separate(fine.planes, plain.planes, print, job, onProgress);
+  if (!layers) {
+    photos.add(image.stream);
+    throw doubt("no page of print");
+  }
 
   const [paper, ink] = [await jpegOf(layers.paper, job), await jpegOf(layers.ink, job)];
   const mask = await faxOf(layers.mask, job);

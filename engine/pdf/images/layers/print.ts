@@ -1,4 +1,3 @@
-import type { Plane } from "../../../jpeg/coefficients/plane";
 import { levelFills } from "./fills";
 import {
   forEachArea,
@@ -31,17 +30,6 @@ const MIN_MARK_CONTRAST = 76;
 const MAX_GRAIN = 70;
 /** On anything darker, grain would pass for print. */
 const MIN_LEVEL = 72;
-
-/** The means of a page's blocks lie mostly within this share of its paper's level. */
-const MIN_PAGE_TONE = 0.6;
-
-/** A quick look at a small picture's block means, which spares most photos the search for print. */
-export function looksLikePaper({ dc, steps }: Plane): boolean {
-  const toneOf = (share: number): number =>
-    sampledQuantile(dc.length, share, (at) => 128 + (dc[at] * steps[0]) / 8);
-  const paper = toneOf(0.9);
-  return paper >= MIN_LEVEL && toneOf(0.4) >= paper * MIN_PAGE_TONE;
-}
 
 /** Whatever is not clearly print is left out whole, so that no mark is sharp in parts and blurred in others. */
 export async function findPrint(raster: Raster): Promise<PrintAreas> {

@@ -15,7 +15,7 @@ export interface Raster extends Grid {
 }
 
 /** A block whose pixels stray no further than this, by their root mean square, is only grain. */
-const MAX_GRAIN = 4;
+const MAX_GRAIN = 6;
 
 export function newRaster(width: number, height: number, job: Job): Raster {
   const grid = { columns: blocksIn(width), rows: blocksIn(height), job };

@@ -23,7 +23,7 @@ const MAX_UNLIKE_SHARE = 0.01;
 
 /**
  * Parts a page into print and paper, from a fine picture of it and the plain JPEG that would otherwise be sent.
- * Refuses a page that is not clearly print, or whose layers do not add up to the page.
+ * Null for one that is not clearly print. Refuses one whose layers do not add up to the page.
  */
 export async function separate(
   fine: readonly Plane[],
@@ -31,12 +31,12 @@ export async function separate(
   size: PixelSize,
   job: Job,
   onProgress: (fraction: number) => void,
-): Promise<Layers> {
+): Promise<Layers | null> {
   const scan = await rasterOf(fine[0], job);
   const raster = size.width > scan.width + SIZE_TOLERANCE_PX ? await enlarge(scan, size) : scan;
   onProgress(0.3);
   const print = await findPrint(raster);
-  if (print.pictureShare > MAX_PICTURE_SHARE) throw doubt("mostly pictures");
+  if (print.pictureShare > MAX_PICTURE_SHARE || !print.cells.includes(1)) return null;
   const mask = await maskOf(raster, print);
   onProgress(0.5);
   const chroma: Raster[] = [];
