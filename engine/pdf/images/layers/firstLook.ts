@@ -5,7 +5,7 @@ import { sampledQuantile } from "./grid";
 const MIN_PAGE_TONE = 0.6;
 /** Bare paper differs from the blocks beside and below it by no more than this, of 255. */
 const MAX_PAPER_STEP = 4;
-const MIN_BARE_SHARE = 0.2;
+const MIN_BARE_SHARE = 0.12;
 
 /** A quick look at a small picture's block means, which spares most photos the search for print. */
 export function looksLikePaper({ dc, dcStride, steps }: Plane): boolean {

@@ -15,7 +15,8 @@ export interface Raster extends Grid {
 }
 
 /** A block whose pixels stray no further than this, by their root mean square, is only grain. */
-const MAX_GRAIN = 6;
+const MAX_LUMA_GRAIN = 6;
+const MAX_CHROMA_GRAIN = 3;
 
 export function newRaster(width: number, height: number, job: Job): Raster {
   const grid = { columns: blocksIn(width), rows: blocksIn(height), job };
@@ -24,12 +25,12 @@ export function newRaster(width: number, height: number, job: Job): Raster {
 }
 
 /** Most of a page is blank, and a blank block is filled with its mean instead of being transformed. */
-export async function rasterOf(plane: Plane, job: Job): Promise<Raster> {
+export async function rasterOf(plane: Plane, job: Job, { isChroma = false } = {}): Promise<Raster> {
   const raster = newRaster(plane.width, plane.height, job);
   const factors = inverseFactors(plane.steps);
   await forEachRow(raster, (_start, _end, row) => {
     fillWithMeans(raster, plane, row);
-    transformRow(raster, plane, factors, row);
+    transformRow(raster, plane, factors, row, isChroma);
   });
   return raster;
 }
@@ -47,10 +48,17 @@ function fillWithMeans({ columns, pixels, lows, highs }: Raster, plane: Plane, r
   for (let y = 1; y < 8; y++) words.copyWithin(2 * columns * y, 0, 2 * columns);
 }
 
-function transformRow(raster: Raster, plane: Plane, factors: Int32Array, row: number): void {
+function transformRow(
+  raster: Raster,
+  plane: Plane,
+  factors: Int32Array,
+  row: number,
+  isChroma: boolean,
+): void {
   const { columns, pixels } = raster;
   const { dc, dcStride, steps } = plane;
   const coefficients = plane.rows[row];
+  const maxEnergy = 64 * (isChroma ? MAX_CHROMA_GRAIN : MAX_LUMA_GRAIN) ** 2;
   const [order, block] = [NATURAL_ORDER, new Int32Array(64)];
   for (let at = 0, end = coefficients.length; at < end;) {
     const column = coefficients[at] >> 20;
@@ -67,7 +75,7 @@ function transformRow(raster: Raster, plane: Plane, factors: Int32Array, row: nu
       usedColumns |= 1 << (place & 7);
       energy += amount * amount;
     }
-    if (energy > 64 * MAX_GRAIN * MAX_GRAIN) {
+    if (energy > maxEnergy) {
       block[0] = dc[row * dcStride + column] * factors[0];
       inverseDct(block, usedColumns, pixels, 64 * columns * row + 8 * column, 8 * columns);
       measureCell(raster, row, column);

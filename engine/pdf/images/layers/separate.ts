@@ -40,7 +40,7 @@ export async function separate(
   const mask = await maskOf(raster, print);
   onProgress(0.5);
   const chroma: Raster[] = [];
-  for (const plane of fine.slice(1)) chroma.push(await rasterOf(plane, job));
+  for (const plane of fine.slice(1)) chroma.push(await rasterOf(plane, job, { isChroma: true }));
   const ink = await inkOf(raster, chroma, mask);
   const paper = await paperOf(plain[0], raster, print, mask);
   onProgress(0.8);

@@ -176,7 +176,7 @@ test("a target keeps the layers for as long as they fit, and gives them up only 
   const random = randomFrom(5);
   const strokes = Array.from({ length: 4096 }, () => random() < 0.3);
   const smallPrint = pixels(...SHEET_PX, 1, (x, y) =>
-    y % 20 < 12 && strokes[((x / 3) ^ (131 * Math.floor(y / 5))) & 4095] ? 120 : 240,
+    y < 800 && y % 20 < 12 && strokes[((x / 3) ^ (131 * Math.floor(y / 5))) & 4095] ? 120 : 240,
   );
   const page = scanPdf([await jpegObject(smallPrint)]);
   const floor = await compress(page, { targetBytes: 1000 });
