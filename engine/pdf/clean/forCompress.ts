@@ -10,12 +10,12 @@ import type { Replacement } from "../write/walk";
 import { Attachments, outermost } from "./attachments";
 import { clean, findMetadata } from "./index";
 import { KeyRemover } from "./keyRemover";
-import { isUntypedXml, isXmp } from "./recognise";
+import { isXmp } from "./recognise";
 import { stripStream, withData } from "./streams";
 
 /** What pages, fonts, images, forms and profiles are known by. Looking into each of those would be slow. */
 const PART_KEY = /^(?:Contents|FontFile|ToUnicode)/;
-const PART_ENTRIES = ["Width", "BBox", "N"];
+const PART_ENTRIES = ["Width", "Height", "BBox", "N"];
 /** No file that holds a location is smaller, and most glyphs are. */
 const MIN_FILE_BYTES = 128;
 
@@ -47,9 +47,9 @@ export class CompressCleaner {
   /** Null where the stream's data holds nothing that is to go. */
   async strip(stream: PdfStream, key: string): Promise<Replacement | "omit" | null> {
     const { doc } = this;
-    const isOwnMetadata = stream.ref === doc.catalog.get(nameOf("Metadata"));
-    if (isXmp(stream) || (isOwnMetadata && (await isUntypedXml(stream, doc))))
-      return this.stripPacket(stream);
+    const isPacket = isXmp(stream) || stream.ref === doc.catalog.get(nameOf("Metadata"));
+    const packet = isPacket ? await this.stripPacket(stream) : null;
+    if (packet) return packet;
     return mayBeFile(stream, key)
       ? this.attachments.clean(stream, (found) => found.categories.has("location"))
       : unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));

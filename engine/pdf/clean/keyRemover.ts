@@ -113,7 +113,10 @@ export class KeyRemover {
 
   private async editNewForm(text: string, number: number, form: string): Promise<string> {
     this.isPlain = true;
-    const edited = await this.editDict(text, this.places.of(number), false, number);
+    const place = this.places.of(number);
+    const edited = await this.editDict(text, place, false, number);
+    // It refers to itself, as a page may that is its own resources.
+    if (this.places.of(number) !== place) this.places.checkLosses(number, this.places.of(number));
     if (form && this.isPlain && edited === text && this.plainForms.size < MAX_REMEMBERED)
       this.plainForms.add(form);
     return edited;

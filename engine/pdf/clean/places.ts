@@ -11,11 +11,15 @@ export class Places {
     return this.kinds[number] ?? UNKNOWN;
   }
 
-  /** Refuses the file where the object has already been written without a key that it needs in this place. */
   add(number: number, kind: Kind): void {
     const known = this.of(number);
     if (known === kind) return;
     this.kinds[number] = joined(known, kind);
+    this.checkLosses(number, kind);
+  }
+
+  /** Refuses the file where the object has lost a key that it needs as this kind. */
+  checkLosses(number: number, kind: Kind): void {
     const loss = this.losses.get(number);
     if (!loss) return;
     const { keys, others } = keyListOf(loss.isStream ? kindOfStreamAt(kind) : kind, loss.isStream);

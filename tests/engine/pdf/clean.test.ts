@@ -295,6 +295,8 @@ test("a file is skipped, not damaged, where an object turns out to need a key th
   const options = { catalog: "/MarkInfo 4 0 R", objects: { 4: "<< /Marked true /ca 0.5 >>" } };
   const row = await clean(pagePdf([{ resources: "/ExtGState << /G 4 0 R >>" }], options));
   expect(row).toMatchObject({ status: "skipped", reason: "unsupportedStructure" });
+  const ownResources = `<< /Type /Page /Parent 2 0 R /Resources ${pageRef(0)} /Font << /F1 3 0 R >> >>`;
+  expect((await clean(textPdf(1, { objects: { 100: ownResources } }))).reason).toBe("unsupportedStructure");
 });
 
 test.each([
