@@ -32,6 +32,8 @@ export async function readXrefStream(stream: StreamContent, job: Job): Promise<S
     const type = typeBytes ? readUint(bytes, at, typeBytes) : IN_FILE;
     const place = readUint(bytes, at + typeBytes, placeBytes);
     if (type === IN_OBJECT_STREAM) return { container: place, generation: 0 };
+    // Damage, which viewers repair. Object 0 holds nothing, so the file is refused if anything uses this entry.
+    if (type > IN_OBJECT_STREAM) return { container: 0, generation: 0 };
     if (type !== IN_FILE || place === 0) return null;
     return { offset: place, generation: readUint(bytes, at + typeBytes + placeBytes, generationBytes) };
   };
