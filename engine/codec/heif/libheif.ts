@@ -3,7 +3,7 @@ interface Failure {
   readonly message?: string;
 }
 
-interface Plane {
+interface DecodedChannel {
   readonly width: number;
   readonly height: number;
   readonly stride: number;
@@ -24,7 +24,7 @@ export interface Libheif {
     handle: unknown,
     space: unknown,
     chroma: unknown,
-  ): Promise<Failure & { channels: Plane[] }>;
+  ): Promise<Failure & { channels: DecodedChannel[] }>;
 }
 
 export interface Pixels {

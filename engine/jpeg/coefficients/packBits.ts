@@ -25,9 +25,9 @@ class BitPacker {
   private buffer = 0;
   private count = 0;
 
-  constructor(codes: Int32Array, mostSymbols: number) {
+  constructor(codes: Int32Array, maxSymbols: number) {
     this.codes = codes;
-    this.words = new DataView(new ArrayBuffer(MAX_BYTES_EACH * mostSymbols));
+    this.words = new DataView(new ArrayBuffer(MAX_BYTES_EACH * maxSymbols));
     for (let symbol = 0; symbol <= BARE_BITS; symbol++) {
       const code = codes[symbol];
       if (code === 0 && symbol < BARE_BITS) continue;

@@ -3,7 +3,7 @@ import { unlessRefused } from "../../outcomes";
 import type { PdfDocument } from "../read/document";
 import { perDocument } from "./perDocument";
 import { readersOf } from "./reader";
-import type { Drawing } from "./resources";
+import type { DrawnContent } from "./resources";
 import { forEachListedContent } from "./streams";
 
 const STEP_BYTES = 64 * 1024;
@@ -25,7 +25,7 @@ export const hasInlineImage = perDocument(async (doc: PdfDocument): Promise<bool
 });
 
 /** Almost no content mentions one, and a search is far quicker than a scan. */
-async function holdsInlineImage(doc: PdfDocument, streams: Drawing["streams"]): Promise<boolean> {
+async function holdsInlineImage(doc: PdfDocument, streams: DrawnContent["streams"]): Promise<boolean> {
   const reader = readersOf(doc).pictures;
   const content = await reader.decode(streams);
   for (let at = 0; content && at < content.length; at += STEP_BYTES) {

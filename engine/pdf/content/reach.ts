@@ -3,9 +3,9 @@ import type { PDFDict } from "pdf-lib";
 import type { PdfDocument } from "../read/document";
 import { MAX_FORM_DEPTH } from "./limits";
 import { CATEGORIES, type Resource, resourcesOf, type Scope } from "./resources";
-import type { Category } from "./scanner";
+import type { ResourceKind } from "./scanner";
 
-type Test = (resource: Resource, category: Category) => Promise<boolean> | boolean;
+type Test = (resource: Resource, category: ResourceKind) => Promise<boolean> | boolean;
 
 /** Tells, without reading any content, what it could draw at any depth. Each list of resources is tested once, whole. */
 export class Reach {

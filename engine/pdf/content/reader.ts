@@ -6,7 +6,7 @@ import type { PdfDocument } from "../read/document";
 import { decodeInto } from "../read/filters";
 import { MAX_CONTENT_BYTES, maxScannedBytes } from "./limits";
 import { perDocument } from "./perDocument";
-import type { Drawing } from "./resources";
+import type { DrawnContent } from "./resources";
 import { type Content, type Purpose, scanContent } from "./scanner";
 
 const BETWEEN_STREAMS = Uint8Array.of(10);
@@ -32,7 +32,7 @@ export class Reader {
   }
 
   /** Null where it cannot be read. Refuses once the file's content has cost too much. */
-  async read(streams: Drawing["streams"]): Promise<Content | null> {
+  async read(streams: DrawnContent["streams"]): Promise<Content | null> {
     const key = streams.join();
     const known = this.known.get(key);
     if (known !== undefined) return known;
@@ -48,7 +48,7 @@ export class Reader {
   }
 
   /** Gives null and refuses as `read` does. */
-  async decode(streams: Drawing["streams"]): Promise<Uint8Array | null> {
+  async decode(streams: DrawnContent["streams"]): Promise<Uint8Array | null> {
     const { doc } = this;
     if (this.scannedBytes > maxScannedBytes(doc.fileBytes)) throw new Refusal("tooComplex", "content");
     const sink = new MemorySink();

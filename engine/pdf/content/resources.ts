@@ -6,15 +6,15 @@ import type { PdfDocument } from "../read/document";
 import { Effect, type EffectChange, effectChangeOf, isTransfer } from "./effects";
 import { type Matrix, matrixOf, UNKNOWN } from "./matrix";
 import { perDocument } from "./perDocument";
-import type { Category } from "./scanner";
+import type { ResourceKind } from "./scanner";
 
-export const CATEGORIES: readonly Category[] = ["XObject", "Pattern", "ExtGState", "Font"];
+export const CATEGORIES: readonly ResourceKind[] = ["XObject", "Pattern", "ExtGState", "Font"];
 
 /** What a content stream can draw by name. */
-export type Scope = Partial<Record<Category, PDFDict>>;
+export type Scope = Partial<Record<ResourceKind, PDFDict>>;
 
 /** Content that is read as one: a page's, a form, a tiling pattern, a mask's group, or a Type 3 font's glyphs. */
-export interface Drawing {
+export interface DrawnContent {
   readonly streams: readonly PDFObject[];
   readonly scope: Scope | undefined;
   readonly matrix: Matrix;
@@ -25,7 +25,7 @@ export interface Drawing {
 /** What a name leads to. A graphics state may have all but the image. */
 export interface Resource {
   readonly image?: PdfStream;
-  readonly drawing?: Drawing;
+  readonly drawing?: DrawnContent;
   readonly font?: PDFDict;
   readonly change?: EffectChange;
 }
@@ -36,7 +36,7 @@ export const resourcesOf = perDocument((doc) => new Resources(doc));
 export class Resources {
   private readonly doc: PdfDocument;
   private readonly dicts = new Map<PDFRef, PDFDict | undefined>();
-  private readonly known: Record<Category, WeakMap<PDFObject, Resource>> = {
+  private readonly known: Record<ResourceKind, WeakMap<PDFObject, Resource>> = {
     XObject: new WeakMap(),
     Pattern: new WeakMap(),
     ExtGState: new WeakMap(),
@@ -56,13 +56,13 @@ export class Resources {
   }
 
   /** `object` is an entry in that category's list. */
-  async at(category: Category, object: PDFObject): Promise<Resource> {
+  async at(category: ResourceKind, object: PDFObject): Promise<Resource> {
     let resource = this.known[category].get(object);
     if (!resource) this.known[category].set(object, (resource = await this.read(category, object)));
     return resource;
   }
 
-  async drawingOf({ ref, dict }: PdfStream, effects: number): Promise<Drawing> {
+  async drawingOf({ ref, dict }: PdfStream, effects: number): Promise<DrawnContent> {
     const matrix = matrixOf(await this.doc.numbers(dict, "Matrix"));
     return { streams: [ref], scope: await this.scopeOf(dict), matrix, effects };
   }
@@ -74,7 +74,7 @@ export class Resources {
     return this.dicts.get(entry);
   }
 
-  private async read(category: Category, object: PDFObject): Promise<Resource> {
+  private async read(category: ResourceKind, object: PDFObject): Promise<Resource> {
     const { doc } = this;
     const value = await doc.resolve(object);
     if (value instanceof PdfStream) {

@@ -11,14 +11,14 @@ import {
 } from "./limits";
 import { IDENTITY, type Matrix, matrixOf, multiply } from "./matrix";
 
-export type Category = "XObject" | "ExtGState" | "Pattern" | "Font";
+export type ResourceKind = "XObject" | "ExtGState" | "Pattern" | "Font";
 
 /** Each is quicker to read for than both. */
 export type Purpose = "pictures" | "text";
 
 /** A named resource that a content stream draws with. Names are as written, escapes included, without the slash. */
 export interface Use {
-  readonly category: Category;
+  readonly category: ResourceKind;
   readonly name: string;
   /** For pictures: the transformation in force. */
   readonly matrix: Matrix;
@@ -151,7 +151,7 @@ class Scanner implements Listener {
       throw new Refusal("tooComplex", "states");
   }
 
-  private addSetting(category: Category, name: string | null): void {
+  private addSetting(category: ResourceKind, name: string | null): void {
     if (name === null) return;
     // A pattern is laid out in the stream's own space, wherever it is used (ISO 32000-1, 8.7.2).
     const matrix = category === "ExtGState" ? this.state.matrix : IDENTITY;

@@ -2,12 +2,12 @@ import { PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { forEachPage } from "../read/pages";
 import { Reach } from "./reach";
-import { type Drawing, resourcesOf } from "./resources";
+import { type DrawnContent, resourcesOf } from "./resources";
 
 /** Each page's content, and that of the forms, patterns and masks that it lists. Reads none of it. */
 export function forEachListedContent(
   doc: PdfDocument,
-  visit: (streams: Drawing["streams"]) => Promise<void>,
+  visit: (streams: DrawnContent["streams"]) => Promise<void>,
 ): Promise<void> {
   const reach = new Reach(doc, async ({ drawing }, category) => {
     if (drawing && category !== "Font") await visit(drawing.streams);

@@ -10,7 +10,7 @@ import type { Resource, Scope } from "./resources";
 import { ContentWalk, type Visitor } from "./walk";
 
 const undrawnIn = perDocument((doc) =>
-  new Search(doc, { withForms: false }).run((walk) => walk.addDocument()),
+  new UndrawnSearch(doc, { withForms: false }).run((walk) => walk.addDocument()),
 );
 
 /**
@@ -23,10 +23,10 @@ export async function isUndrawnPicture(doc: PdfDocument, stream: PdfStream): Pro
 
 /** The pictures, forms and patterns that a page lists and does not draw. Pages often share one list. */
 export function undrawnOnPage(doc: PdfDocument, page: PDFDict): Promise<ReadonlySet<PDFObject>> {
-  return new Search(doc, { withForms: true }).run((walk) => walk.addPage(page));
+  return new UndrawnSearch(doc, { withForms: true }).run((walk) => walk.addPage(page));
 }
 
-class Search implements Visitor {
+class UndrawnSearch implements Visitor {
   readonly purpose = "pictures";
   private readonly doc: PdfDocument;
   private readonly reach: Reach;

@@ -12,13 +12,13 @@ import { namedObjects } from "./nameTree";
 import { type Reader, readersOf } from "./reader";
 import {
   CATEGORIES,
-  type Drawing,
+  type DrawnContent,
   type Resource,
   type Resources,
   resourcesOf,
   type Scope,
 } from "./resources";
-import { type Category, type Content, type Purpose, statesNamed, type Use } from "./scanner";
+import { type ResourceKind, type Content, type Purpose, statesNamed, type Use } from "./scanner";
 
 /** Where something is drawn. */
 export interface Setting {
@@ -30,7 +30,7 @@ export interface Setting {
 }
 
 /** Gives all that viewers might take a name for. */
-export type LookUp = (category: Category, name: string) => Promise<Resource[]>;
+export type LookUp = (category: ResourceKind, name: string) => Promise<Resource[]>;
 
 export interface Visitor {
   readonly purpose: Purpose;
@@ -55,7 +55,7 @@ export class ContentWalk {
   private readonly visitor: Visitor;
   private readonly resources: Resources;
   private readonly reader: Reader;
-  private readonly visits = new Map<Drawing, Set<string>>();
+  private readonly visits = new Map<DrawnContent, Set<string>>();
   private visitCount = 0;
   private lookUps = 0;
   private outwardLookUps = 0;
@@ -127,7 +127,7 @@ export class ContentWalk {
     if (this.outwardLookUps > outwardLookUps) visits.delete(visit);
   }
 
-  private async follow(drawing: Drawing, setting: Setting): Promise<void> {
+  private async follow(drawing: DrawnContent, setting: Setting): Promise<void> {
     const content = await this.reader.read(drawing.streams);
     const lookUp: LookUp = (category, name) => this.lookUp(setting.scopes, category, name);
     await this.visitor.onContent?.(content, lookUp);
@@ -145,7 +145,7 @@ export class ContentWalk {
   }
 
   /** For a name that a form's own resources lack, viewers look outwards, each in its own order. */
-  private async lookUp(scopes: Setting["scopes"], category: Category, name: string): Promise<Resource[]> {
+  private async lookUp(scopes: Setting["scopes"], category: ResourceKind, name: string): Promise<Resource[]> {
     const { job, fileBytes } = this.doc;
     if (job.isDue()) await job.checkpoint();
     if (++this.lookUps > maxLookUps(fileBytes)) throw new Refusal("tooComplex", "too many uses");
@@ -178,7 +178,7 @@ async function effectsOf(states: string, lookUp: LookUp): Promise<number> {
 /** Content that cannot be read might draw any of its resources, at any size and in any state. */
 function everyUseOf(scopes: Setting["scopes"]): Use[] {
   const scope = scopes.find(Boolean);
-  const namesIn = (category: Category): string[] =>
+  const namesIn = (category: ResourceKind): string[] =>
     (scope?.[category]?.keys() ?? []).map((key) => key.asString().slice(1));
   const states = statesNamed(namesIn("ExtGState"));
   return CATEGORIES.flatMap((category) =>

@@ -1,4 +1,4 @@
-import type { Effort } from "./effort";
+import type { FontEffort } from "./effort";
 
 const ESCAPE = /\\(?:([0-7]{1,3})|\r\n?|\n|([^]))/g;
 const ESCAPED: Readonly<Record<string, string>> = { n: "\n", r: "\r", t: "\t", b: "\b", f: "\f" };
@@ -15,7 +15,7 @@ export class Codes {
   }
 
   /** Takes strings as written, with their brackets. */
-  async add(strings: ReadonlySet<string>, effort: Effort): Promise<void> {
+  async add(strings: ReadonlySet<string>, effort: FontEffort): Promise<void> {
     if (this.added.has(strings)) return;
     this.added.add(strings);
     for (const written of strings) {

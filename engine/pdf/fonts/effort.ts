@@ -7,13 +7,13 @@ const STEPS_PER_FILE_BYTE = 16;
 const MAX_STEPS = 64_000_000;
 const STEPS_PER_LOOK = 1024;
 
-export const effortOn = perDocument((doc) => new Effort(doc.job, doc.fileBytes));
+export const effortOn = perDocument((doc) => new FontEffort(doc.job, doc.fileBytes));
 
 /**
  * Slices and bounds the work on one file's fonts, since a few bytes can claim 65,535 glyphs or call subroutines without
  * end. A step is about one glyph, code or byte.
  */
-export class Effort {
+export class FontEffort {
   readonly job: Job;
   private stepsLeft: number;
   private nextLook: number;

@@ -1,5 +1,5 @@
 import { FLOOR, type Step } from "../../profiles";
-import { chooseStep, type Point } from "./search";
+import { chooseStep, type SizeAtStep } from "./search";
 import type { Sizes } from "./sizes";
 
 /** A result that takes less of its target has thrown quality away, and a higher step is tried. */
@@ -16,7 +16,7 @@ export function firstLowerStep(
   profile: Step,
   targetBytes: number,
   stage: Stages,
-): Promise<Point> {
+): Promise<SizeAtStep> {
   return chooseStep((dpi) => sizes.estimate(dpi, stage(0.08)), targetBytes, profile.pdfImageDpi);
 }
 

@@ -1,7 +1,7 @@
 import { FLOOR, PROFILES } from "../../profiles";
 
 /** A step, and what the file is measured or expected to take at it. */
-export interface Point {
+export interface SizeAtStep {
   readonly dpi: number;
   readonly bytes: number;
 }
@@ -22,11 +22,11 @@ export async function chooseStep(
   estimate: (dpi: number) => Promise<number>,
   targetBytes: number,
   tooLarge: number,
-  fitting?: Point,
-): Promise<Point> {
-  const pointAt = async (dpi: number): Promise<Point> => ({ dpi, bytes: await estimate(dpi) });
+  fitting?: SizeAtStep,
+): Promise<SizeAtStep> {
+  const pointAt = async (dpi: number): Promise<SizeAtStep> => ({ dpi, bytes: await estimate(dpi) });
   let [low, highDpi] = [fitting, tooLarge];
-  let high: Point | undefined;
+  let high: SizeAtStep | undefined;
   for (let round = 1; ; round++) {
     const lowest = (low ?? { dpi: FLOOR.pdfImageDpi }).dpi + 1;
     if (lowest >= highDpi || (low && round > MAX_ROUNDS)) return low ?? pointAt(FLOOR.pdfImageDpi);
@@ -40,7 +40,7 @@ export async function chooseStep(
   }
 }
 
-function guess(targetBytes: number, highDpi: number, low?: Point, high?: Point): number {
+function guess(targetBytes: number, highDpi: number, low?: SizeAtStep, high?: SizeAtStep): number {
   const [balanced, small] = [PROFILES.balanced.pdfImageDpi, PROFILES.small.pdfImageDpi];
   // Just below Balanced, layers make a scan's size drop by half, so no line is drawn across it.
   if (highDpi > balanced && !low) return balanced;

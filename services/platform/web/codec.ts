@@ -1,13 +1,13 @@
 import type { Codec } from "@/engine/ports";
 
-import type { CodecReply, CodecRequest } from "./codecWorker";
+import type { CodecReply, WorkerRequest } from "./codecWorker";
 import { readBlob, writeBlob } from "./files";
 import { scriptUrl } from "./libraries";
 
 /** An abandoned call keeps its worker busy, so the next call may need another. */
 const idleWorkers: Worker[] = [];
 
-async function convertInWorker(request: CodecRequest): Promise<Blob> {
+async function convertInWorker(request: WorkerRequest): Promise<Blob> {
   const worker = idleWorkers.pop() ?? new Worker(await scriptUrl("codecWorker.js"));
   const reply = await new Promise<CodecReply>((resolve) => {
     worker.onmessage = (event: MessageEvent<CodecReply>) => resolve(event.data);

@@ -8,14 +8,14 @@ import { zlib } from "./zlib";
 
 declare function require(name: "libheif-js/wasm-bundle"): Libheif;
 
-export interface CodecRequest {
+export interface WorkerRequest {
   readonly conversion: Conversion;
   readonly file: Blob;
 }
 
 export type CodecReply = { picture: Blob; isReusable: boolean } | { error: string };
 
-async function convert({ conversion, file }: CodecRequest): Promise<CodecReply> {
+async function convert({ conversion, file }: WorkerRequest): Promise<CodecReply> {
   const bytes = new Uint8Array(await file.arrayBuffer());
   const isHeif = heifKindOf(bytes) !== null;
   const readable = isHeif ? await heifToPng(bytes, require("libheif-js/wasm-bundle"), zlib) : bytes;
@@ -41,6 +41,6 @@ async function redraw(file: Blob, { format, quality, ...bounds }: Conversion): P
   }
 }
 
-self.onmessage = async ({ data }: MessageEvent<CodecRequest>) => {
+self.onmessage = async ({ data }: MessageEvent<WorkerRequest>) => {
   self.postMessage(await convert(data).catch((error: unknown) => ({ error: String(error) })));
 };

@@ -1,7 +1,7 @@
 import { latin1 } from "../../../bytes/fields";
 import { doubt } from "../../doubt";
 import { characterNamed, SPACE_CODE, standardString, withTwins } from "../characters";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import type { Character } from "../program";
 import type { CffParts } from "./read";
 
@@ -12,7 +12,7 @@ const LONGEST_NAME = 127;
 export async function glyphsOfCharacters(
   characters: readonly Character[],
   parts: CffParts,
-  effort: Effort,
+  effort: FontEffort,
 ): Promise<Set<number>> {
   const [codes, unicodes, names] = [new Set<number>(), new Set<number | undefined>(), new Set<string>()];
   await effort.repeat(characters.length, (index) => {

@@ -1,6 +1,6 @@
 import { doubt } from "../../doubt";
 import { standardStringId } from "../characters";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import type { Demand, FontProgram } from "../program";
 import { glyphsOfCharacters } from "./characterGlyphs";
 import { type CffParts, readCff } from "./read";
@@ -17,9 +17,9 @@ export class CffFont implements FontProgram {
   outlineCount = 0;
   private readonly font: Uint8Array;
   private readonly parts: CffParts;
-  private readonly effort: Effort;
+  private readonly effort: FontEffort;
 
-  private constructor(font: Uint8Array, parts: CffParts, effort: Effort) {
+  private constructor(font: Uint8Array, parts: CffParts, effort: FontEffort) {
     this.font = font;
     this.parts = parts;
     this.effort = effort;
@@ -27,7 +27,7 @@ export class CffFont implements FontProgram {
     this.outlineBytes = font.length - parts.strings.bytes.length;
   }
 
-  static async read(font: Uint8Array, effort: Effort): Promise<CffFont> {
+  static async read(font: Uint8Array, effort: FontEffort): Promise<CffFont> {
     const result = new CffFont(font, await readCff(font, effort), effort);
     const { charStrings } = result.parts;
     await effort.repeat(charStrings.count, (glyph) => {

@@ -1,5 +1,5 @@
 import { doubt } from "../../doubt";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { fieldAt, partOf } from "../program";
 import { type Dict, EMPTY_LIST, List, MAX_DICT_BYTES, readDict } from "./structures";
 
@@ -56,7 +56,7 @@ export function isCff(font: Uint8Array): boolean {
   return font[0] === 1 && font[2] >= HEADER_BYTES;
 }
 
-export async function readCff(font: Uint8Array, effort: Effort): Promise<CffParts> {
+export async function readCff(font: Uint8Array, effort: FontEffort): Promise<CffParts> {
   let end = fieldAt(font, 2, 1);
   const next = (): List => {
     const list = new List(font, end);
@@ -112,7 +112,7 @@ async function readCharset(
   font: Uint8Array,
   start: number,
   count: number,
-  effort: Effort,
+  effort: FontEffort,
 ): Promise<CffParts["charset"]> {
   if (start === 1 || start === 2) throw doubt("an expert font");
   const values = new Uint16Array(count);
@@ -153,7 +153,7 @@ async function readSelect(
   font: Uint8Array,
   start: number,
   count: number,
-  effort: Effort,
+  effort: FontEffort,
 ): Promise<CffParts["select"]> {
   const format = fieldAt(font, start, 1);
   if (format === 0) {

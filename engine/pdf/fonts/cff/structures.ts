@@ -1,7 +1,7 @@
 import { uintBytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
 import { doubt } from "../../doubt";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { fieldAt, partOf } from "../program";
 
 /** An INDEX: a list of byte strings (Technical Note 5176, section 5). */
@@ -36,7 +36,7 @@ export class List {
   }
 
   /** The list with `blank` in place of every other item. */
-  async keepOnly(kept: ReadonlySet<number>, blank: Uint8Array, effort: Effort): Promise<Uint8Array> {
+  async keepOnly(kept: ReadonlySet<number>, blank: Uint8Array, effort: FontEffort): Promise<Uint8Array> {
     // FreeType refuses a font that ends with a list of items that are all empty.
     if (kept.size === 0) return EMPTY_LIST.bytes;
     let start = this.base + 1;
@@ -54,7 +54,7 @@ export const EMPTY_LIST = new List(new Uint8Array(2), 0);
 
 export async function writeList(
   count: number,
-  effort: Effort,
+  effort: FontEffort,
   itemAt: (index: number) => Uint8Array,
 ): Promise<Uint8Array> {
   const items: Uint8Array[] = [];

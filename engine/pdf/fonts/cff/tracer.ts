@@ -1,5 +1,5 @@
 import { doubt } from "../../doubt";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import type { CffParts } from "./read";
 import { integerAt, integerBytes, type List } from "./structures";
 
@@ -33,7 +33,7 @@ export class Tracer {
   }
 
   /** Gives the standard codes of the letter and accent that the glyph is made of, if it is. */
-  async trace(glyph: number, effort: Effort): Promise<number[]> {
+  async trace(glyph: number, effort: FontEffort): Promise<number[]> {
     this.subfont = this.parts.select.values[glyph];
     if (this.subfont >= this.parts.subfonts.length) throw doubt("no such subfont");
     [this.stack, this.stemCount, this.glyphBytes] = [[], 0, 0];

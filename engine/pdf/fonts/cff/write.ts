@@ -1,5 +1,5 @@
 import { concat } from "../../../bytes/sinks";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { type CffParts, Key } from "./read";
 import { writeDict, writeList } from "./structures";
 import type { Tracer } from "./tracer";
@@ -12,7 +12,7 @@ export async function writeCff(
   parts: CffParts,
   glyphs: ReadonlySet<number>,
   tracer: Tracer,
-  effort: Effort,
+  effort: FontEffort,
 ): Promise<Uint8Array> {
   const { head, top, strings, charset, encoding, select, subfonts } = parts;
   const globals = await parts.globalSubroutines.keepOnly(tracer.usedGlobals, NOTHING, effort);

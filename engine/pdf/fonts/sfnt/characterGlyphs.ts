@@ -1,6 +1,6 @@
 import { doubt } from "../../doubt";
 import { characterNamed, isKnownName, macCodeOf } from "../characters";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { type Character } from "../program";
 import { forEachCode, MAC_ROMAN, subtablesIn, WINDOWS_UNICODE } from "./cmap";
 import type { GlyphNames } from "./post";
@@ -17,7 +17,7 @@ export async function glyphsOfCharacters(
   characters: readonly Character[],
   cmap: Uint8Array,
   names: GlyphNames | null,
-  effort: Effort,
+  effort: FontEffort,
 ): Promise<Set<number>> {
   const unicodes = new Set<number>();
   const codes = new Set<number>();

@@ -1,7 +1,7 @@
 import { uintBytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
 import { doubt } from "../../doubt";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { fieldAt, partOf, uint16s } from "../program";
 import { searchFields } from "./tables";
 
@@ -44,7 +44,7 @@ export function subtablesIn(cmap: Uint8Array): Subtable[] {
 /** Where ranges overlap, a code comes once for each. Refuses the formats for legacy Asian encodings. */
 export async function forEachCode(
   { format, data }: Subtable,
-  effort: Effort,
+  effort: FontEffort,
   visit: (code: number, glyph: number) => void,
 ): Promise<void> {
   const field = (at: number, byteCount = 2): number => fieldAt(data, at, byteCount);
@@ -76,7 +76,7 @@ export async function forEachCode(
 }
 
 /** With only the codes that `keeps` passes. */
-export async function cmapFor(cmap: Uint8Array, keeps: CodeTest, effort: Effort): Promise<Uint8Array> {
+export async function cmapFor(cmap: Uint8Array, keeps: CodeTest, effort: FontEffort): Promise<Uint8Array> {
   const subtables = subtablesIn(cmap);
   const records: { id: number; offset: number }[] = [];
   const bodies: Uint8Array[] = [];
@@ -93,7 +93,7 @@ export async function cmapFor(cmap: Uint8Array, keeps: CodeTest, effort: Effort)
   return concat([uint16s([0, count]), ...fields, ...bodies]);
 }
 
-async function subtableFor(subtable: Subtable, keeps: CodeTest, effort: Effort): Promise<Uint8Array> {
+async function subtableFor(subtable: Subtable, keeps: CodeTest, effort: FontEffort): Promise<Uint8Array> {
   const { format, data } = subtable;
   if (format !== 4 && format !== 12) return partOf(data, 0, fieldAt(data, 2, 2));
   const runs: { first: number; last: number; delta: number }[] = [];

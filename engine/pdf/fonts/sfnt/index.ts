@@ -1,7 +1,7 @@
 import { unlessRefused } from "../../../outcomes";
 import { doubt } from "../../doubt";
 import { CffFont } from "../cff";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import type { Demand, FontProgram } from "../program";
 import { glyphsOfCharacters, isSimpleCode } from "./characterGlyphs";
 import { cmapFor } from "./cmap";
@@ -20,7 +20,7 @@ const READ =
 const OTHER_GLYPHS = /^(?:COLR|CBDT|sbix|SVG |CFF2|VARC)$/;
 
 /** TrueType, or OpenType around CFF. */
-export async function openSfnt(font: Uint8Array, effort: Effort): Promise<FontProgram> {
+export async function openSfnt(font: Uint8Array, effort: FontEffort): Promise<FontProgram> {
   const tables = readTables(font, READ);
   if (readTables(font, OTHER_GLYPHS).size > 0 || tables.has("glyf") === tables.has("CFF ")) {
     throw doubt("glyphs of another kind");
@@ -50,7 +50,7 @@ async function cutGlyphs(
   tables: Tables,
   shapes: Outlines | CffFont,
   demand: Demand,
-  effort: Effort,
+  effort: FontEffort,
 ): Promise<void> {
   const { ids, characters } = demand;
   const post = tables.get("post")?.data;

@@ -1,5 +1,5 @@
 import { doubt } from "../../doubt";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { fieldAt, partOf } from "../program";
 import { requiredTable, type Tables } from "./tables";
 
@@ -14,9 +14,9 @@ export class Outlines {
   private readonly glyf: Uint8Array;
   private readonly loca: Uint8Array;
   private readonly offsetBytes: number;
-  private readonly effort: Effort;
+  private readonly effort: FontEffort;
 
-  constructor(tables: Tables, effort: Effort) {
+  constructor(tables: Tables, effort: FontEffort) {
     this.glyphCount = fieldAt(requiredTable(tables, "maxp"), 4, 2);
     this.glyf = requiredTable(tables, "glyf");
     this.outlineBytes = this.glyf.length;

@@ -2,7 +2,7 @@ import { latin1, latin1Bytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
 import { doubt } from "../../doubt";
 import { characterNamed, characterOfMacGlyph } from "../characters";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { fieldAt, partOf, uint16s } from "../program";
 
 const HEADER_BYTES = 32;
@@ -17,14 +17,14 @@ export class GlyphNames {
   private readonly indexes: number[] = [];
   private readonly names: string[] = [];
   private readonly post: Uint8Array;
-  private readonly effort: Effort;
+  private readonly effort: FontEffort;
 
-  private constructor(post: Uint8Array, effort: Effort) {
+  private constructor(post: Uint8Array, effort: FontEffort) {
     this.post = post;
     this.effort = effort;
   }
 
-  static async read(post: Uint8Array, effort: Effort): Promise<GlyphNames> {
+  static async read(post: Uint8Array, effort: FontEffort): Promise<GlyphNames> {
     const result = new GlyphNames(post, effort);
     const { indexes, names } = result;
     const version = fieldAt(post, 0, 4);

@@ -1,7 +1,7 @@
 import { latin1, latin1Bytes, uintBytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
 import { doubt } from "../../doubt";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { fieldAt, partOf, uint16s } from "../program";
 
 const VERSIONS = ["\0\x01\0\0", "true", "OTTO"];
@@ -46,7 +46,11 @@ export function requiredTable(tables: Tables, tag: string): Uint8Array {
 }
 
 /** `original` gives the version. */
-export async function writeTables(original: Uint8Array, tables: Tables, effort: Effort): Promise<Uint8Array> {
+export async function writeTables(
+  original: Uint8Array,
+  tables: Tables,
+  effort: FontEffort,
+): Promise<Uint8Array> {
   const directory = [
     original.subarray(0, 4),
     uint16s([tables.size, ...searchFields(tables.size, RECORD_BYTES)]),
@@ -69,7 +73,7 @@ export function searchFields(count: number, recordBytes: number): number[] {
   return [recordBytes << power, power, count * recordBytes - (recordBytes << power)];
 }
 
-async function checksumOf(data: Uint8Array, effort: Effort): Promise<number> {
+async function checksumOf(data: Uint8Array, effort: FontEffort): Promise<number> {
   let sum = 0;
   await effort.repeat(data.length / 4, (word) => {
     const at = 4 * word;

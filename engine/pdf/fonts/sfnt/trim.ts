@@ -1,6 +1,6 @@
 import { concat } from "../../../bytes/sinks";
 import { doubt } from "../../doubt";
-import type { Effort } from "../effort";
+import type { FontEffort } from "../effort";
 import { fieldAt, partOf, uint16s } from "../program";
 
 /** The copyright, the version, and the names by which systems know a font. Descriptions and samples come after. */
@@ -33,7 +33,7 @@ export async function metricsFor(
   table: Uint8Array,
   header: Uint8Array,
   glyphs: ReadonlySet<number>,
-  effort: Effort,
+  effort: FontEffort,
 ): Promise<Uint8Array> {
   const fullCount = fieldAt(header, 34, 2);
   const metrics = new Uint8Array(table.length);

@@ -5,10 +5,10 @@ import { memorySource, subSource } from "../../../bytes/sources";
 import type { Source } from "../../../ports";
 import { dictOf, nameOf, type StreamContent } from "../../objects";
 import type { PdfImage } from "../image";
-import type { Entries } from "../recode/recoded";
+import type { ImageEntries } from "../recode/recoded";
 
 interface Part {
-  readonly entries: Entries;
+  readonly entries: ImageEntries;
   readonly bytes: number;
 }
 
@@ -25,8 +25,8 @@ export function layeredForm(
   { paper, ink, mask }: Record<"paper" | "ink" | "mask", Part>,
   data: Source,
 ): StreamContent {
-  const own = (key: string): Entries[string] => stream.dict.get(nameOf(key));
-  const add = ({ entries, bytes }: Part, start: number, more: Entries): PDFRef =>
+  const own = (key: string): ImageEntries[string] => stream.dict.get(nameOf(key));
+  const add = ({ entries, bytes }: Part, start: number, more: ImageEntries): PDFRef =>
     doc.add({ dict: dictOf({ Subtype: "Image", ...entries, ...more }), data: subSource(data, start, bytes) });
   const DecodeParms = { K: -1, Columns: mask.entries.Width, Rows: mask.entries.Height };
   const Mask = add(mask, paper.bytes + ink.bytes, { ImageMask: true, Filter: "CCITTFaxDecode", DecodeParms });

@@ -12,7 +12,7 @@ import type { Lossy, Permit } from "../gate";
 import type { PdfImage } from "../image";
 import { withCodecInput } from "../recode/codecInput";
 import { FaxEncoder } from "../recode/faxEncoder";
-import { type Entries, maxBytes, noGain, type Recoded, using } from "../recode/recoded";
+import { type ImageEntries, maxBytes, noGain, type Recoded, using } from "../recode/recoded";
 import { codecRequestFor, EFFORT, readAnswer } from "../recode/toJpeg";
 import type { PrintSizing } from "../sizing";
 import { looksLikePaper } from "./firstLook";
@@ -77,7 +77,7 @@ async function planesOf(
   input: string,
   size: PixelSize,
   quality: number,
-): Promise<{ planes: Plane[]; entries: Entries }> {
+): Promise<{ planes: Plane[]; entries: ImageEntries }> {
   const { job } = image.doc;
   const picture = await runCodec({ ...codecRequestFor(size, quality), input }, job);
   return using(job, picture.path, async () => {

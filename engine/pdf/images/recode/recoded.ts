@@ -18,7 +18,7 @@ export interface Recoded {
 }
 
 /** An undefined value removes its entry. */
-export type Entries = Parameters<typeof dictOf>[0];
+export type ImageEntries = Parameters<typeof dictOf>[0];
 
 /** Losing detail has to save at least a fifth. */
 const MAX_LOSSY_SHARE = 0.8;
@@ -34,7 +34,7 @@ export function noGain(detail = "too little to gain"): Refusal {
 }
 
 /** For an image that is now 8-bit samples of its base colour space. A palette's /Decode no longer applies. */
-export function sampleEntries({ space }: PdfImage, { width, height }: PixelSize): Entries {
+export function sampleEntries({ space }: PdfImage, { width, height }: PixelSize): ImageEntries {
   const entries = { Width: width, Height: height, BitsPerComponent: 8, ColorSpace: space?.base };
   return space?.palette ? { ...entries, Decode: undefined } : entries;
 }
@@ -43,7 +43,7 @@ export function sampleEntries({ space }: PdfImage, { width, height }: PixelSize)
 export async function writeRecoded(
   image: PdfImage,
   dpi: number | null,
-  fill: (sink: ScratchSink) => Promise<Entries>,
+  fill: (sink: ScratchSink) => Promise<ImageEntries>,
 ): Promise<Recoded> {
   const dict = image.stream.dict.clone();
   for (const key of CODING_KEYS) dict.delete(key);

@@ -11,7 +11,7 @@ import { doubt } from "../../doubt";
 import { CONTEXT } from "../../objects";
 import type { PdfImage } from "../image";
 import type { Samples } from "../samples";
-import { type Entries, maxBytes, noGain, type Recoded, sampleEntries, writeRecoded } from "./recoded";
+import { type ImageEntries, maxBytes, noGain, type Recoded, sampleEntries, writeRecoded } from "./recoded";
 
 const PNG_PREDICTOR = 15;
 /** Resampling makes thousands of in-between colours along edges. They may move by about this much, of 255. */
@@ -101,7 +101,7 @@ function writeDeflated(
   image: PdfImage,
   samples: Samples,
   isLossless: boolean,
-  entries: Entries,
+  entries: ImageEntries,
   fill: (plain: Sink) => Promise<void>,
 ): Promise<Recoded> {
   return writeRecoded(image, isLossless ? null : samples.dpi, async (sink) => {

@@ -10,7 +10,15 @@ import { doubt } from "../../doubt";
 import { dictOf } from "../../objects";
 import type { Lossy } from "../gate";
 import type { PdfImage } from "../image";
-import { type Entries, maxBytes, noGain, type Recoded, sampleEntries, using, writeRecoded } from "./recoded";
+import {
+  type ImageEntries,
+  maxBytes,
+  noGain,
+  type Recoded,
+  sampleEntries,
+  using,
+  writeRecoded,
+} from "./recoded";
 
 /** Codecs round the shorter side in their own ways. */
 export const SIZE_TOLERANCE_PX = 1.5;
@@ -50,7 +58,7 @@ export function readAnswer(
   image: PdfImage,
   picture: CodecJpeg,
   asked: PixelSize,
-): { entries: Entries; grey: boolean } {
+): { entries: ImageEntries; grey: boolean } {
   const entries = jpegEntries(image, picture.header, asked);
   const ColorSpace = convertedSpaceOf(image, picture);
   const grey = image.space?.channels === 1 && !ColorSpace;
@@ -59,7 +67,7 @@ export function readAnswer(
 }
 
 /** Refuses a size that is too small or of another shape, which would mean that the picture was turned or cut. */
-export function jpegEntries(image: PdfImage, { width, height }: PixelSize, asked: PixelSize): Entries {
+export function jpegEntries(image: PdfImage, { width, height }: PixelSize, asked: PixelSize): ImageEntries {
   const skew = Math.abs(width * image.height - height * image.width) / Math.max(image.width, image.height);
   const shortfall = Math.max(asked.width - width, asked.height - height);
   const tolerance = image.hasMatte ? 0 : SIZE_TOLERANCE_PX;
@@ -72,7 +80,7 @@ export function jpegEntries(image: PdfImage, { width, height }: PixelSize, asked
  * The codec takes bare samples for sRGB, and may convert them to a profile of its own choosing. That profile is then
  * the right colour space for device colours. For any others, the samples have lost their meaning.
  */
-function convertedSpaceOf(image: PdfImage, { header }: CodecJpeg): Entries[string] {
+function convertedSpaceOf(image: PdfImage, { header }: CodecJpeg): ImageEntries[string] {
   const { doc, space, hasDecode } = image;
   if (!header.profile || header.colourModel === "grey" || isSrgb(header.profile)) return undefined;
   if (hasDecode || image.isMask || !space?.isDevice) throw doubt("the codec converted the colours");

@@ -14,14 +14,14 @@ const SUBSECTION_START = new RegExp(`(\\d+)[ \\t]+(\\d+)${SPACE}+`, "y");
 const ENTRY = new RegExp(`^${SPACE}*(\\d+)[ \\t]+(\\d+)[ \\t]+([nf])${SPACE}*`);
 const EXACT_ENTRY = /^\d{10} \d{5} [nf][ \r\n]{2}$/;
 
-export interface Table {
+export interface XrefTable {
   readonly subsections: Subsection[];
   /** Just after the keyword "trailer". */
   readonly end: number;
 }
 
 /** Reads the classic table whose first subsection follows `start` (ISO 32000-1, 7.5.4). */
-export async function readTable(reader: FileReader, start: number): Promise<Table> {
+export async function readTable(reader: FileReader, start: number): Promise<XrefTable> {
   const subsections: Subsection[] = [];
   for (let at = start; ;) {
     const text = await reader.textAt(at, LOOK_BYTES);
