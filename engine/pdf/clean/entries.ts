@@ -3,7 +3,7 @@ import { nameOf } from "../objects";
 import { matchAt, REGULAR, scanValue, SPACE, STEPS_PER_LOOK } from "../read/syntax/scan";
 
 /** A dictionary's values as they are written, by their keys. */
-export type Entries = Map<string, string>;
+export type EntryTexts = Map<string, string>;
 
 /** A whole value with nothing nested in it, or else the first character of one. */
 const VALUE = new RegExp(
@@ -38,8 +38,8 @@ export async function valuesIn(text: string, job: Job): Promise<string[]> {
 }
 
 /** As in viewers, a later key replaces an earlier one, and what is no name in a key's place is passed over. */
-export async function entriesOf(values: readonly string[], job: Job): Promise<Entries> {
-  const entries: Entries = new Map();
+export async function entriesOf(values: readonly string[], job: Job): Promise<EntryTexts> {
+  const entries: EntryTexts = new Map();
   for (let i = 0, last = values.length - 1; i < last; i++) {
     if (i > STEPS_PER_LOOK && job.isDue()) await job.checkpoint();
     const key = values[i];
@@ -54,7 +54,7 @@ export function hasStrayToken(values: readonly string[]): boolean {
   return values.some((value, at) => at % 2 === 0 && value[0] !== "/");
 }
 
-export function dictText(entries: Entries): string {
+export function dictText(entries: EntryTexts): string {
   let text = "<<";
   for (const [key, value] of entries)
     text += "/([<".includes(value[0]) ? `/${key}${value}` : `/${key} ${value}`;

@@ -8,7 +8,7 @@ import { PdfStream, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { unpack } from "../read/filters";
 import { formatValue } from "../read/syntax/format";
-import type { Entries } from "./entries";
+import type { EntryTexts } from "./entries";
 import type { RemovalListener } from "./keyRemover";
 import { firstThatHolds, privateKeysLike } from "./keys";
 import { isStandardKey, type Kind } from "./kinds";
@@ -49,7 +49,7 @@ export class Findings implements RemovalListener {
     this.add(categories);
   }
 
-  onKept(kind: Kind, entries: Entries): Promise<void> | void {
+  onKept(kind: Kind, entries: EntryTexts): Promise<void> | void {
     return this.remarks.onKept(kind, entries);
   }
 

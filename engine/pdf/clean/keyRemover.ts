@@ -8,7 +8,7 @@ import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
 import { isDeletedPage, mayBePage } from "./deletedPages";
-import { dictText, type Entries, entriesOf, hasStrayToken, isDictText, valuesIn } from "./entries";
+import { dictText, type EntryTexts, entriesOf, hasStrayToken, isDictText, valuesIn } from "./entries";
 import {
   firstThatHolds,
   isGeographic,
@@ -33,7 +33,7 @@ export interface RemovalListener {
   onRemoved(key: string, value: PdfValue, categories?: readonly Category[]): Promise<void>;
   onChanged(categories: readonly Category[]): void;
   /** Hears of each dictionary that stays, with what is left of it. */
-  onKept(kind: Kind, entries: Entries): Promise<void> | void;
+  onKept(kind: Kind, entries: EntryTexts): Promise<void> | void;
 }
 
 /**

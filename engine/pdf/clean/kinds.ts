@@ -1,4 +1,4 @@
-import type { Entries } from "./entries";
+import type { EntryTexts } from "./entries";
 import { KEYS_OF_ANY_KIND, KEYS_OF_STREAMS, STANDARD_KEYS } from "./standardKeys";
 
 /** A name in `STANDARD_KEYS`, in the notation described there. */
@@ -52,7 +52,12 @@ export function includes(kind: Kind, part: Kind): boolean {
  * What a dictionary is, from the kind that its place gives it and from what it says of itself. Where the two differ it
  * is both, since viewers go by the place and some files point at the wrong thing. `subtype` is resolved.
  */
-export function kindOf(place: Kind, entries: Entries, subtype: string | undefined, isStream: boolean): Kind {
+export function kindOf(
+  place: Kind,
+  entries: EntryTexts,
+  subtype: string | undefined,
+  isStream: boolean,
+): Kind {
   const given = isStream ? kindOfStreamAt(place) : place;
   if (given[0] === "*") return given;
   const type = entries.get("Type");
@@ -71,13 +76,13 @@ export function kindOfStreamAt(place: Kind): Kind {
   return place.replace(/\*/g, "");
 }
 
-function kindOfSubtype(subtype: string | undefined, entries: Entries): Kind {
+function kindOfSubtype(subtype: string | undefined, entries: EntryTexts): Kind {
   if (subtype === "/Image" || subtype === "/Form") return "drawing";
   return subtype && entries.has("Rect") ? "annotation" : UNKNOWN;
 }
 
 /** For what may lack a type, and be reached first by a reference that only points back at it. */
-function guessedKind(entries: Entries): Kind {
+function guessedKind(entries: EntryTexts): Kind {
   const has = (key: string): boolean => entries.has(key);
   if (has("ByteRange") && has("Contents")) return "signature";
   if (has("FT") || (has("T") && !has("S") && (has("Kids") || has("Parent")))) return "annotation";
@@ -87,7 +92,7 @@ function guessedKind(entries: Entries): Kind {
   return has("EF") ? "file" : UNKNOWN;
 }
 
-function kindOfAnnotation(subtype: string | undefined, entries: Entries): Kind {
+function kindOfAnnotation(subtype: string | undefined, entries: EntryTexts): Kind {
   if (!subtype || subtype === "/Widget" || entries.has("FT")) return "field";
   return LINK_SUBTYPE.test(subtype) ? "link" : "comment";
 }

@@ -5,7 +5,7 @@ import { unlessRefused } from "../../outcomes";
 import type { PdfDocument } from "../read/document";
 import { forEachPage, type Page } from "../read/pages";
 import { parseValue } from "../read/syntax/parse";
-import { dictText, type Entries } from "./entries";
+import { dictText, type EntryTexts } from "./entries";
 import { includes, type Kind } from "./kinds";
 import { shortFileName } from "./paths";
 import { isText } from "./recognise";
@@ -31,7 +31,7 @@ export class Remarks {
     this.report = report;
   }
 
-  onKept(kind: Kind, entries: Entries): Promise<void> | void {
+  onKept(kind: Kind, entries: EntryTexts): Promise<void> | void {
     if (entries.has("CropBox")) this.mayBeCropped ||= entries.get("CropBox") !== entries.get("MediaBox");
     else if (entries.has("EF") && includes(kind, "file")) return this.rememberName(entries);
     else if (entries.has("Rect") && COMMENT_SUBTYPE.test(entries.get("Subtype") ?? ""))
@@ -66,7 +66,7 @@ export class Remarks {
     });
   }
 
-  private async rememberName(entries: Entries): Promise<void> {
+  private async rememberName(entries: EntryTexts): Promise<void> {
     const { doc } = this;
     const file = (await parseValue(dictText(entries), doc.job)) as PDFDict;
     const written = (await doc.get(file, "UF")) ?? (await doc.get(file, "F"));

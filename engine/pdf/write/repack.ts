@@ -22,7 +22,7 @@ const TRIAL_BYTES = { weak: 8 * 1024 * 1024, sound: 1024 * 1024 };
 const EARNED_PER_SAVED_BYTE = 100;
 const DYNAMIC_BLOCK = 2;
 
-interface Conversion {
+interface Refiltering {
   /** The filters that are taken off, and those that the result names. */
   readonly removed: readonly Filter[];
   readonly left: readonly Filter[];
@@ -91,7 +91,7 @@ export class Repacker {
   }
 
   /** Null unless the result is smaller. */
-  private async convert(stream: StreamContent, conversion: Conversion): Promise<Replacement | null> {
+  private async convert(stream: StreamContent, conversion: Refiltering): Promise<Replacement | null> {
     const { doc } = this;
     const { removed, left, deflates, maxPlainBytes = Infinity } = conversion;
     const { size } = stream.data;
