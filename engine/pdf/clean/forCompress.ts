@@ -10,7 +10,7 @@ import type { Replacement } from "../write/walk";
 import { Attachments, outermost } from "./attachments";
 import { clean, findMetadata } from "./index";
 import { KeyRemover } from "./keyRemover";
-import { isXmp } from "./recognise";
+import { isUntypedPacket, isXmp } from "./recognise";
 import { stripStream, withData } from "./streams";
 
 /** What pages, fonts, images, forms and profiles are known by. Looking into each of those would be slow. */
@@ -47,7 +47,12 @@ export class CompressCleaner {
   /** Null where the stream's data holds nothing that is to go. */
   async strip(stream: PdfStream, key: string): Promise<Replacement | "omit" | null> {
     const { doc } = this;
-    const isPacket = isXmp(stream) || stream.ref === doc.catalog.get(nameOf("Metadata"));
+    const isAttached =
+      stream.dict.get(nameOf("Type")) === nameOf("EmbeddedFile") || key === "F" || key === "UF";
+    const isPacket =
+      isXmp(stream) ||
+      stream.ref === doc.catalog.get(nameOf("Metadata")) ||
+      (!isAttached && mayBeFile(stream, key) && (await isUntypedPacket(stream, doc)));
     const packet = isPacket ? await this.stripPacket(stream) : null;
     if (packet) return packet;
     return mayBeFile(stream, key)

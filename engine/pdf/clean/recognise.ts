@@ -10,6 +10,8 @@ const LONGEST_SHORT_CHARS = 2048;
 const BLANK = /^(?:\xfe\xff|\xff\xfe|\xef\xbb\xbf)?[\0\s]*$/;
 const PICTURE_PATH =
   /^(?:[a-z]:\\|\\\\|file:|\/(?:Users|home|Volumes|var)\/|[^:]+:Users:).*\.(?:png|jpe?g|gif|bmp|tiff?|[ew]mf|svg|eps|pdf|heic|webp|tmp)\s*$/i;
+const PACKET_START = /^[\s\xef\xbb\xbf]*<(?:\?xpacket|x:xmpmeta)/;
+const LONGEST_UNTYPED_BYTES = 256 * 1024;
 const XML_START = /^[\0\s\xef\xbb\xbf\xfe\xff]*<\0*[?a-z]/;
 
 export function isText(value: PdfValue | undefined): value is PDFString | PDFHexString {
@@ -35,6 +37,14 @@ export async function isUntypedXml(value: PdfValue, dicts: DictReader): Promise<
   if (!(value instanceof PdfStream) || value.dict.has(nameOf("Subtype"))) return false;
   const bytes = await unlessRefused(unpack(dicts, value));
   return bytes !== null && XML_START.test(latin1(bytes, 0, LONGEST_SHORT_CHARS));
+}
+
+/** A packet under a program's own key may have neither type nor a key that tells. */
+export async function isUntypedPacket(stream: PdfStream, dicts: DictReader): Promise<boolean> {
+  const { dict, data } = stream;
+  if (data.size > LONGEST_UNTYPED_BYTES || dict.has(nameOf("Subtype"))) return false;
+  const bytes = await unlessRefused(unpack(dicts, stream));
+  return bytes !== null && PACKET_START.test(latin1(bytes, 0, LONGEST_SHORT_CHARS));
 }
 
 /** The shape of a page-piece dictionary (ISO 32000-1, 14.5). */

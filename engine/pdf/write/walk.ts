@@ -69,7 +69,10 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
   };
   const follow = ({ number, generation, before }: Reference): string | Promise<string> => {
     if (before.includes("/")) unsearched = before;
-    if (doc.generationOf(number) !== generation) return "null";
+    const listed = doc.generationOf(number);
+    if (listed === undefined) return "null";
+    // Reading refuses the file if it is the table that has the generation wrong, and the object is in use.
+    if (listed !== generation) return doc.read(number).then(() => "null");
     const first = plan.mergesCopies && !newNumbers[number] ? doc.copies.firstNumberOf(number) : number;
     return typeof first === "number" ? renumber(first) : first.then(renumber);
   };

@@ -369,6 +369,14 @@ describe("Compress and the document's XMP", () => {
     expect(text).toContain("(Ann)");
   });
 
+  test("a packet with no type, under a program's own key, loses its location too", async () => {
+    const objects = { 4: flateStream("", xmpPacket({ "photoshop:City": ["Exampleton"], ...kept })) };
+    const text = await searchableText(
+      (await compress(textPdf(1, { objects, catalog: "/Own 4 0 R" }))).output,
+    );
+    expect([text.includes("Exampleton"), text.includes("Report")]).toEqual([false, true]);
+  });
+
   test("a packet that cannot be edited goes whole", async () => {
     const text = await compressed(Buffer.from(xmpPacket({ "photoshop:City": "Town" }).toString(), "utf16le"));
     expect(text.replace(/\0/g, "")).not.toContain("Town");

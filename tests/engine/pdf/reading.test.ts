@@ -128,6 +128,14 @@ test("a reference with the wrong generation is null, also to an object that was 
   expect(await textsOf(edited(pdf, "/Contents 103 0 R", "/Contents 101 1 R"))).toEqual(["Page 1", ""]);
 });
 
+test("a table that gives a used object the wrong generation is refused, rather than the object lost", async () => {
+  const pdf = edited(plain, /00000(?= n \n.*\n.*\ntrailer)/, "00007");
+  expect([await compress(pdf), await clean(pdf)]).toMatchObject([
+    { reason: "brokenXref" },
+    { reason: "brokenXref" },
+  ]);
+});
+
 test("a cross-reference stream whose deflater was flushed but not finished is read", async () => {
   const entry = Buffer.of(1, plain.length >> 8, plain.length);
   const data = deflateSync(entry, { finishFlush: constants.Z_SYNC_FLUSH });
