@@ -1,11 +1,13 @@
 import type { PDFDict } from "pdf-lib";
 
-import { PdfStream, type StreamContent } from "../objects";
+import { nameOf, PdfStream, type StreamContent, textOfName } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { filtersOf } from "../read/filters";
 import { formatStreamDict, formatValue } from "../read/syntax/format";
 import { lastKeyIn, type Reference, replaceReferences } from "../read/syntax/references";
 import { type OutputStyle, Output } from "./output";
+
+const CONTAINERS = ["ObjStm", "XRef"];
 
 export interface Replacement extends StreamContent {
   /** Runs once the data has been written. */
@@ -123,6 +125,8 @@ async function editStream(
   stream: PdfStream,
   key: string,
 ): Promise<Replacement | undefined> {
+  // A stale reference can land on a container of objects, which would bring them along unedited.
+  if (CONTAINERS.includes(textOfName(stream.dict.get(nameOf("Type"))) ?? "")) return undefined;
   await filtersOf(doc, stream);
   const edited = await plan.editStream(stream, key);
   return edited === "omit" ? undefined : (edited ?? stream);

@@ -348,6 +348,12 @@ describe("a cleaned file is at most 2% larger", () => {
   });
 });
 
+test("a stale reference to an object stream does not bring its objects along", async () => {
+  const objects = { 4: flateStream("/Type /ObjStm /N 1 /First 4", "9 0 << /Author (SECRET) >>") };
+  const { output } = await clean(textPdf(1, { objects, catalog: "/Outlines 4 0 R" }));
+  expect(searchableText(output)).not.toMatch(/SECRET|ObjStm/);
+});
+
 describe("Compress and the document's XMP", () => {
   const compressed = async (packet) => {
     const objects = { 4: stream("/Type /Metadata /Subtype /XML", packet), 5: "<< /Author (Ann) >>" };
@@ -371,9 +377,7 @@ describe("Compress and the document's XMP", () => {
 
   test("a packet with no type, under a program's own key, loses its location too", async () => {
     const objects = { 4: flateStream("", xmpPacket({ "photoshop:City": ["Exampleton"], ...kept })) };
-    const text = await searchableText(
-      (await compress(textPdf(1, { objects, catalog: "/Own 4 0 R" }))).output,
-    );
+    const text = searchableText((await compress(textPdf(1, { objects, catalog: "/Own 4 0 R" }))).output);
     expect([text.includes("Exampleton"), text.includes("Report")]).toEqual([false, true]);
   });
 
