@@ -30,9 +30,9 @@ export function buildPdf(objects, { trailer = "", xref = "table", eol = "\n", ve
   let text = base ? bytesOf(base).toString("latin1") : `%PDF-${version}${eol}%\xe2\xe3\xcf\xd3${eol}`;
   const lastNumber = (pattern) => Number([...text.matchAll(pattern)].pop()[1]);
   const previous = base ? ` /Prev ${lastNumber(/startxref\s+(\d+)/g)}` : "";
-  let size = Math.max(
+  let size = Object.keys(objects).reduce(
+    (most, key) => Math.max(most, Number(key) + 1),
     base ? lastNumber(/\/Size (\d+)/g) : 0,
-    ...Object.keys(objects).map((key) => Number(key) + 1),
   );
   const entries = new Map(base ? [] : Array.from({ length: size }, (_, number) => [number, [0, 0, 0]]));
   const add = (number, object) => {
