@@ -33,11 +33,14 @@ const POSTERS_PT = [
 const DEFAULT_DENSITIES = [72, 96];
 const TOLERANCE = 0.005;
 
-/** The print layer's dpi at the floor, and from Small upwards. */
+/** The print layer's dpi at the floor, and from a little above it: bytes do more there than in the paper. */
 const LOWEST_PRINT_DPI = 200;
 const HIGHEST_PRINT_DPI = 250;
+const STEPS_TO_HIGHEST_PRINT = 18;
+/** A large sheet may fall short of the lowest, but not of this. */
+const MIN_PRINT_DPI = 180;
 /** One bit a pixel needs more pixels than grey does, so a coarse scan is enlarged, within these bounds. */
-const MIN_ENLARGEMENT = 1.1;
+const MIN_ENLARGEMENT = 1.04;
 const MAX_ENLARGEMENT = 1.4;
 const MIN_SCAN_DPI = 140;
 /** In square inches, a little under A5 and A6. A smaller picture that shares its page is a figure. */
@@ -65,13 +68,13 @@ export function printSizingFor(image: PdfImage, step: Step): PrintSizing | null 
     solePage !== null || width * height >= (image.isJpeg ? MIN_JPEG_SHEET_AREA : MIN_SHEET_AREA) * dpi * dpi;
   const isFine = dpi >= MIN_SCAN_DPI && Math.min(width, height) >= MIN_SHEET_SIDE_PX;
   if (step.pdfImageDpi >= PROFILES.balanced.pdfImageDpi || !isSheet || !isFine) return null;
-  const rise = (step.pdfImageDpi - FLOOR.pdfImageDpi) / (PROFILES.small.pdfImageDpi - FLOOR.pdfImageDpi);
+  const rise = (step.pdfImageDpi - FLOOR.pdfImageDpi) / STEPS_TO_HIGHEST_PRINT;
   const wanted = LOWEST_PRINT_DPI + Math.min(1, rise) * (HIGHEST_PRINT_DPI - LOWEST_PRINT_DPI);
   const scale = Math.min(wanted / dpi, MAX_ENLARGEMENT, Math.sqrt(MAX_PRINT_PIXELS / (width * height)));
   const size = scaled(image, scale < MIN_ENLARGEMENT ? Math.min(1, scale) : scale);
   // Below Small a plain page is unreadable, so layers may take what Small's would. Only the floor puts size first.
   const allowance = rise > 0 ? Math.max(1, PROFILES.small.pdfImageDpi / step.pdfImageDpi) ** 2 : 1;
-  return size.dpi * MIN_ENLARGEMENT >= LOWEST_PRINT_DPI ? { ...size, allowance } : null;
+  return size.dpi >= MIN_PRINT_DPI ? { ...size, allowance } : null;
 }
 
 function scaled(image: PdfImage, scale: number): Sizing {

@@ -7,9 +7,9 @@ export interface SizeAtStep {
 }
 
 /** Shares of the target. An estimate is taken between the outer two, which leave room for its error either way. */
-const LOWEST_SHARE = 0.8;
-const AIMED_SHARE = 0.88;
-const HIGHEST_SHARE = 0.95;
+const LOWEST_SHARE = 0.84;
+const AIMED_SHARE = 0.91;
+const HIGHEST_SHARE = 0.96;
 /** Size grows about as this power of the dpi: more slowly for layered pages, and faster for photos. */
 const USUAL_POWER = 1.5;
 const MAX_ROUNDS = 5;

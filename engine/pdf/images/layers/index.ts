@@ -19,8 +19,9 @@ import { looksLikePaper } from "./firstLook";
 import { FORM_BYTES, layeredForm } from "./form";
 import { type Layers, separate } from "./separate";
 
-/** Fine enough to leave strokes whole, and coarse enough to drop the grain that would be slow to read. */
+/** Grain is slow to read, so it is dropped. A coarse mask has time to spare, and needs every stroke's exact edge. */
 const FINE_QUALITY = 0.8;
+const COARSE_MASK = { maxDpi: 225, quality: 0.9 };
 
 /** A target tries an image at several steps, and a photo need only be found out once. */
 const photos = new WeakSet<PdfStream>();
@@ -37,10 +38,11 @@ export async function layerPage(
   if (photos.has(image.stream)) throw doubt("no page of print");
   // The codec never enlarges.
   const scanned = print.width > image.width ? image : print;
+  const fineQuality = print.dpi <= COARSE_MASK.maxDpi ? COARSE_MASK.quality : FINE_QUALITY;
   const [plain, fine] = await withCodecInput(permit, lossy, scanned, async (input) => {
     const small = await planesOf(image, input, size, lossy.quality);
     if (!looksLikePaper(small.planes[0])) throw doubt("no page of print");
-    return [small, await planesOf(image, input, scanned, FINE_QUALITY)];
+    return [small, await planesOf(image, input, scanned, fineQuality)];
   });
   const layers = await separate(fine.planes, plain.planes, print, job, onProgress);
   if (!layers) {
