@@ -3,8 +3,8 @@ import type { Mask } from "./mask";
 import type { PrintAreas } from "./print";
 import type { Raster } from "./raster";
 
-/** In the mean of a quarter of a cell, as a share of the print's contrast. Half a pixel at an edge gives 0.13. */
-const MAX_SHIFT = 0.28;
+/** In the mean of a quarter of a cell, as a share of the print's contrast. A pixel more on one edge gives 0.25. */
+const MAX_SHIFT = 0.35;
 /** Of 255, for what any JPEG would shift. */
 const SHIFT_MARGIN = 12;
 const INK_IN_HALF_BYTE = Uint8Array.of(4, 3, 3, 2, 3, 2, 2, 1, 3, 2, 2, 1, 2, 1, 1, 0);

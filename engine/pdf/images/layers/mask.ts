@@ -13,9 +13,9 @@ export interface Mask {
 /** Depths run from 0 at the paper to 1 at the darkest ink. Between these two, a pixel's neighbours have a say. */
 const MAX_PAPER_DEPTH = 0.17;
 const MIN_INK_DEPTH = 0.85;
-const EDGE_DEPTH = 0.41;
+const EDGE_DEPTH = 0.43;
 /** A pixel this near the edge follows the one above it, which smooths strokes and shortens their code. */
-const LEEWAY = 0.13;
+const LEEWAY = 0.11;
 /** A hairline is this much deeper than what lies on both sides of it. */
 const MIN_RIDGE = 0.13;
 /** With fewer pixels of ink, a cell may hold only the pale fringe of a stroke. With more, it is a patch of ink. */
