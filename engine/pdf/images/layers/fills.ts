@@ -14,21 +14,21 @@ const MAX_STRAY = 20;
 const MIN_MARK = 44;
 const MAX_UNEVEN_SHARE = 0.15;
 /** An area with this much picture in it is one picture. */
-const MIN_PICTURE_SHARE = 0.5;
+const MIN_PICTURE_SHARE = 0.2;
 /** Light print on a band reaches at least this far from its tone to the paper's. */
 const MIN_LIGHT_PRINT = 0.6;
 
 /**
  * Sets `levels` over each area that has no bare paper in it. An evenly dark one (a title band, a bar, a very bold
  * letter) gets the paper's, so that it counts as ink and white print on it as sharp holes. Any other gets its own, so
- * that it stays in the paper and only darker print on it is ink.
+ * that it stays in the paper and only darker print on it is ink. Gives a map that is not 0 over those others.
  */
 export async function levelFills(
   raster: Raster,
   around: Surroundings,
   shade: Shade,
   levels: Uint8Array,
-): Promise<void> {
+): Promise<Uint8Array> {
   const { columns, highs } = raster;
   const grounds = newMap(raster);
   await forEachArea(raster, shade.cells, async (cells) => {
@@ -55,6 +55,7 @@ export async function levelFills(
       if (ground > 0 && ground < levels[cell]) levels[cell] = ground;
     }
   });
+  return groundsAround;
 }
 
 async function isBand(

@@ -40,7 +40,7 @@ export async function findPrint(raster: Raster): Promise<PrintAreas> {
 
   const shade = await findShade(raster, levels);
   const pictures = await findPictures(raster, shade);
-  await levelFills(raster, { dark, light, pictures }, shade, levels);
+  const grounds = await levelFills(raster, { dark, light, pictures }, shade, levels);
 
   const contrastAt = (cell: number): number => (255 * (levels[cell] - dark[cell])) / levels[cell];
   // Even the blankest part of old or coarse paper has some.
@@ -53,7 +53,8 @@ export async function findPrint(raster: Raster): Promise<PrintAreas> {
       else if (levels[cell] - dark[cell] > 8 && levels[cell] >= MIN_LEVEL) {
         const contrast = contrastAt(cell) - grain;
         if (contrast >= MIN_SURE_CONTRAST) cells[cell] = 1;
-        else if (contrast >= MIN_PALE_CONTRAST) pale[cell] = 1;
+        // On a fill, what is pale is more likely its screen than print.
+        else if (contrast >= MIN_PALE_CONTRAST && !grounds[cell]) pale[cell] = 1;
       }
     }
   });
