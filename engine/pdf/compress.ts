@@ -27,6 +27,7 @@ export async function compress(file: OpenFile, settings: CompressSettings, job: 
   const { path, recoder, hasImages, kept } = await (targetBytes === null || file.size <= targetBytes
     ? writeAtProfile(doc, profile)
     : writeToFit(doc, profile, targetBytes));
+  await job.checkpoint();
   for (const [reason, bytes] of kept) job.onImageKept?.(reason, bytes);
 
   const lostDetail = recoder?.recoded.some(({ dpi }) => dpi !== null);

@@ -145,12 +145,11 @@ export async function findPlacements(doc: PdfDocument): Promise<Placements> {
 
 /** By the largest image that lost detail, since a wrapped photo's dpi is not the step's. */
 export function stepUsedBy(recoder: Recoder | undefined, profile: Step): StepUsed {
-  const lossy = (recoder?.recoded ?? [])
-    .filter(({ dpi }) => dpi !== null)
-    .sort((one, other) => other.bytes - one.bytes);
-  const step = lossy.length > 0 && recoder ? recoder.step : profile;
+  const lossy = (recoder?.recoded ?? []).filter(({ dpi }) => dpi !== null);
+  const largest = lossy.reduce((most, each) => (each.bytes > most.bytes ? each : most), lossy[0]);
+  const step = largest && recoder ? recoder.step : profile;
   return {
-    dpi: lossy[0]?.dpi ?? step.pdfImageDpi,
+    dpi: largest?.dpi ?? step.pdfImageDpi,
     printDpi: lossy.find(({ printDpi }) => printDpi !== null)?.printDpi ?? null,
     isBelowProfile: step.pdfImageDpi < profile.pdfImageDpi,
   };

@@ -6,6 +6,9 @@ import type { Inflater, Zlib, ZlibStream } from "@/engine/ports";
 /** One byte can inflate to 1,032, and fflate cannot stop inside a push. */
 const INFLATE_STEP_BYTES = 1024;
 
+/** Above this, fflate's searches take several times as long for a hundredth of the size. */
+const MAX_LEVEL = 5;
+
 const CRC_TABLE = new Int32Array(256).map((_, byte) => {
   let crc = byte;
   for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
@@ -54,7 +57,7 @@ function inflater(): Inflater {
 
 function deflater(level: number): ZlibStream {
   const backlog = new Backlog();
-  const stream = new Deflate({ level } as ZlibOptions, backlog.add);
+  const stream = new Deflate({ level: Math.min(level, MAX_LEVEL) } as ZlibOptions, backlog.add);
   let isFinished = false;
   return {
     push(input, isLast, maxBytes) {

@@ -18,6 +18,19 @@ export interface Raster extends Grid {
 const MAX_LUMA_GRAIN = 6;
 const MAX_CHROMA_GRAIN = 3;
 
+/** By a packed coefficient's extra bits and size. Made at first use, since it takes a few milliseconds. */
+let coefficientValues: Int16Array | undefined;
+
+function listValues(): Int16Array {
+  const values = new Int16Array(1 << 14);
+  for (let size = 1; size <= 10; size++) {
+    const full = (1 << size) - 1;
+    for (let bits = 0; bits <= full; bits++)
+      values[(bits << 4) | size] = bits > full >> 1 ? bits : bits - full;
+  }
+  return values;
+}
+
 export function newRaster(width: number, height: number, job: Job): Raster {
   const grid = { columns: blocksIn(width), rows: blocksIn(height), job };
   const pixels = new Uint8ClampedArray(64 * grid.columns * grid.rows);
@@ -60,15 +73,14 @@ function transformRow(
   const coefficients = plane.rows[row];
   const maxEnergy = 64 * (isChroma ? MAX_CHROMA_GRAIN : MAX_LUMA_GRAIN) ** 2;
   const [order, block] = [NATURAL_ORDER, new Int32Array(64)];
+  const values = (coefficientValues ??= listValues());
   for (let at = 0, end = coefficients.length; at < end;) {
     const column = coefficients[at] >> 20;
     let energy = 0;
     let usedColumns = 0;
     for (let coefficient; at < end && (coefficient = coefficients[at]) >> 20 === column; at++) {
       const index = (coefficient >> 14) & 63;
-      const bits = (coefficient >> 4) & 1023;
-      const full = (1 << (coefficient & 15)) - 1;
-      const value = bits > full >> 1 ? bits : bits - full;
+      const value = values[coefficient & 0x3fff];
       const amount = value * steps[index];
       const place = order[index];
       block[place] = value * factors[index];
@@ -85,14 +97,20 @@ function transformRow(
 }
 
 export function measureCell({ columns, pixels, lows, highs }: Raster, row: number, column: number): void {
+  const { min, max } = Math;
   let low = 255;
   let high = 0;
-  for (let y = 0, at = 64 * columns * row + 8 * column; y < 8; y++, at += 8 * columns - 8) {
-    for (const end = at + 8; at < end; at++) {
-      const pixel = pixels[at];
-      if (pixel < low) low = pixel;
-      if (pixel > high) high = pixel;
-    }
+  for (let at = 64 * columns * row + 8 * column, end = at + 64 * columns; at < end; at += 8 * columns) {
+    const a = pixels[at];
+    const b = pixels[at + 1];
+    const c = pixels[at + 2];
+    const d = pixels[at + 3];
+    const e = pixels[at + 4];
+    const f = pixels[at + 5];
+    const g = pixels[at + 6];
+    const h = pixels[at + 7];
+    low = min(low, a, b, c, d, e, f, g, h);
+    high = max(high, a, b, c, d, e, f, g, h);
   }
   lows[row * columns + column] = low;
   highs[row * columns + column] = high;
