@@ -1,5 +1,6 @@
 import { forwardDct, NATURAL_ORDER } from "../../../jpeg/coefficients/dct";
 import type { Plane } from "../../../jpeg/coefficients/plane";
+import { packed } from "./coefficient";
 
 /** In place of a sample that nobody will see. */
 export const HIDDEN = -1;
@@ -69,10 +70,7 @@ export class BlockWriter {
     for (let index = 1; index < 64; index++) {
       const value = exact[order[index]];
       const amount = (Math.abs(value) / steps[index] + ROUNDING) | 0;
-      if (amount === 0) continue;
-      const size = 32 - Math.clz32(amount);
-      const bits = value > 0 ? amount : (1 << size) - 1 - amount;
-      row[this.length++] = (column << 20) | (index << 14) | (bits << 4) | size;
+      if (amount > 0) row[this.length++] = packed(64 * column + index, value > 0 ? amount : -amount);
     }
     return exact[0] / 8;
   }

@@ -1,6 +1,7 @@
 import type { Job } from "../../../job";
 import { inverseDct, inverseFactors, NATURAL_ORDER } from "../../../jpeg/coefficients/dct";
 import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
+import { valueOf } from "./coefficient";
 import { forEachRow, type Grid, newMap } from "./grid";
 
 /** One channel as pixels, in whole cells. */
@@ -20,16 +21,6 @@ const MAX_CHROMA_GRAIN = 3;
 
 /** By a packed coefficient's extra bits and size. Made at first use, since it takes a few milliseconds. */
 let coefficientValues: Int16Array | undefined;
-
-function listValues(): Int16Array {
-  const values = new Int16Array(1 << 14);
-  for (let size = 1; size <= 10; size++) {
-    const full = (1 << size) - 1;
-    for (let bits = 0; bits <= full; bits++)
-      values[(bits << 4) | size] = bits > full >> 1 ? bits : bits - full;
-  }
-  return values;
-}
 
 export function newRaster(width: number, height: number, job: Job): Raster {
   const grid = { columns: blocksIn(width), rows: blocksIn(height), job };
@@ -73,7 +64,7 @@ function transformRow(
   const coefficients = plane.rows[row];
   const maxEnergy = 64 * (isChroma ? MAX_CHROMA_GRAIN : MAX_LUMA_GRAIN) ** 2;
   const [order, block] = [NATURAL_ORDER, new Int32Array(64)];
-  const values = (coefficientValues ??= listValues());
+  const values = (coefficientValues ??= Int16Array.from({ length: 1 << 14 }, (_, low) => valueOf(low)));
   for (let at = 0, end = coefficients.length; at < end;) {
     const column = coefficients[at] >> 20;
     let energy = 0;

@@ -10,6 +10,7 @@ import { maskOf } from "./mask";
 import { paperOf } from "./paper";
 import { findPrint } from "./print";
 import { type Raster, rasterOf } from "./raster";
+import { tintOf } from "./tint";
 
 export interface Layers {
   readonly paper: readonly Plane[];
@@ -54,6 +55,7 @@ export async function separate(
   // A page with no ink at all gives NaN.
   if (!(unlike <= MAX_UNLIKE_SHARE)) throw doubt("unlike the page in layers");
   const { width, height } = raster;
-  // The paper keeps all the page's colour, so that tints stay true and coloured ink only deepens them.
-  return { paper: [paper, ...plain.slice(1)], ink, mask: { width, height, bits: mask.bits } };
+  const tints: Plane[] = [];
+  for (const plane of plain.slice(1)) tints.push(await tintOf(plane, plain[0], paper, job));
+  return { paper: [paper, ...tints], ink, mask: { width, height, bits: mask.bits } };
 }

@@ -65,7 +65,7 @@ describe("a scanned page on Small", () => {
   test.each(Object.keys(MARKS))("keeps its %s", (name) => {
     const { correlation, tint } = likeness(MARKS[name]);
     expect(correlation).toBeGreaterThan(0.87);
-    expect(tint).toBeLessThan(20);
+    expect(tint).toBeLessThan(14);
   });
 
   test("has no break in a hairline between bold strokes, and loses no decimal point", () => {
