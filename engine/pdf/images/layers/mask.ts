@@ -21,6 +21,7 @@ const MIN_RIDGE = 0.13;
 /** With fewer pixels of ink, a cell may hold only the pale fringe of a stroke. With more, it is a patch of ink. */
 const MIN_OWN_PIXELS = 17;
 const MIN_PATCH_PIXELS = 48;
+const USUAL_INK_DEPTH = 0.88;
 
 export async function maskOf(raster: Raster, print: PrintAreas): Promise<Mask> {
   const bits = new Uint8Array(raster.pixels.length / 8).fill(0xff);
@@ -83,9 +84,9 @@ function maskCell(
     bits[to] = byte;
   }
   counts[cell] = count;
-  // A stroke takes the tone of its core, since it gives up its blurred edges.
-  tones[cell] =
-    count >= MIN_PATCH_PIXELS ? sum / count : (count < MIN_OWN_PIXELS ? print.dark : raster.lows)[cell];
+  // A stroke gives up its blurred edges and is drawn a little bold, so its tone lies between its core's and its mean.
+  if (count < MIN_OWN_PIXELS) tones[cell] = toneAt(print, cell, USUAL_INK_DEPTH);
+  else tones[cell] = count >= MIN_PATCH_PIXELS ? sum / count : (raster.lows[cell] + sum / count) / 2;
 }
 
 /** Whether a pixel is the darkest across a line, which goes on along it as a speck of a tint's screen does not. */
