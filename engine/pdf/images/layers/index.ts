@@ -19,9 +19,9 @@ import { looksLikePaper } from "./firstLook";
 import { FORM_BYTES, layeredForm } from "./form";
 import { type Layers, separate } from "./separate";
 
-/** Grain is slow to read, so it is dropped. A coarse mask has time to spare, and needs every stroke's exact edge. */
-const FINE_QUALITY = 0.8;
-const COARSE_MASK = { maxDpi: 225, quality: 0.9 };
+/** The finer the picture, the truer each stroke's edge. But grain is slow to read, so a large grainy one is coarser. */
+const FINE_QUALITY = 0.9;
+const GRAINY = { minBytesPerPixel: 0.25, minDpi: 225, quality: 0.8 };
 
 /** A target tries an image at several steps, and a photo need only be found out once. */
 const photos = new WeakSet<PdfStream>();
@@ -38,7 +38,8 @@ export async function layerPage(
   if (photos.has(image.stream)) throw doubt("no page of print");
   // The codec never enlarges.
   const scanned = print.width > image.width ? image : print;
-  const fineQuality = print.dpi <= COARSE_MASK.maxDpi ? COARSE_MASK.quality : FINE_QUALITY;
+  const isGrainy = image.bytes > image.width * image.height * GRAINY.minBytesPerPixel;
+  const fineQuality = isGrainy && print.dpi > GRAINY.minDpi ? GRAINY.quality : FINE_QUALITY;
   const [plain, fine] = await withCodecInput(permit, lossy, scanned, async (input) => {
     const small = await planesOf(image, input, size, lossy.quality);
     if (!looksLikePaper(small.planes[0])) throw doubt("no page of print");
