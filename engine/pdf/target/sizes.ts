@@ -7,6 +7,7 @@ import { type Placements, Recoder } from "../images/recoder";
 import type { PdfDocument } from "../read/document";
 import { filtersOf, isImageCodec } from "../read/filters";
 import { writeCompressed } from "../write";
+import { Repacker } from "../write/repack";
 import { chooseSample, distance, type Traits, traitsOf } from "./sample";
 
 type Listener = (fraction: number) => void;
@@ -18,11 +19,14 @@ export class Sizes {
   private readonly doc: PdfDocument;
   private readonly placements: Placements;
   private readonly recoders = new Map<number, Recoder>();
+  private readonly repacker: Repacker;
+  private readonly repackSavings = new Map<PDFRef, number>();
   private basis?: Promise<{ otherBytes: number; images: Traits[]; sample: PDFRef[] }>;
 
   constructor(doc: PdfDocument, placements: Placements) {
     this.doc = doc;
     this.placements = placements;
+    this.repacker = new Repacker(doc);
   }
 
   get hasImages(): boolean {
@@ -41,7 +45,7 @@ export class Sizes {
     const recoder = this.at(dpi);
     await recoder.run({ refs: sample, onProgress });
     const known = images.filter(({ ref }) => sample.includes(ref));
-    let bytes = otherBytes + recoder.bytes;
+    let bytes = otherBytes + recoder.bytes - (await this.savedByRepacking(recoder));
     for (const image of images.filter(({ ref }) => !recoder.outcomes.has(ref))) {
       await this.doc.job.checkpoint();
       const near = known.reduce((best, each) =>
@@ -57,7 +61,23 @@ export class Sizes {
   async measure(dpi: number, maxBytes: number, onProgress: Listener): Promise<number> {
     const { otherBytes } = await this.measureBasis();
     await this.at(dpi).run({ maxBytes: maxBytes - otherBytes, onProgress });
-    return this.estimate(dpi);
+    const bytes = await this.estimate(dpi);
+    return this.at(dpi).isComplete ? bytes : Math.max(bytes, maxBytes + 1);
+  }
+
+  /** The writer still deflates an image that keeps its samples, if that was done badly or not at all. */
+  private async savedByRepacking({ outcomes }: Recoder): Promise<number> {
+    let saved = 0;
+    for (const [ref, { stream }] of this.placements) {
+      if (typeof outcomes.get(ref) !== "string") continue;
+      if (!this.repackSavings.has(ref)) {
+        const repacked = await this.repacker.repack(stream);
+        this.repackSavings.set(ref, stream.data.size - (repacked ?? stream).data.size);
+        await repacked?.release?.();
+      }
+      saved += this.repackSavings.get(ref) ?? 0;
+    }
+    return saved;
   }
 
   private measureBasis(): NonNullable<Sizes["basis"]> {

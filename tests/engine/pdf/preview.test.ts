@@ -3,8 +3,8 @@ import { extractPage, forecast } from "@/engine/pdf/preview";
 import { PROFILES } from "@/engine/profiles";
 
 import { compress, inSandbox } from "../../support/engine";
-import { pagePdf, readPdf, textContent, textPdf } from "../../support/pdf";
-import { colourShift, draw, imagesIn, jpegObject, photo } from "../../support/pdfImages";
+import { pagePdf, readPdf, stream, textContent, textPdf } from "../../support/pdf";
+import { colourShift, draw, imagePdf, imagesIn, jpegObject, photo } from "../../support/pdfImages";
 
 /** Gives what `work` gives, and how often the codec ran. */
 function onFile(bytes, work) {
@@ -90,6 +90,13 @@ test("with a target it gives the step that Start takes, and whether that fits", 
     fitsTarget: false,
     used: { dpi: 72 },
   });
+});
+
+test("an image that keeps its samples is counted as the writer will deflate it", async () => {
+  const keyed =
+    "/Subtype /Image /Width 200 /Height 200 /BitsPerComponent 8 /ColorSpace /DeviceGray /Mask [0 9]";
+  const input = imagePdf(stream(keyed, photo(200, 200, 1, { grain: 2 }).data));
+  expect((await forecastOf(input)).result.bytes / (await compress(input)).outBytes).toBeCloseTo(1, 1);
 });
 
 test("the estimate of a short text is its result", async () => {
