@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/base/AppText";
 import { Button, IconButton } from "@/components/base/Button";
 import { RotateCwIcon, Share2Icon } from "@/components/base/icons";
-import { Notice } from "@/components/base/Notice";
 import { FileCard } from "@/components/files/FileCard";
 import { FileNotes } from "@/components/files/FileNotes";
 import { OpenFileButton } from "@/components/files/OpenFileButton";
@@ -26,14 +25,11 @@ import {
   formatPixels,
   formatSaving,
   formatSizeChange,
-  formatStep,
-  formatTargetMiss,
   joinFacts,
 } from "@/services/ui/formatting";
 import { showSheet } from "@/services/ui/overlays";
 
-/** Print in a picture that is narrower than this is hard to read. */
-const MIN_READABLE_SIDE_PX = 600;
+import { ShrinkingNotes } from "./ShrinkingNotes";
 
 /** What a row opens: a cleaned file's metadata, or a compressed PDF's preview. */
 export function openerOf(item: FileItem): (() => void) | undefined {
@@ -99,14 +95,7 @@ export const ResultFile = memo(function ResultFile({ batch, item, showsShortcut 
       }
     >
       {removed !== "" && <AppText type="detail">{t("metadata.removedList", { list: removed })}</AppText>}
-      {item.status === "targetMissed" && batch.targetBytes !== null && (
-        <Notice
-          tone="warning"
-          text={t("results.targetMissed", formatTargetMiss(batch.targetBytes, item.outBytes))}
-        />
-      )}
-      <StepNote batch={batch} item={item} />
-      {becameNarrow(item) && <Notice tone="warning" text={t("controls.readabilityWarning")} />}
+      <ShrinkingNotes batch={batch} item={item} />
       <FileNotes notes={item.notes} keptAttachments={item.keptAttachments} />
     </FileCard>
   );
@@ -120,22 +109,4 @@ function factsOf({ batch, item }: Props): string {
     formatSaving(inBytes, outBytes),
     formatPixels(item.outWidthPx, item.outHeightPx),
   ]);
-}
-
-function becameNarrow({ widthPx, heightPx, outWidthPx, outHeightPx }: FileItem): boolean {
-  const shortSide = Math.min(outWidthPx ?? Infinity, outHeightPx ?? Infinity);
-  return shortSide < Math.min(MIN_READABLE_SIDE_PX, widthPx ?? 0, heightPx ?? 0);
-}
-
-function StepNote({ batch, item: { step, notes } }: Props): ReactNode {
-  const { t } = useTranslation();
-  // Where no picture was changed, the step made no difference.
-  if (!step || !batch.profile || notes.includes("pdfNoImages") || notes.includes("pdfImagesSmall"))
-    return null;
-  const words = { profile: t(`profiles.${batch.profile}`), step: formatStep(step) };
-  return step.isBelowProfile ? (
-    <Notice tone="warning" text={t("results.belowProfile", words)} />
-  ) : (
-    <Notice text={t("results.onProfile", words)} />
-  );
 }

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 
 import type { FileItem } from "@/engine/batch/model";
 import { CATEGORIES } from "@/engine/format";
-import { BYTES_PER_MB, type StepUsed } from "@/engine/profiles";
+import { BYTES_PER_MB } from "@/engine/profiles";
 import { type Language, LANGUAGES } from "@/locales";
 
 import { i18n, t } from "./i18n";
@@ -42,10 +42,6 @@ export function formatTargetText(targetBytes: number): string {
   return (targetBytes / BYTES_PER_MB)
     .toLocaleString(i18n.language, { useGrouping: false, maximumFractionDigits: 6 })
     .replace(/^[1-9]\d*[.,]\d{3}$/, "$&0");
-}
-
-export function formatStep({ dpi, printDpi }: StepUsed): string {
-  return printDpi === null ? t("results.plainStep", { dpi }) : t("results.layeredStep", { dpi, printDpi });
 }
 
 /** Rounded down, so that a file with any bytes left never reads as 100% saved. */
