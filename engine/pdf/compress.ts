@@ -9,7 +9,7 @@ import { findPlacements, Recoder, stepUsedBy } from "./images/recoder";
 import { PdfDocument } from "./read/document";
 import { fitBelow, stagesOf } from "./target";
 import { Sizes } from "./target/sizes";
-import { writeCompressed } from "./write";
+import { writeCompressed } from "./writeCompressed";
 
 interface Written {
   readonly path: string;

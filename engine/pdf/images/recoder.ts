@@ -5,7 +5,7 @@ import { unlessRefused } from "../../outcomes";
 import type { Step, StepUsed } from "../../profiles";
 import type { PdfDocument } from "../read/document";
 import { forEachPage } from "../read/pages";
-import type { Replacement } from "../write";
+import type { Replacement } from "../write/walk";
 import { admit, type Permit } from "./gate";
 import type { Placement } from "./placement/placement";
 import { Survey } from "./placement/survey";

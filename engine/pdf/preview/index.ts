@@ -9,7 +9,7 @@ import { PdfDocument } from "../read/document";
 import { pageAt } from "../read/pages";
 import { firstLowerStep, stagesOf } from "../target";
 import { Sizes } from "../target/sizes";
-import { writePage } from "../write";
+import { writePage } from "./onePage";
 
 /** Gives the scratch path of a PDF of one page, counted from 1. With no step, its images stay as they are. */
 export async function extractPage(

@@ -6,7 +6,7 @@ import { isUndrawnPicture } from "../content/undrawn";
 import { type Placements, Recoder } from "../images/recoder";
 import type { PdfDocument } from "../read/document";
 import { filtersOf, isImageCodec } from "../read/filters";
-import { writeCompressed } from "../write";
+import { writeCompressed } from "../writeCompressed";
 import { Repacker } from "../write/repack";
 import { chooseSample, distance, type Traits, traitsOf } from "./sample";
 

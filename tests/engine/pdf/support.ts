@@ -3,7 +3,8 @@ import { PDFDocument } from "pdf-lib";
 import { memorySource } from "@/engine/bytes/sources";
 import { inspect } from "@/engine/pdf/inspect";
 import { PdfDocument } from "@/engine/pdf/read/document";
-import { writeCompressed, writePage } from "@/engine/pdf/write";
+import { writePage } from "@/engine/pdf/preview/onePage";
+import { writeCompressed } from "@/engine/pdf/writeCompressed";
 import { inJob } from "@/tests/support/engine";
 import { bytesOf } from "@/tests/support/pdf";
 

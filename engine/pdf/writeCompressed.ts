@@ -1,16 +1,11 @@
-import { CompressCleaner } from "../clean/forCompress";
-import { isXmp } from "../clean/recognise";
-import { cutFont, withSubsetNames } from "../fonts";
-import { refuseXfa } from "../inspect";
-import type { PdfDocument } from "../read/document";
-import { claimedStandard } from "../standards";
-import { onePageTrailer } from "./onePage";
-import { Repacker } from "./repack";
-import { rewrite, type StreamHook, type WalkPlan } from "./walk";
-
-export type { Replacement, StreamHook } from "./walk";
-
-const OTHER_PAGES = /\/Type\s*\/(?:Pages?|Catalog|StructElem)\b/;
+import { CompressCleaner } from "./clean/forCompress";
+import { isXmp } from "./clean/recognise";
+import { cutFont, withSubsetNames } from "./fonts";
+import { refuseXfa } from "./inspect";
+import type { PdfDocument } from "./read/document";
+import { claimedStandard } from "./standards";
+import { Repacker } from "./write/repack";
+import { rewrite, type StreamHook, type WalkPlan } from "./write/walk";
 
 /** Writes the whole document with every lossless saving. A stream that the hook replaces is written as it comes. */
 export async function writeCompressed(
@@ -46,20 +41,4 @@ export async function writeCompressed(
   const path = await rewrite(doc, plan, { version: doc.version, isPacked: !standard?.forbidsObjectStreams });
   await doc.store.checkUnreadEntries();
   return path;
-}
-
-/** Writes the page with this index, counted from 0, as a document of its own. */
-export async function writePage(doc: PdfDocument, index: number, hook?: StreamHook): Promise<string> {
-  const cleaner = new CompressCleaner(doc);
-  const plan: WalkPlan = {
-    trailer: await onePageTrailer(doc, index),
-    mergesCopies: true,
-    editText: (text, number) =>
-      !doc.isAdded(number) && OTHER_PAGES.test(text) ? "null" : cleaner.editText(text, number),
-    async editStream(stream, key) {
-      await cleaner.editStreamDict(stream.dict);
-      return hook ? hook(stream, key) : null;
-    },
-  };
-  return rewrite(doc, plan, { version: doc.version, isPacked: false });
 }

@@ -1,9 +1,12 @@
 import { PDFDict, type PDFObject } from "pdf-lib";
 
+import { CompressCleaner } from "../clean/forCompress";
 import { dictOf, nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { pageAt } from "../read/pages";
+import { rewrite, type StreamHook, type WalkPlan } from "../write/walk";
 
+const OTHER_PAGES = /\/Type\s*\/(?:Pages?|Catalog|StructElem)\b/;
 const PAGE_KEYS = ["Resources", "MediaBox", "CropBox", "Rotate", "UserUnit", "Contents", "Group"];
 /** What leads from an annotation to other pages, fields and annotations. */
 const LINKING_KEYS = [
@@ -25,8 +28,24 @@ const LINKING_KEYS = [
 const FIELD_KEYS = ["FT", "Ff", "V", "DA", "Q", "Opt", "MaxLen"];
 const MAX_FIELD_LEVELS = 32;
 
+/** Writes the page with this index, counted from 0, as a document of its own. */
+export async function writePage(doc: PdfDocument, index: number, hook?: StreamHook): Promise<string> {
+  const cleaner = new CompressCleaner(doc);
+  const plan: WalkPlan = {
+    trailer: await onePageTrailer(doc, index),
+    mergesCopies: true,
+    editText: (text, number) =>
+      !doc.isAdded(number) && OTHER_PAGES.test(text) ? "null" : cleaner.editText(text, number),
+    async editStream(stream, key) {
+      await cleaner.editStreamDict(stream.dict);
+      return hook ? hook(stream, key) : null;
+    },
+  };
+  return rewrite(doc, plan, { version: doc.version, isPacked: false });
+}
+
 /** The trailer of a document that holds only what draws one page. */
-export async function onePageTrailer(doc: PdfDocument, index: number): Promise<PDFDict> {
+async function onePageTrailer(doc: PdfDocument, index: number): Promise<PDFDict> {
   const { dict } = await pageAt(doc, index);
   const annotations: PDFObject[] = [];
   for (const object of await doc.list(dict, "Annots")) {
