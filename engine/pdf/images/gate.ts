@@ -9,11 +9,12 @@ import type { PdfDocument } from "../read/document";
 import { decodeInto } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
 import { type PdfImage, readImage } from "./image";
+import { type PrintSizing, printSizingFor } from "./layers/printSizing";
 import { MAX_CODEC_PIXELS, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
 import type { Placement } from "./placement/placement";
 import { noGain } from "./recode/recoded";
 import { storedRowBytes } from "./samples";
-import { type PrintSizing, printSizingFor, sizeFor, type Sizing } from "./sizing";
+import { sizeFor, type Sizing } from "./sizing";
 
 /** What may be done to an image at a step. */
 export interface Permit {

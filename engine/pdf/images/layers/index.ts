@@ -14,9 +14,9 @@ import { withCodecInput } from "../recode/codecInput";
 import { FaxEncoder } from "../recode/faxEncoder";
 import { type ImageEntries, maxBytes, noGain, type Recoded, using } from "../recode/recoded";
 import { codecRequestFor, EFFORT, readAnswer } from "../recode/toJpeg";
-import type { PrintSizing } from "../sizing";
 import { looksLikePaper } from "./firstLook";
 import { FORM_BYTES, layeredForm } from "./form";
+import type { PrintSizing } from "./printSizing";
 import { type Layers, separate } from "./separate";
 
 /** The finer the picture, the truer each stroke's edge. But grain is slow to read, so a large grainy one is coarser. */

@@ -4,8 +4,8 @@ import type { ColourSpace } from "../colourSpace";
 import type { Lossy } from "../gate";
 import type { PdfImage } from "../image";
 import { readFirstRows, readSampleRows, storedRowBytes } from "../samples";
+import { cmykToJpeg } from "./cmykToJpeg";
 import { pngFor, withCodecInput } from "./codecInput";
-import { recodeInks } from "./inks";
 import { type Recoded, using } from "./recoded";
 import { Resampler } from "./resampler";
 import { Texture } from "./texture";
@@ -42,7 +42,7 @@ export async function recodePixels(image: PdfImage, lossy: Lossy, isForShow: boo
     const samples = { ...size, channels, data: await job.open(path) };
     if (image.isMask) return recodeAsFlate(image, samples);
     if (texture.isLineArt) return recodeLineArt(image, samples);
-    if (channels === 4) return recodeInks(image, samples, lossy.quality);
+    if (channels === 4) return cmykToJpeg(image, samples, lossy.quality);
     const png = await writeStoredPng(pngFor(size, channels), job, (rows) => copyInto(rows, samples.data));
     return using(job, png, toJpeg);
   });

@@ -21,7 +21,7 @@ const YCCK_PAYLOAD = Uint8Array.of(0, 100, 0, 0, 0, 0, 2);
  * CMYK samples as a YCCK JPEG, with no colour conversion. The codec knows no inks, so it is shown the complements
  * of the first three as red, green and blue, and black as a grey picture of its own.
  */
-export async function recodeInks(image: PdfImage, samples: Samples, quality: number): Promise<Recoded> {
+export async function cmykToJpeg(image: PdfImage, samples: Samples, quality: number): Promise<Recoded> {
   const { job } = image.doc;
   const groups = [
     await writeGroup(samples, 3, takeColours, job),
