@@ -306,9 +306,11 @@ export function embedded(program, flags = 32) {
   };
 }
 
+const WIDTHS = `/FirstChar 0 /LastChar 255 /Widths [${"600 ".repeat(256)}]`;
+
 export function simpleFont(program, entries = "/Encoding /WinAnsiEncoding") {
   const subtype = isTrueType(program) ? "TrueType" : "Type1";
-  return `<< /Type /Font /Subtype /${subtype} /BaseFont /Stars /FontDescriptor 4 0 R ${entries} >>`;
+  return `<< /Type /Font /Subtype /${subtype} /BaseFont /Stars /FontDescriptor 4 0 R ${WIDTHS} ${entries} >>`;
 }
 
 export function compositeFont(program, encoding = "/Identity-H", entries = "") {

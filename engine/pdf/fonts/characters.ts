@@ -1,4 +1,8 @@
+import type { Character } from "./program";
+
 export const SPACE_CODE = 32;
+/** Where symbol fonts put their 256 codes (ISO 32000-1, 9.6.6.4). */
+const SYMBOL_PAGES = [0xf000, 0xf100, 0xf200];
 
 /** CFF's first standard strings, which count from 1 (Technical Note 5176, appendix A), and their characters. */
 const STANDARD_NAMES = (
@@ -88,6 +92,7 @@ const TWINS = [
   "ﬁ\uf001",
   "ﬂ\uf002",
   "€¤",
+  "…\u22ef",
   "ŢȚ",
   "ţț",
   "ŞȘ",
@@ -128,6 +133,19 @@ export function declaredCharacter(encoding: string | undefined, code: number): n
 export function withTwins(character: number): number[] {
   const twins = character <= 0xffff && TWINS.find((group) => group.includes(String.fromCharCode(character)));
   return twins ? [...twins].map((twin) => twin.charCodeAt(0)) : [character];
+}
+
+export function isSimpleCode(code: number): boolean {
+  return code < 256 || SYMBOL_PAGES.includes(code & ~255);
+}
+
+/** Every number that a viewer may look up for a character. MuPDF seeks whatever it misses again in the symbol range. */
+export function lookUpsFor({ code, unicodes }: Character): number[] {
+  const [firstPage] = SYMBOL_PAGES;
+  return [
+    ...SYMBOL_PAGES.map((page) => page + code),
+    ...unicodes.flatMap((unicode) => [unicode, firstPage + unicode, firstPage + macCodeOf(unicode)]),
+  ];
 }
 
 export function macCodeOf(character: number): number {

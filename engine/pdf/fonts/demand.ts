@@ -1,4 +1,4 @@
-import { PDFDict, PDFName, type PDFRef } from "pdf-lib";
+import { PDFArray, PDFDict, PDFName, type PDFRef } from "pdf-lib";
 
 import { readUint } from "../../bytes/fields";
 import { doubt } from "../doubt";
@@ -17,8 +17,6 @@ const ALL_CAPITALS = 1 << 16;
 const MAX_GLYPH_MAP_BYTES = 1024 * 1024;
 /** Viewers go by these names to encodings that have no table here. */
 const OWN_ENCODING = /Symbol|Dingbats/;
-/** A subset's name would hide from viewers that they know these fonts' widths. */
-const KNOWN_WIDTHS = /^(?:Arial|Courier|Helvetica|Times)/;
 
 /** Refuses where a code's glyph cannot be told. */
 export async function demandOn(doc: PdfDocument, program: PDFRef, text: ShownText): Promise<Demand> {
@@ -75,7 +73,8 @@ async function charactersOf(
   const base = textOfName(encoding) ?? (await doc.name(details, "BaseEncoding"));
   const fontName = (await doc.name(font, "BaseFont")) ?? "";
   if (OWN_ENCODING.test(fontName) || base === "MacExpertEncoding") throw doubt("a rare encoding");
-  if (KNOWN_WIDTHS.test(fontName) && !(await doc.get(font, "Widths"))) throw doubt("widths go by the name");
+  // Viewers then guess the widths from the font's name, which a subset's tag changes.
+  if (!((await doc.get(font, "Widths")) instanceof PDFArray)) throw doubt("widths go by the name");
   const differences = await differencesIn(doc, details);
   const map = await doc.stream(font, "ToUnicode");
   const texts = map && (await readToUnicode(doc, map));

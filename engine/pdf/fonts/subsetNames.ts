@@ -10,7 +10,8 @@ import { claimedStandard } from "../standards";
 import { type Cut, cutterOf } from "./cutter";
 import { embeddedFont, programsIn } from "./embedded";
 
-const LEADS_TO_PROGRAM = /\/(?:FontDescriptor|DescendantFonts|FontFile[23])/;
+/** Only picks what is parsed. A name may be written with escapes. */
+const LEADS_TO_PROGRAM = /\/(?:FontDescriptor|DescendantFonts|FontFile[23])|#/;
 const TAG = /^[A-Z]{6}\+/;
 const TAG_LENGTH = 6;
 /** No D: MuPDF hints a font whose name starts with DF or DLC, taking it for one that needs that. */

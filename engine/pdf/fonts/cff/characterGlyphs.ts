@@ -1,6 +1,6 @@
 import { latin1 } from "../../../bytes/fields";
 import { doubt } from "../../doubt";
-import { characterNamed, SPACE_CODE, standardString, withTwins } from "../characters";
+import { characterNamed, lookUpsFor, SPACE_CODE, standardString, withTwins } from "../characters";
 import type { FontEffort } from "../effort";
 import type { Character } from "../program";
 import type { CffParts } from "./read";
@@ -16,9 +16,9 @@ export async function glyphsOfCharacters(
 ): Promise<Set<number>> {
   const [codes, unicodes, names] = [new Set<number>(), new Set<number | undefined>(), new Set<string>()];
   await effort.repeat(characters.length, (index) => {
-    const { code, name, unicodes: own } = characters[index];
+    const { code, name } = characters[index];
     codes.add(code);
-    for (const unicode of own) unicodes.add(unicode);
+    for (const unicode of lookUpsFor(characters[index])) unicodes.add(unicode);
     if (name) names.add(name);
   });
   const coded = (pairs: readonly [number, number][]): Set<number> =>

@@ -1,16 +1,9 @@
 import { doubt } from "../../doubt";
-import { characterNamed, isKnownName, macCodeOf } from "../characters";
+import { characterNamed, isKnownName, lookUpsFor, macCodeOf } from "../characters";
 import type { FontEffort } from "../effort";
 import { type Character } from "../program";
 import { forEachCode, MAC_ROMAN, subtablesIn, WINDOWS_UNICODE } from "./cmap";
 import type { GlyphNames } from "./post";
-
-/** Where symbol fonts put their 256 codes (ISO 32000-1, 9.6.6.4). */
-const SYMBOL_PAGES = [0xf000, 0xf100, 0xf200];
-
-export function isSimpleCode(code: number): boolean {
-  return code < 256 || SYMBOL_PAGES.includes(code & ~255);
-}
 
 /** Viewers choose different maps and fall back in different orders, so every glyph that any way leads to is found. */
 export async function glyphsOfCharacters(
@@ -22,16 +15,14 @@ export async function glyphsOfCharacters(
   const unicodes = new Set<number>();
   const codes = new Set<number>();
   await effort.repeat(characters.length, (index) => {
-    const { code, unicodes: own } = characters[index];
-    for (const unicode of own) unicodes.add(unicode);
-    for (const page of SYMBOL_PAGES) codes.add(page + code);
+    for (const unicode of characters[index].unicodes) unicodes.add(unicode);
+    for (const code of lookUpsFor(characters[index])) codes.add(code);
   });
-  for (const unicode of unicodes) codes.add(unicode).add(SYMBOL_PAGES[0] + macCodeOf(unicode));
   const macCodes = new Set([...unicodes].map(macCodeOf));
 
   const subtables = subtablesIn(cmap);
   if (subtables.length === 0) throw doubt("no character map");
-  const glyphs = new Set(await names?.glyphsFor(unicodes));
+  const glyphs = new Set(await names?.glyphsFor(codes));
   const plainlyMapped = new Set<number | undefined>();
   for (const subtable of subtables) {
     const [isMac, isUnicode] = [MAC_ROMAN, WINDOWS_UNICODE].map((id) => subtable.ids.includes(id));

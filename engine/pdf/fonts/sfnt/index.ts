@@ -1,9 +1,10 @@
 import { unlessRefused } from "../../../outcomes";
 import { doubt } from "../../doubt";
 import { CffFont } from "../cff";
+import { isSimpleCode } from "../characters";
 import type { FontEffort } from "../effort";
 import type { Demand, FontProgram } from "../program";
-import { glyphsOfCharacters, isSimpleCode } from "./characterGlyphs";
+import { glyphsOfCharacters } from "./characterGlyphs";
 import { cmapFor } from "./cmap";
 import { Outlines } from "./outlines";
 import { GlyphNames } from "./post";

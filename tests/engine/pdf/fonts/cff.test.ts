@@ -42,6 +42,7 @@ test.each([
   ["a ligature's standard name", renamed("ffi"), { names: { 150: 267 } }],
   ["a variant of a letter that is missing", "", { names: { 150: "uni0001.alt" } }],
   ["a letter, and not its variant", renamed("a"), { names: { 150: 66, 151: "a.alt" } }],
+  ["a name for its code in the symbol range", "", { names: { 150: "uniF001" } }],
   ["the font's own codes", "", { encoding: [0, 151, ...Array(149).fill(99), 1, 2] }],
   ["the font's own ranges of codes", "", { encoding: [1, 2, 100, 147, 0, 2] }],
   ["a second code for a glyph", "", { names: { 150: 66 }, encoding: [0x80, 0, 1, 1, 0, 66] }],
