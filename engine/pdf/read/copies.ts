@@ -1,15 +1,20 @@
-import type { PDFDict, PDFRef } from "pdf-lib";
+import { PDFDict, type PDFRef } from "pdf-lib";
 
 import { latin1 } from "../../bytes/fields";
 import type { Job } from "../../job";
 import type { Source } from "../../ports";
-import { nameOf, type StoredObject } from "../objects";
+import { nameOf, type StoredObject, textOfName } from "../objects";
 import { formatStreamDict } from "./syntax/format";
+import { parseValue } from "./syntax/parse";
 import { replaceReferences } from "./syntax/references";
 
-/** Objects that mean the same wherever they stand: fonts and their parts, graphics states, colour spaces. */
-const SHAREABLE =
-  /\/Type\s*\/(?:Font|FontDescriptor|Encoding|ExtGState)\b|^\[\s*(?:\/(?:ICCBased|Indexed|Separation|DeviceN|Cal|Lab)|\d[\d\s.[\]]*\]$)|^[\d/(]/;
+/** These mean the same wherever they stand. A page, an annotation or a layer does not. */
+const SHAREABLE_TYPES = ["Font", "FontDescriptor", "Encoding", "ExtGState"];
+/** Only picks candidates: the match may lie in an inner dictionary or a string. */
+const NAMES_SHAREABLE_TYPE = new RegExp(`/Type\\s*/(?:${SHAREABLE_TYPES.join("|")})`);
+/** A colour space, a list of numbers, or a lone number, name or string. */
+const SHAREABLE_VALUE =
+  /^\[\s*(?:\/(?:ICCBased|Indexed|Separation|DeviceN|CalGray|CalRGB|Lab)\b|\d[\d\s.[\]]*\]$)|^[\d/(]/;
 const LONGEST_SHAREABLE = 32 * 1024;
 const MAX_DEPTH = 12;
 const MAX_KEY_BYTES = 16 * 1024 * 1024;
@@ -52,14 +57,14 @@ export class Copies {
     const known = this.firsts.get(number);
     if (known || depth > MAX_DEPTH) return known ?? number;
     const plain = this.doc.readAtOnce(number);
-    return plain && !this.isShareable(plain) ? number : this.findFirst(number, plain, depth);
+    return plain && !this.mayBeShareable(plain) ? number : this.findFirst(number, plain, depth);
   }
 
   private async findFirst(number: number, plain: StoredObject | undefined, depth: number): Promise<number> {
     // Set first, so that a loop of references ends here.
     this.firsts.set(number, number);
     const object = plain ?? (await this.doc.read(number));
-    if (!object || !this.isShareable(object)) return number;
+    if (!object || !this.mayBeShareable(object)) return number;
 
     const data = object.stream?.data;
     const key = await this.keyOf(object, depth);
@@ -68,14 +73,17 @@ export class Copies {
       if ((this.keyBytes += key.length) < MAX_KEY_BYTES) this.firstsByKey.set(key, { number, data });
       return number;
     }
-    if (data && original.data && !(await areEqual(data, original.data, this.doc.job))) return number;
+    const { job } = this.doc;
+    const isCopy =
+      data && original.data ? await areEqual(data, original.data, job) : await isShareable(object.text, job);
+    if (!isCopy) return number;
     this.firsts.set(number, original.number);
     return original.number;
   }
 
-  private isShareable({ text, stream }: StoredObject): boolean {
+  private mayBeShareable({ text, stream }: StoredObject): boolean {
     if (text.length > LONGEST_SHAREABLE) return false;
-    if (!stream) return SHAREABLE.test(text);
+    if (!stream) return (text[0] === "<" ? NAMES_SHAREABLE_TYPE : SHAREABLE_VALUE).test(text);
     // Some viewers fill in a field by overwriting its appearance stream, which would change every sharer.
     return !(stream.dict.has(nameOf("BBox")) && this.doc.catalog.has(nameOf("AcroForm")));
   }
@@ -97,6 +105,12 @@ export class Copies {
     const end = await data.read(Math.max(0, data.size - SAMPLE_BYTES), SAMPLE_BYTES);
     return `${key} ${data.size} ${latin1(middle)}${latin1(end)}`;
   }
+}
+
+async function isShareable(text: string, job: Job): Promise<boolean> {
+  if (text[0] !== "<") return true;
+  const value = await parseValue(text, job);
+  return value instanceof PDFDict && SHAREABLE_TYPES.includes(textOfName(value.get(nameOf("Type"))) ?? "");
 }
 
 async function areEqual(one: Source, other: Source, job: Job): Promise<boolean> {

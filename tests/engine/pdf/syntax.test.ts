@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { latin1, latin1Bytes } from "@/engine/bytes/fields";
-import { replaceReferences } from "@/engine/pdf/read/syntax/references";
+import { lastKeyIn, replaceReferences } from "@/engine/pdf/read/syntax/references";
 import { matchEnd, PLAIN_VALUE, scanValue } from "@/engine/pdf/read/syntax/scan";
 import { inJob } from "@/tests/support/engine";
 
@@ -49,6 +49,12 @@ describe.each([
     expect(await inJob(async (job) => replaceReferences(text, job, replace))).toBe(expected);
   });
 });
+
+test.each([
+  ["/Type/Page/Contents[", "Contents"],
+  ["/C#6fntents ", "Contents"],
+  ["/Contents-Old ", "Contents-Old"],
+])("the key in %s is read whole", (before, key) => expect(lastKeyIn(before)).toBe(key));
 
 test.each(["", "\xc3\xa9", "\xef\xbb\xbf", "\x80", "\xef\xbf\xbd", "\xf0\x9f\x93\xb7"])(
   "long text that starts with %j is one character a byte, both ways",

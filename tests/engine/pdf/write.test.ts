@@ -118,6 +118,17 @@ describe("copies", () => {
     await expectSameLook(pdf, await rewritten(pdf), 2);
   });
 
+  test.each([
+    ["a page with a font written in it", "/Type /Page /Resources << /Font << /F << /Type /Font >> >> >>"],
+    ["an annotation that quotes a font", "/Type /Annot /Contents (/Type /Font)"],
+    ["a layer with a graphics state in it", "/Type /OCG /Own [<< /Type /ExtGState >>]"],
+    ["a type that starts like a font's", "/Type /Font-Note"],
+  ])("of %s stay apart", async (_, entries) => {
+    const twin = `<< ${entries} /Twin true >>`;
+    const pdf = pagePdf([{}], { objects: { 4: twin, 5: twin }, catalog: "/Twins [4 0 R 5 0 R]" });
+    expect(countOf(searchableText(await rewritten(pdf)), "/Twin true")).toBe(2);
+  });
+
   test("of pages stay pages", async () => {
     const doc = await loaded(await rewritten(pagePdf([{ content: "" }, { content: "" }])));
     expect(new Set(doc.getPages().map((page) => page.ref)).size).toBe(2);

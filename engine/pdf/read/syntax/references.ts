@@ -1,9 +1,10 @@
 import type { Job } from "../../../job";
+import { nameOf, textOfName } from "../../objects";
 import { matchAt, REGULAR, SPACE, STEPS_PER_LOOK, stringEnd } from "./scan";
 
 /** Read backwards from the "R", which is found far sooner than a pattern could try each digit. */
 const REFERENCE_ENDING = new RegExp(`(?<=(\\b(\\d+)${SPACE}+(\\d+)${SPACE}*))R(?!${REGULAR})`, "y");
-const KEY = /\/(\w+)/y;
+const KEY = new RegExp(`/(${REGULAR}*)`, "y");
 
 export interface Reference {
   readonly number: number;
@@ -67,5 +68,6 @@ export function replaceReferences(
 
 /** The last name in the text before a reference: its key, or the key of the array that it opens. */
 export function lastKeyIn(before: string): string | undefined {
-  return matchAt(KEY, before, before.lastIndexOf("/"))?.[1];
+  const written = matchAt(KEY, before, before.lastIndexOf("/"))?.[1];
+  return written?.includes("#") ? textOfName(nameOf(written)) : written;
 }
