@@ -43,7 +43,7 @@ export const keyboard: HardwareKeyboard = {
       if (!binding) return;
       const earlier = last;
       last = { binding, timeMs };
-      if (!(Platform.OS === "ios" && earlier && isSamePressOnIpad(earlier, last))) onKey(id);
+      if (!(Platform.OS === "ios" && earlier && isSamePressOnIpad(earlier, last))) onKey(id, timeMs);
     });
     return () => subscription.remove();
   },

@@ -14,7 +14,7 @@ export const keyboard: HardwareKeyboard = {
       // Also when the command is unavailable or held, or the page would reload, print or save.
       event.preventDefault();
       event.stopPropagation();
-      if (!event.isComposing && (!event.repeat || binding.repeats)) onKey(binding.id);
+      if (!event.isComposing && (!event.repeat || binding.repeats)) onKey(binding.id, event.timeStamp);
     };
     window.addEventListener("keydown", onKeyDown, true);
     return () => window.removeEventListener("keydown", onKeyDown, true);

@@ -13,10 +13,7 @@ export const tipStore: TipStore | null = {
     return PRODUCT_IDS.flatMap((id) => products.filter(({ productId }) => productId === id));
   },
 
-  async purchase(productId) {
-    const outcome = await NativeTipStore.purchase(productId).catch(() => "failed" as const);
-    return outcome === "pending" ? "cancelled" : outcome;
-  },
+  purchase: (productId) => NativeTipStore.purchase(productId).catch(() => "failed" as const),
 };
 
 /** StoreKit can report one transaction both as unfinished and as an update. */

@@ -72,7 +72,7 @@ export type NamedKey =
 export interface KeyBinding {
   /** Unique in the table; it is what the listener reports. */
   readonly id: string;
-  /** A lower-case letter, a digit, ".", "?" or "/" as on a US keyboard, or a NamedKey. "Delete" is Backspace too. */
+  /** A lower-case letter, a digit or one of . ? / + = - as on a US keyboard, or a NamedKey. "Delete" is Backspace too. */
   readonly key: string;
   /** ⌘ on iPadOS, Ctrl on Android, either in a browser. */
   readonly command: boolean;
@@ -94,8 +94,8 @@ export interface KeyBinding {
 export interface HardwareKeyboard {
   /** Replaces the table. Keys outside it are left alone; an empty one turns the listener off. */
   setBindings(bindings: readonly KeyBinding[]): void;
-  /** Returns its stop function. */
-  listen(onKey: (id: string) => void): () => void;
+  /** `timeMs` is when the key went down, on a clock that a busy JavaScript thread does not skew. Returns its stop function. */
+  listen(onKey: (id: string, timeMs: number) => void): () => void;
 }
 
 export interface TipProduct {
@@ -108,8 +108,8 @@ export interface TipProduct {
 export interface TipStore {
   /** The three tiers, cheapest first. Rejects when the store cannot be reached. */
   getProducts(): Promise<TipProduct[]>;
-  /** A purchase that awaits approval gives "cancelled", and reaches `watchLatePurchases` if it lands. */
-  purchase(productId: string): Promise<"purchased" | "cancelled" | "failed">;
+  /** A pending purchase awaits approval or payment, and reaches `watchLatePurchases` if it lands. */
+  purchase(productId: string): Promise<"purchased" | "pending" | "cancelled" | "failed">;
 }
 
 /** `watchLatePurchases` in tipStore.ts: tips that land outside `purchase`. Returns its stop function. */

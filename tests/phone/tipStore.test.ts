@@ -15,7 +15,7 @@ it("rejects when the store is unreachable or knows no tip", async () => {
 it.each([
   ["succeed", "purchased"],
   ["cancel", "cancelled"],
-  ["pend", "cancelled"],
+  ["pend", "pending"],
   ["fail", "failed"],
   ["unreachable", "failed"],
 ])("ends a purchase that the store answers with %s as %s", async (store, outcome) => {
