@@ -62,8 +62,9 @@ export interface Conversion {
 }
 
 /**
- * What a phone offers and no more: a file in, an upright and resized file out. Its JPEGs are baseline, 4:2:0 and
- * three-channel. It converts to sRGB or embeds a profile, as it likes. It gives no pixels and cannot be stopped.
+ * What a phone offers and no more: a file in, an upright and resized file out. Its JPEGs are baseline and 4:2:0, and
+ * a grey picture may come back with one channel or three. It converts to sRGB or embeds a profile, as it likes. It
+ * gives no pixels and cannot be stopped.
  */
 export interface Codec {
   readonly writesHeic: boolean;

@@ -1,8 +1,12 @@
-import { hasText } from "../bytes/fields";
-import { type Job, withJob } from "../job";
+import { hasText, uintBytes } from "../bytes/fields";
+import { copyInto, subSource } from "../bytes/sources";
+import { type Job, type OpenFile, withJob } from "../job";
 import { readHeader } from "../jpeg/header";
+import { headerSegments, readLayout } from "../jpeg/segments";
 import { isSideways } from "../metadata/drawing";
+import { Refusal } from "../outcomes";
 import type { Codec, Conversion, Host } from "../ports";
+import { canDecodeJpeg, fractionOf, jpegDivisor } from "./decoding";
 import { type Bounds, fitted, type PixelSize, scaleToFit } from "./size";
 
 /** The sizes to take a decoded picture through, one bilinear resize each. */
@@ -12,9 +16,13 @@ export interface ResizingCodec extends Codec {
   convert(conversion: Conversion, output: string, resizes?: Resizes): Promise<void>;
 }
 
+/** What the codec is to decode, and the size that the result is to have where that is known beforehand. */
+interface Decoding extends Bounds {
+  readonly input: string;
+  readonly goal?: PixelSize;
+}
+
 const JPEG_SIGNATURE = "\xff\xd8";
-/** libjpeg averages while it decodes, at these fractions of the size only. */
-const JPEG_DIVISORS = [8, 4, 2];
 /** Up to this ratio, a bilinear resize keeps three quarters of any one-pixel line. Near 2 it can lose it all. */
 const MAX_STEP_RATIO = 1.5;
 const UNBOUNDED: Bounds = { maxWidth: 0xffff, maxHeight: 0xffff };
@@ -24,29 +32,51 @@ const UNBOUNDED: Bounds = { maxWidth: 0xffff, maxHeight: 0xffff };
  * fraction that is averaged, and gets to the wanted size in steps to which every pixel contributes.
  */
 export function averaging(host: Host & { readonly codec: ResizingCodec }): Codec["convert"] {
-  return async (conversion, output) => {
-    const jpeg = await withJob(host, {}, (job) => uprightJpegSize(conversion.input, job));
-    const bounds = jpeg ? decodingBounds(jpeg, conversion) : UNBOUNDED;
-    await host.codec.convert({ ...conversion, ...bounds }, output, (decoded) =>
-      stepsBetween(decoded, fitted(jpeg ?? decoded, conversion)),
-    );
-  };
+  return (conversion, output) =>
+    withJob(host, {}, async (job) => {
+      const { goal, ...decoding } = await decodingOf(await job.open(conversion.input), conversion, job);
+      await host.codec.convert({ ...conversion, ...decoding }, output, (decoded) =>
+        stepsBetween(decoded, goal ?? fitted(decoded, conversion)),
+      );
+    });
 }
 
-async function uprightJpegSize(path: string, job: Job): Promise<PixelSize | null> {
-  const file = await job.open(path);
-  if (!hasText(await file.read(0, JPEG_SIGNATURE.length), JPEG_SIGNATURE)) return null;
-  const { width, height, drawing } = await readHeader(file, job);
-  return isSideways(drawing.orientation) ? { width: height, height: width } : { width, height };
+async function decodingOf(file: OpenFile, wanted: Bounds, job: Job): Promise<Decoding> {
+  const isJpeg = hasText(await file.read(0, JPEG_SIGNATURE.length), JPEG_SIGNATURE);
+  if (!isJpeg) return { input: file.path, ...UNBOUNDED };
+  const header = await readHeader(file, job);
+  const upright = isSideways(header.drawing.orientation)
+    ? { width: header.height, height: header.width }
+    : header;
+  if (!canDecodeJpeg(upright, wanted)) throw new Refusal("codecFailed", "too many pixels to decode");
+  const divisor = jpegDivisor(upright, wanted);
+  const fraction = fractionOf(upright, divisor);
+  // Resizing by a pixel, only to round another way, would blur it.
+  const goal = scaleToFit(fraction, wanted) === 1 ? fraction : fitted(upright, wanted);
+  const input = await withDivisibleSides(file, header, divisor, job);
+  return { input, maxWidth: fraction.width, maxHeight: fraction.height, goal };
 }
 
-/** Rounded down, since the decoder takes a fraction only where the bounds leave room for none larger. */
-function decodingBounds(size: PixelSize, wanted: Bounds): Bounds {
-  const fractions = JPEG_DIVISORS.map((divisor) => ({
-    maxWidth: Math.floor(size.width / divisor),
-    maxHeight: Math.floor(size.height / divisor),
-  }));
-  return fractions.find((bounds) => scaleToFit(size, bounds) >= scaleToFit(size, wanted)) ?? UNBOUNDED;
+/**
+ * Android takes a fraction exactly only of sides that it divides. Otherwise it decodes twice the size, or blurs the
+ * picture to lose one row. A JPEG's blocks already reach to a multiple of 8, so a copy need only state longer sides.
+ */
+async function withDivisibleSides(
+  file: OpenFile,
+  stored: PixelSize,
+  divisor: number,
+  job: Job,
+): Promise<string> {
+  if (stored.width % divisor === 0 && stored.height % divisor === 0) return file.path;
+  const [frame] = headerSegments(await readLayout(file, "headers", job), "frame");
+  // The frame gives its precision in one byte, and then its height and width in two each.
+  const sidesAt = frame.payloadStart + 1;
+  const { width, height } = fractionOf(stored, divisor);
+  return job.write("jpg", async (sink) => {
+    await copyInto(sink, subSource(file, 0, sidesAt));
+    for (const side of [height, width]) await sink.write(uintBytes(side * divisor, 2));
+    await copyInto(sink, subSource(file, sidesAt + 4, file.size));
+  });
 }
 
 function stepsBetween(from: PixelSize, goal: PixelSize): PixelSize[] {

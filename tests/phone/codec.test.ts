@@ -100,5 +100,33 @@ it("lets Android's decoder take the largest fraction of a JPEG that is averaged,
   const manipulate = jest.spyOn(jest.requireMock("expo-image-manipulator").ImageManipulator, "manipulate");
   const box = { maxWidth: 70, maxHeight: 70, format: "png", quality: 1 };
   await convert(app, (await photo("", 323, 241)).bytes, box);
-  expect(manipulate.mock.calls.map(([, bounds]) => bounds)).toEqual([{ maxWidth: 80, maxHeight: 60 }]);
+  expect(manipulate.mock.calls.map(([, bounds]) => bounds)).toEqual([{ maxWidth: 81, maxHeight: 61 }]);
+});
+
+it.each([
+  [{ chromaSubsampling: "4:2:0" }, 1],
+  [{ chromaSubsampling: "4:2:0", progressive: true }, 1],
+  [{ chromaSubsampling: "4:4:4", progressive: true }, 6],
+])("on Android, halves a JPEG of odd sides with no blur: %j, orientation %i", async (coding, orientation) => {
+  const source = lined(321, 241, false).toColourspace("srgb").withMetadata({ orientation });
+  const bytes = await source.jpeg({ quality: 100, ...coding }).toBuffer();
+  const box = { maxWidth: 161, maxHeight: 161, format: "png", quality: 1 };
+  const app = launch({ platform: "android" });
+  const { width, height } = await sharp(await convert(app, bytes, box)).metadata();
+  expect([width, height]).toEqual(orientation === 6 ? [121, 161] : [161, 121]);
+  expect(app.phone.mostBitmapBytes).toBe(161 * 121 * 4);
+  expect(
+    Math.min(...(await inkOfLines(app.phone.readSandbox("out"), 322, orientation === 6))),
+  ).toBeGreaterThan(0.85);
+});
+
+it.each([
+  ["ios", 1],
+  ["android", 3],
+])("on %s, a grey picture comes back with %i channels", async (platform, channels) => {
+  const bytes = await lined(64, 48, false).toColourspace("b-w").png().toBuffer();
+  for (const format of ["jpeg", "png"]) {
+    const result = await convert(launch({ platform }), bytes, { format, quality: 0.7 });
+    expect(await sharp(result).metadata()).toMatchObject({ channels });
+  }
 });

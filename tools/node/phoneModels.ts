@@ -1,5 +1,6 @@
 import type { Sharp } from "sharp";
 
+import { fractionOf } from "@/engine/codec/decoding";
 import { type Bounds, fitted, type PixelSize } from "@/engine/codec/size";
 import type { CodecFormat } from "@/engine/ports";
 
@@ -9,6 +10,10 @@ import { encode, openPicture } from "./sharp";
 export interface Pixels extends PixelSize {
   readonly channels: 3 | 4;
   readonly data: Uint8Array;
+  /** Of Android's bitmap for these pixels and of those that led to it, none of which is freed on the way. */
+  readonly bitmapBytes: number;
+  /** Whether Apple's encoder would write them as one channel. */
+  readonly isGrey?: boolean;
 }
 
 /** What expo-image-manipulator does on one kind of phone: its resampling, quality scale and Huffman tables. */
@@ -19,6 +24,9 @@ export interface PhoneModel {
 }
 
 const MAX_JPEG_DIVISOR = 8;
+const BITMAP_BYTES_PER_PIXEL = 4;
+/** Past this, Android is taken to end the app. It is a choice, since each phone has a limit of its own. */
+const BITMAP_BUDGET_BYTES = 340_000_000;
 /**
  * Apple's settings, and libjpeg's qualities for them. The inner points are from users' reports, of tables
  * (pqina/filepond#376) and of file sizes (fengyuanchen/compressorjs#132); the ends are assumed.
@@ -31,19 +39,27 @@ const APPLE_SCALE = [
   [1, 100],
 ];
 
-async function pixelsOf(picture: Sharp, { width, height }: PixelSize): Promise<Pixels> {
+function withBitmap({ width, height }: PixelSize, heldBytes: number): number {
+  const bytes = heldBytes + width * height * BITMAP_BYTES_PER_PIXEL;
+  if (bytes > BITMAP_BUDGET_BYTES) throw new Error(`Out of memory: ${bytes} bytes of bitmaps`);
+  return bytes;
+}
+
+async function pixelsOf(picture: Sharp, { width, height }: PixelSize, bitmapBytes = 0): Promise<Pixels> {
   const { data, info } = await picture
     .resize(width, height, { fit: "fill" })
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return { width, height, channels: info.channels === 4 ? 4 : 3, data };
+  return { width, height, channels: info.channels === 4 ? 4 : 3, data, bitmapBytes };
 }
 
-const pictureOf = ({ data, ...raw }: Pixels): Sharp => openPicture(data, raw);
+const pictureOf = ({ data, width, height, channels }: Pixels): Sharp =>
+  openPicture(data, { width, height, channels });
 
 /** Each new pixel mixes the four around one point, which `placeOf` gives for either axis. */
 function sampled(from: Pixels, size: PixelSize, placeOf: (index: number, ratio: number) => number): Pixels {
   const { channels, data: source } = from;
+  const bitmapBytes = withBitmap(size, from.bitmapBytes);
   const places = (side: keyof PixelSize): number[] =>
     Array.from({ length: size[side] }, (_, index) =>
       Math.max(0, Math.min(from[side] - 1, placeOf(index, from[side] / size[side]))),
@@ -71,7 +87,7 @@ function sampled(from: Pixels, size: PixelSize, placeOf: (index: number, ratio: 
       if (channels === 4) data[at++] = sums[3];
     }
   }
-  return { ...size, channels, data: new Uint8Array(data.buffer) };
+  return { ...size, channels, data: new Uint8Array(data.buffer), bitmapBytes };
 }
 
 /** Android's `Bitmap.createScaledBitmap`: bilinear, however far it shrinks. */
@@ -95,8 +111,10 @@ const android: PhoneModel = {
     const size = fitted(whole, bounds);
     const step = 2 ** Math.floor(Math.log2(Math.min(whole.width / size.width, whole.height / size.height)));
     const divisor = format === "jpeg" ? Math.min(step, MAX_JPEG_DIVISOR) : 1;
-    const fraction = { width: Math.ceil(whole.width / divisor), height: Math.ceil(whole.height / divisor) };
-    return resized(thinned(await pixelsOf(openPicture(file), fraction), step / divisor), size);
+    const fraction = fractionOf(whole, divisor);
+    const decoded = await pixelsOf(openPicture(file), fraction, withBitmap(fraction, 0));
+    const sample = thinned(decoded, step / divisor);
+    return resized(sample, fitted(sample, bounds));
   },
   encode: (pixels, format, setting) =>
     encode(pictureOf(pixels), format, {
@@ -108,14 +126,15 @@ const android: PhoneModel = {
 const ios: PhoneModel = {
   skipsPixels: false,
   async decode(file, bounds) {
-    const { autoOrient: whole } = await openPicture(file).metadata();
-    return pixelsOf(openPicture(file), fitted(whole, bounds));
+    const { autoOrient: whole, channels } = await openPicture(file).metadata();
+    return { ...(await pixelsOf(openPicture(file), fitted(whole, bounds))), isGrey: channels <= 2 };
   },
   encode(pixels, format, setting) {
     const above = APPLE_SCALE.findIndex(([point], index) => index > 0 && point >= setting);
     const [[low, lowQuality], [high, highQuality]] = APPLE_SCALE.slice(above - 1);
     const quality = Math.round(lowQuality + ((highQuality - lowQuality) * (setting - low)) / (high - low));
-    return encode(pictureOf(pixels), format, { quality, optimiseCoding: false });
+    const picture = pictureOf(pixels).toColourspace(pixels.isGrey ? "b-w" : "srgb");
+    return encode(picture, format, { quality, optimiseCoding: false });
   },
 };
 

@@ -34,6 +34,7 @@ export const imageManipulator = {
       async function render() {
         pixels ??= await model().decode(input, bounds);
         const image = (pixels = sizes.splice(0).reduce(resized, pixels));
+        state.mostBitmapBytes = Math.max(state.mostBitmapBytes, image.bitmapBytes);
         return held({
           width: image.width,
           height: image.height,

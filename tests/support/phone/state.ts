@@ -28,6 +28,8 @@ const fresh = () => ({
   heicCalls: [],
   /** Decoded pictures that have not been released. */
   heldPictureCount: 0,
+  /** The most that one call of the codec has held in bitmaps, on Android. */
+  mostBitmapBytes: 0,
   /** `{ bytes, loadCount, viewport, isMounted }` for each PDF view that was ever made. */
   viewers: [],
   viewedPageSize: { width: 600, height: 900 },
