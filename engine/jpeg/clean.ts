@@ -7,7 +7,7 @@ import type { Header, Picture } from "./header";
 import { type Keeping, type KeptSegment, keptBytes, keptSegments } from "./keep";
 import { applicationBytes, END_BYTES, START_BYTES } from "./markers";
 import { mpfPayload } from "./mpf";
-import { headerSegments, type Segment, sourceOf } from "./segments";
+import { headerSegments, isCoding, sourceOf } from "./segments";
 
 /** A picture and what stays of its application segments. */
 export interface Stripped {
@@ -22,10 +22,6 @@ export interface CleanPlan {
   readonly main: Stripped;
   readonly gainMap: Stripped | null;
   readonly extras: readonly ExtraPicture[];
-}
-
-export function isCoding({ kind }: Segment): boolean {
-  return kind === "frame" || kind === "table" || kind === "scan";
 }
 
 export async function strip(picture: Picture, keeping: Keeping): Promise<Stripped> {

@@ -6,13 +6,12 @@ import { classifyExif } from "../metadata/exif";
 import { classifyGainMapXmp } from "../metadata/gainMapXmp";
 import { cleanProfile } from "../metadata/icc";
 import { classifyPhotoshop } from "../metadata/iptc";
-import { SLICE_BYTES } from "../metadata/limits";
+import { classifyUnknown } from "../metadata/padding";
 import { classifyXmp } from "../metadata/xmp";
-import type { Source } from "../ports";
-import { type CleanPlan, isCoding, type Stripped } from "./clean";
+import type { CleanPlan, Stripped } from "./clean";
 import { exifBlockOf } from "./header";
 import { JFIF_DENSITY_BYTES } from "./keep";
-import { payloadOf, type Segment } from "./segments";
+import { isCoding, type Layout, payloadOf, type Segment } from "./segments";
 
 /** Reports what the plan leaves out: in the main picture, in the pictures after it, and around them. */
 export async function classifyPlan(plan: CleanPlan, report: MetadataReport, job: Job): Promise<void> {
@@ -45,18 +44,20 @@ async function classifySegments(
   for (const segment of stripped.picture.segments) {
     if (isCoding(segment) || (segment.kind === "mpf" && isIndexExplained)) continue;
     if (segment.kind === "profile" && profile) continue;
-    await classifySegment(stripped, segment, report, job);
+    const stays = stripped.kept.find((each) => each.original === segment)?.payload;
+    await classifySegment(stripped.picture, segment, stays, report, job);
     await job.checkpoint();
   }
 }
 
-async function classifySegment(
-  { picture, kept }: Stripped,
+/** `stays` is the payload that is kept in the segment's place, if any. */
+export async function classifySegment(
+  picture: Layout,
   segment: Segment,
+  stays: Uint8Array | undefined,
   report: MetadataReport,
   job: Job,
 ): Promise<void> {
-  const stays = kept.find((each) => each.original === segment)?.payload;
   const payload = (): Promise<Uint8Array> => payloadOf(picture, segment);
   switch (segment.kind) {
     case "exif":
@@ -80,13 +81,5 @@ async function classifySegment(
       const start = segment.payloadStart + (stays?.length ?? 0);
       return classifyUnknown(subSource(picture.source, start, segment.payloadEnd - start), report, job);
     }
-  }
-}
-
-/** Padding says nothing. */
-async function classifyUnknown(bytes: Source, report: MetadataReport, job: Job): Promise<void> {
-  for (let at = 0; at < bytes.size && !report.categories.has("xmp"); at += SLICE_BYTES) {
-    if (/[^\0\xff\r\n ]/.test(latin1(await bytes.read(at, SLICE_BYTES)))) report.categories.add("xmp");
-    await job.checkpoint();
   }
 }

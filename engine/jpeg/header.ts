@@ -9,7 +9,7 @@ import { checkCodingSegments } from "./codingSegments";
 import { MAX_PROFILE_CHUNKS } from "./limits";
 import { MARKER } from "./markers";
 import { BLOCK_SIZE, estimateQuality, readQuantTables } from "./quantisation";
-import { headerSegments, type Layout, payloadOf, readLayout, type Segment } from "./segments";
+import { headerSegments, type Layout, payloadOf, type Segment, type Walk, walkSegments } from "./segments";
 
 /** Version, two flag words and the transform (Adobe technical note 5116, section 18). */
 export const ADOBE_PAYLOAD_BYTES = 7;
@@ -51,12 +51,12 @@ export interface Picture extends Layout {
 
 /** Reads no further than the first scan. */
 export async function readHeader(source: Source, job: Job): Promise<Header> {
-  return headerOf(await readLayout(source, "headers", job), job);
+  return headerOf(sound(await walkSegments(source, "headers", job)), job);
 }
 
 /** Takes a picture that is cut off inside its scans, as PDF viewers do. */
 export async function readPicture(source: Source, job: Job): Promise<Picture> {
-  const layout = await readLayout(source, "whole", job);
+  const layout = sound(await walkSegments(source, "whole", job));
   return { ...layout, header: await headerOf(layout, job) };
 }
 
@@ -67,6 +67,11 @@ export async function readWholePicture(
   const { end, ...picture } = await readPicture(source, job);
   if (end === null || isStarved(picture)) throw new Refusal("cutOff");
   return { ...picture, end };
+}
+
+function sound({ fault, ...layout }: Walk): Layout {
+  if (fault) throw fault;
+  return layout;
 }
 
 /** Huffman coding takes at least a bit for each block. With less, an end marker was put on a stump. */
@@ -140,7 +145,7 @@ function colourModelOf({ components }: Frame, hasJfif: boolean, adobeTransform: 
 }
 
 /** Each chunk starts with its number and the count of chunks. */
-async function readProfile(layout: Layout): Promise<Uint8Array | null> {
+export async function readProfile(layout: Layout): Promise<Uint8Array | null> {
   const chunks: Uint8Array[] = [];
   const segments = headerSegments(layout, "profile");
   if (segments.length > MAX_PROFILE_CHUNKS) throw new Refusal("tooComplex", "too many profile chunks");

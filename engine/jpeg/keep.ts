@@ -72,7 +72,7 @@ function profileChunks(profile: Uint8Array): KeptSegment[] {
   });
 }
 
-function trimJfif(payload: Uint8Array, hasGainMap: boolean): Uint8Array {
+export function trimJfif(payload: Uint8Array, hasGainMap: boolean): Uint8Array {
   const hintAt = JFIF_DENSITY_BYTES + 2;
   const hasHint = hasGainMap && hasText(payload, `\0\0${APPLE_MPF_HINT}`, JFIF_DENSITY_BYTES);
   if (hasHint) return payload.subarray(0, hintAt + APPLE_MPF_HINT.length);

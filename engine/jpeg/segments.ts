@@ -1,7 +1,7 @@
 import { readUint } from "../bytes/fields";
 import { subSource } from "../bytes/sources";
 import type { Job } from "../job";
-import { Refusal } from "../outcomes";
+import { type Reason, Refusal } from "../outcomes";
 import type { Source } from "../ports";
 import { MAX_SCANS, MAX_SEGMENTS } from "./limits";
 import { kindOf, LONGEST_SIGNATURE, MARKER, type SegmentKind, signatureLength } from "./markers";
@@ -30,6 +30,10 @@ export interface Layout {
   readonly end: number | null;
 }
 
+export function isCoding({ kind }: Pick<Segment, "kind">): boolean {
+  return kind === "frame" || kind === "table" || kind === "scan";
+}
+
 export function payloadOf({ source }: Layout, segment: Segment): Promise<Uint8Array> {
   return source.read(segment.payloadStart, segment.payloadEnd - segment.payloadStart);
 }
@@ -41,16 +45,25 @@ export function sourceOf({ source }: Layout, segment: Segment): Source {
 /** The segments of a kind ahead of the first scan. Readers ignore application segments after it. */
 export function headerSegments({ segments }: Layout, kind: SegmentKind): Segment[] {
   const firstScan = segments.findIndex((segment) => segment.kind === "scan");
-  return segments.slice(0, firstScan).filter((segment) => segment.kind === kind);
+  return segments.slice(0, firstScan < 0 ? undefined : firstScan).filter((segment) => segment.kind === kind);
+}
+
+/** A layout as far as it could be followed. */
+export interface Walk extends Layout {
+  /** What stopped it. A source that ends among the scans is no fault, but leaves the layout without an end. */
+  readonly fault: Refusal | null;
 }
 
 /** Walks a picture by its own lengths and markers, so an end marker inside a thumbnail does not end it. */
-export async function readLayout(source: Source, extent: "headers" | "whole", job: Job): Promise<Layout> {
+export async function walkSegments(source: Source, extent: "headers" | "whole", job: Job): Promise<Walk> {
   const segments: Segment[] = [];
+  const stopAt = (reason: Reason, detail?: string): Walk => {
+    return { source, segments, end: null, fault: new Refusal(reason, detail) };
+  };
   let scanCount = 0;
   let at = 0;
   for (let count = 0; ; count++) {
-    if (count > MAX_SEGMENTS || scanCount > MAX_SCANS) throw new Refusal("tooComplex", "too many segments");
+    if (count > MAX_SEGMENTS || scanCount > MAX_SCANS) return stopAt("tooComplex", "too many segments");
     const start = await findMarker(source, at, job);
     if (start > at) {
       segments.push({ kind: "other", marker: 0, start: at, payloadStart: at, payloadEnd: start, end: start });
@@ -58,34 +71,32 @@ export async function readLayout(source: Source, extent: "headers" | "whole", jo
     const head = await source.read(start, 4 + LONGEST_SIGNATURE);
     const marker = head[1];
     if (head.length < 2) break;
-    if ((marker === MARKER.start) !== (count === 0)) throw new Refusal("damaged", "misplaced start marker");
+    if ((marker === MARKER.start) !== (count === 0)) return stopAt("damaged", "misplaced start marker");
     at = start + 2;
     if (marker === MARKER.start) continue;
     if (marker === MARKER.end) {
-      if (scanCount === 0) throw new Refusal("damaged", "no scan");
-      return { source, segments, end: at };
+      return scanCount === 0 ? stopAt("damaged", "no scan") : { source, segments, end: at, fault: null };
     }
 
     const length = readUint(head, 2, 2);
-    const payloadEnd = at + length;
-    if (!(payloadEnd <= source.size)) break;
-    if (length < 2) throw new Refusal("damaged", "a segment is shorter than its length field");
+    if (length < 2) return stopAt("damaged", "a segment is shorter than its length field");
     const kind = kindOf(marker, head.subarray(4, 2 + length));
-    if (kind === "foreign") throw new Refusal("unsupportedStructure", "a hierarchical or JPEG-LS picture");
+    const [payloadStart, payloadEnd] = [start + 4 + signatureLength(kind), at + length];
+    if (!(payloadEnd <= source.size)) {
+      const end = source.size;
+      if (!isCoding({ kind }) && payloadStart < end) {
+        segments.push({ kind, marker, start, payloadStart, payloadEnd: end, end });
+      }
+      break;
+    }
+    if (kind === "foreign") return stopAt("unsupportedStructure", "a hierarchical or JPEG-LS picture");
     at = kind === "scan" && extent === "whole" ? await findMarker(source, payloadEnd, job) : payloadEnd;
-    segments.push({
-      kind,
-      marker,
-      start,
-      payloadStart: start + 4 + signatureLength(kind),
-      payloadEnd,
-      end: at,
-    });
+    segments.push({ kind, marker, start, payloadStart, payloadEnd, end: at });
     if (kind === "scan") scanCount++;
     if (kind === "scan" && extent === "headers") break;
   }
-  if (scanCount === 0) throw new Refusal(at === 0 ? "damaged" : "cutOff");
-  return { source, segments, end: null };
+  if (scanCount === 0) return stopAt(at === 0 ? "damaged" : "cutOff");
+  return { source, segments, end: null, fault: null };
 }
 
 /** The offset of the next marker other than a restart, or the source's size. */

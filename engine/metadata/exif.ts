@@ -57,7 +57,7 @@ function canonOwner(tiff: Tiff, main: Ifd, exif: Ifd): Entry | undefined {
 }
 
 /** Cameras fill unused fields with spaces or zeros, and write 0/0 or 0/1 for a position with no fix. */
-function isBlank({ tag, type, value }: Entry): boolean {
+export function isBlank({ tag, type, value }: Entry): boolean {
   if (tag === TAG.makerNote) return value.length === 0;
   const start = tag === TAG.userComment ? COMMENT_ENCODING_BYTES : 0;
   const sample = value.subarray(start, start + SAMPLE_BYTES);

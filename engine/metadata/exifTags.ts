@@ -3,10 +3,12 @@ import type { Category } from "../format";
 export const TAG = {
   make: 0x010f,
   orientation: 0x0112,
+  subIfds: 0x014a,
   xmp: 0x02bc,
   iptc: 0x83bb,
   photoshop: 0x8649,
   exifIfd: 0x8769,
+  profile: 0x8773,
   gpsIfd: 0x8825,
   latitude: 0x0002,
   makerNote: 0x927c,
@@ -17,8 +19,10 @@ export const TAG = {
   gamma: 0xa500,
 } as const;
 
-/** Tags, or ranges of them, from Exif 3.0, section 4.6. The first match counts. */
-type TagTable = readonly (readonly [Category | null, readonly (number | readonly [number, number])[]])[];
+/** Tags, or ranges of them. */
+export type TagList = readonly (number | readonly [number, number])[];
+/** From Exif 3.0, section 4.6. The first match counts. */
+type TagTable = readonly (readonly [Category | null, TagList])[];
 
 const MAIN_TAGS: TagTable = [
   // Layout, resolution, colour, versions and pointers, which say nothing of who, where or when.
@@ -31,7 +35,9 @@ const MAIN_TAGS: TagTable = [
     [[0x0211, 0x0214], 0x8769, 0x8825, 0x9000, 0x9101, 0x9102, [0xa000, 0xa003], 0xa005, 0xa500, 0xea1d],
   ],
   ["thumbnail", [0x0111, 0x0117, 0x014a, 0x0201, 0x0202]],
-  ["dates", [0x0132, 0x882a, 0x9003, 0x9004, [0x9010, 0x9012], [0x9290, 0x9292]]],
+  // GeoTIFF's place on a map.
+  ["location", [0x830e, 0x8480, 0x8482, 0x85d8, [0x87af, 0x87b1], 0xc69c]],
+  ["dates", [0x0132, 0x882a, 0x9003, 0x9004, [0x9010, 0x9012], [0x9290, 0x9292], 0xc71b]],
   ["author", [0x013b, 0x8298, 0x9c9d, 0xa430, 0xa437, 0xa438]],
   ["software", [0x000b, 0x0131, [0xa439, 0xa43c]]],
   ["xmp", [0xa420, 0xa436]],
@@ -49,10 +55,14 @@ const GPS_TAGS: TagTable = [
   ["device", [[0, 31]]],
 ];
 
-function categoryIn(table: TagTable, tag: number): Category | null {
-  const row = table.find(([, tags]) =>
-    tags.some((known) => (typeof known === "number" ? known === tag : tag >= known[0] && tag <= known[1])),
+export function isAmong(tags: TagList, tag: number): boolean {
+  return tags.some((known) =>
+    typeof known === "number" ? known === tag : tag >= known[0] && tag <= known[1],
   );
+}
+
+function categoryIn(table: TagTable, tag: number): Category | null {
+  const row = table.find(([, tags]) => isAmong(tags, tag));
   return row ? row[0] : "xmp";
 }
 

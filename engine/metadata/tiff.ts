@@ -3,8 +3,8 @@ import { concat } from "../bytes/sinks";
 import { MAX_IFD_ENTRIES } from "./limits";
 
 export const TYPE = { ascii: 2, short: 3, long: 4, rational: 5, undefined: 7, signedRational: 10 } as const;
-/** By type number (TIFF 6.0, section 2); Exif 3.0 adds 129, UTF-8. */
-const TYPE_BYTES = [1, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
+/** By type number (TIFF 6.0, section 2), up to BigTIFF's. Exif 3.0 adds 129, UTF-8. */
+export const TYPE_BYTES = [1, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4, 1, 1, 8, 8, 8];
 const ENTRY_BYTES = 12;
 export const TIFF_HEADER = latin1Bytes("MM\0*\0\0\0\x08");
 
@@ -13,6 +13,14 @@ export interface Entry {
   readonly type: number;
   /** Empty where the entry points outside its block. */
   readonly value: Uint8Array;
+}
+
+/** An entry, by where its value lies. */
+export interface Field {
+  readonly tag: number;
+  readonly type: number;
+  readonly start: number;
+  readonly end: number;
 }
 
 /** An image file directory. Its parts are views into the block that it was read from. */
@@ -25,7 +33,7 @@ export interface Ifd {
 /** Reads whatever it can and never throws: damaged metadata is still removed. */
 export class Tiff {
   readonly bytes: Uint8Array;
-  private readonly isLittleEndian: boolean;
+  readonly isLittleEndian: boolean;
 
   /** Offsets count from the start of `bytes`. Maker notes name their byte order later than that. */
   constructor(bytes: Uint8Array, byteOrderAt = 0) {
@@ -43,6 +51,15 @@ export class Tiff {
   /** The first value of a whole-number entry; NaN for a missing one. */
   number(entry: Entry | undefined): number {
     return entry ? this.uint(entry.value, 0, Math.min(4, TYPE_BYTES[entry.type] ?? 1)) : NaN;
+  }
+
+  /** `row` is an entry's own bytes, which lie at `offset`. BigTIFF's are longer, with 8 bytes to a count or offset. */
+  fieldOf(row: Uint8Array, offset: number): Field {
+    const wordBytes = (row.length - 4) / 2;
+    const type = this.uint(row, 2, 2);
+    const length = this.uint(row, 4, wordBytes) * (TYPE_BYTES[type] ?? 1);
+    const start = length > wordBytes ? this.uint(row, 4 + wordBytes, wordBytes) : offset + 4 + wordBytes;
+    return { tag: this.uint(row, 0, 2), type, start, end: start + length };
   }
 
   firstIfd(): Ifd {
@@ -63,10 +80,8 @@ export class Tiff {
     const end = offset + 2 + ENTRY_BYTES * Math.min(this.uint(bytes, offset, 2), room, MAX_IFD_ENTRIES);
     const entries: Entry[] = [];
     for (let at = offset + 2; at < end; at += ENTRY_BYTES) {
-      const type = this.uint(bytes, at + 2, 2);
-      const length = this.uint(bytes, at + 4, 4) * (TYPE_BYTES[type] ?? 1);
-      const start = length > 4 ? this.uint(bytes, at + 8, 4) : at + 8;
-      entries.push({ tag: this.uint(bytes, at, 2), type, value: bytes.subarray(start, start + length) });
+      const field = this.fieldOf(bytes.subarray(at, at + ENTRY_BYTES), at);
+      entries.push({ tag: field.tag, type: field.type, value: bytes.subarray(field.start, field.end) });
     }
     return { entries, table: bytes.subarray(offset, end + 4), nextOffset: this.uint(bytes, end, 4) };
   }

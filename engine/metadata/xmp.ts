@@ -8,9 +8,18 @@ import { SLICE_BYTES } from "./limits";
 const OVERLAP_BYTES = 1024;
 const STEP_BYTES = SLICE_BYTES / 4;
 
-/** The names that XMP, and a PDF's own keys, give to a position or a place. */
-export const LOCATION_NAME =
-  /^(?:(?:GPS(?:Dest)?|Gps|)(?:Latitude|Longt?itude)|GPS(?:AreaInformation|Coordinates|Position)?|City|State|ProvinceState|Country(?:Name|Code)?|(?:Subl|L)ocation(?:Name)?|WorldRegion)$/;
+const LOCATION_NAMES = [
+  // A position: Exif's, a drone's, and those of Darwin Core and W3C's geo vocabulary.
+  "(?:GPS(?:Dest)?|Gps|decimal|verbatim|)(?:Latitude|Longt?itude)|latitude|longitude|lat|long|lat_long",
+  "GPS(?:AreaInformation|Coordinates|Position)?|LRFTargetL(?:at|on)|verbatimCoordinates|footprintWKT",
+  // A place: IPTC's, Dublin Core's, a video's, PRISM's and Darwin Core's.
+  "City|State|ProvinceState|Country(?:Name|Code)?|(?:Subl|L)ocation(?:Name|Id|Created|Shown)?|WorldRegion",
+  "coverage|spatial|shotLocation|location|locality|verbatimLocality|municipality|county|stateProvince|country(?:Code)?",
+  // An address: the creator's in IPTC, and the licensor's in PLUS.
+  "CiAdr[A-Za-z]+|Licensor(?:StreetAddress|ExtendedAddress|City|Region|PostalCode|Country)",
+];
+/** The names that XMP, and a PDF's own keys, give to a position, a place or an address. */
+export const LOCATION_NAME = new RegExp(`^(?:${LOCATION_NAMES.join("|")})$`);
 
 /** By local name, since prefixes are free to choose. */
 const PROPERTIES: readonly (readonly [Category, RegExp])[] = [

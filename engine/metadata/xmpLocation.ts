@@ -6,8 +6,8 @@ import { classifyXmp, LOCATION_NAME } from "./xmp";
 
 /** Only an editing history makes a packet longer. */
 const LONGEST_EDITED_BYTES = 4 * 1024 * 1024;
-/** What comes with a position, and the structures that hold a place. */
-const PART_OF_LOCATION = /^(?:GPS|Gps|Location(?:Created|Shown)$)|Altitude$/;
+/** What comes with a position. */
+const PART_OF_LOCATION = /^(?:GPS|Gps)|Altitude$/;
 /** The start of an element, or an attribute with its value. */
 const PROPERTY =
   /<([\w.-]{1,64}:([\w.-]{1,64}))|\s[\w.-]{1,64}:([\w.-]{1,64})\s{0,8}=\s{0,8}(?:"[^"<]*"|'[^'<]*')/g;

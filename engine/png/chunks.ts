@@ -29,21 +29,36 @@ export interface Png {
   readonly hasTrailer: boolean;
 }
 
+interface Listing {
+  /** The last may be cut off. */
+  readonly chunks: readonly Chunk[];
+  readonly end: number;
+  /** What stopped it before IEND. */
+  readonly fault: Refusal | null;
+}
+
 /** Lists the chunks (PNG clause 5.3) without reading their data. */
-export async function readPng(file: Source, job: Job): Promise<Png> {
+export async function listChunks(file: Source): Promise<Listing> {
   const chunks: Chunk[] = [];
-  let offset = SIGNATURE.length;
+  let end = SIGNATURE.length;
   for (let type = ""; type !== "IEND";) {
-    if (chunks.length === MAX_CHUNKS) throw new Refusal("tooComplex", "too many chunks");
-    const head = await file.read(offset, HEAD_BYTES);
-    if (head.length < HEAD_BYTES) throw new Refusal("cutOff");
+    if (chunks.length === MAX_CHUNKS)
+      return { chunks, end, fault: new Refusal("tooComplex", "too many chunks") };
+    const head = await file.read(end, HEAD_BYTES);
+    if (head.length < HEAD_BYTES) return { chunks, end, fault: new Refusal("cutOff") };
     type = String.fromCharCode(head[4], head[5], head[6], head[7]);
-    if (!/^[A-Za-z]{4}$/.test(type)) throw new Refusal("damaged", "bad chunk type");
-    const chunk = { type, start: offset + HEAD_BYTES, size: readUint(head, 0, 4) };
-    offset = chunk.start + chunk.size + CRC_BYTES;
-    if (offset > file.size) throw new Refusal("cutOff");
-    chunks.push(chunk);
+    if (!/^[A-Za-z]{4}$/.test(type)) return { chunks, end, fault: new Refusal("damaged", "bad chunk type") };
+    const size = readUint(head, 0, 4);
+    chunks.push({ type, start: end + HEAD_BYTES, size });
+    end += HEAD_BYTES + size + CRC_BYTES;
+    if (end > file.size) return { chunks, end, fault: new Refusal("cutOff") };
   }
+  return { chunks, end, fault: null };
+}
+
+export async function readPng(file: Source, job: Job): Promise<Png> {
+  const { chunks, end, fault } = await listChunks(file);
+  if (fault) throw fault;
   await job.checkpoint();
   // Such as CgBI, in the icons inside iPhone apps, whose pixels are coded another way.
   const unknown = chunks.find(({ type }) => type < "a" && !CRITICAL_TYPES.includes(type));
@@ -53,7 +68,7 @@ export async function readPng(file: Source, job: Job): Promise<Png> {
   const [first] = chunks;
   if (first.type !== "IHDR" || first.size !== HEADER_BYTES || firstCoded < 0) throw new Refusal("damaged");
   const header = parseHeader(await file.read(first.start, first.size));
-  const png = { file, header, chunks, leading: chunks.slice(0, firstCoded), hasTrailer: offset < file.size };
+  const png = { file, header, chunks, leading: chunks.slice(0, firstCoded), hasTrailer: end < file.size };
   const paletteBytes = leadingChunk(png, "PLTE")?.size ?? 0;
   if (header.colourType === INDEXED && (paletteBytes < 3 || paletteBytes > MAX_PALETTE_BYTES)) {
     throw new Refusal("damaged", "bad palette");
@@ -65,7 +80,11 @@ export function leadingChunk(png: Png, type: string): Chunk | undefined {
   return png.leading.find((chunk) => chunk.type === type);
 }
 
-export function dataOf({ file }: Png, { start, size }: Chunk, maxBytes = size): Promise<Uint8Array> {
+export function dataOf(
+  { file }: Pick<Png, "file">,
+  { start, size }: Chunk,
+  maxBytes = size,
+): Promise<Uint8Array> {
   return file.read(start, Math.min(size, maxBytes));
 }
 

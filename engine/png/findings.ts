@@ -1,7 +1,7 @@
 import { emptyReport, type MetadataReport } from "../format";
 import type { Job } from "../job";
 import { classifyExif } from "../metadata/exif";
-import { dataOf, type Png } from "./chunks";
+import { type Chunk, dataOf, type Png } from "./chunks";
 import { keptChunks } from "./kept";
 import { MAX_SORTED_BLOCKS, MAX_SORTED_BYTES } from "./limits";
 import { type Budget, classifyText } from "./text";
@@ -13,7 +13,7 @@ const EXIF_TYPES = ["eXIf", "exIf"];
 /** Sorts all that the allow-list leaves out. */
 export async function findMetadata(png: Png, job: Job): Promise<MetadataReport> {
   const report = emptyReport();
-  const budget: Budget = { bytes: MAX_SORTED_BYTES, blocks: MAX_SORTED_BLOCKS };
+  const budget = newBudget();
   const allowed = await keptChunks(png, job);
   let keptCount = 0;
   for (const chunk of png.chunks) {
@@ -22,14 +22,29 @@ export async function findMetadata(png: Png, job: Job): Promise<MetadataReport> 
     if (kept && type === "iCCP") report.notes.add("profileStays");
     if (kept && type === "eXIf") report.notes.add("orientationStays");
 
-    if (EXIF_TYPES.includes(type) && budget.blocks-- > 0) {
-      classifyExif(await dataOf(png, chunk, MAX_SORTED_BYTES), report);
-    } else if (TEXT_TYPES.includes(type)) await classifyText(png, chunk, budget, report, job);
-    else if (type === "tIME") report.categories.add("dates");
-    else if (kept?.toldOfDevice) report.categories.add("device");
-    else if (!kept || (kept.newData && chunk.size > 0)) report.categories.add("xmp");
+    if (kept?.toldOfDevice) report.categories.add("device");
+    else if (!kept || (kept.newData && chunk.size > 0)) await classifyChunk(png, chunk, budget, report, job);
     if (job.isDue()) await job.checkpoint();
   }
   if (png.hasTrailer) report.categories.add("xmp");
   return report;
+}
+
+export function newBudget(): Budget {
+  return { bytes: MAX_SORTED_BYTES, blocks: MAX_SORTED_BLOCKS };
+}
+
+/** Sorts a chunk that does not stay as it is. */
+export async function classifyChunk(
+  png: Pick<Png, "file">,
+  chunk: Chunk,
+  budget: Budget,
+  report: MetadataReport,
+  job: Job,
+): Promise<void> {
+  const { type } = chunk;
+  if (EXIF_TYPES.includes(type) && budget.blocks-- > 0) {
+    classifyExif(await dataOf(png, chunk, MAX_SORTED_BYTES), report);
+  } else if (TEXT_TYPES.includes(type)) await classifyText(png, chunk, budget, report, job);
+  else report.categories.add(type === "tIME" ? "dates" : "xmp");
 }

@@ -36,7 +36,7 @@ export interface Budget {
 
 /** Sorts a tEXt, zTXt or iTXt chunk. It always gives a category. */
 export async function classifyText(
-  png: Png,
+  png: Pick<Png, "file">,
   chunk: Chunk,
   budget: Budget,
   report: MetadataReport,
@@ -59,7 +59,13 @@ export async function classifyText(
   report.categories.add("xmp");
 }
 
-async function textOf(png: Png, chunk: Chunk, lead: Uint8Array, budget: Budget, job: Job): Promise<Source> {
+async function textOf(
+  png: Pick<Png, "file">,
+  chunk: Chunk,
+  lead: Uint8Array,
+  budget: Budget,
+  job: Job,
+): Promise<Source> {
   let start = lead.indexOf(0) + 1;
   const isPacked = chunk.type === "zTXt" || (chunk.type === "iTXt" && lead[start] === 1);
   if (chunk.type === "zTXt") start++;

@@ -5,6 +5,7 @@ import { emptyReport } from "@/engine/format";
 import { classifyExif } from "@/engine/metadata/exif";
 import { classifyPhotoshop } from "@/engine/metadata/iptc";
 import { classifyXmp } from "@/engine/metadata/xmp";
+import { withoutLocation } from "@/engine/metadata/xmpLocation";
 import { inJob } from "@/tests/support/engine";
 import {
   ascii,
@@ -85,12 +86,23 @@ describe("XMP", () => {
   test.each([
     [{ "exif:GPSLatitude": "48,51N" }, "location"],
     [{ "photoshop:City": "Paris" }, "location"],
+    [{ "dc:coverage": ["Paris"] }, "location"],
+    [{ "xmpDM:shotLocation": "Paris" }, "location"],
+    [{ "dwc:decimalLatitude": "48.85" }, "location"],
     [{ "tiff:Model": "Camera" }, "device"],
     [{ "xmp:CreateDate": "2024" }, "dates"],
     [{ "dc:creator": ["Ann"] }, "author"],
     [{ "xmp:CreatorTool": "Editor" }, "software"],
   ])("%j is %s", async (properties, category) => {
     expect(await sortedXmp(xmpPacket(properties))).toEqual([category, "xmp"]);
+  });
+
+  test("a creator's address is a location, and goes without the rest of the contact", async () => {
+    const contact = (address) =>
+      Buffer.from(`<c:CreatorContactInfo c:CiEmailWork="a@b.example"${address}</c:CreatorContactInfo>`);
+    const packet = contact(' c:CiAdrPcode="75001"><c:CiAdrExtadr>1 Rue Haute</c:CiAdrExtadr>');
+    expect(await sortedXmp(packet)).toEqual(["author", "location", "xmp"]);
+    expect(Buffer.from(await inJob((job) => withoutLocation(packet, job)))).toEqual(contact(">"));
   });
 
   test("empty properties count for nothing", async () => {
