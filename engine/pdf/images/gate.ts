@@ -1,3 +1,4 @@
+import { canDecodeJpeg, MAX_CODEC_PIXELS } from "../../codec/decoding";
 import { sizeOfStripped, type Stripped } from "../../jpeg/clean";
 import { stripEmbedded } from "../../jpeg/embedded";
 import { type Header, readWholePicture } from "../../jpeg/header";
@@ -10,7 +11,7 @@ import { decodeInto } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
 import { type PdfImage, readImage } from "./image";
 import { type PrintSizing, printSizingFor } from "./layers/printSizing";
-import { MAX_CODEC_PIXELS, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
+import { MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
 import type { Placement } from "./placement/placement";
 import { noGain } from "./recode/recoded";
 import { storedRowBytes } from "./samples";
@@ -50,6 +51,11 @@ const WHOLE_BYTES_PER_PIXEL = 0.09;
 const PALETTE_SCALE = 0.6;
 /** Unpacking more than this takes too long. It also keeps bombs out. */
 const MAX_BYTES_READ_PER_BYTE_SAVED = 200;
+
+/** Objects are looked up one at a time. Only for a JPEG with no mask has the gate done all of that. */
+export function mayRunAlongside({ jpeg, image }: Permit): boolean {
+  return jpeg !== undefined && !hasOwnMask(image);
+}
 
 /** The one place that decides whether an image may be touched. The refusal's message says why it may not. */
 export async function admit(doc: PdfDocument, placement: Placement, step: Step): Promise<Permit> {
@@ -116,14 +122,24 @@ function lossyFor(image: PdfImage, space: ColourSpace, step: Step, jpegQuality =
   const isShrunk = size.width < image.width;
   if (image.hasColourKey) return "transparency by exact colours";
   if (image.hasTransfer) return "a transfer function or blend mode that magnifies small changes";
-  if (size.width * size.height > MAX_CODEC_PIXELS) return "too many pixels for the codec";
+  if (!fitsCodec(image, size)) return "too many pixels for the codec";
   if (!isShrunk && image.isMask && image.isJpeg) return "a mask that is no finer than the step";
   if (!isShrunk && jpegQuality <= step.jpegQuality + QUALITY_MARGIN) return "no finer than the step";
 
-  const hasOwnMask = ["SMask", "Mask", "Alternates"].some((key) => image.stream.dict.has(nameOf(key)));
-  const mayLayer = image.isPlain && !hasOwnMask && !image.hasDecode && space.channels < 4;
+  const mayLayer = image.isPlain && !hasOwnMask(image) && !image.hasDecode && space.channels < 4;
+  const print = mayLayer ? printSizingFor(image, step) : null;
   const quality = image.isMask ? MASK_QUALITY : step.jpegQuality;
-  return { space, size, quality, print: mayLayer ? printSizingFor(image, step) : null };
+  return { space, size, quality, print: print && fitsCodec(image, print) ? print : null };
+}
+
+function hasOwnMask({ stream }: PdfImage): boolean {
+  return ["SMask", "Mask", "Alternates"].some((key) => stream.dict.has(nameOf(key)));
+}
+
+/** The codec holds the result whole, and a JPEG also at the least fraction of its size that covers the result. */
+function fitsCodec(image: PdfImage, { width, height }: Sizing): boolean {
+  const bounds = { maxWidth: width, maxHeight: height };
+  return width * height <= MAX_CODEC_PIXELS && (!image.isJpeg || canDecodeJpeg(image, bounds));
 }
 
 /** Viewers and codecs must all read the same samples from a JPEG. */

@@ -34,9 +34,14 @@ export function sizeFor(image: PdfImage, step: Step): Sizing {
   const wanted = isWrapped
     ? step.maxImageLongSide / Math.max(width, height)
     : step.pdfImageDpi / dpiOf(image);
-  const scale = Math.max(wanted, MIN_SIDE_PX / Math.min(width, height));
+  const scale = Math.max(isWrapped ? wanted : snapped(wanted), MIN_SIDE_PX / Math.min(width, height));
   const size = scaled(image, !image.hasMatte && scale <= (isWrapped ? 1 : MAX_USEFUL_SCALE) ? scale : 1);
   return isWrapped ? size : { ...size, dpi: step.pdfImageDpi };
+}
+
+/** A hair above a half, a quarter or an eighth, a JPEG would have to be decoded at four times the pixels. */
+function snapped(scale: number): number {
+  return [1 / 2, 1 / 4, 1 / 8].find((part) => scale > part && scale < part * (1 + TOLERANCE)) ?? scale;
 }
 
 export function scaled(image: PdfImage, scale: number): Sizing {

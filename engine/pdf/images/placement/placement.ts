@@ -20,6 +20,8 @@ export interface Placement {
   readonly hasTransfer: boolean;
   /** Whether a page or its forms always draw it with no alpha, blend mode, soft mask, overprint or transfer in force. */
   readonly isPlain: boolean;
+  /** Whether it is among the file's smallest pictures, which together take too little to matter. */
+  readonly isMinor?: boolean;
   /** Set if it always fills a page of this size on which nothing else shows. Before the page's /Rotate. */
   readonly solePage: PageSize | null;
 }

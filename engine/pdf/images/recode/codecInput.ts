@@ -1,4 +1,5 @@
 import { copyInto } from "../../../bytes/sources";
+import { MAX_CODEC_PIXELS } from "../../../codec/decoding";
 import type { PixelSize } from "../../../codec/size";
 import { writeStripped } from "../../../jpeg/clean";
 import { Refusal } from "../../../outcomes";
@@ -6,7 +7,6 @@ import { GREY, RGB } from "../../../png/header";
 import { type NewPng, writePng, writeStoredPng } from "../../../png/write";
 import type { Lossy, Permit } from "../gate";
 import type { PdfImage } from "../image";
-import { MAX_CODEC_PIXELS } from "../limits";
 import { readSampleRows } from "../samples";
 import { using } from "./recoded";
 import { Resampler } from "./resampler";
