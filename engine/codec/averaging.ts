@@ -2,7 +2,7 @@ import { hasText, uintBytes } from "../bytes/fields";
 import { copyInto, subSource } from "../bytes/sources";
 import { type Job, type OpenFile, withJob } from "../job";
 import { readHeader } from "../jpeg/header";
-import { headerSegments, readLayout } from "../jpeg/segments";
+import { headerSegments, readHeaderLayout } from "../jpeg/segments";
 import { isSideways } from "../metadata/drawing";
 import { Refusal } from "../outcomes";
 import type { Codec, Conversion, Host } from "../ports";
@@ -68,7 +68,7 @@ async function withDivisibleSides(
   job: Job,
 ): Promise<string> {
   if (stored.width % divisor === 0 && stored.height % divisor === 0) return file.path;
-  const [frame] = headerSegments(await readLayout(file, "headers", job), "frame");
+  const [frame] = headerSegments(await readHeaderLayout(file, job), "frame");
   // The frame gives its precision in one byte, and then its height and width in two each.
   const sidesAt = frame.payloadStart + 1;
   const { width, height } = fractionOf(stored, divisor);

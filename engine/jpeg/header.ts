@@ -1,4 +1,3 @@
-import { readUint } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import type { Job } from "../job";
 import { type Drawing, readDrawing } from "../metadata/drawing";
@@ -6,34 +5,17 @@ import { isProfile } from "../metadata/icc";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
 import { checkCodingSegments } from "./codingSegments";
+import { type Frame, readFrame } from "./frame";
 import { MAX_PROFILE_CHUNKS } from "./limits";
 import { MARKER } from "./markers";
 import { BLOCK_SIZE, estimateQuality, readQuantTables } from "./quantisation";
-import { headerSegments, type Layout, payloadOf, type Segment, type Walk, walkSegments } from "./segments";
+import { walkPicture } from "./runOn";
+import { headerSegments, type Layout, layoutOf, payloadOf, readHeaderLayout, type Segment } from "./segments";
 
 /** Version, two flag words and the transform (Adobe technical note 5116, section 18). */
 export const ADOBE_PAYLOAD_BYTES = 7;
-const MAX_SAMPLING = 4;
 
 export type ColourModel = "grey" | "ycc" | "rgb" | "cmyk" | "ycck" | "unknown";
-
-export interface FrameComponent {
-  readonly id: number;
-  /** Sampling factors: blocks across and down in one MCU. */
-  readonly across: number;
-  readonly down: number;
-  readonly quantTable: number;
-}
-
-export interface Frame {
-  /** As stored, before orientation. The height is zero where a later segment gives it. */
-  readonly width: number;
-  readonly height: number;
-  /** Bits a sample. */
-  readonly precision: number;
-  readonly coding: "sequential" | "progressive" | "other";
-  readonly components: readonly FrameComponent[];
-}
 
 export interface Header extends Frame {
   /** As libjpeg decides it. */
@@ -51,12 +33,12 @@ export interface Picture extends Layout {
 
 /** Reads no further than the first scan. */
 export async function readHeader(source: Source, job: Job): Promise<Header> {
-  return headerOf(sound(await walkSegments(source, "headers", job)), job);
+  return headerOf(await readHeaderLayout(source, job), job);
 }
 
 /** Takes a picture that is cut off inside its scans, as PDF viewers do. */
 export async function readPicture(source: Source, job: Job): Promise<Picture> {
-  const layout = sound(await walkSegments(source, "whole", job));
+  const layout = layoutOf(await walkPicture(source, job));
   return { ...layout, header: await headerOf(layout, job) };
 }
 
@@ -67,11 +49,6 @@ export async function readWholePicture(
   const { end, ...picture } = await readPicture(source, job);
   if (end === null || isStarved(picture)) throw new Refusal("cutOff");
   return { ...picture, end };
-}
-
-function sound({ fault, ...layout }: Walk): Layout {
-  if (fault) throw fault;
-  return layout;
 }
 
 /** Huffman coding takes at least a bit for each block. With less, an end marker was put on a stump. */
@@ -116,23 +93,6 @@ async function headerOf(layout: Layout, job: Job): Promise<Header> {
 /** The signature is followed by one byte of padding, which is not always zero. */
 export async function exifBlockOf(layout: Layout, segment: Segment): Promise<Uint8Array> {
   return (await payloadOf(layout, segment)).subarray(1);
-}
-
-function readFrame(marker: number, payload: Uint8Array): Frame {
-  const count = payload[5];
-  const width = readUint(payload, 3, 2);
-  if (!(count > 0 && width > 0 && payload.length === 6 + 3 * count))
-    throw new Refusal("damaged", "bad frame");
-  const components = Array.from({ length: count }, (_, index): FrameComponent => {
-    const [id, sampling, quantTable] = payload.subarray(6 + 3 * index);
-    return { id, across: sampling >> 4, down: sampling & 15, quantTable };
-  });
-  if (components.some(({ across, down }) => across * down === 0 || Math.max(across, down) > MAX_SAMPLING)) {
-    throw new Refusal("damaged", "bad sampling factors");
-  }
-  const coding =
-    marker <= MARKER.extended ? "sequential" : marker === MARKER.progressive ? "progressive" : "other";
-  return { width, height: readUint(payload, 1, 2), precision: payload[0], coding, components };
 }
 
 function colourModelOf({ components }: Frame, hasJfif: boolean, adobeTransform: number | null): ColourModel {

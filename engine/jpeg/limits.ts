@@ -6,6 +6,8 @@ export const MAX_SCANS = 256;
 export const MAX_EXTRA_PICTURES = 32;
 /** A profile's chunks are numbered in one byte (ICC.1, annex B.4). */
 export const MAX_PROFILE_CHUNKS = 255;
+/** Blocks, over all scans, that are followed to find where a picture with no end marker ends. */
+export const MAX_COUNTED_BLOCKS = 8_000_000;
 /** A picture past any of these keeps its coding. They hold a rewrite to about 100 MB of memory. */
 export const MAX_REWRITE_COEFFICIENTS = 10_000_000;
 export const MAX_REWRITE_BLOCKS = 8_000_000;

@@ -54,6 +54,16 @@ export interface Walk extends Layout {
   readonly fault: Refusal | null;
 }
 
+export function layoutOf({ fault, ...layout }: Walk): Layout {
+  if (fault) throw fault;
+  return layout;
+}
+
+/** Up to the first scan's header. */
+export async function readHeaderLayout(source: Source, job: Job): Promise<Layout> {
+  return layoutOf(await walkSegments(source, "headers", job));
+}
+
 /** Walks a picture by its own lengths and markers, so an end marker inside a thumbnail does not end it. */
 export async function walkSegments(source: Source, extent: "headers" | "whole", job: Job): Promise<Walk> {
   const segments: Segment[] = [];

@@ -22,27 +22,51 @@ export interface DecodingTables {
 const NO_DC_CODE = 15 << 5;
 const NO_AC_CODE = ~(64 << 19);
 
-/** Stores each table of a DHT segment under its number. */
-export function readHuffmanTables(payload: Uint8Array, tables: DecodingTables): void {
+/** A code, and the range of 16-bit numbers that start with it. */
+export interface Code {
+  readonly symbol: number;
+  readonly length: number;
+  readonly start: number;
+  readonly end: number;
+}
+
+export interface HuffmanTable {
+  readonly isAc: boolean;
+  readonly number: number;
+  readonly codes: readonly Code[];
+}
+
+/** The tables of a DHT segment. */
+export function huffmanTablesIn(payload: Uint8Array): HuffmanTable[] {
+  const tables: HuffmanTable[] = [];
   for (let at = 0; at < payload.length;) {
-    const isAc = payload[at] >> 4 > 0;
-    const table = new Int32Array(1 << LONGEST_CODE).fill(isAc ? NO_AC_CODE : NO_DC_CODE);
-    (isAc ? tables.ac : tables.dc)[payload[at] & 15] = table;
+    const codes: Code[] = [];
+    tables.push({ isAc: payload[at] >> 4 > 0, number: payload[at] & 15, codes });
     const counts = payload.subarray(at + 1, at + 1 + LONGEST_CODE);
     at += 1 + LONGEST_CODE;
     let start = 0;
     counts.forEach((count, index) => {
       const span = 1 << (LONGEST_CODE - index - 1);
-      if (start + count * span > table.length) {
-        throw new Refusal("damaged", "bad Huffman table");
-      }
+      if (start + count * span > 1 << LONGEST_CODE) throw new Refusal("damaged", "bad Huffman table");
       for (const symbol of payload.subarray(at, at + count)) {
-        if (isAc) addAcCode(table, start, index + 1, symbol);
-        else if (symbol <= MAX_DC_SIZE) table.fill((symbol << 5) | (index + 1), start, start + span);
+        codes.push({ symbol, length: index + 1, start, end: start + span });
         start += span;
       }
       at += count;
     });
+  }
+  return tables;
+}
+
+/** Stores each table of a DHT segment under its number. */
+export function readHuffmanTables(payload: Uint8Array, tables: DecodingTables): void {
+  for (const { isAc, number, codes } of huffmanTablesIn(payload)) {
+    const table = new Int32Array(1 << LONGEST_CODE).fill(isAc ? NO_AC_CODE : NO_DC_CODE);
+    (isAc ? tables.ac : tables.dc)[number] = table;
+    for (const { symbol, length, start, end } of codes) {
+      if (isAc) addAcCode(table, start, length, symbol);
+      else if (symbol <= MAX_DC_SIZE) table.fill((symbol << 5) | length, start, end);
+    }
   }
 }
 

@@ -2,7 +2,8 @@ import { readUint } from "../../bytes/fields";
 import { subSource } from "../../bytes/sources";
 import type { Job } from "../../job";
 import { Refusal, unlessRefused } from "../../outcomes";
-import type { FrameComponent, Picture } from "../header";
+import type { FrameComponent } from "../frame";
+import type { Picture } from "../header";
 import {
   MAX_REWRITE_BLOCKS,
   MAX_REWRITE_BYTES,
