@@ -12,6 +12,8 @@ import { NearestScroller } from "./useScroller";
 
 export const NearestLayer = createContext<Layer | null>(null);
 export const NearestList = createContext<Focusable | null>(null);
+/** Puts the focus on the list row around a control. */
+export const NearestRow = createContext<(() => void) | null>(null);
 /** Scrolled into view together with a control inside it, so that its title and warning show too. */
 export const NearestCard = createContext<RefObject<ViewInstance | null> | null>(null);
 
@@ -26,8 +28,10 @@ interface FocusableView<Node> {
   readonly control: Focusable;
   readonly ring: ViewStyle | undefined;
   readonly isFocused: boolean;
-  /** A tap, a click or a screen reader moves the focus too. */
+  /** A click or a screen reader moves the focus too. */
   onFocus(): void;
+  /** While keys are in use, a tap takes the focus: to the control, or to its row. */
+  onTap(): void;
 }
 
 export function useFocusRing(isShown: boolean): ViewStyle | undefined {
@@ -49,7 +53,7 @@ export function useFocusable<Node extends ViewInstance = ViewInstance>(
     isInView: (scrolledBy) => scroller?.shows(ref.current, scrolledBy) ?? true,
     reveal: () => scroller?.reveal(ref.current, card?.current),
     ...options,
-    keys: { press: onPress, ...keys },
+    keys: { press: disabled ? undefined : onPress, ...keys },
   });
   const layer = useContext(NearestLayer);
   const list = useContext(NearestList);
@@ -64,13 +68,12 @@ export function useFocusable<Node extends ViewInstance = ViewInstance>(
   useLayoutEffect(settleFocusSoon, [disabled, isDefault]);
 
   const isFocused = useFocus(({ focused }) => focused === control);
-  return {
-    ref,
-    control,
-    isFocused,
-    ring: useFocusRing(isFocused),
-    onFocus() {
-      if (isReachable && !disabled && useFocus.getState().focused !== control) markFocus(control);
-    },
+  const focusRow = useContext(NearestRow);
+  const onFocus = (): void => {
+    if (isReachable && !disabled && useFocus.getState().focused !== control) markFocus(control);
   };
+  const onTap = (): void => {
+    if (usesKeys()) (focusRow ?? onFocus)();
+  };
+  return { ref, control, isFocused, ring: useFocusRing(isFocused), onFocus, onTap };
 }

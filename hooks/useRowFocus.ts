@@ -1,15 +1,17 @@
 import { useRoute } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type RefObject, useLayoutEffect, useRef, useState } from "react";
+import { type RefObject, useCallback, useLayoutEffect, useRef, useState } from "react";
 import type { ViewInstance } from "react-native";
 
-import { focus, focusDefault } from "@/services/keyboard/focus";
+import { focus, focusDefault, markFocus } from "@/services/keyboard/focus";
 import type { Focusable } from "@/services/keyboard/focusOrder";
 import type { Direction } from "@/services/keyboard/keys";
+import { sayWhyNot } from "@/services/keyboard/offers";
 import { selectRow, useKeyboard } from "@/services/keyboard/state";
 import { announce } from "@/services/ui/overlays";
 
 import { useFocusable } from "./useFocusable";
+import { useLatest } from "./useLatest";
 import { useScreenKeys } from "./useScreenKeys";
 import type { Measurable, Scroller } from "./useScroller";
 
@@ -19,10 +21,10 @@ export interface RowKeys<Row> {
   readonly idOf: (row: Row) => string;
   /** What a screen reader says when a key selects a row. */
   readonly nameOf: (row: Row) => string;
-  /** Return. */
-  readonly onOpen?: (row: Row) => void;
-  /** Delete. It must ask first, or say what it removed. */
-  readonly onRemove?: (row: Row) => void;
+  /** What Return does on a row. */
+  readonly openerOf?: (row: Row) => (() => void) | undefined;
+  /** Delete. It must ask first, or say what it removed or why it did not. */
+  readonly onRemove: (row: Row) => void;
 }
 
 interface RowFocus {
@@ -31,11 +33,13 @@ interface RowFocus {
   readonly control: Focusable;
   /** The rows that are drawn, by id. */
   readonly rowNodes: Map<string, ViewInstance>;
+  /** For a row that is tapped. It scrolls nothing. */
+  focusRow(id: string): void;
 }
 
 /** Makes a list one stop in the Tab order, with the focus on one of its rows. */
 export function useRowFocus<Row>(
-  { rows, idOf, nameOf, onOpen, onRemove }: RowKeys<Row>,
+  { rows, idOf, nameOf, openerOf, onRemove }: RowKeys<Row>,
   list: RefObject<FlashListRef<Row> | null>,
   scroller: Scroller,
 ): RowFocus {
@@ -48,8 +52,13 @@ export function useRowFocus<Row>(
   const selectedId = (): string | undefined => useKeyboard.getState().selection[routeKey];
   const selectedIndex = (): number => rows.findIndex((row) => idOf(row) === selectedId());
   const selectedNode = (): ViewInstance | undefined => rowNodes.get(selectedId() ?? "");
-  const withSelected = (act?: (row: Row) => void) => (): void => {
-    if (selectedIndex() >= 0) act?.(rows[selectedIndex()]);
+  const withSelected = (act: (row: Row) => void) => (): void => {
+    if (selectedIndex() >= 0) act(rows[selectedIndex()]);
+  };
+  const open = (row: Row): void => {
+    const opener = openerOf?.(row);
+    if (opener) opener();
+    else sayWhyNot("rowDoesNotOpen");
   };
   const select = (index: number): void => {
     lastIndex.current = Math.max(0, Math.min(rows.length - 1, index));
@@ -70,7 +79,7 @@ export function useRowFocus<Row>(
     name: "list",
     kind: "list",
     disabled: rows.length === 0,
-    keys: { press: withSelected(onOpen), remove: withSelected(onRemove) },
+    keys: { press: withSelected(open), remove: withSelected(onRemove) },
     onFocus: () => selectedIndex() < 0 && select(lastIndex.current),
     isInView: (scrolledBy) => scroller.shows(selectedNode(), scrolledBy),
     reveal: () => scroller.reveal(selectedNode() ?? estimatedPlace()),
@@ -92,12 +101,14 @@ export function useRowFocus<Row>(
     const from = selectedIndex();
     goTo(from >= 0 ? from + count : count > 0 ? 0 : rows.length - 1);
   };
-  const step = (direction: Direction): void => {
+  const step = (direction: Direction, isRepeat: boolean): void => {
     const from = selectedIndex();
+    // A held key has run off the end, and must not come in again at the other.
+    if (from < 0 && isRepeat) return;
     if (from < 0 || rows[from + direction]) return moveBy(direction);
     // Past either end the focus leaves for the main action, which is how ⌘S gets back to sharing all.
-    focusDefault();
     scroller.keys.edge(direction);
+    focusDefault();
   };
   const rowsInView = (): number => [...rowNodes.values()].filter((node) => scroller.shows(node)).length;
   useScreenKeys(
@@ -109,5 +120,13 @@ export function useRowFocus<Row>(
           edge: (direction) => goTo(direction * Infinity),
         },
   );
-  return { anchor: ref, control, rowNodes };
+  const selectById = useLatest((id: string) => select(rows.findIndex((row) => idOf(row) === id)));
+  const focusRow = useCallback(
+    (id: string) => {
+      selectById.current(id);
+      markFocus(control);
+    },
+    [control, selectById],
+  );
+  return { anchor: ref, control, rowNodes, focusRow };
 }

@@ -2,7 +2,7 @@ import { createContext, useState } from "react";
 import type { ViewInstance } from "react-native";
 
 import { keepFocusInView, revealFocus } from "@/services/keyboard/focus";
-import type { Keys } from "@/services/keyboard/keys";
+import type { Direction } from "@/services/keyboard/keys";
 
 const MARGIN = 16;
 const ARROW_DISTANCE = 80;
@@ -33,7 +33,7 @@ export interface Scroller {
   /** Scrolls a view into sight, with as much of its surroundings as fits. */
   reveal(node: Measurable | null | undefined, surroundings?: Measurable | null): void;
   /** The keys that scroll it. */
-  readonly keys: Required<Pick<Keys, "vertical" | "page" | "edge">>;
+  readonly keys: Record<"vertical" | "page" | "edge", (direction: Direction) => void>;
   /** Keeps the focus in sight, unless a finger has scrolled away from it. */
   onContentChange(): void;
 }

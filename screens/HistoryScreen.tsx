@@ -57,7 +57,7 @@ export function HistoryScreen(): ReactNode {
             idOf={({ batch }) => batch.id}
             nameOf={({ batch }) => formatDate(batch.createdAt)}
             renderRow={(record) => <PastBatch record={record} />}
-            onOpen={openDetails}
+            openerOf={(record) => () => openDetails(record)}
             onRemove={({ batch }) => requestDeleteBatch(batch.id)}
             header={header}
           />

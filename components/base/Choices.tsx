@@ -1,15 +1,20 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useFocusable, useFocusRing } from "@/hooks/useFocusable";
 import { usePalette } from "@/hooks/usePalette";
-import { stepFocus } from "@/services/keyboard/focus";
+import { focus, useFocus } from "@/services/keyboard/focus";
 import type { Direction } from "@/services/keyboard/keys";
 import { hapticSelection } from "@/services/ui/haptics";
 
 import { AppText } from "./AppText";
-import { Control } from "./Control";
 import { Glyph } from "./Glyph";
 import { CheckIcon } from "./icons";
+import { Touchable } from "./Touchable";
+
+const UNCHOSEN = { fill: "inset", edge: "inset", ink: "text" } as const;
+const CHOSEN_CARD = { fill: "inset", edge: "brand", ink: "brand" } as const;
+const CHOSEN_SEGMENT = { fill: "brand", edge: "brand", ink: "onBrand" } as const;
 
 interface Choice<Value> {
   readonly value: Value;
@@ -28,40 +33,49 @@ interface Props<Value> {
   readonly isDefault?: boolean;
 }
 
+/** One stop in the Tab order. The ring is always on the chosen one, so the two cannot be mistaken for each other. */
 export function Choices<Value>(props: Props<Value>): ReactNode {
   const { label, choices, chosen, onChoose, inRow, isDefault } = props;
   const palette = usePalette();
+  const chooseNext = (direction: Direction): void => {
+    const next = choices[choices.findIndex(({ value }) => value === chosen) + direction];
+    if (next) onChoose(next.value);
+  };
+  const { ref, control, ring, onFocus, onTap } = useFocusable({
+    name: label,
+    isDefault,
+    keys: { horizontal: chooseNext, vertical: inRow ? undefined : chooseNext },
+  });
+  useLayoutEffect(() => {
+    const { focused, isChosen } = useFocus.getState();
+    if (focused === control) focus(control, isChosen);
+  }, [chosen, control]);
+
+  const look = inRow ? CHOSEN_SEGMENT : CHOSEN_CARD;
+  const noRing = useFocusRing(false);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, inRow && styles.row]}>
-      {choices.map(({ value, title, hint }, index) => {
+      {choices.map(({ value, title, hint }) => {
         const isChosen = value === chosen;
-        const colours = {
-          backgroundColor: palette.inset,
-          borderColor: palette[isChosen ? "brand" : "inset"],
-        };
-        const chooseNext = (direction: Direction): void => {
-          const next = choices[index + direction];
-          if (!next) return;
-          stepFocus(direction);
-          onChoose(next.value);
-        };
+        const { fill, edge, ink } = isChosen ? look : UNCHOSEN;
+        const colours = { backgroundColor: palette[fill], borderColor: palette[edge] };
         return (
-          <Control
+          <Touchable
             key={String(value)}
+            ref={isChosen ? ref : undefined}
             role="radio"
             aria-checked={isChosen}
-            label={hint ? `${title}, ${hint}` : title}
-            isDefault={isDefault && isChosen}
-            repeats
-            keys={{ horizontal: chooseNext, vertical: inRow ? undefined : chooseNext }}
+            aria-label={hint ? `${title}, ${hint}` : title}
+            onFocus={isChosen ? onFocus : undefined}
             onPress={() => {
+              onTap();
               hapticSelection();
               onChoose(value);
             }}
-            style={[styles.choice, inRow && styles.segment, colours]}
+            style={[styles.choice, inRow && styles.segment, colours, isChosen ? ring : noRing]}
           >
             <View style={styles.words}>
-              <AppText type="label" colour={isChosen ? "brand" : "text"} centred={inRow}>
+              <AppText type="label" colour={ink} centred={inRow}>
                 {title}
               </AppText>
               {hint && (
@@ -71,7 +85,7 @@ export function Choices<Value>(props: Props<Value>): ReactNode {
               )}
             </View>
             {isChosen && !inRow && <Glyph icon={CheckIcon} colour="brand" />}
-          </Control>
+          </Touchable>
         );
       })}
     </View>

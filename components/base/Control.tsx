@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, type ViewProps } from "react-native";
+import type { ViewProps } from "react-native";
 
-import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import type { CommandId } from "@/services/keyboard/commands";
-import type { Keys } from "@/services/keyboard/keys";
-import { usesKeys } from "@/services/keyboard/state";
 import { guardTap } from "@/services/ui/tapGuard";
 
 import { useShownChord, useSpokenShortcut } from "../keyboard/KeyHint";
+import { Touchable } from "./Touchable";
 
 export interface ControlProps {
   readonly label: string;
@@ -20,26 +18,25 @@ export interface ControlProps {
   readonly command?: CommandId;
   /** Has the focus when its screen opens. */
   readonly isDefault?: boolean;
-  /** Meant to be tapped several times in a row, so a double tap counts twice. */
+  /** Meant to be pressed several times in a row, so a double tap or Return counts twice. */
   readonly repeats?: boolean;
-  readonly keys?: Keys;
   readonly style?: ViewProps["style"];
 }
 
-type Props = ControlProps & Pick<ViewProps, "role" | "aria-checked" | "aria-selected" | "children">;
+type Props = ControlProps & Pick<ViewProps, "role" | "aria-selected" | "children">;
 
-/** Everything that can be pressed: it has a role, a label, a thumb's size, pressed feedback and a focus ring. */
+/** Anything that acts as a button: it has a role, a label and a focus ring. */
 export function Control(props: Props): ReactNode {
-  const { label, subject, onPress, disabled, command, isDefault, repeats, keys, style, ...view } = props;
+  const { label, subject, onPress, disabled, command, isDefault, repeats, style, ...view } = props;
   // Voice control goes by the words that show, so the name holds them all.
   const words = [label, useShownChord(command)].filter(Boolean).join(" ");
-  const { ref, ring, onFocus } = useFocusable({ name: label, onPress, disabled, isDefault, keys });
+  const { ref, ring, onFocus, onTap } = useFocusable({ name: label, onPress, disabled, isDefault, repeats });
   const tap = (): void => {
-    if (usesKeys()) onFocus();
+    onTap();
     onPress();
   };
   return (
-    <Pressable
+    <Touchable
       ref={ref}
       role="button"
       aria-label={subject ? `${words}: ${subject}` : words}
@@ -48,19 +45,7 @@ export function Control(props: Props): ReactNode {
       onFocus={onFocus}
       {...useSpokenShortcut(command)}
       {...view}
-      style={({ pressed }) => [
-        styles.control,
-        style,
-        ring,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[style, ring]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  control: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, borderRadius: RADIUS.control },
-  pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.45 },
-});

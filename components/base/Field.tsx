@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { Keyboard, StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from "react-native";
 
 import { RADIUS, TOUCH_TARGET, TYPE } from "@/constants/theme";
@@ -11,14 +11,17 @@ interface Props extends TextInputProps {
   readonly isInvalid?: boolean;
   /** Escape puts back the text that it had when it got the focus. */
   readonly revertsOnEscape?: boolean;
+  /** On Return, and when the focus leaves. */
+  readonly onFinish?: () => void;
 }
 
-export function Field({ label, isInvalid, revertsOnEscape, style, ...input }: Props): ReactNode {
+export function Field({ label, isInvalid, revertsOnEscape, onFinish, style, ...input }: Props): ReactNode {
   const palette = usePalette();
   const textAtFocus = useRef("");
   const { ref, control, ring, isFocused, onFocus } = useFocusable<TextInputInstance>({
     name: label,
     kind: "field",
+    onPress: onFinish,
     onFocus: () => (textAtFocus.current = input.value ?? ""),
     keys: { revert: () => revertsOnEscape && input.onChangeText?.(textAtFocus.current) },
   });
@@ -29,6 +32,10 @@ export function Field({ label, isInvalid, revertsOnEscape, style, ...input }: Pr
     const subscription = Keyboard.addListener("keyboardDidShow", revealFocus);
     return () => subscription.remove();
   }, [isFocused, input.value]);
+  const finish = useEffectEvent(() => onFinish?.());
+  useEffect(() => {
+    if (!isFocused) finish();
+  }, [isFocused]);
 
   const borderColor = palette[isInvalid ? "error" : isFocused ? "brand" : "fieldBorder"];
   return (

@@ -12,7 +12,7 @@ import {
 import { StyleSheet, View, type ViewInstance, type ViewProps } from "react-native";
 
 import { GUTTER, RADIUS } from "@/constants/theme";
-import { NearestList, useFocusRing } from "@/hooks/useFocusable";
+import { NearestList, NearestRow, useFocusRing } from "@/hooks/useFocusable";
 import { useGradualRows } from "@/hooks/useGradualRows";
 import { useLatest } from "@/hooks/useLatest";
 import { type RowKeys, useRowFocus } from "@/hooks/useRowFocus";
@@ -40,7 +40,7 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
   const { ref, rows, idOf, renderRow, header, footer } = props;
   const list = useRef<FlashListRef<Row>>(null);
   const scroller = useScroller(() => list.current?.getNativeScrollRef() as ScrollNode | null | undefined);
-  const { anchor, control, rowNodes } = useRowFocus(props, list, scroller);
+  const { anchor, control, rowNodes, focusRow } = useRowFocus(props, list, scroller);
   const footerFrame = useRef<ViewInstance>(null);
   useImperativeHandle(ref, () => ({
     showFooter() {
@@ -51,11 +51,11 @@ export function RowList<Row>(props: RowListProps<Row>): ReactNode {
   const shownRows = useGradualRows(rows);
   const renderItem = useCallback(
     ({ item }: { readonly item: Row }) => (
-      <RowFrame id={idOf(item)} list={control} rowNodes={rowNodes}>
+      <RowFrame id={idOf(item)} list={control} rowNodes={rowNodes} focusRow={focusRow}>
         {renderRow(item)}
       </RowFrame>
     ),
-    [control, idOf, renderRow, rowNodes],
+    [control, focusRow, idOf, renderRow, rowNodes],
   );
 
   return (
@@ -97,11 +97,12 @@ interface FrameProps {
   readonly id: string;
   readonly list: Focusable;
   readonly rowNodes: Map<string, ViewInstance>;
+  readonly focusRow: (id: string) => void;
   readonly children: ReactNode;
 }
 
 /** Tab visits only the selected row's buttons, so that a long list is not in its way. */
-function RowFrame({ id, list, rowNodes, children }: FrameProps): ReactNode {
+function RowFrame({ id, list, rowNodes, focusRow, children }: FrameProps): ReactNode {
   const ref = useRef<ViewInstance>(null);
   const isSelected = useSelectedRowId() === id;
   const isFocused = useFocus(({ focused }) => isSelected && focused === list);
@@ -113,6 +114,7 @@ function RowFrame({ id, list, rowNodes, children }: FrameProps): ReactNode {
   useLayoutEffect(() => {
     if (isFocused) (ref.current as FocusNode | null)?.focus({ preventScroll: true });
   }, [isFocused]);
+  const takeFocus = useCallback(() => focusRow(id), [focusRow, id]);
   return (
     <View
       ref={ref}
@@ -121,7 +123,9 @@ function RowFrame({ id, list, rowNodes, children }: FrameProps): ReactNode {
       style={[styles.row, useFocusRing(isFocused)]}
     >
       <NearestList value={list}>
-        <Reachable value={isReachable}>{children}</Reachable>
+        <NearestRow value={takeFocus}>
+          <Reachable value={isReachable}>{children}</Reachable>
+        </NearestRow>
       </NearestList>
     </View>
   );

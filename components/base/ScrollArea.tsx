@@ -12,18 +12,23 @@ interface Props {
   readonly isSidePanel?: boolean;
   /** Not held to a reading width. */
   readonly isFullWidth?: boolean;
+  /** Only text to read: it has the focus when its screen opens. */
+  readonly isDefault?: boolean;
   readonly children: ReactNode;
 }
 
 /** While it overflows it is a stop in the Tab order, so that keys can scroll it where the screen has other uses for them. */
-export function ScrollArea({ isSidePanel, isFullWidth, children }: Props): ReactNode {
+export function ScrollArea({ isSidePanel, isFullWidth, isDefault, children }: Props): ReactNode {
   const scrollView = useRef<ScrollViewInstance>(null);
   const scroller = useScroller(() => scrollView.current);
   const [overflows, setOverflows] = useState(false);
   const { ref, ring, isFocused } = useFocusable({
     name: "scrollArea",
     kind: "scrollArea",
-    disabled: !overflows,
+    disabled: !overflows && !isDefault,
+    isDefault,
+    repeats: true,
+    onPress: () => scroller.keys.page(1),
     keys: scroller.keys,
   });
   useScreenKeys(isSidePanel ? {} : scroller.keys, "scrolling");

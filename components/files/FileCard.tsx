@@ -1,9 +1,11 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { type Tone, TOUCH_TARGET } from "@/constants/theme";
 import { type FileItem, type FileStatus, hasCopy, shownName } from "@/engine/batch/model";
+import { NearestRow } from "@/hooks/useFocusable";
+import { usesKeys } from "@/services/keyboard/state";
 import { formatFacts } from "@/services/ui/formatting";
 import { guardTap } from "@/services/ui/tapGuard";
 
@@ -43,6 +45,11 @@ export function FileCard(props: Props): ReactNode {
   const { item, facts = formatFacts(item), badge, corner, action, onPress, children } = props;
   const card = useCardStyle();
   const { t } = useTranslation();
+  const focusRow = useContext(NearestRow);
+  const tap = (): void => {
+    if (usesKeys()) focusRow?.();
+    onPress?.();
+  };
   const isPdf = item.kind === "pdf";
   const icon = isPdf ? FileTextIcon : item.kind ? ImageIcon : FileIcon;
   return (
@@ -51,7 +58,7 @@ export function FileCard(props: Props): ReactNode {
       tabIndex={-1}
       role="group"
       aria-label={item.name}
-      onPress={onPress && guardTap(onPress)}
+      onPress={onPress ? guardTap(tap) : tap}
       style={[card, styles.card]}
     >
       <View style={styles.top}>

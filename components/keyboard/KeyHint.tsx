@@ -7,6 +7,8 @@ import { device } from "@/services/platform/device";
 
 import { Badge } from "../base/Badge";
 
+export const ZOOM_KEY_CAPS = ["−", "+"];
+
 export function keyCapsOf(id: CommandId): [string, string] {
   return [device.commandKey, commandOf(id).keys[0].toUpperCase()];
 }

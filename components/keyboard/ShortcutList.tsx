@@ -8,7 +8,7 @@ import { AppText } from "../base/AppText";
 import { Badge } from "../base/Badge";
 import { Card } from "../base/Card";
 import { Notice } from "../base/Notice";
-import { keyCapsOf } from "./KeyHint";
+import { keyCapsOf, ZOOM_KEY_CAPS } from "./KeyHint";
 
 interface Entry {
   readonly title: string;
@@ -28,6 +28,7 @@ export function ShortcutList(): ReactNode {
     { title: t("shortcuts.moves.page"), caps: [t("shortcuts.keys.pageUp"), t("shortcuts.keys.pageDown")] },
     { title: t("shortcuts.moves.edge"), caps: [t("shortcuts.keys.home"), t("shortcuts.keys.end")] },
     { title: t("shortcuts.moves.turn"), caps: ["←", "→"] },
+    { title: t("shortcuts.moves.zoom"), caps: ZOOM_KEY_CAPS },
     { title: t("shortcuts.moves.pan"), caps: ["←", "↑", "↓", "→"] },
     { title: t("shortcuts.moves.focus"), caps: [t("shortcuts.keys.tab")] },
     { title: t("shortcuts.moves.press"), caps: [t("shortcuts.keys.enter"), t("shortcuts.keys.space")] },

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, READING_WIDTH } from "@/constants/theme";
@@ -29,6 +29,8 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
   const scrollView = useRef<BottomSheetScrollViewMethods & ScrollNode>(null);
   useScreenKeys(useScroller(() => scrollView.current).keys);
   const name = shownName(item);
+  const { height } = useWindowDimensions();
+  const [firstHeight] = useState(height);
   return (
     <View
       role="dialog"
@@ -39,6 +41,9 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
     >
       <Scrim />
       <BottomSheet
+        // Its place is counted from the top, so a sheet that missed a resize would lie below the window.
+        key={height}
+        animateOnMount={height === firstHeight}
         enablePanDownToClose
         onClose={close}
         topInset={insets.top + 24}

@@ -14,6 +14,7 @@ import { useCommands } from "@/hooks/useCommands";
 import { usePalette } from "@/hooks/usePalette";
 import { cancelRun, useRuns } from "@/services/batch/runs";
 import type { BatchRecord } from "@/services/history/records";
+import { sayWhyNot } from "@/services/keyboard/offers";
 
 const idOf = (item: FileItem): string => item.id;
 const renderRow = (item: FileItem): ReactNode => <FileCard item={item} />;
@@ -38,6 +39,7 @@ export function Processing({ batch, items }: BatchRecord): ReactNode {
         idOf={idOf}
         nameOf={(item) => item.name}
         renderRow={renderRow}
+        onRemove={() => sayWhyNot("batchRunning")}
         panel={<OverallProgress />}
         panelPlace="header"
       />

@@ -6,7 +6,7 @@ import { Button } from "@/components/base/Button";
 import { DownloadIcon, Share2Icon, TrashIcon } from "@/components/base/icons";
 import { ListWithPanel } from "@/components/base/ListWithPanel";
 import { Page } from "@/components/base/Page";
-import { hasResult, isLeftOut, shownName } from "@/engine/batch/model";
+import { hasResult, isLeftOut, isUnfinished, shownName } from "@/engine/batch/model";
 import { useCommands } from "@/hooks/useCommands";
 import { useIsShort } from "@/hooks/useIsShort";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
@@ -15,6 +15,7 @@ import { imageResults, saveImagesToPhotos, share, useSending } from "@/services/
 import { closeBatch } from "@/services/batch/workingCopies";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import type { BatchRecord } from "@/services/history/records";
+import { sayWhyNot } from "@/services/keyboard/offers";
 import { goBack } from "@/services/ui/navigation";
 
 import { Outcome, type ResultsProps } from "./Outcome";
@@ -53,7 +54,8 @@ export function Results(props: ResultsProps): ReactNode {
         idOf={(item) => item.id}
         nameOf={shownName}
         renderRow={(item) => <ResultFile batch={batch} item={item} showsShortcut={item === pdf} />}
-        onOpen={(item) => openerOf(item)?.()}
+        openerOf={openerOf}
+        onRemove={() => sayWhyNot("resultsGoWithBatch")}
         panel={panel}
         panelPlace="header"
       />
@@ -90,6 +92,8 @@ function ShareAndLeave({ batch, items, isFromHistory }: ResultsProps): ReactNode
     <View style={[styles.pair, styles.wide]}>
       {results.length > 0 && (
         <Button
+          // While files are unfinished, the main action is to continue.
+          look={items.some(isUnfinished) ? "outline" : "main"}
           icon={Share2Icon}
           label={t(results.length > 1 ? "results.shareAll" : "results.share")}
           command={selectedId === undefined ? "share" : undefined}

@@ -14,7 +14,7 @@ export function HelpScreen({ route }: ScreenProps<"Help">): ReactNode {
   const { atShortcuts } = route.params;
   return (
     <Page title={t("more.help")}>
-      <ScrollArea>
+      <ScrollArea isDefault>
         {atShortcuts && shortcuts}
         <Articles articles={t("help", { returnObjects: true })} />
         {!atShortcuts && shortcuts}

@@ -9,7 +9,7 @@ export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Page title={t("more.privacy")}>
-      <ScrollArea>
+      <ScrollArea isDefault>
         <Articles articles={t("privacy", { returnObjects: true })} />
       </ScrollArea>
     </Page>

@@ -1,60 +1,90 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/base/Card";
+import { Notice } from "@/components/base/Notice";
+import { RADIUS } from "@/constants/theme";
+import { useFocusable } from "@/hooks/useFocusable";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
+import { focus, useFocus } from "@/services/keyboard/focus";
 
 import type { Side } from "./ExtractedPage";
 import { PageSelector } from "./PageSelector";
 import { Pane } from "./Pane";
 import { useViewport } from "./useViewport";
+import { nextWholeZoom, ZOOM_STEP } from "./viewport";
 import { ZoomSlider } from "./ZoomSlider";
 
 /** Of a pane, for one press of an arrow. */
 const KEY_PAN_SHARE = 0.25;
-/** Of the window. A drag on a pane does not scroll the screen, so the controls must stay in sight below them. */
-const MIN_PANES_SHARE = 0.4;
+/** A drag on a pane does not scroll the screen, so on the smallest phone this leaves a thumb's room beside them. */
+const MIN_PANES_HEIGHT = 276;
 
 interface Props {
   readonly sides: readonly Side[];
   readonly pageCount: number;
-  /** More controls, beside those for the page and the zoom. */
-  readonly children: ReactNode;
 }
 
 /** One page from each side, moving as one. On a narrow screen they are stacked, so that a line of print can be read. */
-export function Comparison({ sides, pageCount, children }: Props): ReactNode {
+export function Comparison({ sides, pageCount }: Props): ReactNode {
+  const { t } = useTranslation();
   const [page, setPage] = useState(1);
   const view = useViewport();
   const { across, down } = view.overflows;
+  const { ref, control, ring, onTap } = useFocusable({
+    name: "panes",
+    isDefault: true,
+    repeats: true,
+    onPress: () => view.zoom(nextWholeZoom),
+  });
+  const zoomByKey = (to: (zoom: number) => number): void => {
+    view.zoom(to);
+    // The arrows are for panning next, so the focus leaves a control that would keep them.
+    if (useFocus.getState().focused?.traits().keys?.horizontal) focus(control);
+  };
   useScreenKeys({
     horizontal: across ? (direction) => view.pan({ x: direction * KEY_PAN_SHARE, y: 0 }) : undefined,
     vertical: down ? (direction) => view.pan({ x: 0, y: direction * KEY_PAN_SHARE }) : undefined,
+    zoom: (direction) => zoomByKey((zoom) => zoom + direction * ZOOM_STEP),
   });
-  const layout = useIsWide() && styles.sideBySide;
-  const minHeight = MIN_PANES_SHARE * useWindowDimensions().height;
   return (
     <>
-      <View style={[styles.panes, layout, { minHeight }]}>
+      <View
+        ref={ref}
+        collapsable={false}
+        tabIndex={-1}
+        style={[styles.panes, useIsWide() && styles.sideBySide, ring]}
+      >
         {sides.map((side) => (
-          <Pane key={side.title} side={side} page={page} view={view} />
+          <Pane key={side.title} side={side} page={page} view={view} onTouch={onTap} />
         ))}
       </View>
-      <Card style={styles.controls}>
-        <View style={styles.column}>
-          <PageSelector page={page} pageCount={pageCount} takesArrows={!across} onChange={setPage} />
-          <ZoomSlider zoom={view.viewport.zoom} onChange={(zoom) => view.zoom(() => zoom)} />
+      <Card style={styles.card}>
+        <View style={styles.columns}>
+          <View style={styles.column}>
+            <PageSelector page={page} pageCount={pageCount} takesArrows={!across} onChange={setPage} />
+          </View>
+          <View style={styles.column}>
+            <ZoomSlider
+              zoom={view.viewport.zoom}
+              onChange={(zoom) => view.zoom(() => zoom)}
+              onPress={() => zoomByKey(nextWholeZoom)}
+              onTouch={onTap}
+            />
+          </View>
         </View>
-        <View style={styles.column}>{children}</View>
+        <Notice text={t("controls.readabilityWarning")} />
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flexGrow: 1, gap: 8 },
+  panes: { flexGrow: 1, minHeight: MIN_PANES_HEIGHT, gap: 8, borderRadius: RADIUS.control },
   sideBySide: { flexDirection: "row" },
-  controls: { flexDirection: "row", flexWrap: "wrap", padding: 12, rowGap: 4, columnGap: 32 },
-  column: { flexBasis: 280, flexGrow: 1, flexShrink: 1, gap: 8, justifyContent: "center" },
+  card: { padding: 12, paddingTop: 8, gap: 4 },
+  columns: { flexDirection: "row", flexWrap: "wrap", columnGap: 32 },
+  column: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
 });

@@ -33,6 +33,9 @@ export function PageSelector({ page, pageCount, takesArrows, onChange }: Props):
     setInvalidText(isPage ? null : text);
     if (isPage) onChange(typed);
   };
+  const finishTyping = (): void => {
+    if (invalidText !== null) turn(Number(invalidText) > pageCount ? pageCount : 0);
+  };
   useScreenKeys({
     horizontal: takesArrows ? turn : undefined,
     page: turn,
@@ -57,6 +60,7 @@ export function PageSelector({ page, pageCount, takesArrows, onChange }: Props):
           revertsOnEscape
           value={invalidText ?? String(page)}
           onChangeText={type}
+          onFinish={finishTyping}
           isInvalid={Boolean(invalidText)}
           style={[styles.field, { width: FIELD_WIDTH * fontScale }]}
         />

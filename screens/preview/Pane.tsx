@@ -18,16 +18,18 @@ interface Props {
   readonly side: Side;
   readonly page: number;
   readonly view: SharedView;
+  readonly onTouch: () => void;
 }
 
-export function Pane({ side, page, view }: Props): ReactNode {
-  const { viewer, border } = usePalette();
+export function Pane({ side, page, view, onTouch }: Props): ReactNode {
+  const { viewer, border, toast } = usePalette();
   const { width, height } = view.shapes;
   const drag = usePanGesture({
     testID: `drag ${side.title}`,
     runOnJS: true,
     averageTouches: true,
     enableTrackpadTwoFingerGesture: true,
+    onBegin: onTouch,
     onUpdate: ({ changeX, changeY }) => view.pan({ x: -changeX / width, y: -changeY / height }),
   });
   const pinch = usePinchGesture({
@@ -38,9 +40,6 @@ export function Pane({ side, page, view }: Props): ReactNode {
   });
   return (
     <View style={styles.pane}>
-      <AppText type="label" centred numberOfLines={1}>
-        {side.title}
-      </AppText>
       <GestureDetector gesture={useSimultaneousGestures(drag, pinch)}>
         <View
           testID="pane"
@@ -53,12 +52,27 @@ export function Pane({ side, page, view }: Props): ReactNode {
           <ExtractedPage side={side} page={page} view={view} />
         </View>
       </GestureDetector>
+      <View style={[styles.title, { backgroundColor: toast }]}>
+        <AppText type="badge" colour="onToast">
+          {side.title}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1, gap: 4 },
+  pane: { flex: 1 },
+  // On the page's corner, since a small phone has no line to spare.
+  title: {
+    position: "absolute",
+    top: 6,
+    left: 6,
+    borderRadius: RADIUS.badge,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    pointerEvents: "none",
+  },
   frame: {
     flex: 1,
     alignItems: "center",

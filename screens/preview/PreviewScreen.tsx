@@ -3,17 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/base/AppText";
-import { Button } from "@/components/base/Button";
-import { Choices } from "@/components/base/Choices";
-import { CheckIcon } from "@/components/base/icons";
 import { LongName } from "@/components/base/LongName";
-import { Notice } from "@/components/base/Notice";
 import { Page } from "@/components/base/Page";
 import { ScrollArea } from "@/components/base/ScrollArea";
 import { type FileItem, type FinishedItem, hasResult, shownName } from "@/engine/batch/model";
 import type { Job } from "@/engine/job";
 import { forecast } from "@/engine/pdf/preview";
-import { parseTargetMb, PROFILE_IDS, PROFILES } from "@/engine/profiles";
+import { parseTargetMb, PROFILES } from "@/engine/profiles";
 import { useCommands } from "@/hooks/useCommands";
 import { useJobResult } from "@/hooks/useJobResult";
 import { useLeaveWhen } from "@/hooks/useLeaveWhen";
@@ -24,10 +20,11 @@ import { share } from "@/services/batch/sending";
 import { useHistory } from "@/services/history/store";
 import { useSettings } from "@/services/settings";
 import { formatSize } from "@/services/ui/formatting";
-import { goBack, type ScreenProps } from "@/services/ui/navigation";
+import type { ScreenProps } from "@/services/ui/navigation";
 
 import { Comparison } from "./Comparison";
 import { ExpectedSize } from "./ExpectedSize";
+import { ProfileBar } from "./ProfileBar";
 
 export function PreviewScreen({ route }: ScreenProps<"Preview">): ReactNode {
   const { fileId, batchId = "" } = route.params;
@@ -44,7 +41,8 @@ function QueuedPreview({ item, path }: { readonly item: FileItem; readonly path:
   const { t } = useTranslation();
   const [profileId, setProfileId] = useState(useSettings.getState().defaultProfile);
   const profile = PROFILES[profileId];
-  const targetBytes = useQueues(({ targetText }) => parseTargetMb(targetText) ?? null);
+  const typedTarget = useQueues(({ targetText }) => parseTargetMb(targetText));
+  const targetBytes = typedTarget ?? null;
   const expected = useJobResult(
     useCallback(
       async (job: Job) => forecast(await job.open(path), { profile, targetBytes }, job),
@@ -54,23 +52,16 @@ function QueuedPreview({ item, path }: { readonly item: FileItem; readonly path:
   // With no target, or no forecast to be had, the page is the profile's.
   const step = targetBytes === null || expected.result === null ? profile : expected.result?.step;
 
-  const afterAdopting = (next: () => unknown) => (): unknown => {
-    useSettings.setState({ defaultProfile: profileId });
-    return next();
-  };
   const isRunning = useRuns(({ active }) => active !== null);
   const blocker = useQueues(({ compress }) => startBlocker(compress, isRunning));
-  useCommands({ preview: "previewIsOpen", start: blocker ?? afterAdopting(() => requestStart("compress")) });
+  useCommands({ preview: "previewIsOpen", start: blocker ?? (() => requestStart("compress", profileId)) });
 
   const sides = [
     { title: t("preview.original"), path, step: null },
     { title: t("preview.compressed"), path, step },
   ];
   return (
-    <Page
-      title={t("preview.title")}
-      actions={<Button icon={CheckIcon} label={t("preview.useProfile")} onPress={afterAdopting(goBack)} />}
-    >
+    <Page title={t("preview.title")} actions={<ProfileBar profileId={profileId} onChoose={setProfileId} />}>
       <ScrollArea isFullWidth>
         <Heading name={item.name}>
           <ExpectedSize
@@ -79,17 +70,13 @@ function QueuedPreview({ item, path }: { readonly item: FileItem; readonly path:
             profileId={profileId}
             targetBytes={targetBytes}
           />
+          {typedTarget === undefined && (
+            <AppText type="detail" colour="error">
+              {t("controls.targetIgnored")}
+            </AppText>
+          )}
         </Heading>
-        <Comparison sides={sides} pageCount={item.pageCount ?? 1}>
-          <Choices
-            inRow
-            label={t("controls.quality")}
-            choices={PROFILE_IDS.map((id) => ({ value: id, title: t(`profiles.${id}`) }))}
-            chosen={profileId}
-            onChoose={setProfileId}
-          />
-          <Notice text={t("controls.readabilityWarning")} />
-        </Comparison>
+        <Comparison sides={sides} pageCount={item.pageCount ?? 1} />
       </ScrollArea>
     </Page>
   );
@@ -111,9 +98,7 @@ function ResultPreview({ item }: { readonly item: FinishedItem }): ReactNode {
             {t("preview.resultSize", { size: formatSize(item.outBytes), original: formatSize(item.inBytes) })}
           </AppText>
         </Heading>
-        <Comparison sides={sides} pageCount={item.pageCount ?? 1}>
-          <Notice text={t("controls.readabilityWarning")} />
-        </Comparison>
+        <Comparison sides={sides} pageCount={item.pageCount ?? 1} />
       </ScrollArea>
     </Page>
   );

@@ -4,25 +4,30 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/base/AppText";
+import { Badge } from "@/components/base/Badge";
+import { ZOOM_KEY_CAPS } from "@/components/keyboard/KeyHint";
 import { RADIUS, TOUCH_TARGET } from "@/constants/theme";
 import { useFocusable } from "@/hooks/useFocusable";
 import { usePalette } from "@/hooks/usePalette";
+import { useKeyboard, usesKeys } from "@/services/keyboard/state";
 
-import { MAX_ZOOM, MIN_ZOOM, TOP_OF_PAGE } from "./viewport";
-
-const ZOOM_STEP = 0.5;
+import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from "./viewport";
 
 interface Props {
   readonly zoom: number;
   readonly onChange: (zoom: number) => void;
+  /** Return and Space. */
+  readonly onPress: () => void;
+  readonly onTouch: () => void;
 }
 
-export function ZoomSlider({ zoom, onChange }: Props): ReactNode {
+export function ZoomSlider({ zoom, onChange, onPress, onTouch }: Props): ReactNode {
   const { t } = useTranslation();
   const { brand, fieldBorder } = usePalette();
+  const showsKeys = useKeyboard(usesKeys);
   const { ref, ring } = useFocusable({
     name: t("preview.zoom"),
-    onPress: () => onChange(zoom < MAX_ZOOM ? Math.floor(zoom) + 1 : TOP_OF_PAGE.zoom),
+    onPress,
     keys: { horizontal: (direction) => onChange(zoom + direction * ZOOM_STEP) },
   });
   return (
@@ -41,11 +46,13 @@ export function ZoomSlider({ zoom, onChange }: Props): ReactNode {
         step={ZOOM_STEP}
         value={zoom}
         onValueChange={onChange}
+        onSlidingComplete={onTouch}
         minimumTrackTintColor={brand}
         maximumTrackTintColor={fieldBorder}
         thumbTintColor={brand}
         style={styles.slider}
       />
+      {showsKeys && ZOOM_KEY_CAPS.map((cap) => <Badge key={cap} text={cap} tone="brand" />)}
     </View>
   );
 }
@@ -54,7 +61,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 12,
+    gap: 8,
     paddingHorizontal: 8,
     borderRadius: RADIUS.control,
   },

@@ -2,6 +2,7 @@ import type { Viewport } from "@/services/platform/types";
 
 export const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = 5;
+export const ZOOM_STEP = 0.5;
 /** A line of print fills the pane. */
 export const TOP_OF_PAGE: Viewport = { zoom: 1, x: 0.5, y: 0 };
 
@@ -18,6 +19,11 @@ export interface Offset {
 }
 
 const within = (value: number, min: number, max: number): number => Math.max(min, Math.min(max, value));
+
+/** Past the largest it starts again. */
+export function nextWholeZoom(zoom: number): number {
+  return zoom < MAX_ZOOM ? Math.floor(zoom) + 1 : TOP_OF_PAGE.zoom;
+}
 
 /** The share of the page's width and height that the pane has room for. */
 export function sharesInView(zoom: number, { width, height, aspect }: Shapes): Offset {

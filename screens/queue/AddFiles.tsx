@@ -67,7 +67,7 @@ export const AddButtons = memo(function AddButtons({ disabled }: Props): ReactNo
           command={command}
           disabled={disabled}
           onPress={() => pick(picker)}
-          style={styles.half}
+          style={styles.button}
         />
       ))}
     </View>
@@ -75,8 +75,10 @@ export const AddButtons = memo(function AddButtons({ disabled }: Props): ReactNo
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 10 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   half: { flex: 1 },
+  // By their words, since half of a narrow window is too little for a long word with its shortcut.
+  button: { flexGrow: 1 },
   tile: { alignItems: "center", gap: 10, padding: 18, borderRadius: RADIUS.row, overflow: "hidden" },
   circle: { position: "absolute", top: -36, right: -30, width: 110, height: 110, borderRadius: 55 },
   chip: { width: 56, height: 56, borderRadius: 18, alignItems: "center", justifyContent: "center" },

@@ -84,7 +84,7 @@ function QueueScreen({ mode }: { readonly mode: Mode }): ReactNode {
         idOf={idOf}
         nameOf={({ item }) => item.name}
         renderRow={renderRow}
-        onOpen={(row) => openerOf(mode, row)?.()}
+        openerOf={(row) => openerOf(mode, row)}
         onRemove={({ item }) => removeFromList(mode, item)}
         header={
           <View style={styles.header}>

@@ -1,7 +1,8 @@
 import type { Batch, FileItem, Mode } from "@/engine/batch/model";
-import { parseTargetMb } from "@/engine/profiles";
+import { parseTargetMb, type ProfileId } from "@/engine/profiles";
 
 import { newId } from "../ids";
+import { focusNamed } from "../keyboard/focus";
 import { useSettings } from "../settings";
 import { t } from "../ui/i18n";
 import { goHome, openScreen } from "../ui/navigation";
@@ -19,12 +20,21 @@ export function startBlocker(rows: readonly QueueRow[], isRunning: boolean): Sta
   return rows.some(isReady) ? null : "nothingQueued";
 }
 
-/** Start and Remove, from the button or the shortcut. */
-export async function requestStart(mode: Mode): Promise<void> {
+function pointOutBadTarget(): void {
+  showToast(t("controls.targetInvalid"));
+  goHome("compress");
+  focusNamed(t("controls.target"));
+}
+
+/** Start and Remove, from the button or the shortcut. Preview gives its own profile, which is kept only if it runs. */
+export async function requestStart(
+  mode: Mode,
+  profile: ProfileId = useSettings.getState().defaultProfile,
+): Promise<void> {
   const { [mode]: rows, targetText } = useQueues.getState();
   if (startBlocker(rows, useRuns.getState().active !== null)) return;
   const targetBytes = mode === "compress" ? parseTargetMb(targetText) : null;
-  if (targetBytes === undefined) return showToast(t("controls.targetInvalid"));
+  if (targetBytes === undefined) return pointOutBadTarget();
 
   const ready = rows.filter(isReady).map(({ item }) => item);
   const answer = ready.some((item) => item.isSigned) ? await askAboutSignatures(ready) : null;
@@ -34,7 +44,7 @@ export async function requestStart(mode: Mode): Promise<void> {
     id: newId(),
     mode,
     createdAt: new Date().toISOString(),
-    profile: mode === "compress" ? useSettings.getState().defaultProfile : null,
+    profile: mode === "compress" ? profile : null,
     targetBytes,
     signedConfirmed: answer === "confirmed",
     state: "draft",
@@ -44,7 +54,10 @@ export async function requestStart(mode: Mode): Promise<void> {
   // Only the rows that the dialog was about: a file shared in meanwhile has not been confirmed.
   const askedIds = rows.map(({ item }) => item.id);
   const items = takeRows(mode, askedIds).map((item) => ({ ...item, batchId: batch.id }));
-  if (mode === "compress") useQueues.setState({ targetText: "" });
+  if (mode === "compress") {
+    useQueues.setState({ targetText: "" });
+    useSettings.setState({ defaultProfile: profile });
+  }
 
   const finished = run({ batch, items });
   goHome(mode);

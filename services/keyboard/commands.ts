@@ -2,9 +2,11 @@ import { pick } from "../batch/importing";
 import { previewQueued } from "../batch/openPreview";
 import { pdfToPreview, useQueues } from "../batch/queue";
 import type { KeyBinding } from "../platform/types";
-import { goBack, isMode, openScreen, switchTab, type Tab, TABS } from "../ui/navigation";
+import { goBack, openScreen, switchTab, type Tab, TABS } from "../ui/navigation";
+import { showSheet } from "../ui/overlays";
 import { cancelOffer } from "./dismissal";
-import { returnFocus } from "./focus";
+import { returnFocus, useFocus } from "./focus";
+import { actInView } from "./moves";
 import type { Offer } from "./offers";
 import type { Situation } from "./situation";
 
@@ -19,9 +21,13 @@ export interface Command {
   offer(now: Situation): Offer;
 }
 
-function importInto(tab: Tab): Promise<void> {
-  if (!isMode(tab)) switchTab("compress");
-  return pick("pickFiles");
+/** For a command that takes the selected row, where there is one. */
+function onRowInView(offer: Offer, { hasSelectedRow }: Situation): Offer {
+  if (typeof offer === "string" || !hasSelectedRow) return offer;
+  return () => {
+    const { focused } = useFocus.getState();
+    actInView(focused?.list ?? focused, offer);
+  };
 }
 
 /** From a screen that shows no file of its own. */
@@ -31,8 +37,14 @@ function firstQueuedPdf({ hasSelectedRow }: Situation): Offer {
 }
 
 function enterTab(tab: Tab): void {
+  showSheet(null);
   switchTab(tab);
   returnFocus();
+}
+
+function openHelp(): void {
+  showSheet(null);
+  openScreen("Help", { atShortcuts: true });
 }
 
 /** The one table behind the system's menus, the listeners, the list in Help and the hints. */
@@ -41,12 +53,22 @@ export const COMMANDS: readonly Command[] = [
     id: "import",
     keys: ["o"],
     group: "file",
-    offer: ({ isBatchRunning, tab }) => (isBatchRunning ? "batchRunning" : () => importInto(tab)),
+    offer: ({ isBatchRunning }) => (isBatchRunning ? "batchRunning" : () => pick("pickFiles")),
   },
   { id: "start", keys: ["r"], group: "file", offer: ({ offers }) => offers.start ?? "startIsForLists" },
   { id: "cancel", keys: ["."], group: "file", offer: cancelOffer },
-  { id: "share", keys: ["s"], group: "file", offer: ({ offers }) => offers.share ?? "noResults" },
-  { id: "preview", keys: ["p"], group: "view", offer: (now) => now.offers.preview ?? firstQueuedPdf(now) },
+  {
+    id: "share",
+    keys: ["s"],
+    group: "file",
+    offer: (now) => onRowInView(now.offers.share ?? "noResults", now),
+  },
+  {
+    id: "preview",
+    keys: ["p"],
+    group: "view",
+    offer: (now) => onRowInView(now.offers.preview ?? firstQueuedPdf(now), now),
+  },
   ...TABS.map((tab, index): Command => ({
     id: tab,
     keys: [String(index + 1)],
@@ -57,7 +79,7 @@ export const COMMANDS: readonly Command[] = [
     id: "help",
     keys: ["?", "/"],
     group: "help",
-    offer: ({ screen }) => (screen === "Help" ? goBack : () => openScreen("Help", { atShortcuts: true })),
+    offer: ({ screen }) => (screen === "Help" ? goBack : openHelp),
   },
 ];
 

@@ -1,6 +1,8 @@
 import { create } from "zustand";
 
+import { currentRoute } from "../ui/navigation";
 import {
+  canKeepFocus,
   canTakeFocus,
   controlsInOrder,
   defaultOf,
@@ -9,6 +11,7 @@ import {
   type Focusable,
   type FocusNode,
   type Layer,
+  namedIn,
   neighbourIn,
   neighboursOf,
   precedes,
@@ -32,6 +35,8 @@ export const useFocus = create<Focus>(() => ({ focused: null, isChosen: false })
 
 let front: Layer | null = null;
 let isSettling = false;
+/** Until its screen has been drawn. */
+let wanted: { readonly layerId: string; readonly name: string } | null = null;
 
 export function isTyping(): boolean {
   return useFocus.getState().focused?.traits().kind === "field";
@@ -65,12 +70,18 @@ export function focus(control: Focusable, isChosen = true): void {
 
 /** Sees to it that something has the focus. */
 function settle(): void {
+  if (!front) return;
+  if (wanted?.layerId === front.id) {
+    const control = namedIn(front, wanted.name);
+    wanted = null;
+    if (control) return focus(control);
+  }
   const { focused, isChosen } = useFocus.getState();
-  if (!front || (focused && isChosen && canTakeFocus(focused))) return;
+  if (focused && canKeepFocus(focused) && (isChosen || focused.traits().disabled)) return;
   const isNeeded = usesKeys() || front.isOverlay;
   const near = rememberedIn(front) ?? (isNeeded ? neighbourIn(front) : undefined);
   const next = near ?? (isNeeded ? firstIn(front) : undefined);
-  // A control that is only disabled gets the focus back. One that has gone is forgotten.
+  // A list that is only empty gets the focus back. A control that has gone is forgotten.
   const gone = front.place && !reachable.has(front.place.control) ? front.place.control : null;
   if (gone) front.place = null;
   if (!next || (next === focused && !gone)) return;
@@ -87,6 +98,12 @@ export function settleFocusSoon(): void {
     isSettling = false;
     settle();
   });
+}
+
+/** Gives the focus to a control of the current screen, which may only just have been navigated to. */
+export function focusNamed(name: string): void {
+  wanted = { layerId: currentRoute().key, name };
+  settleFocusSoon();
 }
 
 /** After a key. A click may have left the browser's own focus, and its ring, elsewhere. */
@@ -152,7 +169,8 @@ function focusedIndexIn(controls: readonly Focusable[]): number {
 
 /** Tab: through the layer and the tab bar, wrapping round. */
 export function moveFocus(direction: Direction): void {
-  const controls = controlsInOrder().filter(canTakeFocus);
+  const { focused } = useFocus.getState();
+  const controls = controlsInOrder().filter((control) => control === focused || canTakeFocus(control));
   const from = focusedIndexIn(controls);
   if (from >= 0) focus(controls[(from + direction + controls.length) % controls.length]);
 }
@@ -169,6 +187,6 @@ export function keepFocusInView(scrolledBy: number): void {
   const { focused } = useFocus.getState();
   const willShow = (control: Focusable): boolean =>
     canTakeFocus(control) && control.traits().isInView(scrolledBy);
-  if (!focused || willShow(focused)) return;
+  if (!focused || focused.traits().isInView(scrolledBy)) return;
   markFocus(neighboursOf(focused).find(willShow) ?? defaultOf(null) ?? focused);
 }

@@ -25,6 +25,8 @@ export interface FocusTraits {
   readonly disabled?: boolean;
   /** Has the focus when its layer opens. */
   readonly isDefault?: boolean;
+  /** Meant to be pressed several times in a row. */
+  readonly repeats?: boolean;
   readonly keys?: Keys;
   readonly onFocus?: () => void;
   /** Whether it shows now, or would after scrolling by a distance. */
@@ -48,6 +50,11 @@ export const reachable = new Set<Focusable>();
 
 export function canTakeFocus(control: Focusable): boolean {
   return reachable.has(control) && !control.traits().disabled;
+}
+
+/** A button keeps the focus while it is disabled, or a second Return would press its neighbour. */
+export function canKeepFocus(control: Focusable): boolean {
+  return canTakeFocus(control) || (reachable.has(control) && !control.traits().kind);
 }
 
 /** A view also precedes those inside it. */
@@ -90,11 +97,14 @@ export function defaultOf(layer: Layer | null): Focusable | undefined {
   return enabledIn(layer).findLast((control) => control.traits().isDefault);
 }
 
+export function namedIn(layer: Layer, name: string): Focusable | undefined {
+  return enabledIn(layer).find((control) => control.traits().name === name);
+}
+
 /** The control that the person left the focus on, or the one that was made in its stead. */
 export function rememberedIn(layer: Layer): Focusable | undefined {
   const last = layer.place?.control;
-  if (!last || canTakeFocus(last)) return last;
-  return enabledIn(layer).find((control) => control.traits().name === last.traits().name);
+  return !last || canKeepFocus(last) ? last : namedIn(layer, last.traits().name);
 }
 
 export function neighbourIn(layer: Layer): Focusable | undefined {

@@ -2,14 +2,16 @@ export type Direction = 1 | -1;
 
 /** What the plain keys do. A key that is left out falls to whatever comes next. */
 export interface Keys {
-  /** ↑ and ↓. */
-  vertical?(direction: Direction): void;
+  /** ↑ and ↓. `isRepeat`: the key is held, or was pressed a moment ago. */
+  vertical?(direction: Direction, isRepeat: boolean): void;
   /** ← and →. */
   horizontal?(direction: Direction): void;
   /** Page Up and Page Down. */
   page?(direction: Direction): void;
   /** Home and End. */
   edge?(direction: Direction): void;
+  /** + and -. */
+  zoom?(direction: Direction): void;
   /** Return and Space. */
   press?(): void;
   /** Delete. */

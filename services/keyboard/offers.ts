@@ -1,8 +1,12 @@
 import { create } from "zustand";
 
-/** Why a command is unavailable; each has a message under `shortcuts.blocked`. */
+import { t } from "../ui/i18n";
+import { showToast } from "../ui/overlays";
+
+/** Why a key does nothing; each has a message under `shortcuts.blocked`. */
 export type Blocker =
   | "dialogOpen"
+  | "sheetOpen"
   | "systemSheetOpen"
   | "batchRunning"
   | "stillChecking"
@@ -14,7 +18,14 @@ export type Blocker =
   | "previewIsForCompress"
   | "noResults"
   | "rowHasNoResult"
+  | "rowDoesNotOpen"
+  | "resultsGoWithBatch"
+  | "nothingToRemove"
   | "nothingToClose";
+
+export function sayWhyNot(blocker: Blocker): void {
+  showToast(t(`shortcuts.blocked.${blocker}`));
+}
 
 /** What a command would do now, or why it cannot. */
 export type Offer = Blocker | (() => unknown);

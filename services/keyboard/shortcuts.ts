@@ -4,25 +4,27 @@ import { device } from "../platform/device";
 import { keyboard } from "../platform/keyboard";
 import { i18n, t } from "../ui/i18n";
 import { navigationRef } from "../ui/navigation";
-import { announce, showSheet, showToast, useOverlays } from "../ui/overlays";
+import { announce, useOverlays } from "../ui/overlays";
 import { bindingsFor, commandBindingId, moveBindingId } from "./bindings";
 import { type Command, COMMANDS, offerOf } from "./commands";
 import { showFocus, useFocus } from "./focus";
 import { MOVES } from "./moves";
-import { useOffers } from "./offers";
+import { sayWhyNot, useOffers } from "./offers";
 import { currentSituation, type Situation } from "./situation";
 import { useKeyboard } from "./state";
 
+/** A held key's first repeat, or the second half of a double press, comes within this time. */
+const REPEAT_MS = 500;
+
 function runCommand(command: Command, now: Situation): void {
   const offer = offerOf(command, now);
-  if (typeof offer === "string") return showToast(t(`shortcuts.blocked.${offer}`));
-  if (command.id !== "cancel") showSheet(null);
+  if (typeof offer === "string") return sayWhyNot(offer);
   announce(t(`shortcuts.commands.${command.id}`));
   offer();
 }
 
 /** Checks availability again, since the table that the listener holds can be a moment old. */
-function onKey(bindingId: string): void {
+function onKey(bindingId: string, isRepeat: boolean): void {
   if (!useKeyboard.getState().isTablet) return;
   if (!useKeyboard.getState().keyWasPressed) useKeyboard.setState({ keyWasPressed: true });
   const now = currentSituation();
@@ -30,8 +32,17 @@ function onKey(bindingId: string): void {
   if (command?.id !== "cancel" && useKeyboard.getState().endedBatchId)
     useKeyboard.setState({ endedBatchId: null });
   if (command) runCommand(command, now);
-  else if (!now.systemSheetOpen) MOVES.find((move) => moveBindingId(move) === bindingId)?.run(now);
+  else if (!now.systemSheetOpen) MOVES.find((move) => moveBindingId(move) === bindingId)?.run(now, isRepeat);
   showFocus();
+}
+
+function listenToKeys(): () => void {
+  let last = { bindingId: "", timeMs: 0 };
+  return keyboard.listen((bindingId, timeMs) => {
+    const isRepeat = bindingId === last.bindingId && timeMs - last.timeMs < REPEAT_MS;
+    last = { bindingId, timeMs };
+    onKey(bindingId, isRepeat);
+  });
 }
 
 /** Keeps the listener's table in step with the app, and acts on its keys. Needs navigation to be ready. */
@@ -53,7 +64,7 @@ export function startShortcuts(): () => void {
     }),
     navigationRef.addListener("state", sync),
     device.watch(() => useKeyboard.setState({ isTablet: device.isTablet() })),
-    keyboard.listen(onKey),
+    listenToKeys(),
   ];
   sync();
   return () => {

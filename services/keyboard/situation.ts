@@ -1,5 +1,8 @@
+import { type FileItem, hasResult } from "@/engine/batch/model";
+
 import { useRuns } from "../batch/runs";
-import { currentRoute, currentTab, type Route, type Tab } from "../ui/navigation";
+import { share } from "../batch/sending";
+import { currentRoute, type Route } from "../ui/navigation";
 import { useOverlays } from "../ui/overlays";
 import { isTyping } from "./focus";
 import { type ScreenOffers, useOffers } from "./offers";
@@ -7,8 +10,8 @@ import { useKeyboard } from "./state";
 
 /** All that decides whether a command is available, and what it acts on. */
 export interface Situation {
-  readonly tab: Tab;
   readonly screen: Route["name"];
+  /** Of the sheet, if one covers the screen. */
   readonly offers: ScreenOffers;
   readonly hasSelectedRow: boolean;
   readonly overlay: "dialog" | "sheet" | null;
@@ -19,15 +22,23 @@ export interface Situation {
   readonly showsEndedBatch: boolean;
 }
 
+/** The metadata sheet names one file, and no shortcut takes another. */
+function sheetOffers(item: FileItem): ScreenOffers {
+  return {
+    start: "sheetOpen",
+    preview: "previewIsForCompress",
+    share: hasResult(item) ? () => share([item]) : "noResults",
+  };
+}
+
 export function currentSituation(): Situation {
   const route = currentRoute();
   const { dialog, sheet, systemSheet } = useOverlays.getState();
   const { selection, endedBatchId } = useKeyboard.getState();
   return {
-    tab: currentTab(),
     screen: route.name,
-    offers: useOffers.getState()[route.key] ?? {},
-    hasSelectedRow: selection[route.key] !== undefined,
+    offers: sheet ? sheetOffers(sheet) : (useOffers.getState()[route.key] ?? {}),
+    hasSelectedRow: !sheet && selection[route.key] !== undefined,
     overlay: dialog ? "dialog" : sheet && "sheet",
     systemSheetOpen: systemSheet !== null,
     isTyping: isTyping(),

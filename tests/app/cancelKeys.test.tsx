@@ -1,4 +1,4 @@
-import { batchEnds, install, screen, settle, startAndHold, statuses, tap } from "@/tests/support/app";
+import { batchEnds, host, install, screen, startAndHold, statuses, tap, until } from "@/tests/support/app";
 
 import { useRuns } from "@/services/batch/runs";
 import { photoFile } from "@/tests/support/everydayFiles";
@@ -7,11 +7,11 @@ import { place, press, rings, TABLET, toast } from "@/tests/support/keys";
 const CANCELLING = "Cancelling the batch. Finished files are kept.";
 const isCancelled = () => useRuns.getState().active?.cancel.isRaised ?? true;
 
-/** Held in its second file. */
+/** Held as its second file is named. A codec call would not do: it can come before the first file has ended. */
 async function runningOn(platform) {
   const phone = await install({ ...TABLET, platform });
   const photos = ["a", "b", "c"].map((name) => photoFile(`${name}.jpg`, 64, 64));
-  return { phone, hold: await startAndHold(phone, photos, 2) };
+  return { phone, hold: await startAndHold(phone, photos, 2, host.files, "rename") };
 }
 
 test("a running batch shows on every other screen, and ⌘. says there that it cancels", async () => {
@@ -41,13 +41,13 @@ test.each([
 });
 
 test("a second ⌘. stays on the cancelled batch's results, where the keys act on the selected row alone", async () => {
-  const { phone } = await runningOn("android");
+  const { phone, hold } = await runningOn("android");
   await press(phone, "Enter Space");
   expect(isCancelled()).toBe(false);
   await press(phone, "⌘.");
+  await hold.release();
   await batchEnds();
-  await settle();
-  expect(rings()).toEqual(["Share"]);
+  await until(() => expect(rings()).toEqual(["Continue with 1 file"]));
   await press(phone, "⌘. ⌘.");
   expect([place(), toast()]).toEqual(["compress/Batch", "The batch has already ended. Esc goes back."]);
 

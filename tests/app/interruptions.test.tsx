@@ -182,9 +182,9 @@ test("the screen stays awake, with time asked for in the background, only while 
 test("after a kill, finished results stay and the rest are failed until Retry", async () => {
   const phone = await install();
   await addFiles(phone, [photoFile("a.jpg"), photoFile("b.jpg"), textFile()]);
-  const codec = holdCall(host.codec, "convert", 2);
+  const naming = holdCall(host.files, "rename", 2);
   await tap("Start");
-  await codec.reached();
+  await naming.reached();
   await sees("2 of 3");
   await relaunch();
 

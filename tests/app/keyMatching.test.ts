@@ -2,7 +2,7 @@ import { matchBinding } from "@/services/platform/web/keyMatching";
 
 const TABLE = [
   ...[..."or.?/1"].map((key) => ({ id: `⌘${key}`, key, command: true, shift: false })),
-  ...["Space", "Delete", "Tab"].map((key) => ({ id: key, key, command: false, shift: false })),
+  ...["Space", "Delete", "Tab", "+"].map((key) => ({ id: key, key, command: false, shift: false })),
   { id: "⇧Tab", key: "Tab", command: false, shift: true },
 ];
 
@@ -27,6 +27,8 @@ test.each([
   ["a typed letter", { key: "o", code: "KeyO" }, undefined],
   ["Space", { key: " ", code: "Space" }, "Space"],
   ["Space while composing", { key: " ", code: "Space", isComposing: true }, undefined],
+  ["+ with Shift", { key: "+", code: "Equal", shiftKey: true }, "+"],
+  ["the browser's own zoom", { key: "+", code: "NumpadAdd", ctrlKey: true }, undefined],
   ["Backspace", { key: "Backspace", code: "Backspace" }, "Delete"],
   ["Shift with Tab", { key: "Tab", code: "Tab", shiftKey: true }, "⇧Tab"],
 ])("%s", (_, press, expected) => {

@@ -57,7 +57,7 @@ const SCREENS = {
   Preview: [steps(add(textFile), tapOn(/^Preview page/)), "or.1234?"],
   "empty Clean, with a PDF in Compress": [steps(add(textFile), tab("Clean")), "o1234?"],
   "Clean with a PDF": [steps(tab("Clean"), add(textFile)), "or1234?"],
-  "the metadata sheet": [steps(tab("Clean"), add(textFile), tapOn(/^Metadata/)), "or.1234?"],
+  "the metadata sheet": [steps(tab("Clean"), add(textFile), tapOn(/^Metadata/)), "o.1234?"],
   Results: [steps(finishBatch), "os.1234?"],
   History: [steps(finishBatch, tab("History")), "o1234?"],
   "a past batch": [steps(finishBatch, tab("History"), tapOn(/Compress · 1 file/)), "os.1234?"],

@@ -1,7 +1,7 @@
 import { screen, settle } from "./app";
 
 import { act } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { Dimensions, ScrollView, StyleSheet } from "react-native";
 
 import { currentRoute, currentTab } from "@/services/ui/navigation";
 import { useOverlays } from "@/services/ui/overlays";
@@ -12,19 +12,42 @@ export const place = () => `${currentTab()}/${currentRoute().name}`;
 export const toast = () => useOverlays.getState().toast?.text;
 
 /** A key is written as "Tab", "⇧Tab" or "⌘r". */
-export function strike(phone, key) {
-  phone.press(key.replace(/^[⌘⇧]/, ""), { command: key.startsWith("⌘"), shift: key.startsWith("⇧") });
+export function strike(phone, key, afterMs = undefined) {
+  phone.press(key.replace(/^[⌘⇧]/, ""), {
+    command: key.startsWith("⌘"),
+    shift: key.startsWith("⇧"),
+    afterMs,
+  });
 }
 
 /** Keys with spaces between them, one after another. */
-export async function press(phone, keys) {
-  for (const key of keys.split(" ")) await act(async () => strike(phone, key));
+export async function press(phone, keys, afterMs = undefined) {
+  for (const key of keys.split(" ")) await act(async () => strike(phone, key, afterMs));
 }
 
 /** The views that nothing covers. The library's own queries are too slow to run after every key. */
 export function shownViews(view = screen.container) {
   if (typeof view === "string" || view.props["aria-hidden"]) return [];
   return [view, ...view.children.flatMap((child) => shownViews(child))];
+}
+
+function scrollViewAround(view) {
+  let fiber = view.unstable_fiber;
+  while (fiber && !(fiber.stateNode instanceof ScrollView)) fiber = fiber.return;
+  return fiber?.stateNode;
+}
+
+/** As a finger does, until nothing that scrolls is in sight. */
+export function scrollAway() {
+  for (const view of shownViews().filter(({ type }) => type === "RCTScrollView"))
+    scrollViewAround(view).scrollTo({ y: 5000 });
+}
+
+export const isInSight = (view) => !scrollViewAround(view)?.scrollTop;
+
+export function resize(width, height) {
+  const screen = Dimensions.get("screen");
+  return act(async () => Dimensions.set({ window: { ...screen, width, height }, screen }));
 }
 
 export const labelOf = ({ props }) => props["aria-label"] ?? props.accessibilityLabel;

@@ -37,7 +37,7 @@ export function matchBinding(bindings: readonly KeyBinding[], press: KeyPress): 
   }
   if (press.isComposing) return undefined;
   const name = NAMED_KEYS[press.key] ?? press.key;
-  return bindings.find(
-    (binding) => !binding.command && binding.key === name && binding.shift === press.shiftKey,
-  );
+  // A character such as "+" takes Shift on some layouts.
+  const shift = name.length > 1 && press.shiftKey;
+  return bindings.find((binding) => !binding.command && binding.key === name && binding.shift === shift);
 }
