@@ -19,20 +19,20 @@ export async function shrinkInks(picture: Picture, box: CodecRequest, job: Job):
   return planes && planes.map((plane, index) => ({ ...plane, id: picture.header.components[index].id }));
 }
 
-/** Writes the result of `shrinkInks` as a PDF needs it and gives its size, or else writes nothing. */
+/** Writes the result of `shrinkInks` as a PDF needs it and gives it, or else writes nothing. */
 export async function shrinkCmyk(
   sink: Sink,
   picture: Picture,
   box: CodecRequest,
   job: Job,
-): Promise<{ width: number; height: number } | null> {
+): Promise<Plane[] | null> {
   const planes = await shrinkInks(picture, box, job);
   if (!planes) return null;
   await writeStripped(sink, {
     ...(await stripEmbedded(picture)),
     coding: await encodePlanes(planes, "smallest", job),
   });
-  return { width: planes[0].width, height: planes[0].height };
+  return planes;
 }
 
 /** A scratch picture that carries one channel as grey, or three as colour. */

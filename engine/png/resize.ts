@@ -61,7 +61,7 @@ export async function readResized(
     : { bitmap, png, kept };
 }
 
-async function isPlainSrgb(png: Png, job: Job): Promise<boolean> {
+export async function isPlainSrgb(png: Png, job: Job): Promise<boolean> {
   const codePoints = leadingChunk(png, "cICP");
   if (codePoints) return hasText(await dataOf(png, codePoints), SRGB_CODE_POINTS);
   const profile = leadingChunk(png, "iCCP");

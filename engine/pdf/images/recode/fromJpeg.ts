@@ -15,7 +15,7 @@ export function reencodeInks(
   return writeRecoded(image, size.dpi, async (sink) => {
     const written = await shrinkCmyk(sink, picture, codecRequestFor(size, quality), image.doc.job);
     if (!written) throw doubt("the inks cannot be parted");
-    return jpegEntries(image, written, size);
+    return jpegEntries(image, written[0], size);
   });
 }
 
