@@ -2,10 +2,12 @@ import { latin1Bytes } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
 import { copyInto, subSource } from "../bytes/sources";
 import type { Job } from "../job";
+import type { Density } from "../metadata/density";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
 import { BOX_HEADER_BYTES, box, boxHeader, fullBox } from "./boxes";
 import { cleanBrands } from "./brands";
+import { withDensity } from "./density";
 import { checkLimit } from "./limits";
 import { CODED_TYPES, type Heif, isSequence, type Item } from "./model";
 import { parseHeif, readItem, sizeOf } from "./parse";
@@ -19,8 +21,8 @@ import { type Place, TableWriter } from "./writeTables";
 const DERIVED_TYPES = ["grid", "iden", "iovl", "tmap"];
 const PICTURE_HANDLER = fullBox("hdlr", 0, 0, [new Uint8Array(4), latin1Bytes("pict"), new Uint8Array(13)]);
 
-/** Writes a new file around the same coded pictures. */
-export async function clean(file: Source, job: Job): Promise<string> {
+/** Writes a new file around the same coded pictures. `density` is for one that the codec made. */
+export async function clean(file: Source, job: Job, density: Density | null = null): Promise<string> {
   const heif = await parseHeif(file, job);
   if (isSequence(heif)) throw new Refusal("unsupportedStructure", "an image sequence");
   const pictures = await findPictures(heif, job);
@@ -29,7 +31,8 @@ export async function clean(file: Source, job: Job): Promise<string> {
     if (!canCopy(item)) throw new Refusal("unsupportedStructure", `item ${item.id}, of type ${item.type}`);
   }
   await verifyPictures(file, pictures.drawn, job);
-  return write(file, heif, await planClean(file, heif, pictures, job), job);
+  const plan = await planClean(file, heif, pictures, job);
+  return write(file, heif, density ? withDensity(plan, heif, density) : plan, job);
 }
 
 /** Other codings, such as JPEG, can hold metadata of their own. */

@@ -1,10 +1,12 @@
 import type { Compressed, CompressSettings } from "../format";
 import type { Job, OpenFile } from "../job";
 import { boxOf, convertToJpeg } from "../jpeg/convert";
+import type { Density } from "../metadata/density";
 import { blameOn, type CompressNote, Refusal } from "../outcomes";
 import type { QualityProfile } from "../profiles";
 import { clean } from "./clean";
 import { colourOf } from "./colour";
+import { densityAt } from "./density";
 import { codedSize, shownSize, type Size } from "./geometry";
 import { checkLimit } from "./limits";
 import { type Heif, isSequence, propertyOf } from "./model";
@@ -30,13 +32,16 @@ export async function compress(file: OpenFile, { profile }: CompressSettings, jo
     checkLimit("decodedPixels", widthPx * heightPx);
   }
 
-  const path = await (job.writesHeic ? convertToHeic : convertToJpeg)(file.path, profile, job);
+  const size = shownSize(heif.primary);
+  const scale = Math.min(1, profile.maxImageLongSide / Math.max(size.widthPx, size.heightPx));
+  const density = await densityAt(scale, file, heif);
+  const path = await (job.writesHeic ? convertToHeic : convertToJpeg)(file.path, profile, density, job);
   const result = await job.open(path);
   if (result.size > file.size * LARGEST_WORTHWHILE_SHARE) return { path: null };
   if (!job.writesHeic) return { path, notes: ["heicToJpeg"] };
 
   const written = await parseHeif(result, job);
-  checkShape(shownSize(heif.primary), shownSize(written.primary), profile);
+  checkShape(size, shownSize(written.primary), scale);
   const lostAlpha = pictures.hasAlpha && !(await findPictures(written, job)).hasAlpha;
   return lostAlpha ? { path: null, notes: ["transparencyKept"] } : { path };
 }
@@ -50,13 +55,17 @@ function whatWouldBeLost(heif: Heif, pictures: Pictures, writesHeic: boolean): C
 }
 
 /** Cleaning the codec's file also proves that it is whole. */
-async function convertToHeic(input: string, profile: QualityProfile, job: Job): Promise<string> {
+async function convertToHeic(
+  input: string,
+  profile: QualityProfile,
+  density: Density | null,
+  job: Job,
+): Promise<string> {
   const coded = await job.convert({ input, format: "heic", ...boxOf(profile) });
-  return clean(await job.open(coded), job).catch(blameOn("codecFailed"));
+  return clean(await job.open(coded), job, density).catch(blameOn("codecFailed"));
 }
 
-function checkShape(original: Size, result: Size, { maxImageLongSide }: QualityProfile): void {
-  const scale = Math.min(1, maxImageLongSide / Math.max(original.widthPx, original.heightPx));
+function checkShape(original: Size, result: Size, scale: number): void {
   const isOff = (side: keyof Size): boolean =>
     Math.abs(result[side] - original[side] * scale) > SIZE_TOLERANCE_PX;
   if (isOff("widthPx") || isOff("heightPx"))

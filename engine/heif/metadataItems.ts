@@ -3,7 +3,8 @@ import { concat } from "../bytes/sinks";
 import { memorySource } from "../bytes/sources";
 import type { MetadataReport } from "../format";
 import type { Job } from "../job";
-import { buildExif, EXIF_PREFIX, readDrawing } from "../metadata/drawing";
+import { differs } from "../metadata/density";
+import { buildExif, type Drawing, EXIF_PREFIX, readDrawing } from "../metadata/drawing";
 import { classifyExif } from "../metadata/exif";
 import { gainMapXmp, classifyGainMapXmp } from "../metadata/gainMapXmp";
 import { classifyPhotoshop } from "../metadata/iptc";
@@ -15,6 +16,7 @@ import { readItem } from "./parse";
 import { auxiliaryTypeOf } from "./pictures";
 
 export const XMP_CONTENT_TYPE = "application/rdf+xml";
+const USUAL_TIFF_START = 4 + EXIF_PREFIX.length;
 
 /** What a file's drawing depends on, and so what of its metadata has to stay. */
 export interface Needs {
@@ -53,21 +55,33 @@ function isPreview(item: Item): boolean {
 }
 
 /** The item starts with the offset of its TIFF header (ISO 23008-12, A.2.1), which some writers leave out. */
-function classifyExifItem(bytes: Uint8Array, needs: Needs | null, report: MetadataReport): Uint8Array | null {
+function tiffStartIn(bytes: Uint8Array): number | undefined {
   const isTiffAt = (at: number): boolean => hasText(bytes, "MM\0*", at) || hasText(bytes, "II*\0", at);
-  const usualStart = 4 + EXIF_PREFIX.length;
-  const start = [4 + readUint(bytes, 0, 4), usualStart, 4, EXIF_PREFIX.length, 0].find(isTiffAt);
-  if (start === undefined || start > usualStart) report.categories.add("xmp");
+  return [4 + readUint(bytes, 0, 4), USUAL_TIFF_START, 4, EXIF_PREFIX.length, 0].find(isTiffAt);
+}
+
+export function exifItemBytes(drawing: Partial<Drawing>): Uint8Array | null {
+  const tiff = buildExif(drawing);
+  return tiff && concat([uintBytes(EXIF_PREFIX.length, 4), latin1Bytes(EXIF_PREFIX), tiff]);
+}
+
+function classifyExifItem(bytes: Uint8Array, needs: Needs | null, report: MetadataReport): Uint8Array | null {
+  const start = tiffStartIn(bytes);
+  if (start === undefined || start > USUAL_TIFF_START) report.categories.add("xmp");
   if (start === undefined) return null;
   const block = bytes.subarray(start);
   classifyExif(block, report);
   if (!needs) return null;
 
-  const { orientation, isAdobeRgb, appleHdr } = readDrawing(block);
-  const tiff = buildExif({
+  const { orientation, density, isAdobeRgb, appleHdr } = readDrawing(block);
+  return exifItemBytes({
     orientation,
+    density: differs(density) ? density : null,
     isAdobeRgb: isAdobeRgb && !needs.hasProfile,
     appleHdr: needs.hasGainMap ? appleHdr : null,
   });
-  return tiff && concat([uintBytes(EXIF_PREFIX.length, 4), latin1Bytes(EXIF_PREFIX), tiff]);
+}
+
+export function drawingIn(exifItem: Uint8Array): Drawing {
+  return readDrawing(exifItem.subarray(tiffStartIn(exifItem) ?? exifItem.length));
 }

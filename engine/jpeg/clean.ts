@@ -1,5 +1,6 @@
 import { copyInto, memorySource } from "../bytes/sources";
 import type { Job } from "../job";
+import { differs } from "../metadata/density";
 import type { Drawing } from "../metadata/drawing";
 import type { Sink, Source } from "../ports";
 import { type ExtraPicture, findExtraPictures } from "./extraPictures";
@@ -28,10 +29,11 @@ export async function strip(picture: Picture, keeping: Keeping): Promise<Strippe
   return { picture, kept: await keptSegments(picture, keeping) };
 }
 
-/** The orientation, and the Adobe RGB hint where it is all that tells the colours. */
-export function drawingToKeep({ drawing, profile, components }: Header): Partial<Drawing> {
+/** The orientation, and the density and Adobe RGB hint where nothing else tells the same. */
+export function drawingToKeep({ drawing, profile, components, jfifDensity }: Header): Partial<Drawing> {
   return {
     orientation: drawing.orientation,
+    density: differs(drawing.density, jfifDensity) ? drawing.density : null,
     isAdobeRgb: drawing.isAdobeRgb && !profile && components.length === 3,
   };
 }

@@ -1,4 +1,5 @@
 import type { Job } from "../job";
+import type { Density } from "../metadata/density";
 import { blameOn } from "../outcomes";
 import type { Conversion } from "../ports";
 import type { QualityProfile } from "../profiles";
@@ -28,9 +29,14 @@ export function boxOf({ maxImageLongSide, jpegQuality }: QualityProfile): CodecR
 }
 
 /** Takes any file that the codec reads to a finished JPEG with no metadata, and gives its scratch path. */
-export async function convertToJpeg(input: string, profile: QualityProfile, job: Job): Promise<string> {
+export async function convertToJpeg(
+  input: string,
+  profile: QualityProfile,
+  density: Density | null,
+  job: Job,
+): Promise<string> {
   const picture = await runCodec({ input, ...boxOf(profile) }, job);
-  const stripped = await strip(picture, { profile: true, drawing: {} });
+  const stripped = await strip(picture, { profile: true, drawing: {}, density });
   const path = await job.write("jpg", async (sink) => void (await writeOptimised(sink, stripped, job)));
   await job.discard(picture.path);
   return path;

@@ -10,7 +10,7 @@ import { classifyUnknown } from "../metadata/padding";
 import { classifyXmp } from "../metadata/xmp";
 import type { CleanPlan, Stripped } from "./clean";
 import { exifBlockOf } from "./header";
-import { JFIF_DENSITY_BYTES } from "./keep";
+import { JFIF_DENSITY_BYTES } from "./jfif";
 import { isCoding, type Layout, payloadOf, type Segment } from "./segments";
 
 /** Reports what the plan leaves out: in the main picture, in the pictures after it, and around them. */

@@ -1,11 +1,13 @@
 import { concat } from "../bytes/sinks";
 import type { Job } from "../job";
+import type { Density } from "../metadata/density";
 import { type Drawing, readDrawing } from "../metadata/drawing";
 import { isProfile } from "../metadata/icc";
 import { Refusal } from "../outcomes";
 import type { Source } from "../ports";
 import { checkCodingSegments } from "./codingSegments";
 import { type Frame, readFrame } from "./frame";
+import { readJfifDensity } from "./jfif";
 import { MAX_PROFILE_CHUNKS } from "./limits";
 import { MARKER } from "./markers";
 import { BLOCK_SIZE, estimateQuality, readQuantTables } from "./quantisation";
@@ -23,6 +25,7 @@ export interface Header extends Frame {
   readonly adobeTransform: number | null;
   readonly profile: Uint8Array | null;
   readonly drawing: Drawing;
+  readonly jfifDensity: Density | null;
   /** From 0 to 1, on libjpeg's scale. */
   readonly quality: number;
 }
@@ -80,12 +83,14 @@ async function headerOf(layout: Layout, job: Job): Promise<Header> {
   const adobe = adobeSegment(layout);
   const adobeTransform = adobe ? (await payloadOf(layout, adobe))[ADOBE_PAYLOAD_BYTES - 1] : null;
   const [exif] = headerSegments(layout, "exif");
+  const [jfif] = headerSegments(layout, "jfif");
   return {
     ...frame,
-    colourModel: colourModelOf(frame, headerSegments(layout, "jfif").length > 0, adobeTransform),
+    colourModel: colourModelOf(frame, !!jfif, adobeTransform),
     adobeTransform,
     profile: await readProfile(layout),
     drawing: readDrawing(exif ? await exifBlockOf(layout, exif) : new Uint8Array(0)),
+    jfifDensity: jfif ? readJfifDensity(await payloadOf(layout, jfif)) : null,
     quality: steps ? estimateQuality(steps) : 1,
   };
 }

@@ -1,16 +1,14 @@
-import { hasText, latin1, readUint } from "../bytes/fields";
+import { latin1, readUint } from "../bytes/fields";
 import { concat } from "../bytes/sinks";
+import type { Density } from "../metadata/density";
 import { buildExif, type Drawing } from "../metadata/drawing";
 import { cleanProfile } from "../metadata/icc";
 import { findGainMapXmp, ISO_VERSION_BYTES } from "./extraPictures";
 import { ADOBE_PAYLOAD_BYTES, adobeSegment, type Picture } from "./header";
+import { jfifPayload, trimJfif } from "./jfif";
 import { type Application, applicationBytes } from "./markers";
 import { headerSegments, payloadOf, type Segment } from "./segments";
 
-/** Version, unit and density. The thumbnail's width, height and pixels follow. */
-export const JFIF_DENSITY_BYTES = 7;
-/** Apple ends its JFIF segment with this where a multi-picture index follows. */
-const APPLE_MPF_HINT = "AMPF";
 const ADOBE_SCAN_BYTES = 5;
 const MAX_ADOBE_SCANS = 5;
 /** All that a segment holds (ICC.1, annex B.4). */
@@ -21,6 +19,8 @@ const ISO_MULTICHANNEL = 0x80;
 export interface Keeping {
   readonly profile: boolean;
   readonly drawing: Partial<Drawing>;
+  /** In place of the picture's own, for one that was coded again. */
+  readonly density?: Density | null;
   /** For a gain map, "self"; for a picture that has one, its size once cleaned. */
   readonly gainMap?: "self" | number;
 }
@@ -48,9 +48,13 @@ export async function keptSegments(picture: Picture, keeping: Keeping): Promise<
       original,
     });
   };
-  const { gainMap } = keeping;
-  await keep(headerSegments(picture, "jfif")[0], (payload) => trimJfif(payload, typeof gainMap === "number"));
-  const exif = buildExif(keeping.drawing);
+  const { gainMap, density, drawing } = keeping;
+  const [jfif] = headerSegments(picture, "jfif");
+  // A JFIF segment would make readers take inks or RGB for YCbCr, so their density goes in Exif.
+  const mayHaveJfif = !!jfif || ["ycc", "grey"].includes(picture.header.colourModel);
+  if (density && mayHaveJfif) kept.push({ kind: "jfif", payload: jfifPayload(density) });
+  else await keep(jfif, (payload) => trimJfif(payload, typeof gainMap === "number"));
+  const exif = buildExif(density ? { ...drawing, density: mayHaveJfif ? null : density } : drawing);
   if (exif) kept.push({ kind: "exif", payload: concat([new Uint8Array(1), exif]) });
   if (gainMap) {
     const xmp = await findGainMapXmp(picture, gainMap === "self" ? undefined : gainMap);
@@ -70,15 +74,6 @@ function profileChunks(profile: Uint8Array): KeptSegment[] {
     const chunk = profile.subarray(index * PROFILE_CHUNK_BYTES, (index + 1) * PROFILE_CHUNK_BYTES);
     return { kind: "profile", payload: concat([Uint8Array.of(index + 1, count), chunk]) };
   });
-}
-
-export function trimJfif(payload: Uint8Array, hasGainMap: boolean): Uint8Array {
-  const hintAt = JFIF_DENSITY_BYTES + 2;
-  const hasHint = hasGainMap && hasText(payload, `\0\0${APPLE_MPF_HINT}`, JFIF_DENSITY_BYTES);
-  if (hasHint) return payload.subarray(0, hintAt + APPLE_MPF_HINT.length);
-  const trimmed = new Uint8Array(hintAt);
-  trimmed.set(payload.subarray(0, JFIF_DENSITY_BYTES));
-  return trimmed;
 }
 
 /** Some writers pad the segment with zeros, and Photoshop goes on to list a progressive picture's scans. */

@@ -1,9 +1,12 @@
 import type { Job } from "../job";
+import { type Density, differs, scaledDensity } from "../metadata/density";
+import { isSideways } from "../metadata/drawing";
 import { isSrgb } from "../metadata/icc";
 import { drawingToKeep, strip, type Stripped, writeStripped } from "./clean";
 import { shrinkInks } from "./cmyk";
 import { encodePlanes } from "./coefficients/write";
 import { type CodecRequest, runCodec } from "./convert";
+import type { Frame } from "./frame";
 import type { Picture } from "./header";
 import { optimise } from "./rewrite";
 
@@ -19,25 +22,47 @@ export async function reencode(picture: Picture, box: CodecRequest, job: Job): P
   const { isAdobeRgb } = drawingToKeep(picture.header);
   const result = await throughCodec(picture, true, box, job);
   if (isAdobeRgb && result.header.profile && !isSrgb(result.header.profile)) return null;
-  const bare = await strip(result, { profile: !isAdobeRgb, drawing: { isAdobeRgb } });
+  const bare = await strip(result, {
+    profile: !isAdobeRgb,
+    drawing: { isAdobeRgb },
+    density: densityAfter(picture, result.header),
+  });
   return (await optimise(bare, job)) ?? bare;
 }
 
 async function reencodeInks(picture: Picture, box: CodecRequest, job: Job): Promise<Stripped | null> {
   const planes = await shrinkInks(picture, box, job);
   if (!planes) return null;
-  const stripped = await strip(picture, { profile: true, drawing: drawingToKeep(picture.header) });
+  // The inks keep their orientation tag, and are not turned.
+  const density = densityAfter(picture, planes[0], false);
+  const stripped = await strip(picture, { profile: true, drawing: drawingToKeep(picture.header), density });
   return { ...stripped, coding: await encodePlanes(planes, "smallest", job) };
 }
 
 async function reencodeGrey(picture: Picture, box: CodecRequest, job: Job): Promise<Stripped | null> {
-  const bare = await strip(await throughCodec(picture, false, box, job), { profile: false, drawing: {} });
+  const coded = await throughCodec(picture, false, box, job);
+  const bare = await strip(coded, {
+    profile: false,
+    drawing: {},
+    density: densityAfter(picture, coded.header),
+  });
   const luma = await optimise(bare, job, { grey: true });
   const { kept } = await strip(picture, { profile: true, drawing: {} });
   const chunks = kept.filter(({ kind }) => kind === "profile");
   if (!luma && chunks.length > 0 && bare.picture.header.colourModel !== "grey") return null;
   const result = luma ?? bare;
   return { ...result, kept: [...result.kept, ...chunks] };
+}
+
+/** Where Exif and JFIF disagree, Exif counts, unless it only has the value that cameras write by default. */
+function densityAfter(
+  { header }: Picture,
+  { width, height }: Pick<Frame, "width" | "height">,
+  isTurned = isSideways(header.drawing.orientation),
+): Density | null {
+  const { drawing, jfifDensity } = header;
+  const density = differs(drawing.density) ? drawing.density : (jfifDensity ?? drawing.density);
+  return scaledDensity(density, Math.max(width, height) / Math.max(header.width, header.height), isTurned);
 }
 
 /** The codec gets a stripped copy, which every codec reads the same way whatever else the original holds. */

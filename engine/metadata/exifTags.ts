@@ -3,6 +3,9 @@ import type { Category } from "../format";
 export const TAG = {
   make: 0x010f,
   orientation: 0x0112,
+  xResolution: 0x011a,
+  yResolution: 0x011b,
+  resolutionUnit: 0x0128,
   subIfds: 0x014a,
   xmp: 0x02bc,
   iptc: 0x83bb,

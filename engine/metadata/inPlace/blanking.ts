@@ -2,6 +2,7 @@ import { subSource } from "../../bytes/sources";
 import type { MetadataReport } from "../../format";
 import type { Job } from "../../job";
 import type { Source } from "../../ports";
+import { differs } from "../density";
 import { buildExif, readDrawing } from "../drawing";
 import { cleanProfile } from "../icc";
 import { SLICE_BYTES } from "../limits";
@@ -32,8 +33,9 @@ export function partOf(file: Source, { start, end }: Range): Source {
 
 /** The drawing values of an Exif block, as a block that fits in its place. Empty where it has none. */
 export function drawingBlock(block: Uint8Array, roomBytes: number): Uint8Array {
-  const kept = buildExif({ ...readDrawing(block), appleHdr: null });
-  return kept && kept.length <= roomBytes ? kept : new Uint8Array(0);
+  const { orientation, density, isAdobeRgb } = readDrawing(block);
+  const choices = [{ orientation, density: differs(density) ? density : null, isAdobeRgb }, { orientation }];
+  return choices.map(buildExif).find((kept) => kept && kept.length <= roomBytes) ?? new Uint8Array(0);
 }
 
 /** A profile stays as it is, and all but a stock one can tell of a device. */

@@ -2,7 +2,7 @@ import { concat } from "../../bytes/sinks";
 import { memorySource, subSource } from "../../bytes/sources";
 import { classifySegment } from "../../jpeg/findings";
 import { exifBlockOf, readProfile } from "../../jpeg/header";
-import { trimJfif } from "../../jpeg/keep";
+import { trimJfif } from "../../jpeg/jfif";
 import { isCoding, type Layout, payloadOf, type Segment, walkSegments } from "../../jpeg/segments";
 import type { Source } from "../../ports";
 import { isPadding } from "../padding";
