@@ -6,7 +6,8 @@ import type { Step, StepUsed } from "../../profiles";
 import type { PdfDocument } from "../read/document";
 import { forEachPage } from "../read/pages";
 import type { Replacement } from "../write/walk";
-import { admit, type Permit } from "./gate";
+import { admit, mayRunAlongside, type Permit } from "./gate";
+import { withMinorsMarked } from "./placement/minor";
 import type { Placement } from "./placement/placement";
 import { Survey } from "./placement/survey";
 import { orReason, recodeImage } from "./recode";
@@ -51,7 +52,8 @@ export class Recoder {
   /** Undefined until the image has been tried. */
   bytesOf(ref: PDFRef): number | undefined {
     const outcome = this.outcomes.get(ref);
-    return typeof outcome === "string" ? this.placements.get(ref)?.stream.data.size : outcome?.bytes;
+    if (typeof outcome === "string") return this.placements.get(ref)?.stream.data.size;
+    return outcome && outcome.bytes - (outcome.freedBytes ?? 0);
   }
 
   /** Two JPEGs are in hand at once, so that the codec works on one while the other is finished here. */
@@ -75,9 +77,8 @@ export class Recoder {
         // Its failure is met below, in its turn.
         work.catch(() => undefined);
         inHand.push(work);
-        // Objects are looked up one at a time, and only for a JPEG has the gate done all of that.
-        const isJpeg = typeof permit !== "string" && permit.jpeg;
-        for (; inHand.length > (isJpeg ? 1 : 0); inHand.shift()) await inHand[0];
+        const mayWait = typeof permit !== "string" && mayRunAlongside(permit);
+        for (; inHand.length > (mayWait ? 1 : 0); inHand.shift()) await inHand[0];
       }
       await Promise.all(inHand);
     } finally {
@@ -89,14 +90,14 @@ export class Recoder {
   /** Hands the new forms to the writer, which frees their scratch files. Null for an image that stays. */
   async handOver(): Promise<(ref: PDFRef) => Promise<Replacement | null>> {
     const { job } = this.doc;
-    // A layered page's parts are written long after its form. In one file, they need only one open handle.
+    // Parts are written long after the image that has them. In one file, they need only one open handle.
     const starts = new Map<Recoded, number>();
-    const layered = this.recoded.filter(({ printDpi }) => printDpi !== null);
+    const pooled = this.recoded.filter(({ hasParts }) => hasParts);
     const pool =
-      layered.length > 0 &&
+      pooled.length > 0 &&
       (await job.open(
         await job.write("bin", async (sink) => {
-          for (const page of layered) {
+          for (const page of pooled) {
             starts.set(page, sink.size);
             await copyInto(sink, await job.open(page.path));
             await job.discard(page.path);
@@ -140,7 +141,7 @@ export class Recoder {
 export async function findPlacements(doc: PdfDocument): Promise<Placements> {
   const survey = new Survey(doc);
   const pagesRead = await unlessRefused(forEachPage(doc, (page) => survey.addPage(page.dict)));
-  return pagesRead === null ? new Map() : survey.placements;
+  return pagesRead === null ? new Map() : withMinorsMarked(survey.placements, doc.fileBytes);
 }
 
 /** By the largest image that lost detail, since a wrapped photo's dpi is not the step's. */

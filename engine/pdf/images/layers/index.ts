@@ -71,6 +71,7 @@ export async function layerPage(
     bytes,
     dpi: size.dpi,
     printDpi: print.dpi,
+    hasParts: true,
     streamOf: (data) => layeredForm(image, parts, data),
   };
 }
