@@ -20,7 +20,7 @@ import { watchSharedFiles } from "@/services/platform/shareIn";
 import { watchLatePurchases } from "@/services/platform/tipStore";
 import { useSettings } from "@/services/settings";
 import { recordTip } from "@/services/tips";
-import { i18n, languageFor } from "@/services/ui/i18n";
+import { i18n, localeFor } from "@/services/ui/i18n";
 import { navigationRef } from "@/services/ui/navigation";
 
 export function App(): ReactNode {
@@ -29,11 +29,11 @@ export function App(): ReactNode {
   const phase = useLaunch((state) => state.phase);
   useEffect(() => void launch(), []);
 
-  const language = languageFor(
+  const locale = localeFor(
     useSettings((settings) => settings.language),
     useLocales(),
   );
-  useEffect(() => void i18n.changeLanguage(language), [language]);
+  useEffect(() => void i18n.changeLanguage(locale), [locale]);
 
   // Keys and shared files open screens, so they wait for navigation.
   const stops = useRef<(() => void)[]>([]);

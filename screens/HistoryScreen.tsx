@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { memo, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,29 +19,50 @@ import { READING_WIDTH } from "@/constants/theme";
 import { hasResult, isUnfinished } from "@/engine/batch/model";
 import { requestClearHistory, requestDeleteBatch } from "@/services/history/deleting";
 import { type BatchRecord, isFinished } from "@/services/history/records";
-import { allRecords, newestFirst, useHistory } from "@/services/history/store";
-import { formatDate, formatSize, joinFacts } from "@/services/ui/formatting";
+import { allRecords, newestFirst, recordOf, useHistory } from "@/services/history/store";
+import { sayWhyNot } from "@/services/keyboard/offers";
+import {
+  formatBatch,
+  formatDate,
+  formatNames,
+  formatSettings,
+  formatSize,
+  joinFacts,
+} from "@/services/ui/formatting";
 import { openScreen } from "@/services/ui/navigation";
 
-function openDetails({ batch }: BatchRecord): void {
-  openScreen("Batch", { batchId: batch.id, isFromHistory: true });
+/** The rows are ids, so that a running batch redraws only its own. */
+const recordAt = (batchId: string): BatchRecord => recordOf(batchId) as BatchRecord;
+const idOf = (batchId: string): string => batchId;
+const renderRow = (batchId: string): ReactNode => <BatchRow batchId={batchId} />;
+
+function openDetails(batchId: string): void {
+  openScreen("Batch", { batchId, isFromHistory: true });
+}
+
+function remove(batchId: string): void {
+  const record = recordAt(batchId);
+  if (isFinished(record)) void requestDeleteBatch(record);
+  else sayWhyNot("batchRunning");
 }
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const finished = useHistory(useShallow((history) => allRecords(history).filter(isFinished)));
+  const ids = useHistory(useShallow(({ records }) => Object.keys(records)));
   const hasUnreadable = useHistory(({ unreadableIds }) => unreadableIds.length > 0);
-  const rows = useMemo(() => [...finished].sort(newestFirst), [finished]);
+  const hasFinished = useHistory((history) => allRecords(history).some(isFinished));
+  const rows = useMemo(() => [...ids].sort((a, b) => newestFirst(recordAt(a), recordAt(b))), [ids]);
   const header = (
     <ListHeading
-      text={t("history.batches", { count: finished.length })}
+      text={t("history.batches", { count: rows.length })}
       clearLabel={t("history.clearAll")}
+      disabled={!hasFinished && !hasUnreadable}
       onClear={requestClearHistory}
     />
   );
   return (
     <Page title={t("tabs.history")} subtitle={t("history.subtitle")}>
-      {finished.length === 0 && !hasUnreadable ? (
+      {rows.length === 0 && !hasUnreadable ? (
         <ScrollArea>
           <Summary
             isEmptyState
@@ -54,11 +76,11 @@ export function HistoryScreen(): ReactNode {
         <View style={styles.column}>
           <RowList
             rows={rows}
-            idOf={({ batch }) => batch.id}
-            nameOf={({ batch }) => formatDate(batch.createdAt)}
-            renderRow={(record) => <PastBatch record={record} />}
-            openerOf={(record) => () => openDetails(record)}
-            onRemove={({ batch }) => requestDeleteBatch(batch.id)}
+            idOf={idOf}
+            nameOf={(batchId) => formatBatch(recordAt(batchId))}
+            renderRow={renderRow}
+            openerOf={(batchId) => () => openDetails(batchId)}
+            onRemove={remove}
             header={header}
           />
         </View>
@@ -67,36 +89,50 @@ export function HistoryScreen(): ReactNode {
   );
 }
 
-const PastBatch = memo(function PastBatch({ record }: { readonly record: BatchRecord }): ReactNode {
-  const { t } = useTranslation();
-  const { id, mode, state, createdAt, totalInBytes, totalOutBytes } = record.batch;
-  const { items } = record;
+function formatOutcome(record: BatchRecord, t: TFunction): string {
+  const { batch, items } = record;
+  if (!isFinished(record)) return t("processing.title");
   const done = items.filter(hasResult).length;
   const waiting = items.filter(isUnfinished).length;
-  const date = formatDate(createdAt);
-  const facts = joinFacts([
-    t(`tabs.${mode}`),
+  return joinFacts([
     t(done < items.length ? "history.someFiles" : "common.files", { done, count: items.length }),
-    state === "cancelled" && t("statuses.cancelled"),
+    batch.state === "cancelled" && t("statuses.cancelled"),
     items.some(({ reason }) => reason === "interrupted") && t("history.interrupted"),
     waiting > 0 && t("results.unfinished", { count: waiting }),
-    t("history.saved", { size: formatSize(Math.max(0, totalInBytes - totalOutBytes)) }),
+    t("history.saved", { size: formatSize(Math.max(0, batch.totalInBytes - batch.totalOutBytes)) }),
   ]);
+}
+
+const BatchRow = memo(function BatchRow({ batchId }: { readonly batchId: string }): ReactNode {
+  const { t } = useTranslation();
+  const record = useHistory(({ records }) => records[batchId]);
+  if (!record) return null;
+  const { batch, items } = record;
+  const names = formatNames(items);
+  const started = joinFacts([formatDate(batch.createdAt), formatSettings(batch)]);
+  const outcome = joinFacts([t(`tabs.${batch.mode}`), formatOutcome(record, t)]);
   return (
     <Card style={styles.row}>
-      <Control label={`${date}, ${facts}`} onPress={() => openDetails(record)} style={styles.details}>
+      <Control
+        label={`${names}, ${started}, ${outcome}`}
+        onPress={() => openDetails(batchId)}
+        style={styles.details}
+      >
         <RowHeading
-          icon={TAB_ICONS[mode]}
-          tone={mode === "clean" ? "metadata" : "brand"}
-          title={date}
-          facts={facts}
+          icon={TAB_ICONS[batch.mode]}
+          tone={batch.mode === "clean" ? "metadata" : "brand"}
+          title={names}
+          facts={[started, outcome]}
         />
       </Control>
-      <IconButton
-        icon={TrashIcon}
-        label={t("history.deleteBatch", { date })}
-        onPress={() => requestDeleteBatch(id)}
-      />
+      {isFinished(record) && (
+        <IconButton
+          icon={TrashIcon}
+          label={t("history.deleteBatch")}
+          subject={joinFacts([names, started])}
+          onPress={() => remove(batchId)}
+        />
+      )}
     </Card>
   );
 });

@@ -8,7 +8,7 @@ import { host } from "./platform/host";
 import { becomeSoleInstance } from "./platform/soleInstance";
 import { useSettings } from "./settings";
 import { useTips } from "./tips";
-import { i18n, languageFor, t } from "./ui/i18n";
+import { i18n, localeFor, t } from "./ui/i18n";
 import { TABS } from "./ui/navigation";
 import { showToast, useOverlays } from "./ui/overlays";
 
@@ -29,7 +29,7 @@ export async function launch(): Promise<void> {
   useLaunch.setState({ phase: "loading" });
   await becomeSoleInstance(() => useLaunch.setState({ phase: "openElsewhere" }));
   await Promise.all([useSettings.load(), useTips.load()]);
-  await i18n.changeLanguage(languageFor(useSettings.getState().language));
+  await i18n.changeLanguage(localeFor(useSettings.getState().language));
   const interrupted = await host
     .sweepStrayCopies()
     .then(recover)

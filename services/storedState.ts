@@ -10,8 +10,8 @@ export const FORMAT_VERSION = 2;
 export type StoredState<State> = UseBoundStore<StoreApi<State>> & {
   /** False when what was stored could not be read. */
   load(): Promise<boolean>;
-  /** Settles once every change so far has been written, or has failed to be. */
-  written(): Promise<void>;
+  /** Settles once every change so far has been written, or with false when that has failed. */
+  written(): Promise<boolean>;
 };
 
 /**
@@ -20,25 +20,29 @@ export type StoredState<State> = UseBoundStore<StoreApi<State>> & {
  */
 export function createStoredState<State extends object, Stored = State>(
   key: string,
-  revive: (stored: Partial<Stored>) => State,
+  revive: (stored: Partial<Stored & { readonly version: number }>) => State,
   encode: (state: State) => State | Stored = (state) => state,
 ): StoredState<State> {
   const store = create<State>(() => revive({}));
-  let writing = Promise.resolve();
+  let writing = Promise.resolve(true);
   let needsNoWrite = false;
   // Changes that come while a write is out share the next one, since a long import makes hundreds.
   store.subscribe(() => {
     if (needsNoWrite) return;
     needsNoWrite = true;
     writing = writing
-      .then(() => {
+      .then(async () => {
         needsNoWrite = false;
-        return AsyncStorage.setItem(
+        await AsyncStorage.setItem(
           key,
           JSON.stringify({ version: FORMAT_VERSION, ...encode(store.getState()) }),
         );
+        return true;
       })
-      .catch(() => showToast(t("common.storageFailed")));
+      .catch(() => {
+        showToast(t("common.storageFailed"));
+        return false;
+      });
   });
   const load = async (): Promise<boolean> => {
     const state = await AsyncStorage.getItem(key)
@@ -47,7 +51,7 @@ export function createStoredState<State extends object, Stored = State>(
     needsNoWrite = true;
     store.setState(state ?? revive({}));
     needsNoWrite = false;
-    writing = Promise.resolve();
+    writing = Promise.resolve(true);
     return state !== null;
   };
   return Object.assign(store, { load, written: () => writing });

@@ -32,6 +32,7 @@ export function loadTipProducts(): Promise<TipProduct[]> {
 export async function leaveTip(productId: string): Promise<void> {
   const outcome = await tipStore?.purchase(productId).catch(() => "failed");
   if (outcome === "purchased") recordTip(productId);
+  if (outcome === "pending") showToast(t("tips.pending"));
 }
 
 export function recordTip(productId: string): void {

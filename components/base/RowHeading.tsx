@@ -12,7 +12,8 @@ interface Props {
   readonly icon: Icon;
   readonly tone: Tone;
   readonly title: string;
-  readonly facts: string;
+  /** A line each. */
+  readonly facts: readonly string[];
 }
 
 /** An icon tile beside a title and its facts: the start of every list row. */
@@ -22,11 +23,11 @@ export function RowHeading({ icon, tone, title, facts }: Props): ReactNode {
       <GlyphTile icon={icon} tone={tone} />
       <View style={styles.words}>
         <LongName name={title} />
-        {facts !== "" && (
-          <AppText type="facts" colour="supporting">
-            {facts}
+        {facts.filter(Boolean).map((line, index) => (
+          <AppText key={index} type="facts" colour="supporting">
+            {line}
           </AppText>
-        )}
+        ))}
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { type Tone, TOUCH_TARGET } from "@/constants/theme";
 import { type FileItem, type FileStatus, hasCopy, shownName } from "@/engine/batch/model";
 import { NearestRow } from "@/hooks/useFocusable";
+import { hasUnreadParts } from "@/services/batch/unread";
 import { usesKeys } from "@/services/keyboard/state";
 import { formatFacts } from "@/services/ui/formatting";
 import { guardTap } from "@/services/ui/tapGuard";
@@ -50,6 +51,7 @@ export function FileCard(props: Props): ReactNode {
     if (usesKeys()) focusRow?.();
     onPress?.();
   };
+  const tone = item.status === "done" && hasUnreadParts(item) ? "warning" : STATUS_TONES[item.status];
   const isPdf = item.kind === "pdf";
   const icon = isPdf ? FileTextIcon : item.kind ? ImageIcon : FileIcon;
   return (
@@ -66,12 +68,12 @@ export function FileCard(props: Props): ReactNode {
           icon={icon}
           tone={isPdf ? "error" : item.kind ? "brand" : "neutral"}
           title={shownName(item)}
-          facts={facts}
+          facts={[facts]}
         />
         {corner}
       </View>
       <View style={styles.status}>
-        <Badge text={badge ?? t(`statuses.${item.status}`)} tone={STATUS_TONES[item.status]} />
+        <Badge text={badge ?? t(`statuses.${item.status}`)} tone={tone} />
         <View style={styles.action}>{action}</View>
       </View>
       {item.reason && (

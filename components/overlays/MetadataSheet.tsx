@@ -9,6 +9,7 @@ import { type FileItem, hasResult, type MetadataFinding, shownName } from "@/eng
 import { usePalette } from "@/hooks/usePalette";
 import { useScreenKeys } from "@/hooks/useScreenKeys";
 import { type ScrollNode, useScroller } from "@/hooks/useScroller";
+import { hasUnreadParts } from "@/services/batch/unread";
 import { showSheet } from "@/services/ui/overlays";
 
 import { AppText } from "../base/AppText";
@@ -68,11 +69,12 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
             </View>
           </View>
           <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
+            {hasUnreadParts(item) && <Notice tone="warning" text={t("unread.sheet")} />}
             <View
               style={[styles.findings, { backgroundColor: palette.inset, borderColor: palette.metadata }]}
             >
               {item.findings.map((finding) => (
-                <Finding key={finding.category} {...finding} />
+                <Finding key={finding.category} finding={finding} isPartial={hasUnreadParts(item)} />
               ))}
             </View>
             <AppText type="label" role="heading">
@@ -88,15 +90,34 @@ export function MetadataSheet({ item }: { readonly item: FileItem }): ReactNode 
   );
 }
 
-function Finding({ category, present, removed, note }: MetadataFinding): ReactNode {
+const BADGES = {
+  present: { text: "metadata.present", tone: "warning" },
+  hidden: { text: "metadata.hidden", tone: "warning" },
+  absent: { text: "metadata.absent", tone: "neutral" },
+  removed: { text: "metadata.removed", tone: "success" },
+} as const;
+
+const PARTIAL_BADGES = {
+  ...BADGES,
+  absent: { text: "unread.absent", tone: "neutral" },
+  removed: { text: "unread.removed", tone: "warning" },
+} as const;
+
+interface FindingProps {
+  readonly finding: MetadataFinding;
+  /** It holds only for the parts of the file that were read. */
+  readonly isPartial: boolean;
+}
+
+function Finding({ finding: { category, present, removed, note }, isPartial }: FindingProps): ReactNode {
   const { t } = useTranslation();
   const found = note === "locationHidden" ? "hidden" : "present";
   const state = removed ? "removed" : present ? found : "absent";
-  const tones = { removed: "success", present: "warning", hidden: "warning", absent: "neutral" } as const;
+  const { text, tone } = (isPartial ? PARTIAL_BADGES : BADGES)[state];
   return (
     <View accessible testID={`finding-${category}`} style={styles.line}>
       <AppText type="label">{t(`metadata.categories.${category}`)}</AppText>
-      <Badge text={t(`metadata.${state}`)} tone={tones[state]} />
+      <Badge text={t(text)} tone={tone} />
     </View>
   );
 }

@@ -9,11 +9,13 @@ import { Summary } from "@/components/base/Summary";
 import { hasCopy, hasResult, isLeftOut, isUnfinished } from "@/engine/batch/model";
 import { resume, useRuns } from "@/services/batch/runs";
 import { tryAgain } from "@/services/batch/tryAgain";
+import { hasUnreadParts } from "@/services/batch/unread";
 import type { BatchRecord } from "@/services/history/records";
 import {
   formatDate,
   formatFoundCategories,
   formatSaving,
+  formatSettings,
   formatSizeChange,
   formatTarget,
   joinFacts,
@@ -30,7 +32,8 @@ export function Outcome({ children, ...props }: ResultsProps & { readonly childr
   const count = items.filter(hasResult).length;
   const leftOut = items.filter(isLeftOut).length;
   const missed = items.filter(({ status }) => status === "targetMissed");
-  const allWentWell = items.every(({ status }) => status === "done");
+  const unread = items.filter(hasResult).filter(hasUnreadParts).length;
+  const allWentWell = unread === 0 && items.every(({ status }) => status === "done");
   const adjustable =
     batch.mode === "compress" ? [...missed, ...items.filter(isUnfinished)].filter(hasCopy) : [];
   return (
@@ -39,13 +42,12 @@ export function Outcome({ children, ...props }: ResultsProps & { readonly childr
         icon={allWentWell ? CheckIcon : TriangleAlertIcon}
         tone={allWentWell ? "success" : "warning"}
         title={count > 0 ? t("results.ready", { count }) : t("results.none")}
-        hint={joinFacts([
-          isFromHistory && formatDate(batch.createdAt),
-          batch.profile && t(`profiles.${batch.profile}`),
-        ])}
+        hint={joinFacts([isFromHistory && formatDate(batch.createdAt), formatSettings(batch)])}
       >
         {count > 0 && <Gain {...props} />}
       </Summary>
+      {unread > 0 && <Notice tone="warning" text={t("unread.results", { count: unread })} />}
+      <Unfinished {...props} />
       {batch.targetBytes !== null && missed.length > 0 && (
         <Notice
           tone="warning"
@@ -54,11 +56,11 @@ export function Outcome({ children, ...props }: ResultsProps & { readonly childr
       )}
       {leftOut > 0 && <Notice tone="warning" text={t("results.leftOut", { count: leftOut })} />}
       {batch.state === "cancelled" && <Notice text={t("results.cancelled")} />}
-      <Unfinished {...props} />
       {adjustable.length > 0 && (
         <Button
           look="outline"
-          label={t("results.changeSettings")}
+          // A target is missed only at the lowest quality, which every profile reaches.
+          label={t(adjustable.some(hasResult) ? "results.changeTarget" : "results.changeSettings")}
           onPress={() => tryAgain(batch, adjustable)}
         />
       )}
@@ -72,33 +74,37 @@ export function Outcome({ children, ...props }: ResultsProps & { readonly childr
 function Gain({ batch, items }: BatchRecord): ReactNode {
   const { t } = useTranslation();
   const { mode, totalInBytes, totalOutBytes } = batch;
-  const list = formatFoundCategories(items.filter(hasResult));
-  const removed = list ? t("results.removed", { list }) : t("metadata.noneFound");
+  const results = items.filter(hasResult);
+  const list = formatFoundCategories(results);
+  const isPartial = mode === "clean" && results.some(hasUnreadParts);
+  const removed = list
+    ? t(isPartial ? "unread.removedList" : "results.removed", { list })
+    : t(isPartial ? "unread.noneFound" : "metadata.noneFound");
   const saved = joinFacts([
     formatSizeChange(totalInBytes, totalOutBytes),
     formatSaving(totalInBytes, totalOutBytes),
   ]);
   return (
-    <AppText type="label" colour="success" centred>
+    <AppText type="label" colour={isPartial ? "text" : "success"} centred>
       {mode === "clean" ? removed : saved}
     </AppText>
   );
 }
 
-function Unfinished({ batch, items, isFromHistory }: ResultsProps): ReactNode {
+function Unfinished({ batch, items }: BatchRecord): ReactNode {
   const { t } = useTranslation();
   const isRunning = useRuns((runs) => runs.active !== null);
   const count = items.filter(isUnfinished).length;
   if (count === 0) return null;
   return (
     <>
+      <Notice tone="warning" text={t("results.waiting", { count })} />
       <Button
         icon={RotateCwIcon}
         label={batch.state === "cancelled" ? t("results.resume", { count }) : t("common.retry")}
         disabled={isRunning}
         onPress={() => resume(batch.id)}
       />
-      <Notice tone="warning" text={t(isFromHistory ? "history.waiting" : "results.waiting", { count })} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
@@ -15,14 +15,18 @@ import { usePalette } from "@/hooks/usePalette";
 import { cancelRun, useRuns } from "@/services/batch/runs";
 import type { BatchRecord } from "@/services/history/records";
 import { sayWhyNot } from "@/services/keyboard/offers";
+import { formatResultFacts } from "@/services/ui/formatting";
 
 const idOf = (item: FileItem): string => item.id;
-const renderRow = (item: FileItem): ReactNode => <FileCard item={item} />;
 
 export function Processing({ batch, items }: BatchRecord): ReactNode {
   const { t } = useTranslation();
   const isCancelling = batch.state === "cancelling";
   useCommands({ start: "batchRunning", preview: "batchRunning", share: "batchRunning" });
+  const renderRow = useCallback(
+    (item: FileItem) => <FileCard item={item} facts={formatResultFacts(batch.mode, item)} />,
+    [batch.mode],
+  );
   const cancel = (
     <Button
       look="danger"

@@ -7,26 +7,13 @@ import { RotateCwIcon, Share2Icon } from "@/components/base/icons";
 import { FileCard } from "@/components/files/FileCard";
 import { FileNotes } from "@/components/files/FileNotes";
 import { OpenFileButton } from "@/components/files/OpenFileButton";
-import {
-  type Batch,
-  type FileItem,
-  type FinishedItem,
-  hasCopy,
-  hasResult,
-  shownName,
-} from "@/engine/batch/model";
+import { type Batch, type FileItem, hasCopy, hasResult, shownName } from "@/engine/batch/model";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { previewResult } from "@/services/batch/openPreview";
 import { share } from "@/services/batch/sending";
 import { tryAgain } from "@/services/batch/tryAgain";
-import {
-  formatFacts,
-  formatFoundCategories,
-  formatPixels,
-  formatSaving,
-  formatSizeChange,
-  joinFacts,
-} from "@/services/ui/formatting";
+import { hasUnreadParts } from "@/services/batch/unread";
+import { formatFoundCategories, formatResultFacts } from "@/services/ui/formatting";
 import { showSheet } from "@/services/ui/overlays";
 
 import { ShrinkingNotes } from "./ShrinkingNotes";
@@ -40,17 +27,12 @@ export function openerOf(item: FileItem): (() => void) | undefined {
 
 interface Props {
   readonly batch: Batch;
-  readonly item: FinishedItem;
-}
-
-interface RowProps {
-  readonly batch: Batch;
   readonly item: FileItem;
   /** ⌘P would open this row. */
   readonly showsShortcut: boolean;
 }
 
-export const ResultFile = memo(function ResultFile({ batch, item, showsShortcut }: RowProps): ReactNode {
+export const ResultFile = memo(function ResultFile({ batch, item, showsShortcut }: Props): ReactNode {
   const { t } = useTranslation();
   const isSelected = useSelectedRowId() === item.id;
   if (!hasResult(item)) return <FileCard item={item} />;
@@ -60,7 +42,7 @@ export const ResultFile = memo(function ResultFile({ batch, item, showsShortcut 
   return (
     <FileCard
       item={item}
-      facts={factsOf({ batch, item })}
+      facts={formatResultFacts(batch.mode, item)}
       corner={
         <IconButton
           icon={Share2Icon}
@@ -94,19 +76,13 @@ export const ResultFile = memo(function ResultFile({ batch, item, showsShortcut 
         </>
       }
     >
-      {removed !== "" && <AppText type="detail">{t("metadata.removedList", { list: removed })}</AppText>}
+      {removed !== "" && (
+        <AppText type="detail">
+          {t(hasUnreadParts(item) ? "unread.removedList" : "metadata.removedList", { list: removed })}
+        </AppText>
+      )}
       <ShrinkingNotes batch={batch} item={item} />
       <FileNotes notes={item.notes} keptAttachments={item.keptAttachments} />
     </FileCard>
   );
 });
-
-function factsOf({ batch, item }: Props): string {
-  const { inBytes, outBytes } = item;
-  if (batch.mode === "clean") return formatFacts({ ...item, inBytes: outBytes });
-  return joinFacts([
-    formatSizeChange(inBytes, outBytes),
-    formatSaving(inBytes, outBytes),
-    formatPixels(item.outWidthPx, item.outHeightPx),
-  ]);
-}

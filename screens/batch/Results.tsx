@@ -11,12 +11,11 @@ import { useCommands } from "@/hooks/useCommands";
 import { useIsShort } from "@/hooks/useIsShort";
 import { useSelectedRowId } from "@/hooks/useSelectedRowId";
 import { previewResult } from "@/services/batch/openPreview";
+import { requestDone } from "@/services/batch/removing";
 import { imageResults, saveImagesToPhotos, share, useSending } from "@/services/batch/sending";
-import { closeBatch } from "@/services/batch/workingCopies";
 import { requestDeleteBatch } from "@/services/history/deleting";
 import type { BatchRecord } from "@/services/history/records";
 import { sayWhyNot } from "@/services/keyboard/offers";
-import { goBack } from "@/services/ui/navigation";
 
 import { Outcome, type ResultsProps } from "./Outcome";
 import { openerOf, ResultFile } from "./ResultFile";
@@ -80,14 +79,11 @@ function SaveButton({ batch, items, style }: BatchRecord & { readonly style?: Vi
   );
 }
 
-function ShareAndLeave({ batch, items, isFromHistory }: ResultsProps): ReactNode {
+function ShareAndLeave({ isFromHistory, ...record }: ResultsProps): ReactNode {
   const { t } = useTranslation();
+  const { items } = record;
   const results = items.filter(hasResult);
   const selectedId = useSelectedRowId();
-  const done = (): void => {
-    goBack();
-    void closeBatch(batch.id);
-  };
   return (
     <View style={[styles.pair, styles.wide]}>
       {results.length > 0 && (
@@ -106,11 +102,16 @@ function ShareAndLeave({ batch, items, isFromHistory }: ResultsProps): ReactNode
           look="outline"
           icon={TrashIcon}
           label={t("common.delete")}
-          onPress={() => requestDeleteBatch(batch.id)}
+          onPress={() => requestDeleteBatch(record)}
           style={styles.leave}
         />
       ) : (
-        <Button look="outline" label={t("common.done")} onPress={done} style={styles.leave} />
+        <Button
+          look="outline"
+          label={t("common.done")}
+          onPress={() => requestDone(record)}
+          style={styles.leave}
+        />
       )}
     </View>
   );

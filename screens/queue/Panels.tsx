@@ -12,6 +12,7 @@ import { CATEGORIES } from "@/engine/format";
 import { parseTargetMb, PROFILE_IDS } from "@/engine/profiles";
 import { useQueues } from "@/services/batch/queue";
 import { useSettings } from "@/services/settings";
+import { describeValidTarget } from "@/services/ui/formatting";
 
 function Section({ title, children }: { readonly title: string; readonly children: ReactNode }): ReactNode {
   return (
@@ -55,7 +56,7 @@ export const CompressPanel = memo(function CompressPanel(): ReactNode {
           isInvalid={targetBytes === undefined}
         />
         {targetBytes === undefined ? (
-          <Notice tone="error" text={t("controls.targetInvalid")} />
+          <Notice tone="error" text={describeValidTarget()} />
         ) : (
           <Notice tone={targetBytes ? "warning" : "neutral"} text={t("controls.targetWarning")} />
         )}

@@ -13,6 +13,7 @@ import type { Mode } from "@/engine/batch/model";
 import { previewQueued } from "@/services/batch/openPreview";
 import { canPreview, isReady, type QueueRow } from "@/services/batch/queue";
 import { removeFromList } from "@/services/batch/removing";
+import { hasUnreadParts } from "@/services/batch/unread";
 import { formatFoundCategories } from "@/services/ui/formatting";
 import { showSheet } from "@/services/ui/overlays";
 
@@ -58,13 +59,18 @@ export const QueuedFile = memo(function QueuedFile({ mode, row, showsShortcut }:
       >
         {mode === "clean" && isReady(row) && (
           <AppText type="detail">
-            {found ? t("metadata.foundList", { list: found }) : t("metadata.noneFound")}
+            {found
+              ? t("metadata.foundList", { list: found })
+              : t(hasUnreadParts(item) ? "unread.noneFound" : "metadata.noneFound")}
           </AppText>
         )}
         {item.isSigned && isReady(row) && (
           <Notice tone="warning" text={t(mode === "clean" ? "metadata.signed" : "queue.signed")} />
         )}
         <FileNotes notes={item.findings.flatMap(({ note }) => note ?? [])} />
+        {hasUnreadParts(item) && (
+          <FileNotes notes={["attachmentsStay"]} keptAttachments={item.keptAttachments} />
+        )}
       </FileCard>
     </SwipeToRemove>
   );

@@ -2,7 +2,7 @@ import type { FileItem, Mode } from "@/engine/batch/model";
 import type { CancelFlag } from "@/engine/cancelFlag";
 
 import { isItem, withoutSource } from "../history/records";
-import { createStoredState } from "../storedState";
+import { createStoredState, FORMAT_VERSION } from "../storedState";
 
 export interface QueueRow {
   readonly item: FileItem;
@@ -10,9 +10,14 @@ export interface QueueRow {
   readonly checking: CancelFlag | null;
 }
 
-interface Queues<Row> extends Record<Mode, readonly Row[]> {
+interface Lists<Row> extends Record<Mode, readonly Row[]> {
   /** As typed, so that a shortcut can start with a half-typed size. */
   readonly targetText: string;
+}
+
+interface Queues extends Lists<QueueRow> {
+  /** Files of batches that History could not store. They stay in the stored lists, unseen, until it can. */
+  readonly unstored: Record<Mode, readonly FileItem[]>;
 }
 
 function reviveRow(item: FileItem): QueueRow {
@@ -21,19 +26,42 @@ function reviveRow(item: FileItem): QueueRow {
 }
 
 /** Each tab's list before it is started: the draft batch. */
-export const useQueues = createStoredState<Queues<QueueRow>, Queues<FileItem>>(
+export const useQueues = createStoredState<Queues, Lists<FileItem>>(
   "drafts",
-  ({ compress = [], clean = [], targetText = "" }) => ({
-    compress: compress.map(reviveRow),
-    clean: clean.map(reviveRow),
-    targetText: String(targetText),
-  }),
-  ({ compress, clean, targetText }) => ({
-    compress: compress.map(({ item }) => withoutSource(item)),
-    clean: clean.map(({ item }) => withoutSource(item)),
-    targetText,
+  ({ version = FORMAT_VERSION, compress = [], clean = [], targetText = "" }) => {
+    if (version > FORMAT_VERSION) throw new Error("The stored lists are from a later release");
+    return {
+      compress: compress.map(reviveRow),
+      clean: clean.map(reviveRow),
+      targetText: String(targetText),
+      unstored: { compress: [], clean: [] },
+    };
+  },
+  (queues) => ({
+    compress: itemsToStore(queues, "compress"),
+    clean: itemsToStore(queues, "clean"),
+    targetText: queues.targetText,
   }),
 );
+
+function itemsToStore(queues: Queues, mode: Mode): FileItem[] {
+  return [...queues.unstored[mode], ...queues[mode].map(({ item }) => item)].map(withoutSource);
+}
+
+export function keepInStoredList(mode: Mode, items: readonly FileItem[]): void {
+  dropFromStoredList(items);
+  useQueues.setState(({ unstored }) => ({
+    unstored: { ...unstored, [mode]: [...unstored[mode], ...items] },
+  }));
+}
+
+export function dropFromStoredList(items: readonly FileItem[]): void {
+  const { compress, clean } = useQueues.getState().unstored;
+  if (compress.length + clean.length === 0) return;
+  const ids = new Set(items.map(({ id }) => id));
+  const stays = ({ id }: FileItem): boolean => !ids.has(id);
+  useQueues.setState({ unstored: { compress: compress.filter(stays), clean: clean.filter(stays) } });
+}
 
 export function isReady({ item, checking }: QueueRow): boolean {
   return !checking && item.status === "queued";

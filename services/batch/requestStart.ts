@@ -4,6 +4,7 @@ import { parseTargetMb, type ProfileId } from "@/engine/profiles";
 import { newId } from "../ids";
 import { focusNamed } from "../keyboard/focus";
 import { useSettings } from "../settings";
+import { describeValidTarget } from "../ui/formatting";
 import { t } from "../ui/i18n";
 import { goHome, openScreen } from "../ui/navigation";
 import { type Answer, ask, showToast } from "../ui/overlays";
@@ -21,7 +22,7 @@ export function startBlocker(rows: readonly QueueRow[], isRunning: boolean): Sta
 }
 
 function pointOutBadTarget(): void {
-  showToast(t("controls.targetInvalid"));
+  showToast(describeValidTarget());
   goHome("compress");
   focusNamed(t("controls.target"));
 }

@@ -11,6 +11,7 @@ import { stayActive } from "../platform/stayActive";
 import { hapticOutcome } from "../ui/haptics";
 import { t } from "../ui/i18n";
 import { announce, showToast } from "../ui/overlays";
+import { keepInStoredList } from "./queue";
 import { afterFileEnds, beforeBatchRuns } from "./workingCopies";
 
 /** Finer steps would redraw the bar on every slice without visibly moving it. */
@@ -31,7 +32,8 @@ export const useRuns = create<Runs>(() => ({ active: null, fileCount: 0, endedCo
 /** Runs a batch's queued files. */
 export async function run({ batch, items }: Pick<BatchRecord, "batch" | "items">): Promise<void> {
   const cancel = new CancelFlag();
-  const fileCount = items.filter(({ status }) => status === "queued").length;
+  const queued = items.filter(({ status }) => status === "queued");
+  const fileCount = queued.length;
   useRuns.setState({ active: { batchId: batch.id, cancel }, fileCount, endedCount: 0, fileProgress: 0 });
   putRecord({ batch: { ...batch, state: "running" }, items, isOpen: true });
   // At once, so that the batch is stored ahead of the list that its files have left.
@@ -48,7 +50,7 @@ export async function run({ batch, items }: Pick<BatchRecord, "batch" | "items">
     if (fileProgress > useRuns.getState().fileProgress) useRuns.setState({ fileProgress });
   };
   await stayActive(async () => {
-    await stored;
+    if (!(await stored)) keepInStoredList(batch.mode, queued);
     // Not awaited: deleting hundreds of copies must not hold up Cancel.
     void beforeBatchRuns(batch.id, batch.mode);
     await runBatch(host, batch, items, { cancel, onItem, onProgress, onBug: console.error });

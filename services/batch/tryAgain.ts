@@ -22,7 +22,6 @@ export async function tryAgain(batch: Batch, items: readonly FileItem[]): Promis
     ...added.map((item) => ({ item: asImported(item), checking: null })),
   ]);
   goHome("compress");
-  await useQueues.written();
   await afterMovingToList(batch.id, items);
 }
 

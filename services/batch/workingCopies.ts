@@ -8,9 +8,10 @@
 import { type FileItem, hasCopy, hasResult, isUnfinished, type Mode } from "@/engine/batch/model";
 import { withJob } from "@/engine/job";
 
-import { allRecords, openRecords, putRecord, recordOf, storeRecord } from "../history/store";
+import { isFinished } from "../history/records";
+import { allRecords, forgetRecords, openRecords, putRecord, recordOf, storeRecord } from "../history/store";
 import { host } from "../platform/host";
-import { takeRows, useQueues } from "./queue";
+import { dropFromStoredList, takeRows, useQueues } from "./queue";
 
 /** Deletes the copies of former rows, unless another row names them. What stays by a fault is swept at a launch. */
 export function releaseCopies(items: readonly Pick<FileItem, "workingCopyUri">[]): Promise<void> {
@@ -36,21 +37,45 @@ export async function removeRows(mode: Mode, fileIds: readonly string[]): Promis
   await releaseCopies(items);
 }
 
-/** Stores the batch before it deletes, so that a kill at any moment leaves each file its result or its copy. */
-async function keepCopies(batchId: string, keeps: (item: FileItem) => boolean, isOpen = true): Promise<void> {
+/**
+ * Stores the batch before it deletes, so that a kill at any moment leaves each file its result or its copy. False when
+ * it could not be stored: the batch then keeps its copies.
+ */
+async function keepCopies(
+  batchId: string,
+  keeps: (item: FileItem) => boolean,
+  isOpen = true,
+): Promise<boolean> {
   const record = recordOf(batchId);
-  if (!record) return;
+  if (!record) return true;
   const items = record.items.map((item) =>
     !hasCopy(item) || keeps(item) ? item : { ...item, workingCopyUri: null },
   );
   putRecord({ ...record, items, isOpen });
-  await storeRecord(batchId);
-  await releaseCopies(record.items.filter((item, index) => item !== items[index]));
+  const released = record.items.filter((item, index) => item !== items[index]);
+  if (!(await storeRecord(batchId))) {
+    takeCopiesBack(batchId, released, record.isOpen);
+    return false;
+  }
+  dropFromStoredList(items);
+  await releaseCopies(released);
+  return true;
 }
 
-export function afterFileEnds(batchId: string, mode: Mode, { reason }: FileItem): Promise<void> {
+function takeCopiesBack(batchId: string, released: readonly FileItem[], isOpen: boolean): void {
+  const record = recordOf(batchId);
+  if (!record) return;
+  const paths = new Map(released.map(({ id, workingCopyUri }) => [id, workingCopyUri]));
+  const items = record.items.map((item) => {
+    const workingCopyUri = paths.get(item.id);
+    return workingCopyUri ? { ...item, workingCopyUri } : item;
+  });
+  putRecord({ ...record, items, isOpen });
+}
+
+export async function afterFileEnds(batchId: string, mode: Mode, { reason }: FileItem): Promise<void> {
   const mayTryAgain = mode === "compress" && reason !== "noSpace";
-  return keepCopies(batchId, (item) => isUnfinished(item) || (mayTryAgain && hasResult(item)));
+  await keepCopies(batchId, (item) => isUnfinished(item) || (mayTryAgain && hasResult(item)));
 }
 
 /** A tab's earlier batches stay open only for their unfinished files. */
@@ -61,13 +86,19 @@ export async function beforeBatchRuns(batchId: string, mode: Mode): Promise<void
   );
 }
 
-/** Once a list names these files' copies, their batch no longer does. */
+/** Once a stored list names these files' copies, their batch no longer does. Those with no result leave it. */
 export async function afterMovingToList(batchId: string, moved: readonly FileItem[]): Promise<void> {
+  dropFromStoredList(moved);
+  const record = (await useQueues.written()) && recordOf(batchId);
+  if (!record || !isFinished(record)) return;
   const ids = new Set(moved.map(({ id }) => id));
+  const items = record.items.filter((item) => hasResult(item) || !ids.has(item.id));
+  if (items.length === 0) return forgetRecords([batchId]).catch(() => undefined);
+  putRecord({ ...record, items });
   await keepCopies(batchId, ({ id }) => !ids.has(id));
 }
 
-/** Done. The results stay in History. */
-export function closeBatch(batchId: string): Promise<void> {
+/** Done. The results stay in History. False when that could not be stored, and the batch stays open. */
+export function closeBatch(batchId: string): Promise<boolean> {
   return keepCopies(batchId, () => false, false);
 }

@@ -1,13 +1,20 @@
-import { format } from "date-fns/format";
+import { intlFormat } from "date-fns/intlFormat";
 
-import type { FileItem } from "@/engine/batch/model";
+import { type Batch, type FileItem, hasResult, type Mode } from "@/engine/batch/model";
 import { CATEGORIES } from "@/engine/format";
 import { BYTES_PER_MB } from "@/engine/profiles";
-import { type Language, LANGUAGES } from "@/locales";
 
 import { i18n, t } from "./i18n";
 
 const UNITS = ["bytes", "kilobytes", "megabytes", "gigabytes"] as const;
+
+const DATE_AND_TIME = {
+  year: "numeric",
+  month: "short",
+  day: "numeric",
+  hour: "numeric",
+  minute: "2-digit",
+} as const;
 
 const USUAL_DIGITS = 3;
 /** Enough for every byte of any size. */
@@ -44,6 +51,10 @@ export function formatTargetText(targetBytes: number): string {
     .replace(/^[1-9]\d*[.,]\d{3}$/, "$&0");
 }
 
+export function describeValidTarget(): string {
+  return t("controls.targetInvalid", { example: 1.5 });
+}
+
 /** Rounded down, so that a file with any bytes left never reads as 100% saved. */
 export function formatSaving(inBytes: number, outBytes: number): string {
   return t("results.percentSaved", {
@@ -52,7 +63,7 @@ export function formatSaving(inBytes: number, outBytes: number): string {
 }
 
 export function formatDate(iso: string): string {
-  return format(iso, "PPp", { locale: LANGUAGES[i18n.language as Language].dates });
+  return intlFormat(iso, DATE_AND_TIME, { locale: i18n.language });
 }
 
 export function joinFacts(facts: readonly (string | false | null)[]): string {
@@ -69,6 +80,42 @@ export function formatFacts({ kind, inBytes, widthPx, heightPx, pageCount }: Fil
     inBytes > 0 && formatSize(inBytes),
     formatPixels(widthPx, heightPx),
     pageCount !== null && t("common.pages", { count: pageCount }),
+  ]);
+}
+
+/** Once a file has a result, the facts are the result's. */
+export function formatResultFacts(mode: Mode, item: FileItem): string {
+  if (!hasResult(item)) return formatFacts(item);
+  const { inBytes, outBytes } = item;
+  if (mode === "clean") return formatFacts({ ...item, inBytes: outBytes });
+  return joinFacts([
+    formatSizeChange(inBytes, outBytes),
+    formatSaving(inBytes, outBytes),
+    formatPixels(item.outWidthPx, item.outHeightPx),
+  ]);
+}
+
+/** The first name, and how many more there are. */
+export function formatNames(items: readonly FileItem[]): string {
+  const name = items[0]?.name ?? "";
+  return items.length > 1 ? t("common.andMore", { name, count: items.length - 1 }) : name;
+}
+
+/** Empty for Clean. */
+export function formatSettings({ profile, targetBytes }: Batch): string {
+  return joinFacts([
+    profile && t(`profiles.${profile}`),
+    targetBytes !== null && t("controls.chosenTarget", { target: formatTarget(targetBytes) }),
+  ]);
+}
+
+/** What tells a batch from any other. */
+export function formatBatch({ batch, items }: { batch: Batch; items: readonly FileItem[] }): string {
+  return joinFacts([
+    formatNames(items),
+    formatDate(batch.createdAt),
+    t(`tabs.${batch.mode}`),
+    formatSettings(batch),
   ]);
 }
 

@@ -68,7 +68,7 @@ test("a missed target can be tried again with its target at hand, and the first 
   await addFiles(phone, [textFile(), photoFile()]);
   await fireEvent.changeText(targetField(), "0,0001");
   await tap("Start");
-  await tap("Try another profile or target");
+  await tap("Try another target");
   await until(() => expect(targetField()).toHaveDisplayValue("0.0001"));
   await relaunch();
   expect(queuedNames()).toEqual(["letter.pdf"]);
@@ -174,8 +174,9 @@ test("signed PDFs can be left out, also when the batch is cancelled and continue
 test("Done gives up the unfinished files, and so does deleting their batch", async () => {
   const phone = await install();
   await cancelAfter(phone, letters(3), 1);
-  await sees("2 files are unfinished. They wait here until you press Done.");
+  await sees("2 files are unfinished. They are kept, so that you can still finish them.");
   await tap("Done");
+  await tap("Give up");
   await until(() => expect(leftovers(phone)).toEqual([]));
   expect(screen.queryByRole("button", { name: "View" })).toBeNull();
 

@@ -8,7 +8,7 @@ import {
   formatTargetMiss,
   formatTargetText,
 } from "@/services/ui/formatting";
-import { i18n, languageFor, t } from "@/services/ui/i18n";
+import { i18n, localeFor, t } from "@/services/ui/i18n";
 
 function flatten(tree, prefix = "") {
   return Object.entries(tree).flatMap(([key, value]) =>
@@ -16,9 +16,9 @@ function flatten(tree, prefix = "") {
   );
 }
 
-const shapeOf = (code) =>
+const shapeOf = (tree) =>
   Object.fromEntries(
-    flatten(LANGUAGES[code].translation).map(([key, text]) => [
+    flatten(tree).map(([key, text]) => [
       key,
       {
         placeholders: (text.match(/{{.*?}}/g) ?? []).sort(),
@@ -26,6 +26,16 @@ const shapeOf = (code) =>
       },
     ]),
   );
+
+/** English's shape, with each further plural form that the language takes for counts below a thousand. */
+function shapeFor(code, english) {
+  const rules = new Intl.PluralRules(code);
+  const forms = new Set(Array.from({ length: 1000 }, (_, count) => rules.select(count)));
+  const shape = shapeOf(english);
+  for (const key of Object.keys(shape).filter((each) => each.endsWith("_other")))
+    for (const form of forms) shape[key.replace(/other$/, form)] ??= shape[key];
+  return shape;
+}
 
 const unbroken = (size) => size.replace(" ", "\u00a0");
 
@@ -36,7 +46,15 @@ test("there are six languages", () => {
 });
 
 test.each(LANGUAGE_CODES.slice(1))("%s has every key, placeholder and paragraph of English", (code) => {
-  expect(shapeOf(code)).toEqual(shapeOf("en"));
+  expect(shapeOf(LANGUAGES[code].translation)).toEqual(shapeFor(code, LANGUAGES.en.translation));
+});
+
+test("a language such as Polish has to bring its own plural forms", () => {
+  const english = { files_one: "{{count}} file", files_other: "{{count}} files" };
+  const twoForms = { files_one: "{{count}} plik", files_other: "{{count}} pliku" };
+  const polish = { ...twoForms, files_few: "{{count}} pliki", files_many: "{{count}} plików" };
+  expect(shapeOf(polish)).toEqual(shapeFor("pl", english));
+  expect(shapeOf(twoForms)).not.toEqual(shapeFor("pl", english));
 });
 
 test("every reason has a message", () => {
@@ -50,18 +68,21 @@ test.each([
   ["it", ["de"], "it"],
 ])("the choice %s on a system in %j gives %s", (choice, system, expected) => {
   const locales = system.map((languageCode) => ({ languageCode }));
-  expect(languageFor(choice, locales)).toBe(expected);
+  expect(localeFor(choice, locales)).toBe(expected);
 });
 
-test("plurals, sizes and dates follow the language", async () => {
-  const sample = () => [
-    t("common.files", { count: 0 }),
-    formatSize(1_534_000),
-    formatDate("2027-03-05T12:00:00"),
-  ];
-  expect(sample()).toEqual(["0 files", "1.53\u00a0MB", "Mar 5, 2027, 12:00 PM"]);
-  await i18n.changeLanguage("fr");
-  expect(sample()).toEqual(["0 fichier", "1,53\u00a0Mo", "5 mars 2027, 12:00"]);
+test.each([
+  ["en", "US", /^0 files; 1\.53.MB; Mar 5, 2027, 1:00.PM$/],
+  ["en", "GB", /^0 files; 1\.53.MB; 5 Mar 2027, 13:00$/],
+  ["fr", null, /^0 fichier; 1,53.Mo; 5 mars 2027, 13:00$/],
+  ["es", "ES", /^0 archivos; 1,53.MB; 5 mar 2027, 13:00$/],
+  ["es", "MX", /^0 archivos; 1\.53.MB; 5 mar 2027, /],
+  ["de", "CH", /^0 Dateien; 1\.53.MB; 5\. März 2027, 13:00$/],
+  ["pt-BR", "US", /^0 arquivo; 1,53.MB; 5 de mar\. de 2027, 13:00$/],
+])("plurals, sizes and dates follow %s in the region %s", async (language, regionCode, expected) => {
+  await i18n.changeLanguage(localeFor(language, [{ languageCode: "ja", regionCode }]));
+  const sample = [t("common.files", { count: 0 }), formatSize(1_534_000), formatDate("2027-03-05T13:00:00")];
+  expect(sample.join("; ")).toMatch(expected);
 });
 
 test("a size moves up a unit when it rounds to a thousand, and a saving never rounds up", () => {

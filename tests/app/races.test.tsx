@@ -53,6 +53,7 @@ test("after Cancel twice, a new batch is undisturbed by the abandoned codec call
   await sees("No file was finished");
   expect(useOverlays.getState().announcement).toBe("2 files are unfinished");
   await tap("Done");
+  await tap("Give up");
 
   await addFiles(phone, [photoFile("c.jpg")]);
   await tap("Start");
@@ -114,7 +115,7 @@ test("a batch that is being shared is deleted only when the sheet has closed", a
   await runBatchOf(phone, [photoFile("a.jpg"), photoFile("b.jpg")]);
   const sheet = holdCall(outbox, "share");
   await tap("Share all");
-  await act(async () => void requestDeleteBatch(allRecords()[0].batch.id));
+  await act(async () => void requestDeleteBatch(allRecords()[0]));
   await tap("Delete");
   await settle();
   expect(phone.appFiles()).toHaveLength(4);
@@ -131,7 +132,7 @@ test("a batch whose images are being saved is deleted only when they are in Phot
   const saving = holdCall(outbox, "saveToPhotos");
   await tap("Save images to Photos");
   await saving.reached();
-  await act(async () => void requestDeleteBatch(allRecords()[0].batch.id));
+  await act(async () => void requestDeleteBatch(allRecords()[0]));
   await tap("Delete");
   await settle();
   expect(allRecords()).toHaveLength(1);

@@ -86,7 +86,7 @@ test.each([
       const label = labelOf(button);
       const { dialog } = useOverlays.getState();
       if (!dialog) askedAbout = givenUpBy(label);
-      if (dialog ? label === dialog.confirmLabel : /^(Done|Take)/.test(label)) giveUp(askedAbout);
+      if (dialog ? label === dialog.confirmLabel : label.startsWith("Take")) giveUp(askedAbout);
       if (label === "Files") phone.willPick(newFiles());
       happened.add(kind);
       useTapGuard.setState({ point: null });
