@@ -39,6 +39,7 @@ export type CompressNote =
 /** What a file holds that cleaning affects, or leaves on purpose. */
 export type SafetyNote =
   | "pdfA"
+  | "eInvoice"
   | "attachmentsStay"
   | "commentsStay"
   | "profileStays"

@@ -10,6 +10,7 @@ const WARNINGS: readonly Note[] = [
   "keepsLocation",
   "signatureBroken",
   "pdfA",
+  "eInvoice",
   "attachmentsStay",
   "certificateStays",
   "croppedPartsStay",
@@ -28,7 +29,9 @@ export function FileNotes({ notes, keptAttachments = [] }: Props): ReactNode {
     note === "attachmentsStay" && keptAttachments.length > 0
       ? t("notes.attachmentsStayNamed", { names: keptAttachments.join(", ") })
       : t(`notes.${note}`);
-  return notes.map((note) => (
+  // Nothing is known to be clean while an attachment is unread.
+  const shown = notes.includes("attachmentsStay") ? notes.filter((note) => note !== "alreadyClean") : notes;
+  return shown.map((note) => (
     <Notice key={note} text={textOf(note)} tone={WARNINGS.includes(note) ? "warning" : "neutral"} />
   ));
 }

@@ -1,9 +1,11 @@
 import { CompressCleaner } from "./clean/forCompress";
+import { leftoversOf } from "./clean/leftovers";
 import { isXmp } from "./clean/recognise";
 import { cutFont, withSubsetNames } from "./fonts";
 import { refuseXfa } from "./inspect";
 import type { PdfDocument } from "./read/document";
 import { claimedStandard } from "./standards";
+import { after } from "./unparsed/later";
 import { Repacker } from "./write/repack";
 import { rewrite, type StreamHook, type WalkPlan } from "./write/walk";
 
@@ -15,12 +17,12 @@ export async function writeCompressed(
 ): Promise<string> {
   await refuseXfa(doc);
   const standard = await claimedStandard(doc);
-  const cleaner = new CompressCleaner(doc);
+  const cleaner = new CompressCleaner(doc, await leftoversOf(doc));
   const repacker = new Repacker(doc);
   const editStream: StreamHook = async (stream, key) => {
     const replacement = await hook(stream, key);
     if (replacement === "omit") return replacement;
-    await cleaner.editStreamDict((replacement ?? stream).dict);
+    await cleaner.editStreamDict(stream, replacement?.dict);
     const edited = replacement ?? (await cleaner.strip(stream, key));
     // The archive and print standards want XMP readable without a PDF parser.
     if (edited || (standard && isXmp(stream))) return edited;
@@ -30,11 +32,10 @@ export async function writeCompressed(
   const plan: WalkPlan = {
     trailer: cleaner.trailer(),
     mergesCopies: true,
-    editText(text, number) {
-      const named = withSubsetNames(doc, text);
-      const clean = (edited: string): Promise<string> | string => cleaner.editText(edited, number);
-      return typeof named === "string" ? clean(named) : named.then(clean);
-    },
+    editText: (text, number) =>
+      after(cleaner.withoutLeftovers(text, number), (left) =>
+        after(withSubsetNames(doc, left), (named) => cleaner.editText(named, number)),
+      ),
     editStream,
     onProgress,
   };

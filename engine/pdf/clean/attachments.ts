@@ -1,11 +1,12 @@
 import { detectKind, type FileKind } from "../../batch/kinds";
 import { hasText } from "../../bytes/fields";
 import { MemorySink } from "../../bytes/sinks";
-import { memorySource, subSource } from "../../bytes/sources";
-import type { Format, MetadataReport } from "../../format";
+import { copyInto, memorySource, subSource } from "../../bytes/sources";
+import { emptyReport, type Format, type MetadataReport } from "../../format";
 import { heif } from "../../heif";
 import type { Job, OpenFile } from "../../job";
 import { jpeg } from "../../jpeg";
+import { blankInPlace, isBlankable } from "../../metadata/inPlace";
 import { unlessRefused } from "../../outcomes";
 import { png } from "../../png";
 import type { Source } from "../../ports";
@@ -41,15 +42,21 @@ export interface PdfCleaner {
 type Cleaner = Pick<Format, "findMetadata" | "clean">;
 type Wants = (found: MetadataReport) => boolean;
 
-interface Cleaned {
+export interface Examined {
+  /** What is removed from it. */
   readonly found: MetadataReport;
+  /** False where it stays as it is, or holds something that could not be cleaned. */
+  readonly isRead: boolean;
+}
+
+interface Cleaned extends Examined {
   /** Null where the attachment holds nothing that is to go. */
   readonly path: string | null;
 }
 
 const hasMetadata: Wants = ({ categories }) => categories.size > 0;
 
-/** Cleans a PDF's attached pictures and PDFs as it would clean them alone. Any other attachment stays as it is. */
+/** Cleans a PDF's attached pictures and PDFs as it would clean them alone, and blanks the metadata of the pictures that it cannot write anew. Any other attachment stays as it is. */
 export class Attachments {
   private readonly doc: PdfDocument;
   private readonly nesting: Nesting;
@@ -71,17 +78,20 @@ export class Attachments {
     };
   }
 
-  /** Null for one that stays as it is. Only cleaning it can tell, so that is done here too. */
-  async findMetadata(stream: PdfStream): Promise<MetadataReport | null> {
-    const cleaned = await unlessRefused(this.cleanCopy(stream, hasMetadata));
-    if (cleaned?.path) await this.doc.job.discard(cleaned.path);
-    return cleaned?.found ?? null;
+  /** Only cleaning it can tell whether it stays as it is, so that is done here too. */
+  async findMetadata(stream: PdfStream): Promise<Examined> {
+    const cleaned = await this.cleanCopy(stream, hasMetadata);
+    if (cleaned.path) await this.doc.job.discard(cleaned.path);
+    return cleaned;
   }
 
-  async clean(stream: PdfStream, wants = hasMetadata): Promise<Replacement | null> {
+  async clean(
+    stream: PdfStream,
+    wants = hasMetadata,
+  ): Promise<Examined & { replacement: Replacement | null }> {
     const { job } = this.doc;
-    const path = (await unlessRefused(this.cleanCopy(stream, wants)))?.path;
-    if (!path) return null;
+    const { path, ...examined } = await this.cleanCopy(stream, wants);
+    if (!path) return { ...examined, replacement: null };
     const file = await job.open(path);
     const packed = await withData(this.doc, stream, file);
     // Its checksum is the original's.
@@ -90,33 +100,46 @@ export class Attachments {
       await packed.release?.();
       await job.discard(path);
     };
-    return { ...packed, release };
+    return { ...examined, replacement: { ...packed, release } };
   }
 
-  private async cleanCopy(stream: PdfStream, wants: Wants): Promise<Cleaned | null> {
+  private async cleanCopy(stream: PdfStream, wants: Wants): Promise<Cleaned> {
     const { job } = this.doc;
-    const kind = this.nesting.depth < MAX_DEPTH && (await this.kindOf(stream));
-    if (!kind) return null;
+    const unread = { found: emptyReport(), isRead: false, path: null };
+    if (this.nesting.depth >= MAX_DEPTH) return unread;
+    const head = await this.headOf(stream);
+    const kind = await kindOf(head);
+    const file = (kind || isBlankable(head)) && (await unlessRefused(this.unpacked(stream)));
+    if (!file) return unread;
     const { progress } = job;
-    const file = await this.unpacked(stream);
     try {
-      // Nobody was asked about breaking this signature.
-      if (kind === "pdf" && (await inspect(file, job)).isSigned) return null;
-      const found = await this.cleaners[kind].findMetadata(file, job);
-      return { found, path: wants(found) ? await this.cleaners[kind].clean(file, job) : null };
+      const cleaned = kind && (await unlessRefused(this.cleanFile(file, kind, wants)));
+      return cleaned ?? (await unlessRefused(this.blankFile(file, wants))) ?? unread;
     } finally {
       job.progress = progress;
       await job.discard(file.path);
     }
   }
 
-  private async kindOf({ dict, data }: PdfStream): Promise<FileKind | null> {
+  private async cleanFile(file: OpenFile, kind: FileKind, wants: Wants): Promise<Cleaned | null> {
+    const { job } = this.doc;
+    // Nobody was asked about breaking this signature.
+    if (kind === "pdf" && (await inspect(file, job)).isSigned) return null;
+    const found = await this.cleaners[kind].findMetadata(file, job);
+    return { found, isRead: true, path: wants(found) ? await this.cleaners[kind].clean(file, job) : null };
+  }
+
+  private async blankFile(file: OpenFile, wants: Wants): Promise<Cleaned> {
+    const { job } = this.doc;
+    const { found, result, isPartial } = await blankInPlace(file, job);
+    const path = wants(found) ? await job.write("bin", (sink) => copyInto(sink, result)) : null;
+    return { found, isRead: !isPartial, path };
+  }
+
+  private async headOf({ dict, data }: PdfStream): Promise<Uint8Array> {
     const sink = new MemorySink();
     await unlessRefused(unpackInto(sink, this.doc, { dict, data: subSource(data, 0, HEAD_BYTES) }, Infinity));
-    const head = sink.bytes();
-    const kind = await detectKind(memorySource(head));
-    // A mail or an archive can hold a PDF near its start, and would lose all else.
-    return kind !== "pdf" || hasText(head, "%PDF-") ? kind : null;
+    return sink.bytes();
   }
 
   private async unpacked(stream: PdfStream): Promise<OpenFile> {
@@ -128,4 +151,10 @@ export class Attachments {
     });
     return doc.job.open(path);
   }
+}
+
+async function kindOf(head: Uint8Array): Promise<FileKind | null> {
+  const kind = await unlessRefused(detectKind(memorySource(head)));
+  // A mail or an archive can hold a PDF near its start, and would lose all else.
+  return kind !== "pdf" || hasText(head, "%PDF-") ? kind : null;
 }

@@ -4,26 +4,26 @@ import { memorySource } from "../../bytes/sources";
 import type { Category, MetadataReport } from "../../format";
 import { classifyXmp } from "../../metadata/xmp";
 import { unlessRefused } from "../../outcomes";
-import { PdfStream, type PdfValue } from "../objects";
+import { nameOf, PdfStream, type PdfValue } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { unpack } from "../read/filters";
 import { formatValue } from "../read/syntax/format";
-import type { EntryTexts } from "./entries";
-import type { RemovalListener } from "./keyRemover";
+import type { Examined } from "./attachments";
 import { firstThatHolds, privateKeysLike } from "./keys";
-import { isStandardKey, type Kind } from "./kinds";
+import { isStandardKey } from "./kinds";
+import type { Leftovers } from "./leftovers";
 import { stripPictures } from "./pictures";
 import { isBlank, isUntypedXml, isXmp } from "./recognise";
 import { Remarks } from "./remarks";
 
 /** Older revisions mostly repeat what the nearest ones say. */
 const MAX_EARLIER_REVISIONS = 8;
-const INFO_KEYS = /\/(?:Author|Producer|Creator|CreationDate|ModDate)\b/;
+const INFO_KEYS = ["Author", "Producer", "Creator", "CreationDate", "ModDate"];
 const STRUCTURAL_TRAILER_KEYS =
   /^\/(?:Root|Info|Size|Prev|XRefStm|Type|W|Index|Length|Filter|DecodeParms|DL)$/;
 
 /** Sorts the values that Clean removes into categories. */
-export class Findings implements RemovalListener {
+export class Findings {
   readonly report: MetadataReport;
   readonly remarks: Remarks;
   private readonly doc: PdfDocument;
@@ -35,37 +35,36 @@ export class Findings implements RemovalListener {
     this.remarks = new Remarks(doc, report);
   }
 
+  /** `categories` is undefined for a key of no known meaning. */
   async onRemoved(key: string, value: PdfValue, categories?: readonly Category[]): Promise<void> {
     if (isBlank(value) || (!categories && saysNothing(key, value))) return;
     this.add(categories ?? ["xmp"]);
     if (value instanceof PdfStream && (isXmp(value) || (await isUntypedXml(value, this.doc))))
       await this.classifyPacket(value);
-    if (value instanceof PDFDict && value.keys().some((key) => INFO_KEYS.test(key.asString()))) {
+    if (value instanceof PDFDict && INFO_KEYS.some((name) => value.has(nameOf(name)))) {
       await this.classifyInfo(value);
     }
   }
 
-  onChanged(categories: readonly Category[]): void {
-    this.add(categories);
+  add(categories: Iterable<Category>): void {
+    for (const category of categories) this.report.categories.add(category);
   }
 
-  onKept(kind: Kind, entries: EntryTexts): Promise<void> | void {
-    return this.remarks.onKept(kind, entries);
-  }
-
-  /** A packet, or a picture that nothing draws. */
-  async classifyOmitted(stream: PdfStream): Promise<void> {
+  /** After a walk. A picture that nothing draws may have metadata of its own. */
+  async classifyLeftovers({ wereMet, unlisted }: Leftovers): Promise<void> {
+    const { doc, report } = this;
+    if (!wereMet) return;
     this.add(["xmp"]);
-    if (isXmp(stream)) await this.classifyPacket(stream);
-    else
-      await unlessRefused(stripPictures(this.doc, stream, "", { keepsProfile: false, report: this.report }));
+    for (const number of unlisted) {
+      const stream = await doc.resolve(doc.refTo(number));
+      if (stream instanceof PdfStream)
+        await unlessRefused(stripPictures(doc, stream, "", { keepsProfile: false, report }));
+    }
   }
 
-  /** `found` is null for one that stays as it is. */
-  addAttachment(number: number, found: MetadataReport | null): void {
-    if (!found) return this.remarks.noteAttachment(number);
-    this.add(found.categories);
-    if (found.notes.has("attachmentsStay")) this.remarks.noteNames(found.keptAttachments);
+  addAttachment(number: number, examined: Examined): void {
+    this.add(examined.found.categories);
+    this.remarks.noteAttachment(number, examined);
   }
 
   /** The info dictionary, the file identifier and whatever else a program has put in the trailer. */
@@ -87,10 +86,6 @@ export class Findings implements RemovalListener {
     }
   }
 
-  private add(categories: Iterable<Category>): void {
-    for (const category of categories) this.report.categories.add(category);
-  }
-
   private async classifyDocumentLevel(): Promise<void> {
     await this.classifyTrailer();
     const xmp = await this.doc.stream(this.doc.catalog, "Metadata");
@@ -102,12 +97,18 @@ export class Findings implements RemovalListener {
       const value = await this.doc.resolve(object);
       if (!value || isBlank(value)) continue;
       const key = name.asString().slice(1);
-      const rule = await firstThatHolds(privateKeysLike(key), null, value, this.doc);
+      const rule = await firstThatHolds(
+        privateKeysLike(key).filter(({ owners }) => !owners),
+        value,
+        true,
+        this.doc,
+      );
       this.add(rule?.categories ?? ["xmp"]);
     }
   }
 
-  private async classifyPacket(stream: PdfStream): Promise<void> {
+  async classifyPacket(stream: PdfStream): Promise<void> {
+    this.add(["xmp"]);
     if (this.sortedXmp.has(stream.ref)) return;
     this.sortedXmp.add(stream.ref);
     const packet = await unlessRefused(unpack(this.doc, stream));

@@ -1,16 +1,24 @@
 import type { PDFDict } from "pdf-lib";
 
 import { memorySource } from "../../bytes/sources";
+import { emptyReport } from "../../format";
 import { withoutLocation } from "../../metadata/xmpLocation";
 import { unlessRefused } from "../../outcomes";
+import { perDocument } from "../content/perDocument";
 import { nameOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { unpack } from "../read/filters";
+import { formatStreamDict } from "../read/syntax/format";
+import { after, type Later } from "../unparsed/later";
 import type { Replacement } from "../write/walk";
 import { Attachments, outermost } from "./attachments";
+import { CompressRules } from "./compressRules";
+import { Editor } from "./editor";
 import { clean, findMetadata } from "./index";
-import { KeyRemover } from "./keyRemover";
+import type { Leftovers } from "./leftovers";
+import { Places } from "./places";
 import { isUntypedPacket, isXmp } from "./recognise";
+import { Remarks } from "./remarks";
 import { stripStream, withData } from "./streams";
 
 /** What pages, fonts, images, forms and profiles are known by. Looking into each of those would be slow. */
@@ -19,45 +27,70 @@ const PART_ENTRIES = ["Width", "Height", "BBox", "N"];
 /** No file that holds a location is smaller, and most glyphs are. */
 const MIN_FILE_BYTES = 128;
 
-/** The part of cleaning that Compress does too: what is bulky, every location, and what profiles tell of a device. */
+/** What the writes of a document have had to leave in it: the note "attachmentsStay", and the names that go with it. */
+export const keptAttachmentsIn = perDocument(() => emptyReport());
+
+/**
+ * The part of cleaning that Compress does too: what the person took out, what is bulky, every location, and what
+ * profiles tell of a device.
+ */
 export class CompressCleaner {
   private readonly doc: PdfDocument;
-  private readonly remover: KeyRemover;
+  private readonly leftovers: Leftovers;
+  private readonly remarks: Remarks;
+  private readonly rules: CompressRules;
+  private readonly editor: Editor;
   private readonly attachments: Attachments;
 
-  constructor(doc: PdfDocument) {
+  constructor(doc: PdfDocument, leftovers: Leftovers) {
     this.doc = doc;
-    this.remover = new KeyRemover(doc, "compress");
+    this.leftovers = leftovers;
+    this.remarks = new Remarks(doc, keptAttachmentsIn(doc));
+    this.rules = new CompressRules(doc, this.remarks);
+    this.editor = new Editor(doc, this.rules, new Places());
     this.attachments = new Attachments(doc, outermost(doc.fileBytes), { clean, findMetadata });
   }
 
   /** The info dictionary and the file identifier stay. */
   trailer(): PDFDict {
-    return this.remover.trailerOf(["Root", "Info", "ID"]);
+    return this.editor.trailerWith(["Info", "ID"]);
   }
 
-  editText(text: string, number: number): Promise<string> | string {
-    return this.remover.editText(text, number);
+  /** Ahead of any other edit, since it may give a text of its own. */
+  withoutLeftovers(text: string, number: number): Later<string> {
+    return this.leftovers.takeFrom(text, number);
   }
 
-  editStreamDict(dict: PDFDict): Promise<void> {
-    return this.remover.editStreamDict(dict);
+  editText(text: string, number: number): Later<string> {
+    return this.rules.mayConcern(text) ? this.editor.editObject(text, number) : text;
+  }
+
+  /** `dict` is that of the stream's replacement, if it has one. */
+  editStreamDict(stream: PdfStream, dict = stream.dict): Later<void> {
+    return after(this.leftovers.takeFromStream(stream), () => {
+      const text = formatStreamDict(dict);
+      if (this.rules.mayConcern(text)) return this.editor.editStreamDict(dict, stream.ref.objectNumber, text);
+    });
   }
 
   /** Null where the stream's data holds nothing that is to go. */
   async strip(stream: PdfStream, key: string): Promise<Replacement | "omit" | null> {
     const { doc } = this;
-    const isAttached =
-      stream.dict.get(nameOf("Type")) === nameOf("EmbeddedFile") || key === "F" || key === "UF";
+    const number = stream.ref.objectNumber;
+    const isNamed =
+      stream.dict.get(nameOf("Type")) === nameOf("EmbeddedFile") || this.remarks.isAttached(number);
+    const isAttached = isNamed || key === "F" || key === "UF";
     const isPacket =
       isXmp(stream) ||
       stream.ref === doc.catalog.get(nameOf("Metadata")) ||
       (!isAttached && mayBeFile(stream, key) && (await isUntypedPacket(stream, doc)));
     const packet = isPacket ? await this.stripPacket(stream) : null;
     if (packet) return packet;
-    return mayBeFile(stream, key)
-      ? this.attachments.clean(stream, (found) => found.categories.has("location"))
-      : unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));
+    if (!isNamed && !mayBeFile(stream, key))
+      return unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));
+    const cleaned = await this.attachments.clean(stream, (found) => found.categories.has("location"));
+    if (isNamed) this.remarks.noteAttachment(number, cleaned);
+    return cleaned.replacement;
   }
 
   private async stripPacket(stream: PdfStream): Promise<Replacement | "omit" | null> {
@@ -71,7 +104,6 @@ export class CompressCleaner {
 
 /** An attachment need not say that it is one. */
 function mayBeFile({ dict, data }: PdfStream, key: string): boolean {
-  if (dict.get(nameOf("Type")) === nameOf("EmbeddedFile")) return true;
   return (
     data.size >= MIN_FILE_BYTES &&
     !PART_KEY.test(key) &&

@@ -4,14 +4,13 @@ import { memorySource, subSource } from "../../bytes/sources";
 import { readPicture } from "../../jpeg/header";
 import { Refusal } from "../../outcomes";
 import type { Source } from "../../ports";
+import { mentionsOf } from "../content/mentions";
 import { MAX_HELD_BYTES } from "../limits";
 import { dictOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { decode, unpackInto } from "../read/filters";
+import { decode } from "../read/filters";
 import { SPACE } from "../read/syntax/scan";
 
-const JPEG_FILTER = "/DCT";
-const STEP_BYTES = 64 * 1024;
 /** Whole groups of four, as ASCII85 needs. */
 const ENCODING_STEP_BYTES = 8 * 1024;
 /** Room for an inline image's dictionary on either side of its filter's name. */
@@ -32,7 +31,7 @@ export async function replaceInlineJpegs(
   stream: PdfStream,
   strip: Strip,
 ): Promise<Source | null> {
-  const mentions = await findJpegFilters(doc, stream);
+  const mentions = await mentionsOf(doc).jpegFiltersIn(stream.ref.objectNumber, stream);
   if (mentions.length === 0) return null;
   const content = await decode(doc, stream, MAX_HELD_BYTES);
   const parts: Source[] = [];
@@ -56,29 +55,6 @@ export async function replaceInlineJpegs(
     copiedUpTo = dataStart + image.dataBytes;
   }
   return parts.length > 0 ? joinedSource([...parts, memorySource(content.subarray(copiedUpTo))]) : null;
-}
-
-/** Where the decoded content names the filter. Almost none does, so it is searched without being held. */
-async function findJpegFilters(doc: PdfDocument, stream: PdfStream): Promise<number[]> {
-  const offsets: number[] = [];
-  let carried = "";
-  let total = 0;
-  const write = async (bytes: Uint8Array): Promise<void> => {
-    for (let start = 0; start < bytes.length; start += STEP_BYTES) {
-      const text = carried + latin1(bytes, start, start + STEP_BYTES);
-      for (let at = text.indexOf(JPEG_FILTER); at >= 0; at = text.indexOf(JPEG_FILTER, at + 1)) {
-        offsets.push(total + start + at - carried.length);
-      }
-      carried = text.slice(1 - JPEG_FILTER.length);
-      if (doc.job.isDue()) await doc.job.checkpoint();
-    }
-    total += bytes.length;
-  };
-  // Viewers draw damaged content as far as it decodes, and so far it has been searched.
-  await unpackInto({ write }, doc, stream, Infinity).catch((error: unknown) => {
-    if (!(error instanceof Refusal && error.reason === "damaged")) throw error;
-  });
-  return offsets;
 }
 
 /** Gives the dictionary and data to write, and how many bytes of `rest` were the old data. */
@@ -119,7 +95,9 @@ async function inAscii(source: Source, filter: string, doc: PdfDocument): Promis
   const [encode, end] = filter.includes("85") ? [ascii85Of, "~>"] : [hexOf, ">"];
   const parts: Source[] = [];
   for (let start = 0; start < source.size; start += ENCODING_STEP_BYTES) {
-    parts.push(memorySource(latin1Bytes(encode(await source.read(start, ENCODING_STEP_BYTES)))));
+    // White space means nothing here, and keeps "EI" from being spelt, which some readers take for the end.
+    const text = encode(await source.read(start, ENCODING_STEP_BYTES)).replace(/EI/g, "E\nI");
+    parts.push(memorySource(latin1Bytes(start > 0 ? `\n${text}` : text)));
     await doc.job.checkpoint();
   }
   return joinedSource([...parts, memorySource(latin1Bytes(end))]);

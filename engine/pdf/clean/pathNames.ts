@@ -1,81 +1,94 @@
-import type { PDFObject } from "pdf-lib";
-
-import { entriesOfTree } from "../content/nameTree";
 import type { PdfDocument } from "../read/document";
-import { formatValue } from "../read/syntax/format";
-import { parseValue } from "../read/syntax/parse";
-import { valuesIn } from "./entries";
-import { shortAddress, shortFileName } from "./paths";
-import { isText } from "./recognise";
-import { bytesOfString, withText } from "./texts";
+import { Draft } from "../unparsed/draft";
+import { isStringText, valuesIn, withoutEscapes } from "../unparsed/entries";
+import { forEachInTurn } from "../unparsed/later";
+import { entriesOfTree, treeListText } from "../unparsed/trees";
+import type { Kind } from "./kinds";
+import { mayBePath, shortAddress, shortFileName, shortLabel } from "./paths";
+import type { Part } from "./standardKeys";
+import { bytesOfString, withShortPath, withText } from "./texts";
 
-const MAY_BE_PATH = /#(?:2f|5c)|\\/i;
-const ESCAPE = /#([\da-f]{2})/gi;
 const IRREGULAR = /[^\w.:-]/g;
+/** Their keys are numbers, or a program's own identifiers. */
+const UNNAMED_TREES: readonly Part[] = ["#any", "#pageLabel"];
 
 /** Cuts the names of destinations and attachments that are paths. Things are found by them, so they must stay apart. */
 export class PathNames {
-  private readonly doc: PdfDocument;
+  private readonly draft: Draft;
   private readonly destinations = new Map<string, string>();
+  /** The nodes below the trees that have been searched. */
+  private readonly searched = new Set<number>();
 
   constructor(doc: PdfDocument) {
-    this.doc = doc;
+    this.draft = new Draft(doc);
   }
 
-  /** wkhtmltopdf calls a destination after its source: "file:///home/ann/report.html#top". Takes a name as written. */
+  /** wkhtmltopdf calls a destination after its source: "file:///home/ann/report.html#top". Takes a name or string as written. */
   ofDestination(written: string): string {
-    if (written[0] !== "/" || !MAY_BE_PATH.test(written)) return written;
-    const name = written.slice(1).replace(ESCAPE, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
-    const short = shortAddress(name);
+    if (isStringText(written)) return withShortPath(written, (text) => this.numbered(text));
+    const name = written[0] === "/" ? withoutEscapes(written.slice(1)) : "";
+    const short = mayBePath(name) ? this.numbered(name) : name;
     if (short === name) return written;
+    return `/${short.replace(IRREGULAR, (char) => `#${char.charCodeAt(0).toString(16).padStart(2, "0")}`)}`;
+  }
+
+  /** For a dictionary of destinations, or the root of a name tree. Gives the same text where no name is a path. */
+  inDictionary(text: string, kind: Kind, number: number): Promise<string> | undefined {
+    for (const part of kind.parts) {
+      if (part === "*destination") return this.inDestinations(text);
+      if (part[0] === "#" && !UNNAMED_TREES.includes(part) && (number === 0 || !this.searched.has(number)))
+        return this.inTree(text, part);
+    }
+    return undefined;
+  }
+
+  private numbered(name: string): string {
+    const short = shortAddress(name);
+    if (short === name) return name;
     const numbered = this.destinations.get(name) ?? `${this.destinations.size + 1}-${short}`;
     this.destinations.set(name, numbered);
-    return `/${numbered.replace(IRREGULAR, (char) => `#${char.charCodeAt(0).toString(16).padStart(2, "0")}`)}`;
+    return numbered;
   }
 
-  /** These two give the same text where no name is a path. */
-  async inDestinations(dict: string): Promise<string> {
-    if (!MAY_BE_PATH.test(dict)) return dict;
-    const { job } = this.doc;
+  private async inDestinations(dict: string): Promise<string> {
+    const { job } = this.draft.doc;
     const values = await valuesIn(dict, job);
     let hasChanged = false;
-    for (const [at, value] of values.entries()) {
-      if (job.isDue()) await job.checkpoint();
+    await forEachInTurn(job, values.length, (at) => {
+      const value = values[at];
       values[at] = this.ofDestination(value);
       hasChanged ||= values[at] !== value;
-    }
+    });
     return hasChanged ? `<<${values.join(" ")}>>` : dict;
   }
 
   /** The names must also stay in order (ISO 32000-1, 7.9.6), so the tree is written anew, as one node. */
-  async inAttachments(tree: string): Promise<string> {
-    const { doc } = this;
-    const taken = new Set<string>();
-    const entries: { order: string; text: string }[] = [];
-    const add = (name: string, file: PDFObject): void => {
-      const order = bytesOfString(name);
-      taken.add(order);
-      entries.push({ order, text: `${name} ${formatValue(file)}` });
-    };
-    const shortened: [string, PDFObject][] = [];
-    for (const [key, file] of await entriesOfTree(doc, await parseValue(tree, doc.job))) {
-      await doc.job.checkpoint();
-      const name = await doc.resolve(key);
-      if (!isText(name)) continue;
-      const short = withText(name.toString(), shortFileName);
-      if (short === name.toString()) add(short, file);
-      else shortened.push([short, file]);
+  private async inTree(tree: string, part: Part): Promise<string> {
+    const { draft } = this;
+    const { job } = draft.doc;
+    const shorten = (name: string): string =>
+      part === "#destination"
+        ? this.ofDestination(name)
+        : withShortPath(name, part === "#file" ? shortFileName : shortLabel);
+    const entries: { key: string; value: string; isCut: boolean; order: string }[] = [];
+    for (const { key, value } of await entriesOfTree(draft, await draft.dict(tree), "Names", this.searched)) {
+      if (entries.length % 64 === 0) await job.checkpoint();
+      const name = isStringText(key) ? key : (await draft.find(key)).text;
+      const short = isStringText(name) ? shorten(name) : undefined;
+      if (short) entries.push({ key: short, value, isCut: short !== name, order: "" });
     }
-    if (shortened.length === 0) return tree;
+    if (!entries.some(({ isCut }) => isCut)) return tree;
 
+    const taken = new Set<string>();
     let copies = 1;
-    for (const [short, file] of shortened) {
-      await doc.job.checkpoint();
-      let name = short;
-      while (taken.has(bytesOfString(name))) name = withText(short, (text) => `${++copies} ${text}`);
-      add(name, file);
+    for (const entry of [...entries.filter(({ isCut }) => !isCut), ...entries.filter(({ isCut }) => isCut)]) {
+      if (job.isDue()) await job.checkpoint();
+      const short = entry.key;
+      while (entry.isCut && taken.has(bytesOfString(entry.key)))
+        entry.key = withText(short, (text) => `${++copies} ${text}`);
+      taken.add((entry.order = bytesOfString(entry.key)));
     }
     entries.sort((one, other) => (one.order < other.order ? -1 : Number(one.order > other.order)));
-    return `<</Names[${entries.map(({ text }) => text).join(" ")}]>>`;
+    return `<</Names${treeListText(entries)}>>`;
   }
 }

@@ -1,5 +1,6 @@
 const SEPARATOR = String.raw`(?:[/\\]|%5C|%2F)`;
-const LOCAL_SCHEME = "(?:file|smb|afp):";
+const COLON = "(?::|%3A)";
+const LOCAL_SCHEME = `(?:file|smb|afp)${COLON}`;
 const HOME = "(?:Users|home|Documents(?: |%20)and(?: |%20)Settings)";
 /** Folders that hold people's files. "/usr/bin/ls" in a manual's bookmarks is no one's. */
 const PERSONAL_ROOT = `(?:${HOME}|Volumes|root|mnt|media|storage|sdcard|tmp|private|var/(?:folders|mobile)|run/(?:user|media))`;
@@ -7,9 +8,9 @@ const IN_HOME = "(?:Documents|Desktop|Downloads|Pictures|OneDrive|Dropbox)";
 const WORD_START = String.raw`(?:^|(?<=[\s("']))`;
 const PATH_START = new RegExp(
   [
-    String.raw`\b${LOCAL_SCHEME}(?=${SEPARATOR}|[A-Z]:)`,
+    String.raw`\b${LOCAL_SCHEME}(?=${SEPARATOR}|[A-Z]${COLON})`,
     // A drive, and a network share.
-    String.raw`\b[A-Z]:${SEPARATOR}(?!/)`,
+    String.raw`\b[A-Z]${COLON}${SEPARATOR}(?!/)`,
     String.raw`\\\\[\w.$-]+\\`,
     String.raw`${WORD_START}(?:~[\w.-]*|(?:/[A-Z])?/${PERSONAL_ROOT})/`,
     // A relative path that climbs as far as a home folder.
@@ -18,6 +19,7 @@ const PATH_START = new RegExp(
   "i",
 );
 const SEPARATORS = new RegExp(`${SEPARATOR}+`, "i");
+const COLONS = new RegExp(COLON, "i");
 const WEB_ADDRESS = new RegExp(
   String.raw`^\s*(?!${LOCAL_SCHEME})(?:[a-z][\w+.-]+:(?://|[^\s:]*$)|www\.)`,
   "i",
@@ -26,6 +28,11 @@ const WEB_ADDRESS = new RegExp(
 const COLON_PATH = /^[^:/\\]+:(?:Users|private|var):(?=.)/;
 const IS_HOME = new RegExp(`^${HOME}$`, "i");
 const EXTENSION = /\.[a-z\d]{1,5}\b/i;
+
+/** False for most texts, at a fraction of the cost of searching them. */
+export function mayBePath(text: string): boolean {
+  return text.includes("/") || text.includes("\\") || text.includes(":") || text.includes("%");
+}
 
 /** The last part of an address that is a path on someone's machine. Any other address is given back. */
 export function shortAddress(address: string): string {
@@ -64,5 +71,5 @@ function lastPart(path: string): string {
   // A home folder is called after its owner.
   if (IS_HOME.test(parts[parts.length - 2] ?? "")) return "";
   const name = parts.pop() ?? "";
-  return name.slice(name.lastIndexOf(":") + 1) + fragment;
+  return name.split(COLONS).pop() + fragment;
 }

@@ -1,38 +1,35 @@
-import { Refusal } from "../../outcomes";
-import { isStandardKey, joined, keyListOf, type Kind, kindOfStreamAt, UNKNOWN } from "./kinds";
+import { type Kind, UNKNOWN } from "./kinds";
 
-/** The kind that each object has by the references to it, as far as a walk has met them. */
+/** The kind that each object has by the references to it, as far as walks have met them. */
 export class Places {
+  /** Whether an object has turned out to be more than this walk took it for. */
+  hasLearnt = false;
   /** By object number. A map would take several times the memory. */
-  private readonly kinds: Kind[] = [];
-  private readonly losses = new Map<number, { readonly keys: Set<string>; readonly isStream: boolean }>();
+  private readonly given: Kind[] = [];
+  private taken: Kind[] = [];
+  private isStream: boolean[] = [];
 
   of(number: number): Kind {
-    return this.kinds[number] ?? UNKNOWN;
+    return this.given[number] ?? UNKNOWN;
   }
 
   add(number: number, kind: Kind): void {
     const known = this.of(number);
     if (known === kind) return;
-    this.kinds[number] = joined(known, kind);
-    this.checkLosses(number, kind);
+    this.given[number] = known.with(kind);
+    const taken = this.taken[number];
+    if (taken && taken.with(this.isStream[number] ? kind.ofStream() : kind) !== taken) this.hasLearnt = true;
   }
 
-  /** Refuses the file where the object has lost a key that it needs as this kind. */
-  checkLosses(number: number, kind: Kind): void {
-    const loss = this.losses.get(number);
-    if (!loss) return;
-    const { keys, others } = keyListOf(loss.isStream ? kindOfStreamAt(kind) : kind, loss.isStream);
-    if (others !== undefined || [...loss.keys].some((key) => keys.has(key))) {
-      throw new Refusal("unsupportedStructure", `object ${number} serves as two things`);
-    }
+  /** For an object that is about to be edited as this kind. */
+  take(number: number, kind: Kind, isStream: boolean): void {
+    this.taken[number] = kind;
+    if (isStream) this.isStream[number] = true;
   }
 
-  /** For a key that went only because the object's kind has no use for it. */
-  noteLoss(number: number, key: string, isStream: boolean): void {
-    if (!isStandardKey(key)) return;
-    const loss = this.losses.get(number) ?? { keys: new Set(), isStream };
-    loss.keys.add(key);
-    this.losses.set(number, loss);
+  startWalk(): void {
+    this.hasLearnt = false;
+    this.taken = [];
+    this.isStream = [];
   }
 }

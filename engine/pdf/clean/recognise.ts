@@ -8,8 +8,6 @@ import { unpack } from "../read/filters";
 
 const LONGEST_SHORT_CHARS = 2048;
 const BLANK = /^(?:\xfe\xff|\xff\xfe|\xef\xbb\xbf)?[\0\s]*$/;
-const PICTURE_PATH =
-  /^(?:[a-z]:\\|\\\\|file:|\/(?:Users|home|Volumes|var)\/|[^:]+:Users:).*\.(?:png|jpe?g|gif|bmp|tiff?|[ew]mf|svg|eps|pdf|heic|webp|tmp)\s*$/i;
 const PACKET_START = /^[\s\xef\xbb\xbf]*<(?:\?xpacket|x:xmpmeta)/;
 const LONGEST_UNTYPED_BYTES = 256 * 1024;
 const XML_START = /^[\0\s\xef\xbb\xbf\xfe\xff]*<\0*[?a-z]/;
@@ -20,10 +18,6 @@ export function isText(value: PdfValue | undefined): value is PDFString | PDFHex
 
 export function isBlank(value: PdfValue): boolean {
   return BLANK.test(shortTextOf(value) ?? "long");
-}
-
-export function isPicturePath(value: PdfValue): boolean {
-  return PICTURE_PATH.test(shortTextOf(value)?.replace(/^\xfe\xff|\0/g, "") ?? "");
 }
 
 export function isXmp(value: PdfValue): boolean {

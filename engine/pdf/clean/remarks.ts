@@ -5,8 +5,9 @@ import { unlessRefused } from "../../outcomes";
 import type { PdfDocument } from "../read/document";
 import { forEachPage, type Page } from "../read/pages";
 import { parseValue } from "../read/syntax/parse";
-import { dictText, type EntryTexts } from "./entries";
-import { includes, type Kind } from "./kinds";
+import { dictText, type EntryTexts, plainName } from "../unparsed/entries";
+import type { Examined } from "./attachments";
+import type { Kind } from "./kinds";
 import { shortFileName } from "./paths";
 import { isText } from "./recognise";
 
@@ -14,6 +15,8 @@ const COMMENT_SUBTYPE =
   /^\/(?:Text|FreeText|Line|Square|Circle|Poly\w+|Highlight|Underline|Squiggly|StrikeOut|Stamp|Caret|Ink|Sound|Redact)$/;
 /** Programs round the two boxes in different ways. */
 const CROP_TOLERANCE_PT = 2;
+/** Control characters, and marks that would reorder the text around a name. */
+const UNSHOWN = /[\0-\x1f\u202a-\u202e\u2066-\u2069]/g;
 const MAX_NAMED = 10;
 const LONGEST_NAME_CHARS = 80;
 const LONGEST_READ_NAME_CHARS = 8192;
@@ -33,16 +36,22 @@ export class Remarks {
 
   onKept(kind: Kind, entries: EntryTexts): Promise<void> | void {
     if (entries.has("CropBox")) this.mayBeCropped ||= entries.get("CropBox") !== entries.get("MediaBox");
-    else if (entries.has("EF") && includes(kind, "file")) return this.rememberName(entries);
-    else if (entries.has("Rect") && COMMENT_SUBTYPE.test(entries.get("Subtype") ?? ""))
+    else if (entries.has("EF") && kind.has("file")) return this.rememberName(entries);
+    else if (entries.has("Rect") && COMMENT_SUBTYPE.test(plainName(entries.get("Subtype"))))
       this.report.notes.add("commentsStay");
   }
 
-  noteAttachment(number: number): void {
-    this.noteNames([this.fileNames.get(number) ?? ""]);
+  isAttached(number: number): boolean {
+    return this.fileNames.has(number);
   }
 
-  noteNames(names: Iterable<string>): void {
+  /** Names an attachment that could not be read whole, and those that it holds itself. */
+  noteAttachment(number: number, { found, isRead }: Examined): void {
+    if (!isRead) this.noteNames([this.fileNames.get(number) ?? ""]);
+    if (found.notes.has("attachmentsStay")) this.noteNames(found.keptAttachments);
+  }
+
+  private noteNames(names: Iterable<string>): void {
     const { notes, keptAttachments } = this.report;
     notes.add("attachmentsStay");
     for (const name of names) if (name && keptAttachments.size < MAX_NAMED) keptAttachments.add(name);
@@ -70,8 +79,8 @@ export class Remarks {
     const { doc } = this;
     const file = (await parseValue(dictText(entries), doc.job)) as PDFDict;
     const written = (await doc.get(file, "UF")) ?? (await doc.get(file, "F"));
-    if (!isText(written) || written.asString().length > LONGEST_READ_NAME_CHARS) return;
-    const name = shortFileName(written.decodeText()).replace(/[\0-\x1f\u202a-\u202e\u2066-\u2069]/g, " ");
+    const isNamed = isText(written) && written.asString().length <= LONGEST_READ_NAME_CHARS;
+    const name = isNamed ? shortFileName(written.decodeText()).replace(UNSHOWN, " ") : "";
     for (const data of (await doc.dict(file, "EF"))?.values() ?? []) {
       if (data instanceof PDFRef) this.fileNames.set(data.objectNumber, name.slice(-LONGEST_NAME_CHARS));
     }

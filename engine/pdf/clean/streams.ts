@@ -1,3 +1,4 @@
+import { latin1, latin1Bytes } from "../../bytes/fields";
 import { memorySource } from "../../bytes/sources";
 import type { MetadataReport } from "../../format";
 import { cleanProfile } from "../../metadata/icc";
@@ -5,10 +6,12 @@ import { unlessRefused } from "../../outcomes";
 import type { Source } from "../../ports";
 import { nameOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { filtersOf, isImageCodec, unpack, withFilters } from "../read/filters";
+import { decode, filtersOf, isImageCodec, unpack, withFilters } from "../read/filters";
 import { Repacker } from "../write/repack";
 import type { Replacement } from "../write/walk";
+import type { Kind } from "./kinds";
 import { type PictureOptions, stripPictures } from "./pictures";
+import { decoded, editMarkup, LONGEST_EDITED_CHARS } from "./texts";
 
 /** A picture, page or colour profile without its metadata; null where there is nothing to change. */
 export async function stripStream(
@@ -22,6 +25,18 @@ export async function stripStream(
       ? await stripProfile(doc, stream, options.report)
       : await stripPictures(doc, stream, key, options);
   return plain && !options.report ? withData(doc, stream, plain) : null;
+}
+
+/** The same for rich text or a player's settings that are held in a stream. */
+export async function stripMarkup(
+  doc: PdfDocument,
+  stream: PdfStream,
+  kind: Kind,
+  report?: MetadataReport,
+): Promise<Replacement | null> {
+  const { text, encode } = decoded(latin1(await decode(doc, stream, LONGEST_EDITED_CHARS)));
+  const edited = editMarkup(text, kind, report);
+  return edited === text || report ? null : withData(doc, stream, memorySource(latin1Bytes(encode(edited))));
 }
 
 async function stripProfile(

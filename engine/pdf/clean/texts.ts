@@ -2,49 +2,73 @@ import { PDFHexString, PDFString } from "pdf-lib";
 
 import { latin1, latin1Bytes } from "../../bytes/fields";
 import { utf16, utf16Bytes } from "../../bytes/utf16";
-import type { Category } from "../../format";
+import type { Category, MetadataReport } from "../../format";
 import { isStockText } from "../../metadata/icc";
+import { Refusal } from "../../outcomes";
 import type { Kind } from "./kinds";
-import { shortAddress, shortFileName, shortLabel } from "./paths";
+import { mayBePath, shortAddress, shortFileName, shortLabel } from "./paths";
+import { withoutProgram, withShortLinks, withShortValues } from "./richText";
+import type { Part } from "./standardKeys";
 
 const UTF16_MARK = "\xfe\xff";
 const UTF8_MARK = "\xef\xbb\xbf";
 /** A path of the greatest length, with each byte of its UTF-16 written as an escape. */
-const LONGEST_WRITTEN_CHARS = 32 * 1024;
-const MAY_BE_PATH = /^<|[/\\:%]/;
+const LONGEST_PATH_CHARS = 32 * 1024;
+/** Of rich text. An edit cannot pause. */
+export const LONGEST_EDITED_CHARS = 256 * 1024;
 
-export interface TextEdit {
-  /** Takes and gives a string as it is written. */
-  edit(written: string): string;
-  readonly categories: readonly Category[];
+type TextEdit = readonly [change: (text: string) => string, category: Category];
+
+/** Texts that may also be streams, and may hold a path anywhere. */
+const MARKUP_EDITS: { readonly [part in Part]?: readonly TextEdit[] } = {
+  richText: [
+    [withoutProgram, "software"],
+    [withShortLinks, "xmp"],
+  ],
+  flashVars: [[withShortValues, "xmp"]],
+};
+
+const SHORTENERS: { readonly [part in Part]?: (text: string) => string } = {
+  file: shortFileName,
+  address: shortAddress,
+  label: shortLabel,
+  cell: shortLabel,
+  media: shortLabel,
+};
+
+/** Changes the strings whose keys Clean cannot take away. Takes and gives a string as it is written. */
+export function editString(original: string, kind: Kind, report?: MetadataReport): string {
+  let written = original;
+  const note = (edited: string, ...categories: Category[]): void => {
+    if (edited !== written) for (const category of categories) report?.categories.add(category);
+    written = edited;
+  };
+  for (const part of kind.parts) {
+    const shorten = SHORTENERS[part];
+    if (shorten) note(withShortPath(written, shorten), "xmp");
+    else if (part === "profileName")
+      note(
+        withText(written, (text) => (isStockText(text) ? text : "Custom")),
+        "device",
+      );
+    // The certificate and the signing time. The dictionary stays, since viewers redraw an unsigned field's stamp.
+    else if (part === "signatureBytes" && !isEmptySignature(written)) note("<00>", "author", "dates");
+  }
+  return isMarkup(kind) ? withText(written, (text) => editMarkup(text, kind, report)) : written;
 }
 
-const ofPaths = (shorten: (text: string) => string): TextEdit => ({
-  edit: (written) => (MAY_BE_PATH.test(written) ? withText(written, shorten) : written),
-  categories: ["xmp"],
-});
+export function isMarkup(kind: Kind): boolean {
+  return kind.has("richText") || kind.has("flashVars");
+}
 
-/** The strings that Clean changes, where it cannot take their keys away. */
-const TEXT_EDITS = new Map<Kind, TextEdit>([
-  ["file", ofPaths(shortFileName)],
-  ["address", ofPaths(shortAddress)],
-  ["label", ofPaths(shortLabel)],
-  [
-    "profileName",
-    {
-      edit: (written) => withText(written, (text) => (isStockText(text) ? text : "Custom")),
-      categories: ["device"],
-    },
-  ],
-  // The certificate and the signing time. The dictionary stays, since viewers redraw an unsigned field's stamp.
-  [
-    "signatureBytes",
-    { edit: (written) => (isEmptySignature(written) ? written : "<00>"), categories: ["author", "dates"] },
-  ],
-]);
-
-export function textEditOf(kind: Kind): TextEdit | undefined {
-  return TEXT_EDITS.get(kind) ?? TEXT_EDITS.get(kind.slice(kind.lastIndexOf("+") + 1));
+export function editMarkup(original: string, kind: Kind, report?: MetadataReport): string {
+  let text = original;
+  for (const [change, category] of kind.parts.flatMap((part) => MARKUP_EDITS[part] ?? [])) {
+    const changed = change(text);
+    if (changed !== text) report?.categories.add(category);
+    text = changed;
+  }
+  return text;
 }
 
 export function isEmptySignature(written: string): boolean {
@@ -54,19 +78,31 @@ export function isEmptySignature(written: string): boolean {
 /** A string's bytes, one character each. */
 export function bytesOfString(written: string): string {
   const inner = written.slice(1, -1);
+  if (written[0] === "(" && !inner.includes("\\")) return inner;
   const string = written[0] === "(" ? PDFString.of(inner) : PDFHexString.of(inner.replace(/\s/g, ""));
   return latin1(string.asBytes());
 }
 
+/** The text in a string's or stream's bytes, and how to write a text in the same way. */
+export function decoded(bytes: string): { text: string; encode(text: string): string } {
+  const mark = bytes.startsWith(UTF16_MARK) ? UTF16_MARK : bytes.startsWith(UTF8_MARK) ? UTF8_MARK : "";
+  const body = bytes.slice(mark.length);
+  if (mark !== UTF16_MARK) return { text: body, encode: (text) => mark + text };
+  return { text: utf16(latin1Bytes(body)), encode: (text) => mark + latin1(utf16Bytes(text)) };
+}
+
 /** Changes a string's text and keeps its encoding. Gives the same string where the text stays. */
 export function withText(written: string, change: (text: string) => string): string {
-  if (written.length > LONGEST_WRITTEN_CHARS) return written;
-  const bytes = bytesOfString(written);
-  const mark = [UTF16_MARK, UTF8_MARK].find((each) => bytes.startsWith(each)) ?? "";
-  const body = bytes.slice(mark.length);
-  const text = mark === UTF16_MARK ? utf16(latin1Bytes(body)) : body;
+  if (written.length > LONGEST_EDITED_CHARS) throw new Refusal("tooComplex", "a text is too long to search");
+  const { text, encode } = decoded(bytesOfString(written));
   const changed = change(text);
   if (changed === text) return written;
-  const newBytes = mark + (mark === UTF16_MARK ? latin1(utf16Bytes(changed)) : changed);
-  return `(${newBytes.replace(/[()\\]/g, "\\$&").replace(/\r/g, "\\r")})`;
+  return `(${encode(changed)
+    .replace(/[()\\]/g, "\\$&")
+    .replace(/\r/g, "\\r")})`;
+}
+
+export function withShortPath(written: string, shorten: (text: string) => string): string {
+  if (written.length > LONGEST_PATH_CHARS || (written[0] === "(" && !mayBePath(written))) return written;
+  return withText(written, (text) => (mayBePath(text) ? shorten(text) : text));
 }

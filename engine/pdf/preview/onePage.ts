@@ -1,12 +1,17 @@
-import { PDFDict, type PDFObject } from "pdf-lib";
+import { PDFDict, type PDFObject, type PDFRef } from "pdf-lib";
 
 import { CompressCleaner } from "../clean/forCompress";
+import { Leftovers } from "../clean/leftovers";
 import { dictOf, nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { pageAt } from "../read/pages";
+import { Draft } from "../unparsed/draft";
+import { plainName } from "../unparsed/entries";
+import { after, type Later } from "../unparsed/later";
 import { rewrite, type StreamHook, type WalkPlan } from "../write/walk";
 
-const OTHER_PAGES = /\/Type\s*\/(?:Pages?|Catalog|StructElem)\b/;
+/** What would bring the rest of the document along. */
+const TYPES_OF_WHOLE = ["/Page", "/Pages", "/Catalog", "/StructElem"];
 const PAGE_KEYS = ["Resources", "MediaBox", "CropBox", "Rotate", "UserUnit", "Contents", "Group"];
 /** What leads from an annotation to other pages, fields and annotations. */
 const LINKING_KEYS = [
@@ -30,22 +35,32 @@ const MAX_FIELD_LEVELS = 32;
 
 /** Writes the page with this index, counted from 0, as a document of its own. */
 export async function writePage(doc: PdfDocument, index: number, hook?: StreamHook): Promise<string> {
-  const cleaner = new CompressCleaner(doc);
+  const { root, page } = await addOnePage(doc, index);
+  // Pages often share one list of resources, which would bring every other page's pictures along.
+  const cleaner = new CompressCleaner(doc, await Leftovers.find(doc, [page], root));
+  const draft = new Draft(doc);
+  const isOfWhole = (text: string, number: number): Later<boolean> =>
+    !doc.isAdded(number) &&
+    after(draft.dict(text), ({ entries }) => TYPES_OF_WHOLE.includes(plainName(entries.get("Type"))));
   const plan: WalkPlan = {
-    trailer: await onePageTrailer(doc, index),
+    trailer: dictOf({ Root: root }),
     mergesCopies: true,
     editText: (text, number) =>
-      !doc.isAdded(number) && OTHER_PAGES.test(text) ? "null" : cleaner.editText(text, number),
+      after(isOfWhole(text, number), (isLeftOut) =>
+        isLeftOut
+          ? "null"
+          : after(cleaner.withoutLeftovers(text, number), (left) => cleaner.editText(left, number)),
+      ),
     async editStream(stream, key) {
-      await cleaner.editStreamDict(stream.dict);
+      await cleaner.editStreamDict(stream);
       return hook ? hook(stream, key) : null;
     },
   };
   return rewrite(doc, plan, { version: doc.version, isPacked: false });
 }
 
-/** The trailer of a document that holds only what draws one page. */
-async function onePageTrailer(doc: PdfDocument, index: number): Promise<PDFDict> {
+/** Adds a catalog that holds only what draws one page. */
+async function addOnePage(doc: PdfDocument, index: number): Promise<{ root: PDFRef; page: PDFRef }> {
   const { dict } = await pageAt(doc, index);
   const annotations: PDFObject[] = [];
   for (const object of await doc.list(dict, "Annots")) {
@@ -55,8 +70,10 @@ async function onePageTrailer(doc: PdfDocument, index: number): Promise<PDFDict>
 
   const tree = dictOf({ Type: "Pages", Count: 1 });
   const treeRef = doc.add(tree);
-  const page = dictOf({ ...pick(dict, PAGE_KEYS), Type: "Page", Parent: treeRef, Annots: annotations });
-  tree.set(nameOf("Kids"), tree.context.obj([doc.add(page)]));
+  const page = doc.add(
+    dictOf({ ...pick(dict, PAGE_KEYS), Type: "Page", Parent: treeRef, Annots: annotations }),
+  );
+  tree.set(nameOf("Kids"), tree.context.obj([page]));
   const form = await doc.dict(doc.catalog, "AcroForm");
   const catalog = dictOf({
     ...pick(doc.catalog, ["OCProperties", "OutputIntents"]),
@@ -64,7 +81,7 @@ async function onePageTrailer(doc: PdfDocument, index: number): Promise<PDFDict>
     Pages: treeRef,
     AcroForm: form && { ...pick(form, ["DA", "DR", "Q", "NeedAppearances"]), Fields: [] },
   });
-  return dictOf({ Root: doc.add(catalog) });
+  return { root: doc.add(catalog), page };
 }
 
 async function standingAlone(doc: PdfDocument, annotation: PDFDict): Promise<PDFDict> {

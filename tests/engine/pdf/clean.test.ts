@@ -291,12 +291,13 @@ test("the first value of a repeated key goes", async () => {
   expect(output.toString("latin1")).toMatch(/\/Pages 2 0 R\/Lang\(en\)>>/);
 });
 
-test("a file is skipped, not damaged, where an object turns out to need a key that it has lost", async () => {
-  const options = { catalog: "/MarkInfo 4 0 R", objects: { 4: "<< /Marked true /ca 0.5 >>" } };
-  const row = await clean(pagePdf([{ resources: "/ExtGState << /G 4 0 R >>" }], options));
-  expect(row).toMatchObject({ status: "skipped", reason: "unsupportedStructure" });
-  const ownResources = `<< /Type /Page /Parent 2 0 R /Resources ${pageRef(0)} /Font << /F1 3 0 R >> >>`;
-  expect((await clean(textPdf(1, { objects: { 100: ownResources } }))).reason).toBe("unsupportedStructure");
+test("an object that turns out to be a second thing keeps the keys of both", async () => {
+  const options = { catalog: "/MarkInfo 4 0 R", objects: { 4: "<< /Marked true /ca 0.5 /By (SECRET) >>" } };
+  const { output } = await clean(pagePdf([{ resources: "/ExtGState << /G 4 0 R >>" }], options));
+  expect(output.toString("latin1")).toContain("<</Marked true/ca 0.5>>");
+  const ownResources = `<< /Type /Page /Parent 2 0 R /Contents 101 0 R /Resources ${pageRef(0)} /Font << /F1 3 0 R >> >>`;
+  const row = await clean(textPdf(1, { objects: { 100: ownResources } }));
+  expect(row.output.toString("latin1")).toMatch(/\/Font << \/F1[^]*Helvetica/);
 });
 
 test.each([

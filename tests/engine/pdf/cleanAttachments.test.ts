@@ -1,9 +1,10 @@
 import { decodePDFRawStream, PDFName, PDFRawStream } from "pdf-lib";
+import sharp from "sharp";
 
 import { memorySource } from "@/engine/bytes/sources";
 import { findMetadata } from "@/engine/pdf/clean";
 import { clean, compress, inJob } from "@/tests/support/engine";
-import { richExif } from "@/tests/support/exif";
+import { richExif, xmpPacket } from "@/tests/support/exif";
 import { phonePhoto } from "@/tests/support/heif";
 import { bytesOf, flateStream, signedPdf, textPdf } from "@/tests/support/pdf";
 import { barePhoto, pdfHiding, pdfWithAttachment, withExif } from "@/tests/support/pdfSamples";
@@ -54,11 +55,6 @@ test.each([
       bytesOf(`From: Ann\n\n${(await pdfHiding("SECRET", ["the info dictionary"])).toString("latin1")}`),
   ],
   ["a signed PDF", () => signedPdf()],
-  ["a photo that is cut off", async () => (await located()).subarray(0, -40)],
-  [
-    "a PNG that only cleaning finds damaged",
-    () => withBadChecksum(buildPng({ before: [chunk("eXIf", richExif())] })),
-  ],
 ])("%s stays as it is, and is named", async (_, make) => {
   const file = await make();
   const pdf = pdfWithAttachment(file, "Données.bin");
@@ -66,6 +62,31 @@ test.each([
   expect(notes).toContain("attachmentsStay");
   expect([...(await reportOn(pdf)).keptAttachments]).toEqual(["Données.bin"]);
   expect((await attachmentOf(output)).equals(file)).toBe(true);
+});
+
+const converted = (format) =>
+  sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+    .withXmp(xmpPacket({ "exif:GPSLatitude": "SECRET" }).toString())
+    .toFormat(format)
+    .toBuffer();
+
+test.each([
+  ["a photo that is cut off", async () => (await located()).subarray(0, -40)],
+  [
+    "a PNG that only cleaning finds damaged",
+    () => withBadChecksum(buildPng({ before: [chunk("eXIf", richExif({ secret: "SECRET" }))] })),
+  ],
+  ["a TIFF", () => converted("tiff")],
+  ["a WebP", () => converted("webp")],
+])("the position in %s is found, and blanked where it stands in both modes", async (_, make) => {
+  const file = await make();
+  const pdf = pdfWithAttachment(file);
+  expect(file.includes("SECRET")).toBe(true);
+  expect((await clean(pdf)).present).toContain("location");
+  for (const mode of [clean, compress]) {
+    const blanked = await attachmentOf((await mode(pdf)).output);
+    expect([blanked.length, blanked.includes("SECRET")]).toEqual([file.length, false]);
+  }
 });
 
 test("an attachment's attachment is cleaned, and one below that is named", async () => {

@@ -1,0 +1,182 @@
+import type { PDFDict } from "pdf-lib";
+
+import { Refusal } from "../../outcomes";
+import { dictOf, nameOf } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { formatStreamDict } from "../read/syntax/format";
+import { parseValue } from "../read/syntax/parse";
+import { Draft, indirectInTrailer } from "../unparsed/draft";
+import {
+  arrayText,
+  dictText,
+  entriesOf,
+  type EntryTexts,
+  hasStrayToken,
+  isDictText,
+  isReference,
+  plainName,
+  valuesIn,
+} from "../unparsed/entries";
+import { after, forEachInTurn, type Later } from "../unparsed/later";
+import { type Dictionary, identify, refined } from "./identify";
+import { isStandardKey, type KeyList, Kind, UNKNOWN } from "./kinds";
+import type { Places } from "./places";
+
+/** The dictionary that an entry is in. */
+export interface Owner extends KeyList {
+  readonly kind: Kind;
+  readonly isStream: boolean;
+}
+
+/** What a mode takes out. All values are as they are written. */
+export interface Rules {
+  removes(key: string, value: string, owner: Owner): Later<boolean>;
+  /** For a string or a name. */
+  editText?(written: string, kind: Kind): string;
+  /** For a whole dictionary, ahead of its entries. `number` is 0 for one that is written in place. */
+  editNames?(text: string, kind: Kind, number: number): Later<string>;
+  /** Hears of each dictionary that stays, with what is left of it. */
+  onKept(kind: Kind, entries: EntryTexts): Later<void>;
+}
+
+/** Works out what each value in an object is, and puts it to the rules. It notes the kind of each object referred to. */
+export class Editor {
+  private readonly doc: PdfDocument;
+  private readonly draft: Draft;
+  private readonly rules: Rules;
+  private readonly places: Places;
+
+  constructor(doc: PdfDocument, rules: Rules, places: Places) {
+    this.doc = doc;
+    this.draft = new Draft(doc);
+    this.rules = rules;
+    this.places = places;
+  }
+
+  /** A trailer with the catalog, and with these other keys. */
+  trailerWith(keys: readonly ("Info" | "ID")[]): PDFDict {
+    const { doc } = this;
+    const Root = indirectInTrailer(doc, "Root");
+    if (Root) this.places.add(Root.objectNumber, Kind.of("catalog"));
+    const kept = keys.map((key) => [
+      key,
+      key === "Info" ? indirectInTrailer(doc, key) : doc.trailer.get(nameOf(key)),
+    ]);
+    return dictOf({ Root, ...Object.fromEntries(kept) });
+  }
+
+  /** Gives the same text where there is nothing to remove. */
+  editObject(text: string, number: number): Later<string> {
+    const place = this.places.of(number);
+    if (isDictText(text)) return this.editDict(text, place, false, number);
+    if (text[0] === "/" || holdsTextOrReference(text)) this.places.take(number, place, false);
+    return this.editValue(text, place);
+  }
+
+  editStreamDict(dict: PDFDict, number: number, text = formatStreamDict(dict)): Later<void> {
+    return after(this.editDict(text, this.places.of(number), true, number), (edited) => {
+      if (edited !== text) return replaceEntries(dict, edited, this.doc);
+    });
+  }
+
+  private editValue(text: string, kind: Kind): Later<string> {
+    const first = text[0];
+    if (first === "<" && text[1] === "<") return this.editDict(text, kind, false, 0);
+    if (first === "[")
+      return (kind.isUnknown ? text.includes("<<") : holdsTextOrReference(text))
+        ? this.editArray(text, kind)
+        : text;
+    if (kind.isUnknown) return text;
+    if (first === "(" || first === "<" || first === "/") return this.rules.editText?.(text, kind) ?? text;
+    if (isReference(text)) this.places.add(parseInt(text, 10), kind);
+    return text;
+  }
+
+  private editArray(text: string, kind: Kind): Later<string> {
+    const { job } = this.doc;
+    return after(valuesIn(text, job), (items) => {
+      const itemKind = isDestination(items) ? UNKNOWN : kind;
+      let hasChanged = false;
+      const editItem = (at: number): Later<void> =>
+        after(this.editValue(items[at], itemKind), (edited) => {
+          hasChanged ||= edited !== items[at];
+          items[at] = edited;
+        });
+      return after(forEachInTurn(job, items.length, editItem), () => (hasChanged ? arrayText(items) : text));
+    });
+  }
+
+  private editDict(original: string, place: Kind, isStream: boolean, number: number): Later<string> {
+    const { job } = this.doc;
+    return after(this.rules.editNames?.(original, place, number) ?? original, (text) =>
+      after(valuesIn(text, job), (values) =>
+        after(entriesOf(values, job), (entries) =>
+          after(this.draft.find(entries.get("Subtype") ?? ""), (subtype) => {
+            const dictionary = { entries, subtype: plainName(subtype.text), isStream };
+            const kind = identify(place, dictionary);
+            if (number > 0)
+              this.places.take(number, kind.with(isStream ? place.ofStream() : place), isStream);
+            return this.editEntries(text, values, dictionary, refined(kind, dictionary));
+          }),
+        ),
+      ),
+    );
+  }
+
+  private editEntries(
+    text: string,
+    values: readonly string[],
+    dictionary: Dictionary,
+    kind: Kind,
+  ): Later<string> {
+    const { entries, isStream } = dictionary;
+    const { keys, others } = kind.keyList(isStream);
+    const owner: Owner = { kind, isStream, keys, others };
+    const isUneven = 2 * entries.size < values.length;
+    const isMalformed = isUneven && hasStrayToken(values);
+    // A repeated key hides its first value.
+    let hasChanged = isUneven && !isMalformed;
+    const settle = (key: string, value: string, isRemoved: boolean): Later<void> => {
+      if (isRemoved) {
+        if (isMalformed && isStandardKey(value.slice(1)))
+          throw new Refusal("damaged", "a value may be a key");
+        hasChanged = entries.delete(key);
+        return;
+      }
+      const editing = this.editValue(value, keys.get(key) ?? others ?? UNKNOWN);
+      if (editing === value) return;
+      return after(editing, (edited) => {
+        hasChanged ||= edited !== value;
+        entries.set(key, edited);
+      });
+    };
+    const names = Array.from(entries.keys());
+    const editEntry = (at: number): Later<void> => {
+      const key = names[at];
+      const value = entries.get(key) as string;
+      const removing = this.rules.removes(key, value, owner);
+      return typeof removing === "boolean"
+        ? settle(key, value, removing)
+        : removing.then((isRemoved) => settle(key, value, isRemoved));
+    };
+    return after(forEachInTurn(this.doc.job, names.length, editEntry), () =>
+      after(this.rules.onKept(kind, entries), () => (hasChanged ? dictText(entries) : text)),
+    );
+  }
+}
+
+export async function replaceEntries(dict: PDFDict, text: string, doc: PdfDocument): Promise<void> {
+  const newDict = (await parseValue(text, doc.job)) as PDFDict;
+  for (const key of dict.keys()) dict.delete(key);
+  for (const [key, value] of newDict.entries()) dict.set(key, value);
+}
+
+/** Most arrays hold only numbers, and need not be split. */
+function holdsTextOrReference(text: string): boolean {
+  return text.includes("R") || text.includes("(") || text.includes("<");
+}
+
+/** It points back at a page, which must not take on the kind of what holds it. */
+function isDestination(items: readonly string[]): boolean {
+  return items.length > 1 && (items[1] === "/XYZ" || items[1].startsWith("/Fit"));
+}

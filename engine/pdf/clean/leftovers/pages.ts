@@ -1,0 +1,76 @@
+import type { PDFRef } from "pdf-lib";
+
+import type { Draft, FoundDict } from "../../unparsed/draft";
+import { numberOf, plainName } from "../../unparsed/entries";
+import { namedIn } from "../../unparsed/trees";
+
+/** An annotation whose text has none of these, as most links have, neither draws nor is a field. */
+const TELLING_TEXTS = ["/AP", "/MK", "/RO", "/DA", "/Parent", "/FT", "/Widget", "#"];
+
+export interface LivePage {
+  readonly page: FoundDict;
+  /** Those that may draw something or belong to a field. */
+  readonly annotations: readonly FoundDict[];
+}
+
+/** The pages that a document has, and what they list. Sets hold object numbers. */
+export class LivePages {
+  readonly pages = new Set<number>();
+  readonly annotations = new Set<number>();
+  /** Each page's key in the tags' parent tree. */
+  readonly tagKeys = new Set<number>();
+  private readonly draft: Draft;
+
+  constructor(draft: Draft) {
+    this.draft = draft;
+  }
+
+  /** A script may add a template to the pages, so those count too. */
+  async read(
+    catalog: FoundDict,
+    refs: readonly PDFRef[],
+    visit: (page: LivePage) => Promise<void>,
+  ): Promise<void> {
+    const templates = await namedIn(this.draft, catalog, "Templates");
+    for (const ref of refs) await visit(await this.add(ref.toString(), 0));
+    for (const { value, holder } of templates) await visit(await this.add(value, holder));
+  }
+
+  /** A page that was taken out stays in the file, whole, while a bookmark, link or tag points at it. */
+  isDeletedPage({ number, entries }: FoundDict): boolean {
+    if (this.pages.has(number) || entries.has("Kids")) return false;
+    const type = plainName(entries.get("Type"));
+    if (type) return type === "/Page";
+    return entries.has("MediaBox") || (numberOf(entries.get("Contents")) > 0 && entries.has("Resources"));
+  }
+
+  /** Whether this is an annotation that no page lists. A widget may still hold a value that the form needs. */
+  isOffEveryPage({ number, entries }: FoundDict): boolean {
+    const subtype = plainName(entries.get("Subtype"));
+    const rect = entries.get("Rect");
+    if (this.annotations.has(number) || !rect || (!subtype && !entries.has("FT"))) return false;
+    const isWidget = subtype === "/Widget" || entries.has("FT");
+    if (!isWidget && subtype !== "/Popup") return true;
+    if (entries.has("P")) return !this.pages.has(numberOf(entries.get("P")));
+    // An invisible signature has no size, and need never have been on a page.
+    return isWidget && /[1-9]/.test(rect);
+  }
+
+  private async add(written: string, holder: number): Promise<LivePage> {
+    const { draft } = this;
+    const page = await draft.dict(written, holder);
+    if (numberOf(written)) this.pages.add(numberOf(written)).add(page.number);
+    const tagKey = page.entries.get("StructParents");
+    if (tagKey) this.tagKeys.add(Number((await draft.find(tagKey)).text));
+
+    const annotations: FoundDict[] = [];
+    const { number, items } = await draft.listAt(page, "Annots");
+    for (const item of items) {
+      const found = await draft.find(item, number);
+      if (numberOf(item)) this.annotations.add(numberOf(item)).add(found.number);
+      if (TELLING_TEXTS.some((text) => found.text.includes(text)))
+        annotations.push(await draft.opened(found));
+    }
+    return { page, annotations };
+  }
+}

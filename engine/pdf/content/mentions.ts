@@ -1,0 +1,110 @@
+import { concat } from "../../bytes/sinks";
+import { Refusal } from "../../outcomes";
+import type { StreamContent } from "../objects";
+import type { PdfDocument } from "../read/document";
+import { filtersOf, isImageCodec, unpackInto } from "../read/filters";
+import { IS_REGULAR, IS_SPACE, withoutEscapes } from "../unparsed/entries";
+import { perDocument } from "./perDocument";
+
+/** A longer name may not be found whole. */
+export const LONGEST_MENTION_CHARS = 64;
+/** Room for the longest name with each character escaped, and for what follows it. */
+const OVERLAP_BYTES = 4 * LONGEST_MENTION_CHARS;
+const STEP_BYTES = 64 * 1024;
+const LOOK_BACK_BYTES = 80;
+const MAX_NAMES = 100_000;
+const [SLASH, OPEN, CLOSE, PERCENT, LINE_FEED, RETURN, LETTER_D, LETTER_O] = [..."/()%\n\rDo"].map((each) =>
+  each.charCodeAt(0),
+);
+
+/** What a content stream names anywhere: as an operand, in a string or by chance in an inline image's data. */
+export interface Mentions {
+  /** Each name's bytes, and whether it plainly stands before `Do`. Null where the content cannot be read to its end. */
+  readonly names: ReadonlyMap<string, boolean> | null;
+  /** Where the decoded content names the JPEG filter. */
+  readonly jpegFilters: readonly number[];
+}
+
+export const mentionsOf = perDocument((doc) => new MentionReader(doc));
+
+/** Searches content for names, without holding it. On Hermes that is many times as fast as following its operators. */
+export class MentionReader {
+  private readonly doc: PdfDocument;
+  private readonly known = new Map<number, Mentions>();
+  private knownNames = 0;
+  private readonly withoutJpeg = new Set<number>();
+
+  constructor(doc: PdfDocument) {
+    this.doc = doc;
+  }
+
+  async jpegFiltersIn(number: number, stream: StreamContent): Promise<readonly number[]> {
+    return this.withoutJpeg.has(number) ? [] : (await this.read(number, stream)).jpegFilters;
+  }
+
+  async read(number: number, stream: StreamContent): Promise<Mentions> {
+    let mentions = this.known.get(number);
+    if (mentions) return mentions;
+    mentions = await search(this.doc, stream);
+    if ((this.knownNames += mentions.names?.size ?? 0) > MAX_NAMES) {
+      this.known.clear();
+      this.knownNames = 0;
+    }
+    this.known.set(number, mentions);
+    if (mentions.jpegFilters.length === 0) this.withoutJpeg.add(number);
+    return mentions;
+  }
+}
+
+async function search(doc: PdfDocument, stream: StreamContent): Promise<Mentions> {
+  const names = new Map<string, boolean>();
+  const jpegFilters: number[] = [];
+  let window: Uint8Array = new Uint8Array(0);
+  let windowStart = 0;
+  const searchUpTo = (end: number): void => {
+    const bytes = window;
+    for (let slash = bytes.indexOf(SLASH); slash >= 0 && slash < end;) {
+      let name = "";
+      let at = slash + 1;
+      for (const last = slash + OVERLAP_BYTES; at < last && IS_REGULAR[bytes[at]]; at++)
+        name += String.fromCharCode(bytes[at]);
+      name = withoutEscapes(name);
+      if (name === "DCT" || name === "DCTDecode") jpegFilters.push(windowStart + slash);
+      if (!names.get(name) && names.size <= MAX_NAMES) names.set(name, isDrawnAt(bytes, slash, at));
+      slash = bytes.indexOf(SLASH, at);
+    }
+    window = bytes.subarray(end);
+    windowStart += end;
+  };
+  const write = async (bytes: Uint8Array): Promise<void> => {
+    for (let start = 0; start < bytes.length; start += STEP_BYTES) {
+      if (window.length > OVERLAP_BYTES) searchUpTo(window.length - OVERLAP_BYTES);
+      const step = bytes.subarray(start, start + STEP_BYTES);
+      window = window.length > 0 ? concat([window, step]) : step;
+      if (doc.job.isDue()) await doc.job.checkpoint();
+    }
+  };
+  let isWhole = !(await filtersOf(doc, stream)).some(isImageCodec);
+  try {
+    await unpackInto({ write }, doc, stream, Infinity);
+  } catch (error) {
+    // Viewers draw damaged content as far as it decodes, and so far it has been searched.
+    if (!(error instanceof Refusal && error.reason === "damaged")) throw error;
+    isWhole = false;
+  }
+  searchUpTo(window.length);
+  return { names: isWhole && names.size <= MAX_NAMES ? names : null, jpegFilters };
+}
+
+/** Whether `Do` follows the name, and no string or comment seems to be open. */
+function isDrawnAt(bytes: Uint8Array, slash: number, nameEnd: number): boolean {
+  let next = nameEnd;
+  while (IS_SPACE[bytes[next]]) next++;
+  if (bytes[next] !== LETTER_D || bytes[next + 1] !== LETTER_O) return false;
+  for (let at = slash - 1, first = Math.max(0, slash - LOOK_BACK_BYTES); at >= first; at--) {
+    const byte = bytes[at];
+    if (byte === OPEN || byte === PERCENT) return false;
+    if (byte === CLOSE || byte === LINE_FEED || byte === RETURN) break;
+  }
+  return true;
+}
