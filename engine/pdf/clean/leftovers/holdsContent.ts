@@ -7,7 +7,7 @@ const SPOKEN_TEXTS = ["ActualText", "Alt", "E"];
 /** Whether a resource could show or tell anything of a page. One that is only a setting is not worth a finding. */
 export async function holdsContent(draft: Draft, { category, value }: Listed): Promise<boolean> {
   const resource = await draft.dict(value);
-  if (resource.stream) return true;
+  if (resource.stream) return resource.stream.data.size > 0 || resource.entries.has("Resources");
   switch (category) {
     case "Font":
       return isEmbedded(draft, resource);

@@ -9,6 +9,7 @@ import { namedIn } from "../../unparsed/trees";
 import { holdsContent } from "./holdsContent";
 import type { LivePage, LivePages } from "./pages";
 import { CATEGORIES, type Listed, ResourceLists, type Scope } from "./resourceLists";
+import { standInFor } from "./standIn";
 
 /**
  * Takes out of the lists of resources what no content names. A name counts wherever it stands, so in doubt a resource
@@ -77,8 +78,12 @@ export class Undrawn {
       if (gone.length === 0) continue;
       changes.push(async () => {
         const entries = new Map(list.dict.entries);
-        for (const { key } of gone) entries.delete(key);
-        for (const { value } of gone) this.unlisted.add(numberOf(value));
+        let standIn: string | undefined;
+        for (const entry of gone) {
+          this.unlisted.add(numberOf(entry.value));
+          if (!standIn && (standIn = await standInFor(draft, entry))) entries.set(entry.key, standIn);
+          else entries.delete(entry.key);
+        }
         for (const number of list.holders) await draft.change({ number, text: list.dict.text }, entries);
       });
     }
