@@ -42,6 +42,8 @@ function Navigator({ children }: { readonly children: ReactNode }): ReactNode {
         aria-hidden={!isInFront}
         activityState={2}
         headerConfig={{ hidden: true }}
+        // From iOS 26 a swipe anywhere would go back, also one that pans a page or moves a slider.
+        fullScreenSwipeEnabled={false}
         stackAnimation={reducesMotion ? "none" : "default"}
         onDismissed={({ nativeEvent }) =>
           navigation.dispatch({
