@@ -64,7 +64,7 @@ export class Job {
     this.cancel.check();
     if (!this.isSpent()) return;
     this.onProgress?.(this.progress);
-    await this.pause();
+    await this.cancel.race(this.pause());
     this.cancel.check();
   }
 
@@ -86,7 +86,8 @@ export class Job {
     const path = this.newScratchPath(extension);
     const handle = await this.host.files.create(path);
     this.handles.set(handle, path);
-    const sink = new BufferedSink(handle, this);
+    // On a phone a write can wait behind the codec, or another library's call.
+    const sink = new BufferedSink({ write: (bytes) => this.cancel.race(handle.write(bytes)) }, this);
     try {
       await fill(sink);
       await sink.flush();
@@ -157,6 +158,8 @@ export class Job {
   /** Never throws: what cannot be deleted now is swept at the next launch. */
   async end(): Promise<void> {
     const remove = (path: string): Promise<void> => this.host.files.remove(path).catch(ignore);
+    // Only a long clean-up pauses, so that Cancel does not wait for a pause that it has just abandoned.
+    if (this.cancel.isRaised) this.sliceStart = Date.now();
     for (const [path, call] of this.converting) void call.catch(ignore).then(() => remove(path));
     for (const stream of this.streams) stream.release();
     this.streams.clear();

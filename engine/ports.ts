@@ -40,7 +40,7 @@ export interface Files {
 export interface Original {
   readonly name: string;
   readonly uri: string;
-  /** Android hides a photo's position from apps, so our copy may lack what the original holds. */
+  /** Android 10 and later hide a photo's position from apps, so our copy may lack what the original holds. */
   readonly locationMayBeHidden?: boolean;
   /** Makes missing folders. A full disk is `Refusal("noSpace")`. */
   copyTo(path: string): Promise<void>;

@@ -3,6 +3,8 @@ import { Linking, Platform } from "react-native";
 
 import { nameInPath } from "@/engine/sandbox";
 
+import { t } from "../ui/i18n";
+import { showToast } from "../ui/overlays";
 import { takeWaitingShares } from "./phone/iosShares";
 import { originalOf } from "./phone/original";
 import { whenActive } from "./phone/whenActive";
@@ -13,13 +15,22 @@ interface AndroidShare {
   readonly files?: readonly { readonly contentUri: string; readonly fileName: string | null }[];
 }
 
+/** The share extension has no translations, so it leaves the telling to the app. */
+function reportFailure(link?: string | null): void {
+  if (link?.endsWith("#failed")) showToast(t("queue.shareFailed"));
+}
+
 const watchOnIos: WatchSharedFiles = (receive) => {
   const check = (): void => {
     const originals = takeWaitingShares();
     if (originals.length > 0) receive(originals);
   };
   // Beside the sending app on an iPad, only the extension's link tells that files have come.
-  const links = Linking.addEventListener("url", check);
+  const links = Linking.addEventListener("url", ({ url }) => {
+    reportFailure(url);
+    check();
+  });
+  void Linking.getInitialURL().then(reportFailure);
   const stop = whenActive(check);
   return () => {
     links.remove();

@@ -54,7 +54,7 @@ describe.each(Object.keys(SOURCES))("the native side on %s", (platform) => {
 
       const interfaces = [
         `interface ${name}Module`,
-        ...(platform === "ios" ? ["interface IosSupportModule"] : []),
+        `interface ${platform === "ios" ? "Ios" : "Android"}SupportModule`,
       ];
       const declared = interfaces.map((opening) => blockOf(opening, typeScript)).join("\n");
       const asynchronous = allOf(/^ {2}(\w+)\([^)]*\): Promise/gm, declared);
@@ -93,6 +93,11 @@ describe.each(Object.keys(SOURCES))("the native side on %s", (platform) => {
 it("has a menu on iOS for every group of keys", () => {
   const menus = allOf(/"(\w+)": \./g, /menuOfGroup.*/.exec(nativeOf("hardware-keyboard", "ios"))[0]);
   expect(menus).toEqual(allOf(/"(\w+)"/g, /readonly group: .*/.exec(types)[0]));
+});
+
+it("pauses and copies on threads of its own on Android", () => {
+  const calls = allOf(/(AsyncFunction.*)/g, nativeOf("phone-support", "android"));
+  expect(calls).toEqual(Array(2).fill(expect.stringMatching(/\.runOnQueue\(ownThreads\)$/)));
 });
 
 it("has the patched share receiver on Android, which makes no copy", () => {

@@ -114,6 +114,16 @@ describe("the Android project", () => {
     expect(allOf(/^AsyncStorage_db_size_in_MB=(.*)/gm, properties)).toEqual(["100"]);
   });
 
+  it("requires Android 8, by the property that Expo's build reads", () => {
+    expect(allOf(/^android\.minSdkVersion=(.*)/gm, textOf(copy, "android/gradle.properties"))).toEqual([
+      "26",
+    ]);
+    expect(textOf(copy, "android/settings.gradle")).toContain("useExpoVersionCatalog()");
+    expect(textOf(copy, "android/app/build.gradle")).toMatch(
+      /minSdk\w* (= )?rootProject\.ext\.minSdkVersion/,
+    );
+  });
+
   it("has the six languages, a monochrome icon and a dark splash", () => {
     const resources = join(copy, "android/app/src/main/res");
     expect(allOf(/android:name="(.+?)"/g, textOf(resources, "xml/locales_config.xml"))).toEqual(LANGUAGES);
@@ -142,11 +152,15 @@ describe("the iOS project", () => {
     expect(textOf(copy, `${IOS_APP}.xcodeproj/project.pbxproj`)).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
   });
 
-  it("explains photo access, and nothing else, in each language", () => {
+  it("explains photo access and the camera that a library links, and nothing else, in each language", () => {
     const info = propertyList("Info.plist");
     // The development client's text is taken out of release builds by a build phase of its own.
     const keys = Object.keys(info).filter((key) => /^NS(?!LocalNetwork).*UsageDescription$/.test(key));
-    expect(keys.sort()).toEqual(["NSPhotoLibraryAddUsageDescription", "NSPhotoLibraryUsageDescription"]);
+    expect(keys.sort()).toEqual([
+      "NSCameraUsageDescription",
+      "NSPhotoLibraryAddUsageDescription",
+      "NSPhotoLibraryUsageDescription",
+    ]);
     expect(info.CFBundleLocalizations).toEqual(LANGUAGES);
     for (const key of keys) {
       const texts = LANGUAGES.map((language) => {
@@ -170,6 +184,22 @@ describe("the iOS project", () => {
     const rule = NSExtension.NSExtensionAttributes.NSExtensionActivationRule;
     expect(allOf(/UTI-CONFORMS-TO "(.+?)"/g, rule)).toEqual(["com.adobe.pdf", "public.image"]);
     expect(allOf(/@count (\S+ \w+)/g, rule)).toEqual(["> 0", "> 0"]);
+  });
+
+  it("gives the share extension the app's name and no Safari script", () => {
+    const { CFBundleDisplayName, NSExtension } = propertyList("../ShareExtension/ShareExtension-Info.plist");
+    expect(CFBundleDisplayName).toBe(propertyList("Info.plist").CFBundleDisplayName);
+    expect(Object.keys(NSExtension.NSExtensionAttributes)).toEqual(["NSExtensionActivationRule"]);
+    expect(filesIn(join(copy, "ios/ShareExtension"), /\.js$/)).toEqual([]);
+    expect(textOf(copy, `${IOS_APP}.xcodeproj/project.pbxproj`)).not.toContain("Preprocessor.js");
+  });
+
+  it("has the share extension leave a failure for the app to tell", () => {
+    const extension = textOf(filesIn(join(copy, "ios/ShareExtension"), /\.swift$/)[0]);
+    const [, outcome] = /endsWith\("#(\w+)"\)/.exec(textOf(PROJECT, "services/platform/shareIn.ts"));
+    const onFailure = /func handleViewLoad[^]*?catch {([^]*?)}/.exec(extension)[1];
+    expect(allOf(/^ *(\w+\(.*)/gm, onFailure)).toEqual([`redirectToHostApp(type: .${outcome})`]);
+    expect(/enum RedirectType {[^}]*/.exec(extension)[0]).toContain(`case ${outcome}`);
   });
 
   it("has the patched share extension, writing where the app reads", () => {

@@ -124,18 +124,47 @@ it.each([
 });
 
 it.each([
-  ["android", "locationHidden"],
-  ["ios", null],
-])("on %s, Clean finds and removes a picked photo's location, with the note %s", async (platform, note) => {
-  const app = launch({ platform });
-  app.phone.willPick([await gpsPhotoFile()]);
-  const [{ findings }] = await app.run(await app.pickers.pickPhotos(), "clean");
-  expect(findings.find(({ category }) => category === "location")).toMatchObject({
-    present: true,
-    removed: true,
-    note,
+  [28, false],
+  [29, true],
+])("on Android's API level %i, that a location may be hidden is %s", async (version, mayBeHidden) => {
+  const app = launch({ platform: "android", version });
+  app.phone.willPick([await photo("a.jpg", 32, 32)]);
+  const [{ notes }] = await app.run(await app.pickers.pickPhotos(), "clean");
+  expect(notes.includes("locationMayBeHidden")).toBe(mayBeHidden);
+});
+
+describe.each([
+  ["nothing matched", []],
+  ["a file could not be loaded", [textFile("a.pdf"), { ...textFile("b.pdf"), isUnavailable: true }]],
+])("on iOS, a share in which %s", (_title, files) => {
+  it.each(["running", "closed"])("is told in the app's own words, when it was %s", async (appState) => {
+    const app = launch({ platform: "ios" });
+    const showToast = jest.spyOn(jest.requireActual("@/services/ui/overlays"), "showToast").mockReturnValue();
+    if (appState === "closed") app.phone.shareIn(files);
+    const take = await watch(app);
+    if (appState === "running") app.phone.shareIn(files);
+    expect([await take(), app.phone.appFiles()]).toEqual([[], []]);
+    expect(showToast.mock.calls).toEqual([[expect.stringContaining("did not arrive")]]);
   });
 });
+
+it.each([
+  ["android", 29, "locationHidden"],
+  ["android", 28, null],
+  ["ios", "26.0", null],
+])(
+  "on %s %s, Clean finds and removes a picked photo's location, with the note %s",
+  async (platform, version, note) => {
+    const app = launch({ platform, version });
+    app.phone.willPick([await gpsPhotoFile()]);
+    const [{ findings }] = await app.run(await app.pickers.pickPhotos(), "clean");
+    expect(findings.find(({ category }) => category === "location")).toMatchObject({
+      present: true,
+      removed: true,
+      note,
+    });
+  },
+);
 
 describe("the iOS share extension's files", () => {
   it("arrive while the app is already on screen", async () => {

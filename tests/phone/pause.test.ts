@@ -25,6 +25,8 @@ describe.each(PLATFORMS)("on %s, in simulated time", (platform) => {
     await Promise.allSettled(Array.from({ length: jobCount }, () => withJob(host, { cancel }, work)));
     expect(nowMs - pressMs).toBeGreaterThanOrEqual(0);
     expect(nowMs - pressMs).toBeLessThanOrEqual(250);
+    // The pause that Cancel abandoned must not end in the next test.
+    await host.pause();
   });
 
   it("jobs that pause together leave the thread free together", async () => {

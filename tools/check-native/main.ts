@@ -1,4 +1,4 @@
-// Parses all Swift and Kotlin, and compiles and runs the zlib streams, which import nothing of Expo or a phone.
+// Parses all Swift, Kotlin and Java, and compiles and runs the zlib streams, which import nothing of Expo or a phone.
 import * as fs from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";

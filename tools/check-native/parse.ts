@@ -19,6 +19,11 @@ function ktlintOptions(scratch: string): string[] {
 const PARSERS: readonly Parser[] = [
   { extension: ".swift", program: "swift-frontend", options: () => ["-frontend", "-parse"] },
   { extension: ".kt", program: "ktlint", options: ktlintOptions },
+  {
+    extension: ".java",
+    program: "javac",
+    options: () => ["-proc:none", "-XDshould-stop.ifError=PARSE", "-XDshould-stop.ifNoError=PARSE"],
+  },
 ];
 
 function sourceFiles(): string[] {

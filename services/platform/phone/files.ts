@@ -31,8 +31,9 @@ export const files: Files = {
         close: () => writing(() => handle.close()),
       };
     }),
+  // Synchronous, since Cancel cannot abandon it and Expo's shared thread may be busy.
   rename: (from, to) =>
-    writing(() => new File(sandboxUri(from)).move(placeFor(sandboxUri(to)), { overwrite: true })),
+    writing(() => new File(sandboxUri(from)).moveSync(placeFor(sandboxUri(to)), { overwrite: true })),
   remove: (path) => accessing(() => removeUri(sandboxUri(path))),
   list: (folder) => accessing(() => entriesOf(new Directory(sandboxUri(folder))).map((entry) => entry.name)),
 };

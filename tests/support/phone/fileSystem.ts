@@ -3,7 +3,8 @@ import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { APP_GROUP, CACHE, DOCUMENTS, freeBytes, OUTSIDE, uriOf } from "./disk";
-import { isAndroid, later, needRoom } from "./state";
+import { onSharedThread } from "./sharedThread";
+import { isAndroid, needRoom, state } from "./state";
 
 /** Android builds its files with java.net.URI, which refuses these characters. */
 export function pathOf(uri) {
@@ -13,6 +14,11 @@ export function pathOf(uri) {
 }
 
 const statOf = (uri) => fs.statSync(pathOf(uri), { throwIfNoEntry: false });
+
+export function copyFile(uri, path) {
+  needRoom(statOf(uri)?.size ?? 0);
+  fs.copyFileSync(pathOf(uri), path);
+}
 
 class FileSystemPath {
   constructor(uri) {
@@ -54,6 +60,7 @@ class FileSystemDirectory extends FileSystemPath {
 
 function openHandle(path, mode) {
   const descriptor = fs.openSync(path, mode === "r" ? "r" : "r+");
+  let isClosed = false;
   return {
     offset: 0,
     size: fs.fstatSync(descriptor).size,
@@ -65,12 +72,16 @@ function openHandle(path, mode) {
     },
     writeBytes(bytes) {
       const copy = new Uint8Array(bytes);
-      return later(() => {
+      return onSharedThread(() => {
+        if (isClosed) throw new Error("The handle is closed");
         needRoom(copy.length);
         this.offset += fs.writeSync(descriptor, copy, 0, copy.length, this.offset);
       });
     },
-    close: () => fs.closeSync(descriptor),
+    close() {
+      isClosed = true;
+      fs.closeSync(descriptor);
+    },
   };
 }
 
@@ -103,19 +114,19 @@ class FileSystemFile extends FileSystemPath {
     return openHandle(pathOf(this.uri), mode);
   }
 
+  /** To see whether a provider's file exists, Android opens it on the shared thread. */
   copy(target, options) {
-    return later(() => {
-      const path = vacate(target, options);
-      needRoom(this.size);
-      fs.copyFileSync(pathOf(this.uri), path);
-    });
+    const copy = () => copyFile(this.uri, vacate(target, options));
+    return onSharedThread(copy, this.uri.startsWith("content:") && state.cloud);
   }
 
   move(target, options) {
-    return later(() => {
-      fs.renameSync(pathOf(this.uri), vacate(target, options));
-      this.uri = target.uri;
-    });
+    return onSharedThread(() => this.moveSync(target, options));
+  }
+
+  moveSync(target, options) {
+    fs.renameSync(pathOf(this.uri), vacate(target, options));
+    this.uri = target.uri;
   }
 }
 

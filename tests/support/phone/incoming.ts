@@ -6,15 +6,19 @@ import { APP_GROUP, CACHE, freeBytes, put, TEMPORARY, uriOf } from "./disk";
 import { withLocationBlanked } from "./redaction";
 import { events, isAndroid, later, needRoom, ownFile, state, subscribe } from "./state";
 
+const hidesLocation = () => isAndroid() && state.version >= 29;
+
 function copyTo(path, bytes) {
   needRoom(bytes.length);
   return uriOf(put(path, bytes));
 }
 
 /** A pick may be a promise, which keeps the picker open until it settles. */
-async function openPicker(assetOf) {
+async function openPicker(assetOf, loading = undefined) {
   state.pickerCount++;
   const files = await later(() => state.picks.shift());
+  // As patched, on Android: not on the shared thread.
+  await loading;
   return files?.length ? { canceled: false, assets: files.map(assetOf) } : { canceled: true, assets: null };
 }
 
@@ -44,8 +48,8 @@ export const imagePicker = {
         put(copy, bytes.subarray(0, Math.min(freeBytes(), bytes.length / 2)));
         return { fileName: isAndroid() ? null : name, uri: "" };
       }
-      return { fileName: name, uri: copyTo(copy, isAndroid() ? withLocationBlanked(bytes) : bytes) };
-    }),
+      return { fileName: name, uri: copyTo(copy, hidesLocation() ? withLocationBlanked(bytes) : bytes) };
+    }, state.cloud),
 };
 
 /** Android's module as patched: it keeps the last intent until it is asked. */
@@ -63,8 +67,14 @@ export const shareIntent = {
 
 let shareTimeMs = Date.now();
 
+function openApp(outcome) {
+  const url = `app://dataUrl=key#${outcome}`;
+  if (!events.emit("linking.url", { url })) state.initialUrl = url;
+}
+
 /** The iOS share extension as patched. */
 function runExtension(files, isKilledMidway) {
+  if (files.length === 0 || files.some(({ isUnavailable }) => isUnavailable)) return openApp("failed");
   const share = join(APP_GROUP, "Library/Caches/SharedFiles", String(++shareTimeMs));
   files.forEach(({ name, bytes }, position) => {
     ownFile(bytes);
@@ -72,10 +82,10 @@ function runExtension(files, isKilledMidway) {
   });
   if (isKilledMidway) return;
   fs.renameSync(`${share}.partial`, share);
-  events.emit("linking.url", { url: "app://dataUrl=key#file" });
+  openApp("file");
 }
 
-/** Another app shares `{ name, bytes }` files with this one, which may or may not be running. */
+/** Another app shares `{ name, bytes, isUnavailable }` files with this one, which may or may not be running. */
 export function shareIn(files, { isKilledMidway = false, comesToFront = true } = {}) {
   if (!isAndroid()) runExtension(files, isKilledMidway);
   else state.waitingIntent = files.map(({ name, bytes }) => ({ contentUri: ownFile(bytes), fileName: name }));

@@ -14,6 +14,7 @@ import { mediaLibrary, nativeShare, sharing } from "./outgoing";
 import { PdfViewer } from "./pdfViewer";
 import { imageManipulator } from "./pictures";
 import { turnAt } from "./scheduler";
+import { onSharedThread } from "./sharedThread";
 import { events, resetState, state, subscribe } from "./state";
 import { zlibStreams } from "./zlib";
 
@@ -53,6 +54,7 @@ function adaptReactNative() {
   });
   AppState.addEventListener = (name, listener) => subscribe(`appState.${name}`, listener);
   Linking.addEventListener = (name, listener) => subscribe(`linking.${name}`, listener);
+  Linking.getInitialURL = async () => state.initialUrl;
   Linking.openSettings = async () => void state.settingsOpenedCount++;
   showScreen();
 }
@@ -60,6 +62,18 @@ function adaptReactNative() {
 const actions = {
   /** The next picker, of either kind, returns these `{ name, bytes, isUnavailable }` files. */
   willPick: (files) => void state.picks.push(files),
+  /** Stalls what comes from the cloud. Gives the function that lets it arrive. */
+  stallCloud() {
+    let arrive;
+    state.cloud = new Promise((resolve) => (arrive = resolve));
+    return arrive;
+  },
+  /** As a library does that works on Expo's shared thread. Gives the function that frees it. */
+  blockSharedThread() {
+    let free;
+    void onSharedThread(undefined, new Promise((resolve) => (free = resolve)));
+    return free;
+  },
   shareIn,
   press,
   approveLate,

@@ -1,4 +1,4 @@
-import { pathOf } from "./fileSystem";
+import { copyFile, pathOf } from "./fileSystem";
 import { encodeHeic } from "./pictures";
 import { turnAt } from "./scheduler";
 import { events, isAndroid, later, state, subscribe } from "./state";
@@ -13,9 +13,19 @@ const iosSupport = {
   endBackgroundTask: async () => void (state.hasBackgroundTask = false),
 };
 
+const androidSupport = {
+  async copyContent(contentUri, targetUri) {
+    await state.cloud;
+    await later(() => copyFile(contentUri, pathOf(targetUri)));
+  },
+};
+
 export const phoneSupport = {
   PhoneSupport: { pause: () => later() },
   IosSupport: new Proxy(iosSupport, { get: (target, name) => (isAndroid() ? undefined : target[name]) }),
+  AndroidSupport: new Proxy(androidSupport, {
+    get: (target, name) => (isAndroid() ? target[name] : undefined),
+  }),
 };
 
 /** It touches the window only for the first tag and the last. */

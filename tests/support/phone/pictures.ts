@@ -6,6 +6,7 @@ import { chosenPhoneModel, PHONE_MODELS, resized } from "@/tools/node/phoneModel
 
 import { CACHE, freeBytes, put, uriOf } from "./disk";
 import { pathOf } from "./fileSystem";
+import { onSharedThread } from "./sharedThread";
 import { isAndroid, later, needRoom, state } from "./state";
 
 function held(object) {
@@ -38,13 +39,13 @@ export const imageManipulator = {
         return held({
           width: image.width,
           height: image.height,
-          saveAsync: (options) => save(image, options),
+          saveAsync: (options) => onSharedThread(() => save(image, options)),
         });
       }
       function resize({ width, height }) {
         sizes.push({ width: Math.trunc(width), height: Math.trunc(height) });
       }
-      return held({ resize, renderAsync: () => later(render) });
+      return held({ resize, renderAsync: () => onSharedThread(render) });
     },
   },
 };

@@ -43,6 +43,12 @@ const fresh = () => ({
   /** The person's files, as `{ path, bytes }`. */
   originals: [],
   waitingIntent: null,
+  /** The link that launched the app. */
+  initialUrl: null,
+  /** While this promise is pending, photos and Android's shared files are still coming from the cloud. */
+  cloud: undefined,
+  /** Settles when Expo's shared thread is free. */
+  sharedThread: Promise.resolve(),
 });
 
 /** What the stand-ins read and record. Tests may set any of it. */
