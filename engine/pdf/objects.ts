@@ -51,6 +51,10 @@ export function textOfName(value: PdfValue | undefined): string | undefined {
   return value instanceof PDFName ? value.asString().slice(1) : undefined;
 }
 
+export function dictIn(value: PdfValue | undefined): PDFDict | undefined {
+  return value instanceof PDFDict ? value : undefined;
+}
+
 export function numberIn(value: PdfValue | undefined): number | undefined {
   return value instanceof PDFNumber ? value.asNumber() : undefined;
 }

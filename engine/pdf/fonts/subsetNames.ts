@@ -7,6 +7,7 @@ import type { PdfDocument } from "../read/document";
 import { formatValue } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
 import { claimedStandard } from "../standards";
+import { after } from "../unparsed/later";
 import { type Cut, cutterOf } from "./cutter";
 import { embeddedFont, programsIn } from "./embedded";
 
@@ -25,7 +26,7 @@ const standardOf = perDocument(claimedStandard);
  */
 export function withSubsetNames(doc: PdfDocument, text: string): Promise<string> | string {
   if (!LEADS_TO_PROGRAM.test(text)) return text;
-  return parseValue(text, doc.job).then(async (value) =>
+  return after(parseValue(text, doc.job), async (value) =>
     (await rename(doc, value)) ? formatValue(value) : text,
   );
 }

@@ -4,6 +4,7 @@ import { latin1 } from "../../bytes/fields";
 import type { Job } from "../../job";
 import type { Source } from "../../ports";
 import { nameOf, type StoredObject, textOfName } from "../objects";
+import { after, type Later } from "../unparsed/later";
 import { formatStreamDict } from "./syntax/format";
 import { parseValue } from "./syntax/parse";
 import { replaceReferences } from "./syntax/references";
@@ -27,8 +28,7 @@ interface Objects {
   readonly catalog: PDFDict;
   generationOf(number: number): number | undefined;
   refTo(number: number): PDFRef;
-  read(number: number): Promise<StoredObject | undefined>;
-  readAtOnce(number: number): StoredObject | undefined;
+  read(number: number): Later<StoredObject | undefined>;
 }
 
 interface FirstCopy {
@@ -53,19 +53,17 @@ export class Copies {
     return isThere ? this.doc.refTo(await this.firstNumberOf(ref.objectNumber)) : ref;
   }
 
-  firstNumberOf(number: number, depth = 0): number | Promise<number> {
+  firstNumberOf(number: number, depth = 0): Later<number> {
     const known = this.firsts.get(number);
     if (known || depth > MAX_DEPTH) return known ?? number;
-    const plain = this.doc.readAtOnce(number);
-    return plain && !this.mayBeShareable(plain) ? number : this.findFirst(number, plain, depth);
+    return after(this.doc.read(number), (object) =>
+      object && this.mayBeShareable(object) ? this.findFirst(number, object, depth) : number,
+    );
   }
 
-  private async findFirst(number: number, plain: StoredObject | undefined, depth: number): Promise<number> {
+  private async findFirst(number: number, object: StoredObject, depth: number): Promise<number> {
     // Set first, so that a loop of references ends here.
     this.firsts.set(number, number);
-    const object = plain ?? (await this.doc.read(number));
-    if (!object || !this.mayBeShareable(object)) return number;
-
     const data = object.stream?.data;
     const key = await this.keyOf(object, depth);
     const original = this.firstsByKey.get(key);
@@ -91,13 +89,11 @@ export class Copies {
   /** Equal for equal objects. For streams it only picks the candidate, whose every byte is then compared. */
   private async keyOf({ text, stream }: StoredObject, depth: number): Promise<string> {
     const { doc } = this;
-    const key = await replaceReferences(
-      stream ? formatStreamDict(stream.dict) : text,
-      doc.job,
-      async (reference) =>
-        doc.generationOf(reference.number) === reference.generation
-          ? `${await this.firstNumberOf(reference.number, depth + 1)} R`
-          : "null",
+    const written = stream ? formatStreamDict(stream.dict) : text;
+    const key = await replaceReferences(written, doc.job, ({ number, generation }) =>
+      doc.generationOf(number) === generation
+        ? after(this.firstNumberOf(number, depth + 1), (first) => `${first} R`)
+        : "null",
     );
     if (!stream) return key;
     const { data } = stream;

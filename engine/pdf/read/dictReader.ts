@@ -1,10 +1,14 @@
-import { PDFArray, PDFDict, PDFNull, type PDFObject, PDFRef } from "pdf-lib";
+import { PDFArray, type PDFDict, PDFNull, type PDFObject, PDFRef } from "pdf-lib";
 
 import type { Job } from "../../job";
 import { FREE_EXPANSION_BYTES } from "../limits";
-import { itemsOf, nameOf, numberIn, PdfStream, type PdfValue, textOfName } from "../objects";
+import { dictIn, itemsOf, nameOf, numberIn, PdfStream, type PdfValue, textOfName } from "../objects";
+import { after, forEachInTurn, type Later } from "../unparsed/later";
 
 type Owner = PDFDict | undefined;
+type Found = PdfValue | undefined;
+
+const streamIn = (value: Found): PdfStream | undefined => (value instanceof PdfStream ? value : undefined);
 
 /** Typed look-ups in dictionaries. Each gives undefined for what is absent, null or of another type. */
 export class DictReader {
@@ -17,48 +21,53 @@ export class DictReader {
   }
 
   /** Knows direct values only; `PdfDocument` follows references. */
-  async resolve(object: PDFObject | undefined): Promise<PdfValue | undefined> {
+  resolve(object: PDFObject | undefined): Later<Found> {
     return object === PDFNull || object instanceof PDFRef ? undefined : object;
   }
 
-  get(owner: Owner, key: string): Promise<PdfValue | undefined> {
-    return this.resolve(owner?.get(nameOf(key)));
+  /** What `pick` makes of each. */
+  resolveEach<Picked>(objects: readonly PDFObject[], pick: (value: Found) => Picked): Later<Picked[]> {
+    const picked: Picked[] = [];
+    const add = (value: Found): void => void picked.push(pick(value));
+    const adding = forEachInTurn(this.job, objects.length, (at) => after(this.resolve(objects[at]), add));
+    return after(adding, () => picked);
   }
 
-  async dict(owner: Owner, key: string): Promise<PDFDict | undefined> {
-    const value = await this.get(owner, key);
-    return value instanceof PDFDict ? value : undefined;
+  get(owner: Owner, key: string): Later<Found> {
+    const object = owner?.get(nameOf(key));
+    return object && this.resolve(object);
   }
 
-  async stream(owner: Owner, key: string): Promise<PdfStream | undefined> {
-    const value = await this.get(owner, key);
-    return value instanceof PdfStream ? value : undefined;
+  dict(owner: Owner, key: string): Later<PDFDict | undefined> {
+    return after(this.get(owner, key), dictIn);
+  }
+
+  stream(owner: Owner, key: string): Later<PdfStream | undefined> {
+    return after(this.get(owner, key), streamIn);
   }
 
   /** Without its slash. */
-  async name(owner: Owner, key: string): Promise<string | undefined> {
-    return textOfName(await this.get(owner, key));
+  name(owner: Owner, key: string): Later<string | undefined> {
+    return after(this.get(owner, key), textOfName);
   }
 
-  async number(owner: Owner, key: string): Promise<number | undefined> {
-    return numberIn(await this.get(owner, key));
+  number(owner: Owner, key: string): Later<number | undefined> {
+    return after(this.get(owner, key), numberIn);
   }
 
-  async numbers(owner: Owner, key: string): Promise<number[] | undefined> {
-    const array = await this.get(owner, key);
-    if (!(array instanceof PDFArray)) return undefined;
-    const numbers: number[] = [];
-    for (const item of array.asArray()) {
-      const number = numberIn(item instanceof PDFRef ? await this.resolve(item) : item);
-      if (number === undefined) return undefined;
-      numbers.push(number);
-    }
-    return numbers;
+  numbers(owner: Owner, key: string): Later<number[] | undefined> {
+    const items = after(this.get(owner, key), (array) =>
+      array instanceof PDFArray ? this.resolveEach(array.asArray(), numberIn) : undefined,
+    );
+    return after(items, (numbers) =>
+      numbers?.every((number) => number !== undefined) ? numbers : undefined,
+    );
   }
 
   /** An array's items, unresolved. A lone value counts as a list of one. */
-  async list(owner: Owner, key: string): Promise<PDFObject[]> {
-    const value = await this.get(owner, key);
-    return (value && itemsOf(value instanceof PDFArray ? value : owner?.get(nameOf(key)))) || [];
+  list(owner: Owner, key: string): Later<PDFObject[]> {
+    return after(this.get(owner, key), (value) =>
+      value ? itemsOf(value instanceof PDFArray ? value : owner?.get(nameOf(key))) : [],
+    );
   }
 }

@@ -6,6 +6,7 @@ import type { Job } from "../../job";
 import { Refusal } from "../../outcomes";
 import type { Source } from "../../ports";
 import { dictOf, PdfStream, type PdfValue, type StoredObject, type StreamContent } from "../objects";
+import { after, type Later } from "../unparsed/later";
 import { Copies } from "./copies";
 import { DictReader } from "./dictReader";
 import { FileReader } from "./fileReader";
@@ -83,29 +84,19 @@ export class PdfDocument extends DictReader {
     return PDFRef.of(number, this.generationOf(number));
   }
 
-  async read(number: number): Promise<StoredObject | undefined> {
-    if (this.job.isDue()) await this.job.checkpoint();
-    return this.readAtOnce(number) ?? (await this.store.read(number));
+  /** A checkpoint too. Most objects are already in memory, and come without a promise. */
+  read(number: number): Later<StoredObject | undefined> {
+    return this.job.isDue() ? this.job.checkpoint().then(() => this.fetch(number)) : this.fetch(number);
   }
 
-  /** For loops over many objects, which then see to their own checkpoints. Undefined where it takes `read`. */
-  readAtOnce(number: number): StoredObject | undefined {
-    const added = this.isAdded(number) && this.added[number - this.xref.entries.size];
-    if (!added) return this.store.readAtOnce(number);
-    return added instanceof PDFObject
-      ? { text: formatValue(added) }
-      : { text: formatValue(added.dict), stream: added };
-  }
-
-  override async resolve(object: PDFObject | undefined): Promise<PdfValue | undefined> {
-    let value = object;
-    for (let hops = 0; value instanceof PDFRef; hops++) {
-      const isThere = hops < MAX_HOPS && this.generationOf(value.objectNumber) === value.generationNumber;
-      const stored = isThere ? await this.read(value.objectNumber) : undefined;
-      if (stored?.stream) return new PdfStream(value, stored.stream);
-      value = stored && (await parseValue(stored.text, this.job));
-    }
-    return value === PDFNull ? undefined : value;
+  override resolve(object: PDFObject | undefined, hops = 0): Later<PdfValue | undefined> {
+    if (!(object instanceof PDFRef)) return object === PDFNull ? undefined : object;
+    if (hops === MAX_HOPS || this.generationOf(object.objectNumber) !== object.generationNumber)
+      return undefined;
+    return after(this.read(object.objectNumber), (stored) => {
+      if (stored?.stream) return new PdfStream(object, stored.stream);
+      return stored && after(parseValue(stored.text, this.job), (value) => this.resolve(value, hops + 1));
+    });
   }
 
   /** A new indirect object, which is written only if something refers to it. */
@@ -115,6 +106,14 @@ export class PdfDocument extends DictReader {
 
   isAdded(number: number): boolean {
     return number >= this.xref.entries.size;
+  }
+
+  private fetch(number: number): Later<StoredObject | undefined> {
+    const added = this.isAdded(number) && this.added[number - this.xref.entries.size];
+    if (!added) return this.store.read(number);
+    return added instanceof PDFObject
+      ? { text: formatValue(added) }
+      : { text: formatValue(added.dict), stream: added };
   }
 
   private async withCatalog(): Promise<PdfDocument> {

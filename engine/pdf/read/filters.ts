@@ -1,4 +1,4 @@
-import { decodePDFRawStream, PDFDict, PDFNull, type PDFObject, PDFRawStream } from "pdf-lib";
+import { decodePDFRawStream, type PDFDict, PDFNull, type PDFObject, PDFRawStream } from "pdf-lib";
 
 import { hasText, latin1 } from "../../bytes/fields";
 import { joinedSource } from "../../bytes/joinedSource";
@@ -8,7 +8,8 @@ import { inflateInto } from "../../bytes/zlib";
 import { Refusal } from "../../outcomes";
 import type { Sink, Source } from "../../ports";
 import { FREE_EXPANSION_BYTES, MAX_EXPANSION, MAX_FILTERS, MAX_HELD_BYTES } from "../limits";
-import { CONTEXT, dictOf, nameOf, type StreamContent, textOfName } from "../objects";
+import { CONTEXT, dictIn, dictOf, nameOf, type PdfValue, type StreamContent, textOfName } from "../objects";
+import { after, type Later } from "../unparsed/later";
 import type { DictReader } from "./dictReader";
 import { withPredictorUndone } from "./predictor";
 
@@ -38,21 +39,30 @@ export function isImageCodec(filter: Filter): boolean {
 }
 
 /** In the order of decoding. Refuses with "unknownFilter". */
-export async function filtersOf(dicts: DictReader, { dict }: StreamContent): Promise<Filter[]> {
-  const written = await dicts.list(dict, "Filter");
-  if (written.length === 0) return [];
-  if (written.length > MAX_FILTERS) throw new Refusal("tooComplex", "too many filters");
-  const allParms = await dicts.list(dict, "DecodeParms");
-  const filters: Filter[] = [];
-  for (const [index, object] of written.entries()) {
-    const given = textOfName(await dicts.resolve(object)) ?? "";
-    const name = FULL_NAMES.get(given) ?? given;
-    if (!KNOWN_FILTERS.has(name)) throw new Refusal("unknownFilter", given);
-    const parms = await dicts.resolve(allParms[index]);
-    // In a file that is not encrypted, the only crypt filter is Identity.
-    if (name !== "Crypt") filters.push({ name, parms: parms instanceof PDFDict ? parms : undefined });
-  }
-  return filters;
+export function filtersOf(dicts: DictReader, { dict }: StreamContent): Later<Filter[]> {
+  return after(dicts.list(dict, "Filter"), (written) => {
+    if (written.length === 0) return [];
+    if (written.length > MAX_FILTERS) throw new Refusal("tooComplex", "too many filters");
+    return after(dicts.resolveEach(written, fullNameOf), (names) =>
+      after(parmsOf(dicts, dict, names.length), (parms) =>
+        // In a file that is not encrypted, the only crypt filter is Identity.
+        names.map((name, at) => ({ name, parms: parms[at] })).filter(({ name }) => name !== "Crypt"),
+      ),
+    );
+  });
+}
+
+function fullNameOf(value: PdfValue | undefined): string {
+  const given = textOfName(value) ?? "";
+  const name = FULL_NAMES.get(given) ?? given;
+  if (!KNOWN_FILTERS.has(name)) throw new Refusal("unknownFilter", given);
+  return name;
+}
+
+function parmsOf(dicts: DictReader, dict: PDFDict, count: number): Later<(PDFDict | undefined)[]> {
+  return after(dicts.list(dict, "DecodeParms"), (written) =>
+    dicts.resolveEach(written.slice(0, count), dictIn),
+  );
 }
 
 /**

@@ -3,6 +3,7 @@ import { type PDFObject, PDFRef } from "pdf-lib";
 import { Refusal } from "../../outcomes";
 import { MAX_HELD_BYTES, maxDecodedBytes } from "../limits";
 import { numberIn, type StoredObject } from "../objects";
+import { after, type Later } from "../unparsed/later";
 import type { DictReader } from "./dictReader";
 import type { FileReader, ObjectInFile } from "./fileReader";
 import { ObjectStream } from "./objectStreams";
@@ -37,31 +38,19 @@ export class ObjectStore {
     return this.hadComments || this.packedUnread > 0;
   }
 
-  /** Most objects are short, plain and already in memory, and an await costs more than reading one. Else undefined. */
-  readAtOnce(number: number): StoredObject | undefined {
+  read(number: number): Later<StoredObject | undefined> {
     const entry = this.entries.find(number);
     if (!entry) return undefined;
     if (entry.container === undefined) {
-      const object = this.reader.plainObjectAt(entry.offset);
-      return object && this.accept(object, number, entry.generation);
+      const reading = this.reader.objectAt(entry.offset, (length) => this.lengthOf(number, length));
+      return after(reading, (object) => this.accept(object, number, entry.generation));
     }
-    const text = this.unpacked.get(entry.container)?.readPlain(number);
-    if (text === undefined) return undefined;
-    if (this.markRead(number, false)) this.packedUnread--;
-    return { text };
-  }
-
-  async read(number: number): Promise<StoredObject | undefined> {
-    const entry = this.entries.find(number);
-    if (!entry) return undefined;
-    if (entry.container === undefined) {
-      const object = await this.reader.objectAt(entry.offset, (length) => this.lengthOf(number, length));
-      return this.accept(object, number, entry.generation);
-    }
-    const container = this.unpacked.get(entry.container) ?? (await this.unpack(entry.container));
-    const object = await container.read(number, this.dicts);
-    if (this.markRead(number, object.hadComments)) this.packedUnread--;
-    return object;
+    const container = this.unpacked.get(entry.container) ?? this.unpack(entry.container);
+    const reading = after(container, (packed) => packed.read(number, this.reader.job));
+    return after(reading, (object) => {
+      if (this.markRead(number, object.hadComments)) this.packedUnread--;
+      return object;
+    });
   }
 
   /**
@@ -94,8 +83,11 @@ export class ObjectStore {
     return true;
   }
 
-  private async lengthOf(number: number, length: PDFObject | undefined): Promise<number | undefined> {
-    if (!(length instanceof PDFRef)) return numberIn(length);
+  private lengthOf(number: number, length: PDFObject | undefined): Later<number | undefined> {
+    return length instanceof PDFRef ? this.indirectLength(number, length) : numberIn(length);
+  }
+
+  private async indirectLength(number: number, length: PDFRef): Promise<number | undefined> {
     // A length that leads to further streams is no length, and the stream is measured instead.
     if (this.waiting.has(number) || this.waiting.size > 4) return undefined;
     this.waiting.add(number);
@@ -116,15 +108,15 @@ export class ObjectStore {
     );
     if (isFirstTime) this.packedUnread += container.objectCount;
 
-    this.unpackedBytes += container.text.length;
+    this.unpackedBytes += container.bytes.length;
     if (this.unpackedBytes > maxDecodedBytes(this.reader.source.size)) {
       throw new Refusal("tooComplex", "object streams unpack past their limit");
     }
-    this.heldBytes += container.text.length;
-    for (const [oldest, { text }] of this.unpacked) {
+    this.heldBytes += container.bytes.length;
+    for (const [oldest, { bytes }] of this.unpacked) {
       if (this.heldBytes <= MAX_HELD_BYTES) break;
       this.unpacked.delete(oldest);
-      this.heldBytes -= text.length;
+      this.heldBytes -= bytes.length;
     }
     this.unpacked.set(number, container);
     return container;

@@ -6,7 +6,6 @@ import { dictText, entriesOf, type EntryTexts, isDictText, isReference, valuesIn
 import { after, type Later } from "./later";
 
 const MAX_HOPS = 8;
-const READS_PER_LOOK = 32;
 
 /** A value as it is written, at the end of any references to it. */
 export interface Found {
@@ -35,7 +34,6 @@ export class Draft {
   /** By object number. */
   readonly changes = new Map<number, string>();
   private readonly root: PDFRef;
-  private reads = 0;
 
   constructor(doc: PdfDocument, root = rootOf(doc)) {
     this.doc = doc;
@@ -49,8 +47,7 @@ export class Draft {
     const { doc } = this;
     const number = parseInt(written, 10);
     if (hops === MAX_HOPS || doc.generationOf(number) === undefined) return NOTHING;
-    const mustPause = ++this.reads % READS_PER_LOOK === 0 && doc.job.isDue();
-    return after((!mustPause && doc.readAtOnce(number)) || doc.read(number), (stored) => {
+    return after(doc.read(number), (stored) => {
       const text = this.changes.get(number) ?? stored?.text ?? "null";
       return isReference(text) ? this.find(text, number, hops + 1) : { number, text, stream: stored?.stream };
     });

@@ -5,6 +5,7 @@ import type { PdfDocument } from "../read/document";
 import { filtersOf } from "../read/filters";
 import { formatStreamDict, formatValue } from "../read/syntax/format";
 import { lastKeyIn, type Reference, replaceReferences } from "../read/syntax/references";
+import { after } from "../unparsed/later";
 import { type OutputStyle, Output } from "./output";
 
 const CONTAINERS = ["ObjStm", "XRef"];
@@ -74,7 +75,7 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
     const listed = doc.generationOf(number);
     if (listed === undefined) return "null";
     // Reading refuses the file if it is the table that has the generation wrong, and the object is in use.
-    if (listed !== generation) return doc.read(number).then(() => "null");
+    if (listed !== generation) return after(doc.read(number), () => "null");
     const first = plan.mergesCopies && !newNumbers[number] ? doc.copies.firstNumberOf(number) : number;
     return typeof first === "number" ? renumber(first) : first.then(renumber);
   };
@@ -90,7 +91,8 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
       const number = level.numbers[index];
       const newNumber = level.newNumbers[index];
       const firstKey = level.keys[index];
-      const { text = "null", stream } = doc.readAtOnce(number) ?? (await doc.read(number)) ?? {};
+      const reading = doc.read(number);
+      const { text = "null", stream } = (reading instanceof Promise ? await reading : reading) ?? {};
       const edited =
         stream && (await editStream(doc, plan, new PdfStream(doc.refTo(number), stream), firstKey));
       let newText = edited ? formatStreamDict(edited.dict) : stream ? "null" : plan.editText(text, number);

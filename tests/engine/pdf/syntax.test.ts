@@ -2,34 +2,40 @@ import * as fc from "fast-check";
 
 import { latin1, latin1Bytes } from "@/engine/bytes/fields";
 import { lastKeyIn, replaceReferences } from "@/engine/pdf/read/syntax/references";
-import { matchEnd, PLAIN_VALUE, scanValue } from "@/engine/pdf/read/syntax/scan";
+import { scanValue, valuesIn } from "@/engine/pdf/read/syntax/value";
 import { inJob } from "@/tests/support/engine";
 
-test("where the pattern for plain values matches, the scanner finds the same end", () =>
+const VALUES = [
+  "/A#42",
+  "1 0 R",
+  "-1.5",
+  "true",
+  "(a\\)(]%)\\\\)",
+  "<4 1>",
+  "[<</B[()]>><>]",
+  "<</C 2 0 R>>",
+];
+
+test("an array splits into its values, however long they are", () =>
   inJob(async (job) => {
-    const pattern = new RegExp(PLAIN_VALUE, "y");
-    const piece = fc.constantFrom(
-      "<<",
-      ">>",
-      "[",
-      "]",
-      "(",
-      ")",
-      "<",
-      ">",
-      "\\",
-      "%",
-      "\n",
-      "/A 1 0 R",
-      "()",
-      "[]",
+    const long = fc.constantFrom(`(${"\xe9".repeat(40_000)})`, `[${"7 ".repeat(20_000)}]`);
+    const value = fc.oneof(
+      { arbitrary: fc.constantFrom(...VALUES), weight: 20 },
+      { arbitrary: long, weight: 1 },
     );
-    const texts = fc.sample(fc.array(piece, { minLength: 2, maxLength: 8 }), { seed: 1, numRuns: 20_000 });
-    const plain = texts.map((pieces) => pieces.join("")).filter((text) => matchEnd(pattern, text, 0) > 0);
-    expect(plain.length).toBeGreaterThan(2000);
-    for (const text of plain) {
-      const end = matchEnd(pattern, text, 0);
-      expect(await scanValue(text, 0, job)).toEqual({ text: text.slice(0, end), end, hadComments: false });
+    for (const values of fc.sample(fc.array(value), { seed: 1, numRuns: 100 }))
+      expect(await valuesIn(`[${values.join(" ")}]`, job)).toEqual(values);
+  }));
+
+test("a value reads the same wherever its scan pauses", () =>
+  inJob(async (job) => {
+    const written = `${VALUES.join(" ")}%(]\n  /D]`;
+    for (let shift = 0; shift <= written.length; shift++) {
+      const start = "[".padEnd(16 * 1024 - shift);
+      const bytes = latin1Bytes(`${start}${written} endobj`);
+      const { text, end, hadComments } = await scanValue(bytes, 0, job);
+      expect([text, end, hadComments]).toEqual([`${start}${VALUES.join(" ")} /D]`, bytes.length - 7, true]);
+      expect(await scanValue(bytes.subarray(0, end - 1), 0, job)).toBeNull();
     }
   }));
 
@@ -43,7 +49,7 @@ describe.each([
       "<</Root <12,0>/R 3/Rect[1 2 0 4]/K[<7,1> <8,0>]>>",
     ],
     ["[(1 0 R)(\\) (2 0 R) 3 0 R)()4 0 R(R)]", "[(1 0 R)(\\) (2 0 R) 3 0 R)()<4,0>(R)]"],
-    ["[/F1 0 R 1 0 RG]", "[/F1 0 R 1 0 RG]"],
+    ["[/F1 0 R /1 0 R 1 0 RG]", "[/F1 0 R /1 0 R 1 0 RG]"],
     [`[${"5 0 R ".repeat(1200)}]`, `[${"<5,0> ".repeat(1200)}]`],
   ])("references are rewritten, and nothing else (%#)", async (text, expected) => {
     expect(await inJob(async (job) => replaceReferences(text, job, replace))).toBe(expected);

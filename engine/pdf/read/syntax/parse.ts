@@ -14,9 +14,22 @@ import {
 import type { Job } from "../../../job";
 import { Refusal } from "../../../outcomes";
 import { CONTEXT, nameOf } from "../../objects";
-import { matchAt, REFERENCE, REGULAR, SPACE, STEPS_PER_LOOK, stringEnd } from "./scan";
+import { after, type Later } from "../../unparsed/later";
+import { stringEnd } from "./scan";
+import {
+  bytesOfText,
+  codesOf,
+  inSteps,
+  integerAt,
+  referenceEnd,
+  secondOfPair,
+  spacesEnd,
+  wordEnd,
+} from "./tokens";
 
-const TOKEN = new RegExp(`${SPACE}*(/${REGULAR}*|<<|>>|<[^>]*>|${REFERENCE}|${REGULAR}+|[^])`, "y");
+const STEP_CHARS = 4096;
+const MAX_WORDS_REMEMBERED = 4096;
+const [SLASH, OPEN, LESS, GREATER, OPEN_ARRAY, CLOSE_ARRAY] = codesOf("/(<>[]");
 const NUMBER = /^[+-]?(?:\d{1,15}(?:\.\d*)?|\.\d+)$/;
 const KEYWORDS = new Map<string, PDFObject>([
   ["true", PDFBool.True],
@@ -42,40 +55,88 @@ class OddToken extends PDFObject {
  * Parses what `scanValue` found into pdf-lib's objects. pdf-lib's own parser cannot pause, gives up at an odd
  * token, and corrupts some names.
  */
-export async function parseValue(text: string, job: Job): Promise<PDFObject> {
-  const outer: PDFObject[][] = [];
-  let items: PDFObject[] = [];
-  for (let at = 0, step = 1, length = text.length; at < length; step++) {
-    const match = matchAt(TOKEN, text, at) as RegExpExecArray;
-    const token = match[1];
-    at += match[0].length;
-    if (token[0] === "/") items.push(nameOf(token.slice(1)));
-    else if (match[2]) items.push(PDFRef.of(Number(match[2]), Number(match[3])));
-    else if (token === "<<" || token === "[") {
-      outer.push(items);
-      items = [];
-    } else if (token === ">>" || token === "]") {
-      const container = token === "]" ? arrayOf(items) : dictOfPairs(items);
-      items = outer.pop() ?? [];
-      items.push(container);
-    } else if (token === "(") {
-      const end = stringEnd(text, at - 1);
-      if (end < 0) throw new Refusal("damaged", "a string has no end");
-      items.push(PDFString.of(text.slice(at, end - 1)));
-      at = end;
-    } else if (token !== ">") {
-      // A stray ">" is dropped: written back, it could join the ">>" after it.
-      items.push(simpleValue(token));
-    }
-    if (step % STEPS_PER_LOOK === 0) await job.checkpoint();
-  }
-  return items[0] ?? PDFNull;
+export function parseValue(text: string, job: Job): Later<PDFObject> {
+  return after(bytesOfText(text, job), (bytes) => {
+    const parser = new Parser(text, bytes);
+    return inSteps(job, () => parser.advance());
+  });
 }
 
-function simpleValue(token: string): PDFObject {
-  if (NUMBER.test(token)) return PDFNumber.of(Number(token));
-  if (token[0] === "<") return PDFHexString.of(token.slice(1, -1));
-  return KEYWORDS.get(token) ?? new OddToken(token);
+class Parser {
+  private readonly text: string;
+  private readonly bytes: Uint8Array;
+  private at = 0;
+  private readonly outer: PDFObject[][] = [];
+  private items: PDFObject[] = [];
+
+  constructor(text: string, bytes: Uint8Array) {
+    this.text = text;
+    this.bytes = bytes;
+  }
+
+  /** Undefined while there is more to do. */
+  advance(): PDFObject | undefined {
+    const { text, bytes } = this;
+    let at = spacesEnd(bytes, this.at);
+    for (const end = Math.min(at + STEP_CHARS, text.length); at < end; at = spacesEnd(bytes, at)) {
+      const first = bytes[at];
+      const start = at++;
+      if (first === SLASH) this.items.push(nameOf(text.slice(at, (at = wordEnd(bytes, at)))));
+      else if (first === OPEN_ARRAY || first === CLOSE_ARRAY) this.nest(first);
+      else if (first === OPEN) at = this.addString(start);
+      else if (first !== LESS && first !== GREATER) at = this.addWord(start);
+      else if (bytes[at] === first) this.nest(bytes[at++]);
+      // A stray ">" is dropped: written back, it could join the ">>" after it.
+      else if (first === LESS) at = this.addHexString(start);
+    }
+    this.at = at;
+    return at < text.length ? undefined : (this.items[0] ?? PDFNull);
+  }
+
+  private nest(bracket: number): void {
+    const { items, outer } = this;
+    if (bracket === LESS || bracket === OPEN_ARRAY) {
+      outer.push(items);
+      this.items = [];
+    } else {
+      this.items = outer.pop() ?? [];
+      this.items.push(bracket === GREATER ? dictOfPairs(items) : arrayOf(items));
+    }
+  }
+
+  private addString(start: number): number {
+    const end = stringEnd(this.text, start);
+    if (end < 0) throw new Refusal("damaged", "a string has no end");
+    this.items.push(PDFString.of(this.text.slice(start + 1, end - 1)));
+    return end;
+  }
+
+  private addHexString(start: number): number {
+    const end = Math.max(start, this.text.indexOf(">", start)) + 1;
+    this.items.push(PDFHexString.of(this.text.slice(start + 1, end - 1)));
+    return end;
+  }
+
+  private addWord(start: number): number {
+    const { bytes, items } = this;
+    let end = referenceEnd(bytes, start);
+    if (end >= 0) items.push(PDFRef.of(integerAt(bytes, start), secondOfPair(bytes, start)));
+    else items.push(valueOfWord(this.text.slice(start, (end = Math.max(start + 1, wordEnd(bytes, start))))));
+    return end;
+  }
+}
+
+/** pdf-lib is slow to make a number, and a document has few different ones. */
+const words = new Map<string, PDFObject>();
+
+function valueOfWord(word: string): PDFObject {
+  const known = words.get(word) ?? KEYWORDS.get(word);
+  if (known) return known;
+  if (!NUMBER.test(word)) return new OddToken(word);
+  const number = PDFNumber.of(Number(word));
+  if (words.size >= MAX_WORDS_REMEMBERED) words.clear();
+  words.set(word, number);
+  return number;
 }
 
 function arrayOf(items: readonly PDFObject[]): PDFArray {

@@ -1,9 +1,9 @@
 import type { Job } from "../../../job";
 import { nameOf, textOfName } from "../../objects";
-import { matchAt, REGULAR, SPACE, STEPS_PER_LOOK, stringEnd } from "./scan";
+import { matchAt, STEPS_PER_LOOK, stringEnd } from "./scan";
+import { codesOf, IS_REGULAR, IS_SPACE, REGULAR } from "./tokens";
 
-/** Read backwards from the "R", which is found far sooner than a pattern could try each digit. */
-const REFERENCE_ENDING = new RegExp(`(?<=(\\b(\\d+)${SPACE}+(\\d+)${SPACE}*))R(?!${REGULAR})`, "y");
+const [SLASH, ZERO, NINE] = codesOf("/09");
 const KEY = new RegExp(`/(${REGULAR}*)`, "y");
 
 export interface Reference {
@@ -39,15 +39,13 @@ export function replaceReferences(
         if (at < 0) break;
         stringStart = text.indexOf("(", at);
       } else {
-        REFERENCE_ENDING.lastIndex = mark;
         at = mark + 1;
-        const match = REFERENCE_ENDING.exec(text);
-        if (match) {
-          const before = text.slice(copiedUpTo, mark - match[1].length);
+        const reference = referenceEndingAt(text, mark, copiedUpTo);
+        if (reference) {
           copiedUpTo = at;
-          const written = replace({ number: +match[2], generation: +match[3], before });
-          if (typeof written !== "string") return written.then((late) => before + late);
-          result += before + written;
+          const written = replace(reference);
+          if (typeof written !== "string") return written.then((late) => reference.before + late);
+          result += reference.before + written;
         }
       }
       if (step === STEPS_PER_LOOK) return job.checkpoint();
@@ -64,6 +62,26 @@ export function replaceReferences(
     }
     return result + text.slice(copiedUpTo);
   })();
+}
+
+/** Read backwards from its "R", which a native search finds far sooner than a loop could try each digit. */
+function referenceEndingAt(text: string, mark: number, previousEnd: number): Reference | undefined {
+  if (IS_REGULAR[text.charCodeAt(mark + 1)] === 1) return undefined;
+  let at = mark - 1;
+  let code = text.charCodeAt(at);
+  let generation = NaN;
+  let number = NaN;
+  for (let field = 0; field < 2; field++) {
+    while (IS_SPACE[code] === 1) code = text.charCodeAt(--at);
+    if (!(code >= ZERO && code <= NINE)) return undefined;
+    generation = number;
+    number = 0;
+    for (let unit = 1; code >= ZERO && code <= NINE; unit *= 10, code = text.charCodeAt(--at))
+      if (code > ZERO) number += (code - ZERO) * unit;
+  }
+  // Digits that end a name are no number.
+  if (at >= 0 && (code === SLASH || (IS_REGULAR[code] === 1 && code > NINE))) return undefined;
+  return { number, generation, before: text.slice(previousEnd, at + 1) };
 }
 
 /** The last name in the text before a reference: its key, or the key of the array that it opens. */

@@ -5,7 +5,7 @@ import { MAX_XREF_SECTIONS } from "../../limits";
 import { nameOf, numberIn, textOfName } from "../../objects";
 import type { FileReader } from "../fileReader";
 import { parseValue } from "../syntax/parse";
-import { matchAt, skipBlank, SPACE } from "../syntax/scan";
+import { matchAt, SPACE } from "../syntax/scan";
 import { type Revision, type Subsection, XrefEntries } from "./entries";
 import { readXrefStream } from "./stream";
 import { readTable } from "./table";
@@ -91,16 +91,15 @@ async function readSection(reader: FileReader, offset: number): Promise<Section>
 
 async function sectionAt(reader: FileReader, offset: number): Promise<Section | null> {
   try {
-    const head = await reader.textAt(offset, 128);
-    const start = skipBlank(head, 0);
-    if (head.startsWith("xref", start)) {
-      const { subsections, end } = await readTable(reader, offset + start + "xref".length);
+    const start = await reader.tokenAt(offset);
+    if ((await reader.textAt(start, "xref".length)) === "xref") {
+      const { subsections, end } = await readTable(reader, start + "xref".length);
       const { text, next, hadComments } = await reader.valueAt(end);
       const trailer = await parseValue(text, reader.job);
-      const span = hadComments ? 0 : end + next - offset;
+      const span = hadComments ? 0 : next - offset;
       if (trailer instanceof PDFDict) return { subsections, trailer, isStream: false, span };
     } else if ((await reader.objectNumberAt(offset)) !== undefined) {
-      const { stream, span } = await reader.objectAt(offset, async (length) => numberIn(length));
+      const { stream, span } = await reader.objectAt(offset, numberIn);
       if (stream && textOfName(stream.dict.get(nameOf("Type"))) === "XRef") {
         return {
           subsections: await readXrefStream(stream, reader.job),

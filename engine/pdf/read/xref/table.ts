@@ -2,7 +2,7 @@ import { latin1 } from "../../../bytes/fields";
 import { Refusal } from "../../../outcomes";
 import { MAX_OBJECT_NUMBER } from "../../limits";
 import type { FileReader } from "../fileReader";
-import { matchAt, skipBlank, SPACE } from "../syntax/scan";
+import { matchAt, SPACE } from "../syntax/scan";
 import type { Subsection, XrefEntry } from "./entries";
 
 const ENTRY_BYTES = 20;
@@ -24,16 +24,16 @@ export interface XrefTable {
 export async function readTable(reader: FileReader, start: number): Promise<XrefTable> {
   const subsections: Subsection[] = [];
   for (let at = start; ;) {
+    at = await reader.tokenAt(at);
     const text = await reader.textAt(at, LOOK_BYTES);
-    const next = skipBlank(text, 0);
-    if (text.startsWith("trailer", next)) {
+    if (text.startsWith("trailer")) {
       if (subsections.length > 0) subsections[0] = await rightlyNumbered(subsections[0], reader);
-      return { subsections, end: at + next + "trailer".length };
+      return { subsections, end: at + "trailer".length };
     }
-    const header = matchAt(SUBSECTION_START, text, next);
+    const header = matchAt(SUBSECTION_START, text, 0);
     if (!header) throw new Refusal("brokenXref", "a subsection has no header");
     const [first, count] = [Number(header[1]), Number(header[2])];
-    at += next + header[0].length;
+    at += header[0].length;
     if (count * 6 > reader.source.size - at) throw new Refusal("brokenXref", "more entries than bytes");
     if (count > MAX_OBJECT_NUMBER) throw new Refusal("tooComplex", "too many objects");
     const { entryAt, end } =
