@@ -15,7 +15,7 @@ import { Attachments, outermost } from "./attachments";
 import { CompressRules } from "./compressRules";
 import { Editor } from "./editor";
 import { clean, findMetadata } from "./index";
-import type { Leftovers } from "./leftovers";
+import { type Leftovers, leftoversOf } from "./leftovers";
 import { Places } from "./places";
 import { isUntypedPacket, isXmp } from "./recognise";
 import { Remarks } from "./remarks";
@@ -27,8 +27,23 @@ const PART_ENTRIES = ["Width", "Height", "BBox", "N"];
 /** No file that holds a location is smaller, and most glyphs are. */
 const MIN_FILE_BYTES = 128;
 
-/** What the writes of a document have had to leave in it: the note "attachmentsStay", and the names that go with it. */
-export const keptAttachmentsIn = perDocument(() => emptyReport());
+const reportOn = perDocument(() => emptyReport());
+
+export interface CleaningOutcome {
+  /** The names of attachments that could not be read whole, and may still hold a location. Null where there is none. */
+  readonly keptAttachments: readonly string[] | null;
+  /** The original holds something that the person took out, so it will not do as the result. */
+  readonly hadLeftovers: boolean;
+}
+
+/** For a document that has been written. */
+export async function cleaningOutcomeOf(doc: PdfDocument): Promise<CleaningOutcome> {
+  const { notes, keptAttachments } = reportOn(doc);
+  return {
+    keptAttachments: notes.has("attachmentsStay") ? [...keptAttachments] : null,
+    hadLeftovers: (await leftoversOf(doc)).wereMet,
+  };
+}
 
 /**
  * The part of cleaning that Compress does too: what the person took out, what is bulky, every location, and what
@@ -45,7 +60,7 @@ export class CompressCleaner {
   constructor(doc: PdfDocument, leftovers: Leftovers) {
     this.doc = doc;
     this.leftovers = leftovers;
-    this.remarks = new Remarks(doc, keptAttachmentsIn(doc));
+    this.remarks = new Remarks(doc, reportOn(doc));
     this.rules = new CompressRules(doc, this.remarks);
     this.editor = new Editor(doc, this.rules, new Places());
     this.attachments = new Attachments(doc, outermost(doc.fileBytes), { clean, findMetadata });
