@@ -2,6 +2,7 @@ import { type RowListener, rowSink } from "../bytes/rows";
 import type { Job } from "../job";
 import { Refusal } from "../outcomes";
 import type { Sink } from "../ports";
+import { runEnd } from "./runs";
 
 const NONE = 0;
 const SUB = 1;
@@ -11,6 +12,8 @@ const PAETH = 4;
 
 /** A prime, so that the samples fall on every channel in turn. */
 const SAMPLE_STEP_BYTES = 13;
+/** On Hermes, a view and a native copy cost as much as a loop over this many. */
+const NATIVE_COPY_WORDS = 16;
 
 export interface RowShape {
   /** Without the filter byte. */
@@ -37,15 +40,18 @@ function newLine({ rowBytes, pixelBytes }: RowShape): Line {
 /** Turns filtered rows (PNG clause 9; PDF predictors 10 to 15) into plain ones. An unknown filter is "damaged". */
 export function unfilteringSink(shape: RowShape, job: Job, onRow: RowListener): Sink {
   let line = newLine(shape);
-  let above = newLine(shape);
+  let spare = newLine(shape);
   return rowSink(shape.rowBytes + 1, job, (filtered) => {
-    const spare = above;
-    above = line;
-    line = spare;
-    line.row.set(filtered.subarray(1));
     const filter = filtered[0];
+    spare.row.set(filtered.subarray(1));
+    if (filter === UP) {
+      undoUp(line, spare);
+      return onRow(line.row);
+    }
+    const above = line;
+    line = spare;
+    spare = above;
     if (filter === SUB) undoSub(line, shape.pixelBytes);
-    else if (filter === UP) undoUp(line, above);
     else if (filter === AVERAGE) undoAverage(line, above, shape.pixelBytes);
     else if (filter === PAETH) undoPaeth(line, above, shape.pixelBytes);
     else if (filter !== NONE) throw new Refusal("damaged", "unknown row filter");
@@ -82,9 +88,11 @@ function paeth(left: number, up: number, corner: number): number {
 
 function undoSub({ bytes, words, margin }: Line, pixelBytes: number): void {
   if (pixelBytes === 4) {
-    for (let i = 1, end = words.length, left = 0; i < end; i++) {
+    for (let i = 1, end = words.length, left = 0; i < end;) {
       const change = words[i];
-      words[i] = change === 0 ? left : (left = addBytes(left, change));
+      if (change !== 0) words[i++] = left = addBytes(left, change);
+      else if (words[i + 1] !== 0 || words[i + 2] !== 0) words[i++] = left;
+      else words.fill(left, i, (i = runEnd(words, i + 3, 0)));
     }
     return;
   }
@@ -93,10 +101,12 @@ function undoSub({ bytes, words, margin }: Line, pixelBytes: number): void {
   }
 }
 
-function undoUp({ words }: Line, { words: above }: Line): void {
+/** Turns the line above into this one. A write costs Hermes as much as three reads, and most changes are zero. */
+function undoUp({ words }: Line, { words: changes }: Line): void {
   for (let i = 0, end = words.length; i < end; i++) {
-    const change = words[i];
-    words[i] = change === 0 ? above[i] : addBytes(above[i], change);
+    const change = changes[i];
+    if (change !== 0) words[i] = addBytes(words[i], change);
+    else if (changes[i + 1] === 0) i = runEnd(changes, i + 2, 0) - 1;
   }
 }
 
@@ -113,19 +123,28 @@ function undoPaeth(line: Line, above: Line, pixelBytes: number): void {
   const { bytes: aboveBytes, words: aboveWords } = above;
   const fitsWord = pixelBytes <= 4;
   let leftRepeats = fitsWord;
-  for (let word = margin / 4, end = words.length; word < end; word++) {
+  for (let word = margin / 4, end = words.length; word < end;) {
+    const change = words[word];
+    const upWord = aboveWords[word];
     // Where the left pixel equals the one over it, the predictor is the pixel above: most of a screenshot.
-    if (leftRepeats && words[word] === 0) {
-      words[word] = aboveWords[word];
+    if (leftRepeats && change === 0) {
+      const runStart = word;
+      word = words[word + 1] === 0 ? runEnd(words, word + 2, 0) : word + 1;
+      if (word - runStart >= NATIVE_COPY_WORDS) words.set(aboveWords.subarray(runStart, word), runStart);
+      else for (let i = runStart; i < word; i++) words[i] = aboveWords[i];
       continue;
     }
-    for (let i = word * 4, wordEnd = i + 4; i < wordEnd; i++) {
-      const left = bytes[i - pixelBytes];
-      const up = aboveBytes[i];
-      const corner = aboveBytes[i - pixelBytes];
-      bytes[i] += up === corner ? left : left === corner ? up : paeth(left, up, corner);
+    if (pixelBytes === 4 && upWord === aboveWords[word - 1]) words[word] = addBytes(words[word - 1], change);
+    else {
+      for (let i = word * 4, wordEnd = i + 4; i < wordEnd; i++) {
+        const left = bytes[i - pixelBytes];
+        const up = aboveBytes[i];
+        const corner = aboveBytes[i - pixelBytes];
+        bytes[i] += up === corner ? left : left === corner ? up : paeth(left, up, corner);
+      }
     }
-    leftRepeats = fitsWord && words[word] === aboveWords[word];
+    leftRepeats = fitsWord && words[word] === upWord;
+    word++;
   }
 }
 

@@ -10,7 +10,7 @@ import { findLastBlock, type LastBlock } from "./lastBlock";
 const FLUSHED_BYTES = 8;
 const TAIL_BYTES = 2048;
 /** A name or a date. Coded data seldom spells so many letters and digits in a row. */
-const WORD_BYTES = 10;
+const WORD_BYTES = 12;
 /** Different ones, since a flat area repeats a few bytes. */
 const WORD_LETTERS = 5;
 const IS_WORD_BYTE = new Uint8Array(256).map((_, byte) =>

@@ -1,54 +1,35 @@
-import type { Search } from "./nearest";
+/**
+ * An error is the plain difference of two premultiplied pixels, so one sum adds all four channels. Each is held between
+ * -16 and 15 levels, which lets seven eighths of them add up within its byte.
+ */
+const MAX_ERROR = 15;
 
 function clamp(value: number, least: number, most: number): number {
   return value < least ? least : value > most ? most : value;
 }
 
-/**
- * Error diffusion: three eighths go right, three below and one below to the left. The last eighth fades, so that none
- * builds up. With less going below, the pattern locks into vertical lines.
- */
-export class Ditherer {
-  private readonly colours: Int32Array;
-  private readonly nearest: Search;
-  /** Four channels a pixel, with a pixel of margin on each side. A pixel that is not dithered passes on none. */
-  private errors: Int16Array;
-  private errorsAbove: Int16Array;
-
-  /** All colours and pixels here are premultiplied. */
-  constructor(width: number, colours: Int32Array, nearest: Search) {
-    this.colours = colours;
-    this.nearest = nearest;
-    this.errors = new Int16Array(4 * (width + 2));
-    this.errorsAbove = new Int16Array(4 * (width + 2));
+/** The pixel plus an eighth of a sum of errors. It stays opaque or translucent, as it was. */
+export function corrected(pixel: number, eighths: number): number {
+  // Rounded, and raised by 16 so that no channel borrows from the next.
+  const raised = ((eighths + 0x84848484) >> 3) & 0x1f1f1f1f;
+  if (pixel >> 24 === -1) {
+    const sum = (pixel + (raised & 0xffffff) - 0x101010) | 0;
+    // A channel's top bit flips where it overflows, and otherwise only where the bit below it differed from it.
+    if (((pixel ^ sum) & ~(pixel ^ (pixel << 1)) & 0x808080) === 0) return sum;
   }
+  const red = clamp((pixel & 255) + (raised & 255) - 16, 0, 255);
+  const green = clamp(((pixel >> 8) & 255) + ((raised >> 8) & 255) - 16, 0, 255);
+  const blue = clamp(((pixel >> 16) & 255) + ((raised >> 16) & 255) - 16, 0, 255);
+  const alpha = pixel >> 24 === -1 ? 255 : clamp((pixel >>> 24) + (raised >> 24) - 16, 1, 254);
+  return red | (green << 8) | (blue << 16) | (alpha << 24);
+}
 
-  nextRow(): void {
-    [this.errors, this.errorsAbove] = [this.errorsAbove.fill(0), this.errors];
+/** `colour` is the nearest, so no channel is so far off that it could wrap round to look near. */
+export function errorOf(wanted: number, colour: number): number {
+  if (((wanted - colour + 0x10101010) & 0xe0e0e0e0) === 0) return wanted - colour;
+  let error = 0;
+  for (let shift = 0; shift < 32; shift += 8) {
+    error += clamp(((wanted >> shift) & 255) - ((colour >> shift) & 255), -MAX_ERROR, MAX_ERROR) << shift;
   }
-
-  indexFor(pixel: number, x: number): number {
-    const own = this.errors;
-    const above = this.errorsAbove;
-    const at = 4 * x + 4;
-    let red = (pixel & 255) + ((3 * (own[at - 4] + above[at]) + above[at + 4] + 4) >> 3);
-    let green = ((pixel >> 8) & 255) + ((3 * (own[at - 3] + above[at + 1]) + above[at + 5] + 4) >> 3);
-    let blue = ((pixel >> 16) & 255) + ((3 * (own[at - 2] + above[at + 2]) + above[at + 6] + 4) >> 3);
-    if ((red | green | blue) >> 8 !== 0) {
-      red = clamp(red, 0, 255);
-      green = clamp(green, 0, 255);
-      blue = clamp(blue, 0, 255);
-    }
-    let alpha = pixel >>> 24;
-    if (alpha !== 255) {
-      alpha = clamp(alpha + ((3 * (own[at - 1] + above[at + 3]) + above[at + 7] + 4) >> 3), 1, 254);
-    }
-    const index = this.nearest(red | (green << 8) | (blue << 16) | (alpha << 24));
-    const colour = this.colours[index];
-    own[at] = red - (colour & 255);
-    own[at + 1] = green - ((colour >> 8) & 255);
-    own[at + 2] = blue - ((colour >> 16) & 255);
-    if (alpha !== 255) own[at + 3] = alpha - (colour >>> 24);
-    return index;
-  }
+  return error;
 }

@@ -1,5 +1,5 @@
 import { isOpaque, OPAQUE } from "../rgba";
-import { runEnd } from "./runs";
+import { runEnd } from "../runs";
 
 /** A run this long is a flat colour, such as a background, and is counted exactly. */
 const FLAT_RUN_PX = 8;
@@ -22,6 +22,8 @@ export class Histogram {
   private readonly flats = new Map<number, Tally>();
   private cells = new Map<number, Tally>();
   private mask = -1;
+  /** Keeps all of alpha, so that no opaque pixel shares a cell with a translucent one. */
+  private opaqueMask = -1;
   private coarsenings = 0;
   private rowCount = 0;
   /** Until then no row may be passed over, or the palette could lack an opaque colour. */
@@ -62,7 +64,7 @@ export class Histogram {
   }
 
   private addToCell(pixel: number, count: number): void {
-    const key = pixel >> 24 === -1 ? (pixel & this.mask) | OPAQUE : pixel & this.mask;
+    const key = pixel & (pixel >> 24 === -1 ? this.opaqueMask : this.mask);
     const tally = this.cells.get(key);
     if (tally) tally.count += count;
     else {
@@ -74,6 +76,7 @@ export class Histogram {
   private coarsen(): void {
     const turn = this.coarsenings++;
     this.mask &= ~(BITS_IN_TURN[turn % 3] << Math.floor(turn / 3));
+    this.opaqueMask = this.mask | OPAQUE;
     const finer = this.cells;
     this.cells = new Map();
     finer.forEach(({ pixel, count }) => this.addToCell(pixel, count));
