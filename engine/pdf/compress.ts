@@ -95,7 +95,7 @@ async function write(doc: PdfDocument, recodeAll: () => Promise<Recoder>): Promi
       if (typeof outcome === "string") kept.push([outcome, stream.data.size]);
       return (await replacementOf?.(stream.ref)) ?? null;
     },
-    (fraction) => report(fraction),
+    { onProgress: (fraction) => report(fraction) },
   );
   return { path, bytes: (await job.open(path)).size, recoder, hasImages, kept };
 }

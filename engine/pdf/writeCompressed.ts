@@ -3,17 +3,24 @@ import { leftoversOf } from "./clean/leftovers";
 import { isXmp } from "./clean/recognise";
 import { cutFont, withSubsetNames } from "./fonts";
 import { refuseXfa } from "./inspect";
+import type { PdfStream } from "./objects";
 import type { PdfDocument } from "./read/document";
 import { claimedStandard } from "./standards";
 import { after } from "./unparsed/later";
 import { Repacker } from "./write/repack";
 import { rewrite, type StreamHook, type WalkPlan } from "./write/walk";
 
+export interface Listeners {
+  readonly onProgress?: (fraction: number) => void;
+  /** Hears of each stream that is written, with the bytes of its final data. */
+  readonly onStream?: (stream: PdfStream, key: string, bytes: number) => Promise<void> | void;
+}
+
 /** Writes the whole document with every lossless saving. A stream that the hook replaces is written as it comes. */
 export async function writeCompressed(
   doc: PdfDocument,
   hook: StreamHook,
-  onProgress?: (fraction: number) => void,
+  { onProgress, onStream }: Listeners = {},
 ): Promise<string> {
   await refuseXfa(doc);
   const standard = await claimedStandard(doc);
@@ -36,7 +43,11 @@ export async function writeCompressed(
       after(cleaner.withoutLeftovers(text, number), (left) =>
         after(withSubsetNames(doc, left), (named) => cleaner.editText(named, number)),
       ),
-    editStream,
+    async editStream(stream, key) {
+      const edited = await editStream(stream, key);
+      if (onStream && edited !== "omit") await onStream(stream, key, (edited ?? stream).data.size);
+      return edited;
+    },
     onProgress,
   };
   const path = await rewrite(doc, plan, { version: doc.version, isPacked: !standard?.forbidsObjectStreams });

@@ -1,5 +1,6 @@
 import type { PdfDocument } from "../read/document";
-import { type EntryTexts, IS_REGULAR, plainName } from "../unparsed/entries";
+import { IS_REGULAR } from "../read/syntax/tokens";
+import { type EntryTexts, plainName } from "../unparsed/entries";
 import type { Later } from "../unparsed/later";
 import { resolveText } from "./cleanRules";
 import { categoryOfCell } from "./columns";

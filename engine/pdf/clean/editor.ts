@@ -5,6 +5,7 @@ import { dictOf, nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
+import { valuesIn } from "../read/syntax/value";
 import { Draft, indirectInTrailer } from "../unparsed/draft";
 import {
   arrayText,
@@ -15,7 +16,6 @@ import {
   isDictText,
   isReference,
   plainName,
-  valuesIn,
 } from "../unparsed/entries";
 import { after, forEachInTurn, type Later } from "../unparsed/later";
 import { type Dictionary, identify, refined } from "./identify";

@@ -1,6 +1,7 @@
 import type { PdfDocument } from "../read/document";
+import { valuesIn } from "../read/syntax/value";
 import { Draft } from "../unparsed/draft";
-import { isStringText, valuesIn, withoutEscapes } from "../unparsed/entries";
+import { isStringText, withoutEscapes } from "../unparsed/entries";
 import { forEachInTurn } from "../unparsed/later";
 import { entriesOfTree, treeListText } from "../unparsed/trees";
 import type { Kind } from "./kinds";

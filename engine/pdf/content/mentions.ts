@@ -3,7 +3,8 @@ import { Refusal } from "../../outcomes";
 import type { StreamContent } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { filtersOf, isImageCodec, unpackInto } from "../read/filters";
-import { IS_REGULAR, IS_SPACE, withoutEscapes } from "../unparsed/entries";
+import { codesOf, IS_REGULAR, IS_SPACE } from "../read/syntax/tokens";
+import { withoutEscapes } from "../unparsed/entries";
 import { perDocument } from "./perDocument";
 
 /** A longer name may not be found whole. */
@@ -13,9 +14,7 @@ const OVERLAP_BYTES = 4 * LONGEST_MENTION_CHARS;
 const STEP_BYTES = 64 * 1024;
 const LOOK_BACK_BYTES = 80;
 const MAX_NAMES = 100_000;
-const [SLASH, OPEN, CLOSE, PERCENT, LINE_FEED, RETURN, LETTER_D, LETTER_O] = [..."/()%\n\rDo"].map((each) =>
-  each.charCodeAt(0),
-);
+const [SLASH, OPEN, CLOSE, PERCENT, LINE_FEED, RETURN, LETTER_D, LETTER_O] = codesOf("/()%\n\rDo");
 
 /** What a content stream names anywhere: as an operand, in a string or by chance in an inline image's data. */
 export interface Mentions {

@@ -2,7 +2,8 @@ import { PDFRef } from "pdf-lib";
 
 import { nameOf, type StreamContent } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { dictText, entriesOf, type EntryTexts, isDictText, isReference, valuesIn } from "./entries";
+import { valuesIn } from "../read/syntax/value";
+import { dictText, entriesOf, type EntryTexts, isDictText, isReference } from "./entries";
 import { after, type Later } from "./later";
 
 const MAX_HOPS = 8;

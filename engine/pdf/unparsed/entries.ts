@@ -3,9 +3,6 @@ import { nameOf } from "../objects";
 import { STEPS_PER_LOOK } from "../read/syntax/scan";
 import { after, forEachInTurn, type Later } from "./later";
 
-export { IS_REGULAR, IS_SPACE } from "../read/syntax/tokens";
-export { valuesIn } from "../read/syntax/value";
-
 /** A dictionary's values as they are written, by their keys. */
 export type EntryTexts = Map<string, string>;
 

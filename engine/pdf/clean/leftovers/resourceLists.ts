@@ -1,6 +1,7 @@
 import { LONGEST_MENTION_CHARS } from "../../content/mentions";
+import { valuesIn } from "../../read/syntax/value";
 import type { Draft, FoundDict } from "../../unparsed/draft";
-import { hasStrayToken, isDictText, numberOf, valuesIn, withoutEscapes } from "../../unparsed/entries";
+import { hasStrayToken, isDictText, numberOf, withoutEscapes } from "../../unparsed/entries";
 import { forEachInTurn } from "../../unparsed/later";
 
 /** Colour spaces are left alone: some apply without being named, and none holds content. */

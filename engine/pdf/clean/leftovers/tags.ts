@@ -1,5 +1,6 @@
+import { valuesIn } from "../../read/syntax/value";
 import type { Draft, FoundDict } from "../../unparsed/draft";
-import { isDictText, numberOf, valuesIn } from "../../unparsed/entries";
+import { isDictText, numberOf } from "../../unparsed/entries";
 import { forEachInTurn } from "../../unparsed/later";
 import { entriesOfTree, type TreeEntry, treeListText } from "../../unparsed/trees";
 import type { LivePages } from "./pages";
