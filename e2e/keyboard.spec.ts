@@ -40,8 +40,8 @@ test.describe("on a tablet", () => {
     await press("Escape");
 
     const high = page.getByRole("radio", { name: /^High/ });
-    await tabTo(page, "High");
-    await press("Space");
+    await tabTo(page, "Balanced");
+    await press("ArrowUp");
     await expect(high).toBeChecked();
     await tabTo(page, "PDF target size (MB)");
     await page.keyboard.type("0,001");

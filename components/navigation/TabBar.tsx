@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { READING_WIDTH } from "@/constants/theme";
+import { useIsShort } from "@/hooks/useIsShort";
 import { useIsWide } from "@/hooks/useIsWide";
 import { usePalette } from "@/hooks/usePalette";
 import { goHome, type Route, switchTab, type Tab, TABS } from "@/services/ui/navigation";
@@ -27,6 +28,9 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const { card, border } = usePalette();
   const stack = state.routes[state.index].state?.routes as readonly Route[] | undefined;
   const shown = stack?.[stack.length - 1];
+  // Two pages need all the height that a short window has.
+  const makesWay = useIsShort() && shown?.name === "Preview";
+  if (makesWay) return <View style={{ backgroundColor: card, height: insets.bottom }} />;
   return (
     <>
       <RunningBatch shownBatchId={shown?.name === "Batch" ? shown.params.batchId : undefined} />

@@ -9,6 +9,15 @@ export const TABLET = { viewport: { width: 1180, height: 820 }, screen: { width:
 /** Playwright takes the screen's size only as a context option. */
 export const sized = ({ viewport, screen }) => ({ viewport, contextOptions: { screen } });
 
+/** Only the window: Playwright's own call would shrink the screen too, and make a phone of a tablet. */
+export async function resize(page, width, height) {
+  const session = await page.context().newCDPSession(page);
+  const { width: screenWidth, height: screenHeight } = TABLET.screen;
+  const metrics = { width, height, screenWidth, screenHeight, deviceScaleFactor: 1, mobile: false };
+  await session.send("Emulation.setDeviceMetricsOverride", metrics);
+  await page.waitForFunction((size) => `${innerWidth}x${innerHeight}` === size, `${width}x${height}`);
+}
+
 /** A list takes in its first rows over several frames. */
 async function letRowsIn() {
   for (let frame = 0; frame < 24; frame++) await new Promise(requestAnimationFrame);

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
@@ -19,8 +19,8 @@ import { ZoomSlider } from "./ZoomSlider";
 
 /** Of a pane, for one press of an arrow. */
 const KEY_PAN_SHARE = 0.25;
-/** A drag on a pane does not scroll the screen, so on the smallest phone this leaves a thumb's room beside them. */
-const MIN_PANES_HEIGHT = 276;
+/** The least height of the panes. A drag on one does not scroll the screen, so the controls must show below them. */
+const MIN_PANES = { shareOfWindow: 0.45, points: 300 };
 
 interface Props {
   readonly sides: readonly Side[];
@@ -49,13 +49,14 @@ export function Comparison({ sides, pageCount }: Props): ReactNode {
     vertical: down ? (direction) => view.pan({ x: 0, y: direction * KEY_PAN_SHARE }) : undefined,
     zoom: (direction) => zoomByKey((zoom) => zoom + direction * ZOOM_STEP),
   });
+  const minHeight = Math.min(MIN_PANES.points, MIN_PANES.shareOfWindow * useWindowDimensions().height);
   return (
     <>
       <View
         ref={ref}
         collapsable={false}
         tabIndex={-1}
-        style={[styles.panes, useIsWide() && styles.sideBySide, ring]}
+        style={[styles.panes, useIsWide() && styles.sideBySide, { minHeight }, ring]}
       >
         {sides.map((side) => (
           <Pane key={side.title} side={side} page={page} view={view} onTouch={onTap} />
@@ -82,7 +83,7 @@ export function Comparison({ sides, pageCount }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panes: { flexGrow: 1, minHeight: MIN_PANES_HEIGHT, gap: 8, borderRadius: RADIUS.control },
+  panes: { flexGrow: 1, gap: 8, borderRadius: RADIUS.control },
   sideBySide: { flexDirection: "row" },
   card: { padding: 12, paddingTop: 8, gap: 4 },
   columns: { flexDirection: "row", flexWrap: "wrap", columnGap: 32 },
