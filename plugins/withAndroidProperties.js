@@ -10,8 +10,9 @@ const PROPERTIES = {
 /** @type {import("expo/config-plugins").ConfigPlugin} */
 module.exports = (config) =>
   withGradleProperties(config, (mod) => {
-    const others = mod.modResults.filter((line) => line.type !== "property" || !(line.key in PROPERTIES));
-    const ours = Object.entries(PROPERTIES).map(([key, value]) => ({ type: "property", key, value }));
-    mod.modResults = [...others, ...ours];
+    mod.modResults = mod.modResults.filter((line) => line.type !== "property" || !(line.key in PROPERTIES));
+    for (const [key, value] of Object.entries(PROPERTIES)) {
+      mod.modResults.push({ type: "property", key, value });
+    }
     return mod;
   });
