@@ -1,4 +1,4 @@
-import { hasText, readUint } from "../../bytes/fields";
+import { hasText, latin1, readUint } from "../../bytes/fields";
 import { subSource } from "../../bytes/sources";
 import type { Job } from "../../job";
 import { unlessRefused } from "../../outcomes";
@@ -11,8 +11,6 @@ const FLUSHED_BYTES = 8;
 const TAIL_BYTES = 2048;
 /** A name or a date. Coded data seldom spells so many letters and digits in a row. */
 const WORD_BYTES = 12;
-/** Different ones, since a flat area repeats a few bytes. */
-const WORD_LETTERS = 5;
 const IS_WORD_BYTE = new Uint8Array(256).map((_, byte) =>
   Number(/[\w :;.,="/<>-]/.test(String.fromCharCode(byte))),
 );
@@ -61,15 +59,21 @@ function hasWord(bytes: Uint8Array): boolean {
     let start = end;
     while (end - start < WORD_BYTES && IS_WORD_BYTE[bytes[start - 1]]) start--;
     if (end - start < WORD_BYTES) end = start + WORD_BYTES;
-    else if (new Set(bytes.subarray(start, end++)).size >= WORD_LETTERS) return true;
+    else if (isWord(latin1(bytes, start, end++))) return true;
   }
   return false;
+}
+
+/** A flat area repeats a few bytes, and detail mixes cases and digits. */
+function isWord(text: string): boolean {
+  return new Set(text).size > 4 && /[a-z]{4}|[A-Z]{4}|\d{4}/.test(text);
 }
 
 /** What follows a cut can read as the missing blocks: text, or the zeros of a download that stopped. */
 async function looksFinished(source: Source, { end, isPadded }: LastBlock): Promise<boolean> {
   const around = await source.read(end - WORD_BYTES, 2 * WORD_BYTES);
-  return isPadded && !hasWord(around.subarray(0, WORD_BYTES)) && around.some((byte) => byte !== around[0]);
+  const before = await source.read(Math.max(0, end - 3 * WORD_BYTES), 3 * WORD_BYTES);
+  return isPadded && !hasWord(before) && around.some((byte) => byte !== around[0]);
 }
 
 /** The file's size where it has no such trailer, or an editor has left the index stale. */
