@@ -1,14 +1,11 @@
-import { latin1 } from "../../bytes/fields";
 import { unlessRefused } from "../../outcomes";
+import { PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
+import { mentionsOf } from "./mentions";
 import { perDocument } from "./perDocument";
 import { readersOf } from "./reader";
 import type { DrawnContent } from "./resources";
 import { forEachListedContent } from "./streams";
-
-const STEP_BYTES = 64 * 1024;
-const IMAGE_START = /BI\s*\//;
-const OVERLAP_BYTES = 16;
 
 /** Whether a page, form or pattern holds an image in its content (ISO 32000-1, 8.9.7). Glyphs do not count. */
 export const hasInlineImage = perDocument(async (doc: PdfDocument): Promise<boolean> => {
@@ -24,14 +21,14 @@ export const hasInlineImage = perDocument(async (doc: PdfDocument): Promise<bool
   return isFound;
 });
 
-/** Almost no content mentions one, and a search is far quicker than a scan. */
+/** Each image names its width. Cleaning has already searched the content for names, and almost none has that one. */
 async function holdsInlineImage(doc: PdfDocument, streams: DrawnContent["streams"]): Promise<boolean> {
-  const reader = readersOf(doc).pictures;
-  const content = await reader.decode(streams);
-  for (let at = 0; content && at < content.length; at += STEP_BYTES) {
-    await doc.job.checkpoint();
-    if (!IMAGE_START.test(latin1(content, at, at + STEP_BYTES + OVERLAP_BYTES))) continue;
-    return (await reader.read(streams))?.hasInlineImage ?? true;
+  for (const item of streams) {
+    const stream = await doc.resolve(item);
+    if (!(stream instanceof PdfStream)) continue;
+    const names = (await unlessRefused(mentionsOf(doc).read(stream.ref.objectNumber, stream)))?.names;
+    if (names?.has("W") || names?.has("Width"))
+      return (await readersOf(doc).pictures.read(streams))?.hasInlineImage ?? true;
   }
   return false;
 }

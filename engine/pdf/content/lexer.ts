@@ -1,64 +1,52 @@
 import { latin1 } from "../../bytes/fields";
 import type { Job } from "../../job";
 import { doubt } from "../doubt";
-import { REGULAR, SPACE } from "../read/syntax/scan";
+import { codesOf, IS_REGULAR, SPACE } from "../read/syntax/tokens";
+import type { Landmarks } from "./landmarks";
 import { MAX_STRING_BYTES } from "./limits";
+import { OPERAND_BYTES, Operands } from "./operands";
 
 export interface Listener {
-  /** From `landmarksFor`. It may change as the content goes on. */
-  readonly landmarks: RegExp;
-  /** `before` ends with the operator's operands. */
-  onOperator(operator: string, before: string): void;
+  /** They may change as the content goes on. */
+  readonly landmarks: Landmarks;
+  onOperator(operator: string, operands: Operands): void;
   /** As written, with its brackets. */
   onString?(written: string): void;
 }
 
 const WINDOW_BYTES = 16 * 1024;
-/** Room for six long numbers, a name of the greatest length, or an inline image's dictionary. */
-const OPERAND_BYTES = 256;
-const LONGEST_OPERATOR = 3;
+const LONGEST_WORD = 1024;
 
-/** Strings without inner brackets are matched whole, so that most text is passed natively. */
-const SYNTAX = "\\([^()\\\\]*(?:\\\\[^][^()\\\\]*)*\\)|<<|<[^<>]*>|[(<%]|ID|EI";
 /** Samples may hold "EI" by chance, but are then seldom followed by text alone. */
 const AFTER_INLINE_IMAGE = /^EI(?:$|[\0\t\n\f\r ][\t\n\f\r -~]*\0?$)/;
 const LONE_EI = new RegExp(`^${SPACE}EI${SPACE}`);
 const IN_ASCII85 = /\/(?:A85|ASCII85Decode)(?![^]*\bBI\b)/;
 
-const IS_REGULAR = new Uint8Array(256).fill(1);
-for (const separator of "\0\t\n\f\r ()<>[]{}/%") IS_REGULAR[separator.charCodeAt(0)] = 0;
-
-const [OPEN, CLOSE, BACKSLASH, SLASH, LINE_FEED, RETURN, LETTER_E, LETTER_I, GREATER, TILDE] = [
-  ..."()\\/\n\rEI>~",
-].map((character) => character.charCodeAt(0));
-
-/**
- * What to stop at, from two lists of alternatives. One of the `strict` operators that runs into its neighbour puts the
- * content in doubt; the `lenient` ones count only as words of their own.
- */
-export function landmarksFor(strict: string, lenient?: string): RegExp {
-  const words = lenient ? `|(?:${lenient})(?!${REGULAR})(?<!${REGULAR}(?:${lenient}))` : "";
-  return new RegExp(`${SYNTAX}|${strict}${words}`, "g");
-}
+const [OPEN, CLOSE, BACKSLASH, SLASH, PERCENT, LESS, GREATER] = codesOf("()\\/%<>");
+const [LINE_FEED, RETURN, LETTER_E, LETTER_I, TILDE] = codesOf("\n\rEI~");
 
 /** Passes over all but the listener's landmarks. Refuses content that viewers might read in different ways. */
 export async function lex(content: Uint8Array, listener: Listener, job: Job): Promise<void> {
   const lexer = new Lexer(content, listener);
-  for (let at = 0; at < content.length; at = lexer.scanWindow(at)) await job.checkpoint();
+  for (let at = 0; at < content.length; at = lexer.scanWindow(at)) if (job.isDue()) await job.checkpoint();
   if (lexer.isInsideData) throw doubt("a string or an inline image has no end");
 }
 
 class Lexer {
   private readonly content: Uint8Array;
   private readonly listener: Listener;
+  private readonly operands: Operands;
   /** Takes over inside a string, comment or inline image. Gives where it stopped. */
   private skip: ((from: number, end: number) => number) | null = null;
+  /** Where the last of those ended. No operand that is asked for lies before it. */
+  private dataEnd = 0;
   private stringStart = 0;
   private openParentheses = 0;
 
   constructor(content: Uint8Array, listener: Listener) {
     this.content = content;
     this.listener = listener;
+    this.operands = new Operands(content);
   }
 
   get isInsideData(): boolean {
@@ -69,55 +57,60 @@ class Lexer {
   scanWindow(start: number): number {
     const { content, listener } = this;
     const end = Math.min(start + WINDOW_BYTES, content.length);
-    const origin = Math.max(0, start - OPERAND_BYTES);
-    const text = latin1(content, origin, end + LONGEST_OPERATOR);
     let at = start;
     while (at < end) {
       if (this.skip) {
         at = this.skip(at, end);
         continue;
       }
-      const { landmarks } = listener;
-      landmarks.lastIndex = at - origin;
-      const match = landmarks.exec(text);
-      if (!match || origin + match.index >= end) return end;
-      const { 0: word, index } = match;
-      at = origin + landmarks.lastIndex;
-      if (word === "(" || word === "<") this.startString(word, at - 1);
-      else if (word === "%") this.skip = this.skipComment;
-      else if (word === "<<") continue;
-      else if (word[0] === "(" || word[0] === "<") listener.onString?.(word);
-      else if (this.isOperator(origin + index, at)) {
-        this.run(word, text.slice(Math.max(0, index - OPERAND_BYTES), index));
-      }
+      const { starts } = listener.landmarks;
+      while (at < end && starts[content[at]] === 0) at++;
+      if (at === end) break;
+      const found = content[at++];
+      if (found === SLASH) at = this.wordEnd(at);
+      else if (found === LESS && content[at] === LESS) at++;
+      else if (found === OPEN || found === LESS) this.startString(found, at - 1);
+      else if (found === PERCENT) this.skip = this.skipComment;
+      else at = this.readWordAround(at - 1);
     }
     return at;
   }
 
-  private isOperator(start: number, end: number): boolean {
+  private wordEnd(from: number): number {
     const { content } = this;
-    let wordStart = start;
-    while (IS_REGULAR[content[wordStart - 1]] && start - wordStart < OPERAND_BYTES) wordStart--;
-    if (content[wordStart - 1] === SLASH) return false;
-    if (wordStart < start || IS_REGULAR[content[end]]) throw doubt("an operator runs into its neighbour");
-    return true;
+    const last = from + LONGEST_WORD;
+    for (let at = from; at < last; at++) if (IS_REGULAR[content[at]] !== 1) return at;
+    throw doubt("a word is too long");
   }
 
-  private run(operator: string, before: string): void {
+  /** Gives its end. */
+  private readWordAround(letter: number): number {
+    const { content, listener, operands } = this;
+    const end = this.wordEnd(letter + 1);
+    let start = letter;
+    while (IS_REGULAR[content[start - 1]] === 1 && letter - start < LONGEST_WORD) start--;
+    const operator = listener.landmarks.operatorIn(content, start, end);
+    if (operator === "") return end;
     if (operator === "EI") throw doubt("an inline image seemed to end early");
-    if (operator === "ID") this.skip = IN_ASCII85.test(before) ? this.skipAscii85 : this.skipInlineImage;
-    this.listener.onOperator(operator, before);
+    if (operator === "ID") {
+      const dictionary = latin1(content, Math.max(0, start - OPERAND_BYTES), start);
+      this.skip = IN_ASCII85.test(dictionary) ? this.skipAscii85 : this.skipInlineImage;
+    }
+    operands.moveTo(this.dataEnd, start);
+    listener.onOperator(operator, operands);
+    return end;
   }
 
-  private startString(bracket: string, at: number): void {
+  private startString(bracket: number, at: number): void {
     this.stringStart = at;
     this.openParentheses = 1;
-    this.skip = bracket === "(" ? this.skipString : this.skipHexString;
+    this.skip = bracket === OPEN ? this.skipString : this.skipHexString;
   }
 
   private skipString(from: number, end: number): number {
+    const { content } = this;
     for (let at = from; at < end; at++) {
-      const byte = this.content[at];
+      const byte = content[at];
       if (byte === BACKSLASH && ++at === end) return end + 1;
       if (byte === OPEN) this.openParentheses++;
       else if (byte === CLOSE && --this.openParentheses === 0) return this.endString(at + 1);
@@ -126,14 +119,15 @@ class Lexer {
   }
 
   private skipHexString(from: number, end: number): number {
-    const length = this.content.subarray(from, end).indexOf(GREATER);
-    return length < 0 ? end : this.endString(from + length + 1);
+    const { content } = this;
+    for (let at = from; at < end; at++) if (content[at] === GREATER) return this.endString(at + 1);
+    return end;
   }
 
   private endString(end: number): number {
     if (this.listener.onString) {
       if (end - this.stringStart > MAX_STRING_BYTES) throw doubt("a string is too long");
-      this.listener.onString(latin1(this.content, this.stringStart, end));
+      this.listener.onString(this.operands.textOf(this.stringStart, end));
     }
     return this.resumeAt(end);
   }
@@ -165,6 +159,6 @@ class Lexer {
 
   private resumeAt(at: number): number {
     this.skip = null;
-    return at;
+    return (this.dataEnd = at);
   }
 }

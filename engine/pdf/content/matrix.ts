@@ -7,8 +7,8 @@ export const UNKNOWN: Matrix = [NaN, NaN, NaN, NaN];
 
 /** `inner` first, then `outer`. */
 export function multiply(inner: Matrix, outer: Matrix): Matrix {
-  const [a, b, c, d] = inner;
-  const [e, f, g, h] = outer;
+  const { 0: a, 1: b, 2: c, 3: d } = inner;
+  const { 0: e, 1: f, 2: g, 3: h } = outer;
   return [a * e + b * g, a * f + b * h, c * e + d * g, c * f + d * h];
 }
 

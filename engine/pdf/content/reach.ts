@@ -30,7 +30,7 @@ export class Reach {
         this.answers.set(list, true);
         let answer = false;
         for (const object of list.values()) {
-          await this.doc.job.checkpoint();
+          if (this.doc.job.isDue()) await this.doc.job.checkpoint();
           const resource = await resourcesOf(this.doc).at(category, object);
           const inner = resource.drawing?.scope;
           if (await this.test(resource, category)) answer = true;

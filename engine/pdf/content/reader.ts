@@ -47,8 +47,7 @@ export class Reader {
     return content;
   }
 
-  /** Gives null and refuses as `read` does. */
-  async decode(streams: DrawnContent["streams"]): Promise<Uint8Array | null> {
+  private async decode(streams: DrawnContent["streams"]): Promise<Uint8Array | null> {
     const { doc } = this;
     if (this.scannedBytes > maxScannedBytes(doc.fileBytes)) throw new Refusal("tooComplex", "content");
     const sink = new MemorySink();

@@ -1,15 +1,16 @@
 import type { Job } from "../../job";
 import { Refusal } from "../../outcomes";
 import { doubt } from "../doubt";
-import { REGULAR, SPACE } from "../read/syntax/scan";
-import { landmarksFor, lex, type Listener } from "./lexer";
+import { Landmarks } from "./landmarks";
+import { lex, type Listener } from "./lexer";
 import {
   MAX_SAVED_STATES,
   MAX_STATE_NAME_BYTES,
   MAX_STRINGS_PER_STREAM,
   MAX_USES_PER_STREAM,
 } from "./limits";
-import { IDENTITY, type Matrix, matrixOf, multiply } from "./matrix";
+import { IDENTITY, type Matrix, multiply } from "./matrix";
+import type { Operands } from "./operands";
 
 export type ResourceKind = "XObject" | "ExtGState" | "Pattern" | "Font";
 
@@ -43,17 +44,14 @@ interface State {
   hidesText: boolean;
 }
 
-const RESOURCE_OPERATORS = "[qQ]|Do|gs|scn|SCN|Tf";
-const FOR_TEXT = landmarksFor(RESOURCE_OPERATORS);
-const FOR_PICTURES = landmarksFor(`${RESOURCE_OPERATORS}|cm`);
-const UNTIL_A_MARK = landmarksFor(`${RESOURCE_OPERATORS}|cm`, "[fBb]\\*|sh|T[jJr]|[fFBbSs'\"]");
-
-const NAME_OPERAND = new RegExp(`/(${REGULAR}*)${SPACE}+$`, "y");
-const FONT_OPERANDS = new RegExp(`/(${REGULAR}*)${SPACE}+[-+.\\d]+${SPACE}+$`, "y");
-const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
-const INVISIBLE_MODE = /\b3\s+$/;
-const FILL = /^[fF]/;
-const SHOWS_TEXT = /^[T'"]/;
+const RESOURCE_OPERATORS = ["q", "Q", "Do", "gs", "scn", "SCN", "Tf"];
+const FILLING = ["f", "f*", "F"];
+const SHOWING_TEXT = ["Tj", "TJ", "'", '"'];
+const PAINTING = [...FILLING, ...SHOWING_TEXT, "B", "B*", "b", "b*", "S", "s", "sh"];
+const FOR_TEXT = new Landmarks(RESOURCE_OPERATORS);
+const FOR_PICTURES = new Landmarks([...RESOURCE_OPERATORS, "cm"]);
+const UNTIL_A_MARK = new Landmarks([...RESOURCE_OPERATORS, "cm"], [...PAINTING, "Tr"]);
+const INVISIBLE_MODE = 3;
 
 /** Refuses a stream that viewers might read in different ways. */
 export async function scanContent(content: Uint8Array, purpose: Purpose, job: Job): Promise<Content> {
@@ -76,7 +74,7 @@ export function statesNamed(names: readonly string[]): string {
 }
 
 class Scanner implements Listener {
-  landmarks: RegExp;
+  landmarks: Landmarks;
   hasInlineImage = false;
   hasMarks = false;
   readonly uses = new Map<string, Use>();
@@ -97,7 +95,7 @@ class Scanner implements Listener {
     this.onString = purpose === "text" ? this.addString : undefined;
   }
 
-  onOperator(operator: string, before: string): void {
+  onOperator(operator: string, operands: Operands): void {
     const { state } = this;
     switch (operator) {
       case "q":
@@ -107,20 +105,20 @@ class Scanner implements Listener {
         this.state = this.saved.pop() ?? state;
         return;
       case "cm":
-        state.matrix = multiply(matrixAtEndOf(before), state.matrix);
+        state.matrix = multiply(matrixIn(operands), state.matrix);
         return;
       case "Do":
-        return this.drawObject(nameAtEndOf(before, NAME_OPERAND));
+        return this.drawObject(operands.takeName());
       case "gs":
-        return this.setState(nameAtEndOf(before, NAME_OPERAND));
+        return this.setState(operands.takeName());
       case "Tf":
-        state.font = nameAtEndOf(before, FONT_OPERANDS);
+        state.font = Number.isNaN(operands.takeNumber()) ? null : operands.takeName();
         return this.addSetting("Font", state.font);
       case "scn":
       case "SCN":
-        return this.addSetting("Pattern", nameAtEndOf(before, NAME_OPERAND));
+        return this.addSetting("Pattern", operands.takeName());
       case "Tr":
-        state.hidesText = INVISIBLE_MODE.test(before);
+        state.hidesText = operands.takeNumber() === INVISIBLE_MODE;
         return;
       default:
         return this.paint(operator);
@@ -165,8 +163,8 @@ class Scanner implements Listener {
 
   private paint(operator: string): void {
     if (operator === "ID") this.hasInlineImage = true;
-    if (this.purpose === "text" || (SHOWS_TEXT.test(operator) && this.state.hidesText)) return;
-    this.hasMarks ||= !(this.isBlank && FILL.test(operator));
+    if (this.purpose === "text" || (this.state.hidesText && SHOWING_TEXT.includes(operator))) return;
+    this.hasMarks ||= !(this.isBlank && FILLING.includes(operator));
     this.isBlank = false;
     if (this.hasMarks) this.landmarks = FOR_PICTURES;
   }
@@ -181,13 +179,12 @@ class Scanner implements Listener {
   }
 }
 
-function nameAtEndOf(text: string, operands: RegExp): string | null {
-  operands.lastIndex = Math.max(0, text.lastIndexOf("/"));
-  return operands.exec(text)?.[1] ?? null;
-}
-
-function matrixAtEndOf(text: string): Matrix {
-  const operands = text.trim().split(/\s+/).slice(-6);
-  if (operands.length < 6 || !operands.every((operand) => NUMBER.test(operand))) throw doubt("a bad matrix");
-  return matrixOf(operands.map(Number));
+function matrixIn(operands: Operands): Matrix {
+  const shift = operands.takeNumber() + operands.takeNumber();
+  const d = operands.takeNumber();
+  const c = operands.takeNumber();
+  const b = operands.takeNumber();
+  const a = operands.takeNumber();
+  if (Number.isNaN(a + b + c + d + shift)) throw doubt("a bad matrix");
+  return [a, b, c, d];
 }

@@ -25,7 +25,20 @@ test("an inline image in ASCII85 does not end where a line ends in EI", async ()
   expect(uses.map(({ name }) => name)).toEqual(["Im"]);
 });
 
+test("operands are read in every form that a number takes", async () => {
+  const { uses } = await scan("(a)+2. -.5\r00.25 3 0 0 cm/Seq#20Do Do", "pictures");
+  expect(uses).toEqual([{ category: "XObject", name: "Seq#20Do", matrix: [2, -0.5, 0.25, 3], states: "/" }]);
+});
+
+test.each(["1 0 0 1 0", "1 0 0 1.2.3 0 0", "/1 0 0 1 0 0", "1 0 0 - 0 0", "% 9 0\n0 1 0 0"])(
+  "%j is no matrix",
+  (operands) =>
+    expect(scan(`${operands} cm`, "pictures")).rejects.toMatchObject({ reason: "unsupportedStructure" }),
+);
+
 test.each([
+  ["an operator that runs into a number", "/Im Do 0 0 mQ"],
+  ["a name that stands in a comment", "/Im % /Other\n Do"],
   ["a string with no end", "(a /Im Do"],
   ["an inline image with no end", "BI ID abc /Im Do"],
   ["samples that look like the end of their image", "BI ID aEI abcdefgh EI"],
