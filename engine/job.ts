@@ -73,10 +73,9 @@ export class Job {
     const handle = await this.host.files.open(path);
     this.handles.set(handle, path);
     const source = windowed(handle);
-    const read = async (offset: number, length: number): Promise<Uint8Array> => {
-      if (this.isDue()) await this.checkpoint();
-      return source.read(offset, length);
-    };
+    // Not async: a PDF makes several reads for each stream, and each async layer costs time on Hermes.
+    const read = (offset: number, length: number): Promise<Uint8Array> =>
+      this.isDue() ? this.checkpoint().then(() => source.read(offset, length)) : source.read(offset, length);
     return { path, size: handle.size, read };
   }
 
