@@ -11,7 +11,7 @@ import { after, type Later } from "../unparsed/later";
 import { rewrite, type StreamHook, type WalkPlan } from "../write/walk";
 
 /** What would bring the rest of the document along. */
-const TYPES_OF_WHOLE = ["/Page", "/Pages", "/Catalog", "/StructElem"];
+const TYPES_OF_WHOLE = ["/Pages", "/Catalog"];
 const PAGE_KEYS = ["Resources", "MediaBox", "CropBox", "Rotate", "UserUnit", "Contents", "Group"];
 /** What leads from an annotation to other pages, fields and annotations. */
 const LINKING_KEYS = [

@@ -105,6 +105,11 @@ test.each([
     { 11: tag(`/Pg ${LIVE} /K [12 0 R 13 0 R]`), 12: tag("/K 0 /Alt (KEPT)"), 13: tag("/K 0 /Alt (SECRET)") },
   ],
   [
+    "no longer name their page, in a file with no parent tree",
+    `/K [${tag("/K 0 /Alt (SECRET)")} ${tag(`/Pg ${LIVE} /K 0 /Alt (KEPT)`)}]`,
+    {},
+  ],
+  [
     "only the parent tree still lists",
     "/K [] /ParentTree << /Nums [1 [12 0 R]] >>",
     { 11: tag("/T (SECRET) /K 12 0 R"), 12: "<< /S /P /P 11 0 R /Pg 9 0 R /K 0 /Alt (SECRET) >>" },
@@ -118,6 +123,16 @@ test.each([
     },
   ],
 ])("tags that %s go", (_, root, objects) => expectOnlyKept(tagged(root, objects)));
+
+test.each([
+  ["a tree that does not list it", "/StructTreeRoot 10 0 R"],
+  ["no tree", ""],
+])("a deleted page's tag that a bookmark leads to goes, with %s", (_, tree) => {
+  const objects = { 10: "<< /Type /StructTreeRoot >>", 11: tag("/Pg 9 0 R /K 0 /Alt (SECRET)") };
+  return expectOnlyKept(
+    pagePdf([{}], { catalog: `${tree} /Outlines << /First << /SE 11 0 R >> >>`, objects }),
+  );
+});
 
 test("a paragraph that runs on from a deleted page keeps the rest of its content", async () => {
   const objects = { 11: tag(`/Pg 9 0 R /K [7 << /Type /MCR /Pg ${LIVE} /MCID 0 >>]`) };

@@ -11,11 +11,11 @@ import { after, type Later } from "../../unparsed/later";
 import { replaceEntries } from "../editor";
 import { Fields } from "./fields";
 import { LivePages } from "./pages";
-import { Tags } from "./tags";
+import { isTag, Tags } from "./tags";
 import { Undrawn } from "./undrawn";
 
-/** An object whose text has none of these is neither a page nor an annotation. */
-const TELLING_TEXTS = ["/Rect", "/Page", "/MediaBox", "/Contents", "#"];
+/** An object whose text has none of these is no page, annotation or tag. */
+const TELLING_TEXTS = ["/Rect", "/Page", "/MediaBox", "/Contents", "/K", "/Pg", "/Struct", "#"];
 
 export const leftoversOf = perDocument(async (doc): Promise<Leftovers> => {
   const pages: PDFRef[] = [];
@@ -30,7 +30,7 @@ export class Leftovers {
   /** The resources that are no longer listed, by number. */
   unlisted: ReadonlySet<number> = new Set();
   private readonly draft: Draft;
-  private judges?: { readonly live: LivePages; readonly fields: Fields };
+  private judges?: { readonly live: LivePages; readonly fields: Fields; readonly tags: Tags };
 
   constructor(doc: PdfDocument, root?: PDFRef) {
     this.draft = new Draft(doc, root);
@@ -44,16 +44,18 @@ export class Leftovers {
 
   /** An object's text without them; "null" where it is one itself. */
   takeFrom(text: string, number: number): Later<string> {
-    const changed = this.draft.changes.get(number);
-    if (changed !== undefined) this.wereMet = true;
-    if (changed !== undefined || !this.judges) return changed ?? text;
-    const { live, fields } = this.judges;
-    if (live.pages.has(number) || live.annotations.has(number) || !isDictText(text)) return text;
-    if (!TELLING_TEXTS.some((each) => text.includes(each)) || fields.keeps(number)) return text;
-    return after(this.draft.opened({ number, text }), (dict) => {
-      if (!live.isDeletedPage(dict) && !live.isOffEveryPage(dict)) return text;
-      this.wereMet = true;
-      return "null";
+    const { draft, judges } = this;
+    const changed = (): string => {
+      this.wereMet ||= draft.changes.has(number);
+      return draft.changes.get(number) ?? text;
+    };
+    if (!judges || draft.changes.has(number) || !isDictText(text)) return changed();
+    const { live, fields, tags } = judges;
+    if (tags.hasMet(number) || live.annotations.has(number) || live.pages.has(number)) return text;
+    if (fields.keeps(number) || !TELLING_TEXTS.some((each) => text.includes(each))) return text;
+    return after(draft.opened({ number, text }), (dict) => {
+      if (live.isDeletedPage(dict) || live.isOffEveryPage(dict)) draft.drop(number);
+      return isTag(dict) ? tags.pruneStray(number).then(changed) : changed();
     });
   }
 
@@ -83,8 +85,9 @@ export class Leftovers {
       fields.keeps(number) ||
       undrawn.drawn.has(number) ||
       (!knowsWhatIsDrawn && draft.doc.generationOf(number) !== undefined);
-    await new Tags(draft, live, isShown).prune();
+    const tags = new Tags(draft, live, isShown);
+    await tags.prune();
     this.unlisted = undrawn.unlisted;
-    this.judges = { live, fields };
+    this.judges = { live, fields, tags };
   }
 }

@@ -1,7 +1,7 @@
 import type { PDFRef } from "pdf-lib";
 
 import type { Draft, FoundDict } from "../../unparsed/draft";
-import { numberOf, plainName } from "../../unparsed/entries";
+import { isReference, numberOf, plainName } from "../../unparsed/entries";
 import { namedIn } from "../../unparsed/trees";
 
 /** An annotation whose text has none of these, as most links have, neither draws nor is a field. */
@@ -41,14 +41,24 @@ export class LivePages {
     if (this.pages.has(number) || entries.has("Kids")) return false;
     const type = plainName(entries.get("Type"));
     if (type) return type === "/Page";
-    return entries.has("MediaBox") || (numberOf(entries.get("Contents")) > 0 && entries.has("Resources"));
+    // Not a list of destinations that happen to have these names.
+    const written = entries.get("Contents") ?? "";
+    const contents = written[0] === "[" ? written.slice(1, -1).trim() : written;
+    return (
+      isReference(contents) && !entries.has("Subtype") && (entries.has("MediaBox") || entries.has("Parent"))
+    );
   }
 
   /** Whether this is an annotation that no page lists. A widget may still hold a value that the form needs. */
   isOffEveryPage({ number, entries }: FoundDict): boolean {
     const subtype = plainName(entries.get("Subtype"));
     const rect = entries.get("Rect");
-    if (this.annotations.has(number) || !rect || (!subtype && !entries.has("FT"))) return false;
+    if (
+      this.annotations.has(number) ||
+      !rect ||
+      (subtype[0] !== "/" && !isReference(subtype) && !entries.has("FT"))
+    )
+      return false;
     const isWidget = subtype === "/Widget" || entries.has("FT");
     if (!isWidget && subtype !== "/Popup") return true;
     if (entries.has("P")) return !this.pages.has(numberOf(entries.get("P")));

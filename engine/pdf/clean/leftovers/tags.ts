@@ -1,6 +1,6 @@
 import { valuesIn } from "../../read/syntax/value";
 import type { Draft, FoundDict } from "../../unparsed/draft";
-import { isDictText, numberOf } from "../../unparsed/entries";
+import { isDictText, numberOf, plainName } from "../../unparsed/entries";
 import { forEachInTurn } from "../../unparsed/later";
 import { entriesOfTree, type TreeEntry, treeListText } from "../../unparsed/trees";
 import type { LivePages } from "./pages";
@@ -17,13 +17,24 @@ interface Context {
 
 const TOP: Context = { element: 0, isOwnPage: false };
 
+export function isTag({ entries }: FoundDict): boolean {
+  const type = plainName(entries.get("Type"));
+  if (type) return type === "/StructElem" || type === "/StructTreeRoot";
+  return entries.has("S") && numberOf(entries.get("P")) > 0 && (entries.has("K") || entries.has("Pg"));
+}
+
 /** Takes out the accessibility tags (ISO 32000-1, 14.7) of what is no longer in the document. */
 export class Tags implements Judge<Context> {
   readonly kidsKey = "K";
   private readonly draft: Draft;
   private readonly live: LivePages;
   private readonly isShown: (number: number) => boolean;
-  private readonly pruner: Pruner<Context>;
+  private pruner: Pruner<Context>;
+  /** Of the tree's root; undefined where the document has none. */
+  private rootNumber?: number;
+  /** Whether any tag has been tied to a live page. A tag that names no page is then one that has lost it. */
+  private tiesToPages = false;
+  private hasSparedPiece = false;
   /** By element: the first and last piece of marked content that the parent tree gives it on a live page. */
   private readonly firstPieces: (number | undefined)[] = [];
   private readonly lastPieces: number[] = [];
@@ -42,26 +53,37 @@ export class Tags implements Judge<Context> {
   }
 
   async prune(): Promise<void> {
-    const { draft, pruner } = this;
+    const { draft } = this;
     const root = async (): Promise<FoundDict> => draft.dictAt(await draft.catalog(), "StructTreeRoot");
     const tree = await root();
     if (tree.entries.size === 0) return;
+    this.rootNumber = tree.number;
     const parents = await entriesOfTree(draft, await draft.dictAt(tree, "ParentTree"), "Nums");
     const names = await entriesOfTree(draft, await draft.dictAt(tree, "IDTree"), "Names");
     for (const entry of parents) await this.addParents(entry);
-    await pruner.pruneBelow(tree, "K", TOP);
+    await this.pruner.pruneBelow(tree, "K", TOP);
+    if (this.hasSparedPiece && this.tiesToPages)
+      await (this.pruner = new Pruner(draft, this)).pruneBelow(await root(), "K", TOP);
     // Some programs take a page's tags out of the tree, and leave them in its two indexes.
     const indexed = this.listed.concat(names.map(({ value }) => numberOf(value)));
     await forEachInTurn(draft.doc.job, indexed.length, (at) =>
-      indexed[at] === 0 || pruner.hasMet(indexed[at])
-        ? undefined
-        : pruner.pruneStray(`${indexed[at]} 0 R`, "P", TOP, tree.number),
+      indexed[at] === 0 || this.hasMet(indexed[at]) ? undefined : this.pruneStray(indexed[at]),
     );
     if (draft.changes.size === 0) return;
     await this.pruneIndex(await draft.dictAt(await root(), "ParentTree"), "Nums", parents);
     await this.pruneIndex(await draft.dictAt(await root(), "IDTree"), "Names", names);
     for (const number of this.crossReferring)
       await pruneList(draft, await draft.dict(`${number} 0 R`), "Ref");
+  }
+
+  hasMet(number: number): boolean {
+    return this.pruner.hasMet(number);
+  }
+
+  /** For a tag that the tree does not list, but a bookmark or link leads to. With no tree, no viewer can use it. */
+  async pruneStray(number: number): Promise<void> {
+    if (this.rootNumber === undefined) this.draft.drop(number);
+    else await this.pruner.pruneStray(`${number} 0 R`, "P", TOP, this.rootNumber);
   }
 
   contextOf({ number, entries }: FoundDict, outer: Context): Context {
@@ -91,9 +113,15 @@ export class Tags implements Judge<Context> {
   private fateOfPiece(written: string, { element, isOnLivePage, isOwnPage }: Context): Fate {
     const piece = Number(written);
     if (piece >= (this.firstPieces[element] ?? Infinity) && piece <= this.lastPieces[element]) return "stays";
-    if (isOwnPage || isOnLivePage === false) return isOnLivePage ? "stays" : "goes";
-    const signsOfLoss = Number(this.isListedForLost[element] ?? false) + Number(this.firstPieces.length > 0);
-    return signsOfLoss >= (isOnLivePage ? 2 : 1) ? "goes" : "stays";
+    if (isOwnPage || isOnLivePage === false) {
+      this.tiesToPages ||= isOnLivePage === true;
+      return isOnLivePage ? "stays" : "goes";
+    }
+    const isLost = this.isListedForLost[element] === true;
+    if (isOnLivePage) return isLost && this.firstPieces.length > 0 ? "goes" : "stays";
+    if (isLost || this.tiesToPages) return "goes";
+    this.hasSparedPiece = true;
+    return "stays";
   }
 
   private async addParents({ key, value }: TreeEntry): Promise<void> {
@@ -110,6 +138,7 @@ export class Tags implements Judge<Context> {
       if (first === undefined && !isListedForLost[element]) listed.push(element);
       if (!isLive) return void (isListedForLost[element] = true);
       firstPieces[element] = Math.min(first ?? piece, piece);
+      this.tiesToPages = true;
       lastPieces[element] = first === undefined ? piece : Math.max(lastPieces[element], piece);
     });
   }
