@@ -1,4 +1,5 @@
-import { endRunSymbol, LONGEST_END_RUN, SymbolList } from "./symbols";
+import { BLOCK_SIZE } from "../quantisation";
+import { LONGEST_END_RUN, SIXTEEN_ZEROS, SymbolList } from "./symbols";
 
 /** A coefficient can follow an end run and three runs of sixteen zeros. */
 const MAX_SYMBOLS_EACH = 5;
@@ -9,70 +10,76 @@ export interface Band {
   readonly last: number;
 }
 
-/** Codes the first scan of a band (T.81, G.1.2.2), one row of blocks at a time. */
-export class BandScan {
-  private readonly band: Band;
-  private readonly list: SymbolList;
-  private readonly blocksWide: number;
-  private endRun = 0;
+class BandList extends SymbolList {
+  readonly first: number;
+  /** Added to a coefficient's position, this gives one in the first block that is not complete. */
+  readonly toOpenBlock: number;
+  /** The position of its last coefficient, counted from the start of the row in hand. */
+  previous: number;
 
-  constructor(band: Band, blocksWide: number, expectedSymbols: number) {
-    this.band = band;
+  constructor({ first, last }: Band, expectedLength: number) {
+    super(expectedLength);
+    this.first = first;
+    this.toOpenBlock = BLOCK_SIZE - last;
+    this.previous = -this.toOpenBlock;
+  }
+
+  /** Ends the blocks ahead of the row in hand. */
+  endRows(): void {
+    this.makeRoom(1)[this.length++] = this.endRunItem(-((this.previous + this.toOpenBlock) >> 6));
+    this.previous = -this.toOpenBlock;
+  }
+}
+
+/** Codes the first scans of bands that do not overlap (T.81, G.1.2.2) in one pass, a row of blocks at a time. */
+export class BandScans {
+  private readonly lists: BandList[];
+  /** By zigzag index. */
+  private readonly owners = new Array<BandList | null>(BLOCK_SIZE).fill(null);
+  private readonly blocksWide: number;
+
+  constructor(bands: readonly Band[], blocksWide: number, expectedSymbols: number) {
     this.blocksWide = blocksWide;
-    this.list = new SymbolList(expectedSymbols);
+    this.lists = bands.map((band) => new BandList(band, expectedSymbols / bands.length));
+    bands.forEach(({ first, last }, index) => this.owners.fill(this.lists[index], first, last + 1));
   }
 
   addRow(coefficients: Int32Array): void {
-    const { list, blocksWide } = this;
-    const { first, last } = this.band;
-    if (this.endRun + blocksWide > LONGEST_END_RUN) this.finish();
-    const { counts } = list;
+    const { owners, lists, blocksWide } = this;
     const count = coefficients.length;
-    const items = list.makeRoom(MAX_SYMBOLS_EACH * count);
-    const lowest = first << 14;
-    const highest = last << 14;
-    // Added to the position after a coefficient, this gives the first block that is not complete.
-    const toOpenBlock = 63 - last;
-    let { endRun } = this;
-    let top = list.length - 1;
-    let next = 0;
-    let blockLast = 0;
-    let singleEnds = 0;
+    for (const list of lists) {
+      if (blocksWide - (list.previous >> 6) > LONGEST_END_RUN) list.endRows();
+      list.makeRoom(MAX_SYMBOLS_EACH * count);
+    }
     for (let i = 0; i < count; i++) {
       const coefficient = coefficients[i];
-      const index = coefficient & 0xfc000;
-      if (index > highest || index < lowest) continue;
       const position = coefficient >> 14;
-      if (position > blockLast) {
-        endRun += (position >> 6) - ((next + toOpenBlock) >> 6);
-        if (endRun === 1) {
-          items[++top] = 0;
-          singleEnds++;
-        } else if (endRun > 1) items[++top] = endRunSymbol(counts, endRun);
-        endRun = 0;
-        next = (position & -64) + first;
-        blockLast = position | 63;
+      const index = position & 63;
+      const list = owners[index];
+      if (list === null) continue;
+      const { items, counts, previous } = list;
+      let { length } = list;
+      let zeros = position - previous - 1;
+      if (zeros >= index) {
+        const run = (position >> 6) - ((previous + list.toOpenBlock) >> 6);
+        if (run === 1) {
+          items[length++] = 0;
+          counts[0] += 1;
+        } else if (run > 1) items[length++] = list.endRunItem(run);
+        zeros = index - list.first;
       }
-      let zeros = position - next;
-      for (; zeros > 15; zeros -= 16) {
-        items[++top] = 0xf0;
-        counts[0xf0] += 1;
-      }
-      next = position + 1;
-      const size = coefficient & 15;
-      const symbol = (zeros << 4) | size;
+      for (; zeros > 15; zeros -= 16) items[length++] = list.itemOf(SIXTEEN_ZEROS);
+      const symbol = zeros * 16 + (coefficient & 15);
       counts[symbol] += 1;
-      items[++top] = ((coefficient & 0x3ff0) << 10) | (size << 9) | symbol;
+      items[length] = (coefficient & 0x3fff) * 1024 + symbol;
+      list.length = length + 1;
+      list.previous = position;
     }
-    counts[0] += singleEnds;
-    this.endRun = endRun + blocksWide - ((next + toOpenBlock) >> 6);
-    list.length = top + 1;
+    for (const list of lists) list.previous -= blocksWide * BLOCK_SIZE;
   }
 
-  finish(): SymbolList {
-    const { list } = this;
-    list.makeRoom(1)[list.length++] = endRunSymbol(list.counts, this.endRun);
-    this.endRun = 0;
-    return list;
+  finish(): SymbolList[] {
+    for (const list of this.lists) list.endRows();
+    return this.lists;
   }
 }

@@ -1,5 +1,5 @@
 import type { Job } from "../../job";
-import { type Band, BandScan } from "./bandScan";
+import { type Band, BandScans } from "./bandScan";
 import { LONGEST_CODE } from "./decodingTables";
 import { buildOptimalTable } from "./optimalTable";
 import { addRows, coefficientsIn } from "./plane";
@@ -33,9 +33,9 @@ export async function chooseBands(
     const options: Split[] = [];
     for (const [index, { bands, bytes }] of best.entries()) {
       const band = { first: (BAND_ENDS[index - 1] ?? 0) + 1, last };
-      const scan = new BandScan(band, blocksWide, 0);
+      const scan = new BandScans([band], blocksWide, 0);
       await addRows(scan, sample, job);
-      options.push({ bands: [...bands, band], bytes: bytes + estimateBytes(scan.finish().counts) });
+      options.push({ bands: [...bands, band], bytes: bytes + estimateBytes(scan.finish()[0].counts) });
     }
     best.push(options.reduce((least, option) => (option.bytes < least.bytes ? option : least)));
   }

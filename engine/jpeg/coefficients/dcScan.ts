@@ -5,6 +5,14 @@ import { SymbolList } from "./symbols";
 /** Each channel has its own table, and so its own range of symbols. */
 export const DC_SYMBOLS = 16;
 
+/** The first channel's item for each difference from -2047 up (T.81, F.1.2.1). */
+const DIFFERENCE_ITEMS = new Int32Array(4095).map((_, index) => {
+  const difference = index - 2047;
+  const size = 32 - Math.clz32(Math.abs(difference));
+  const bits = difference < 0 ? difference + (1 << size) - 1 : difference;
+  return (bits << 14) | (size << 10) | size;
+});
+
 /** All channels in one scan: with a DC scan each, Photoshop and some viewers cannot open the file. */
 export async function dcSymbols(planes: readonly Plane[], job: Job): Promise<SymbolList> {
   const [first] = planes;
@@ -33,33 +41,27 @@ function addChannelRow(
   row: Record<"mcuRow" | "mcusWide" | "mcuBlocks" | "offset" | "firstSymbol", number>,
   firstPrediction: number,
 ): number {
-  const { mcuRow, mcusWide, mcuBlocks, firstSymbol } = row;
-  const { clz32 } = Math;
+  const { mcuRow, mcusWide, mcuBlocks, offset, firstSymbol } = row;
+  const differenceItems = DIFFERENCE_ITEMS;
   const blocksWide = blocksIn(width);
-  const top = mcuRow * down;
-  const blocksHigh = rows.length;
+  // A block that only pads the MCU repeats the last value, which costs least.
+  const blocks = Array.from({ length: across * down }, (_, index) => {
+    const [x, y] = [index % across, mcuRow * down + Math.floor(index / across)];
+    return { start: y * dcStride + x, mcuCount: y < rows.length ? (blocksWide - x) / across : 0 };
+  });
+  const blockCount = blocks.length;
   let prediction = firstPrediction;
-  let repeats = 0;
   for (let mcu = 0; mcu < mcusWide; mcu++) {
-    let at = row.offset + mcu * mcuBlocks;
-    const left = mcu * across;
-    for (let y = top; y < top + down; y++) {
-      for (let x = left; x < left + across; x++) {
-        // A block that only pads the MCU repeats the last value, which costs least.
-        const difference = x < blocksWide && y < blocksHigh ? dc[y * dcStride + x] - prediction : 0;
-        if (difference === 0) {
-          items[at++] = firstSymbol;
-          repeats++;
-          continue;
-        }
-        prediction += difference;
-        const size = 32 - clz32(difference < 0 ? -difference : difference);
-        const bits = difference < 0 ? difference + (1 << size) - 1 : difference;
-        counts[firstSymbol + size] += 1;
-        items[at++] = (bits << 14) | (size << 9) | (firstSymbol + size);
-      }
-    }
+    const at = offset + mcu * mcuBlocks;
+    let index = 0;
+    do {
+      const { start, mcuCount } = blocks[index];
+      const value = mcu < mcuCount ? dc[start + mcu * across] : prediction;
+      const item = differenceItems[value - prediction + 2047] + firstSymbol;
+      counts[item & 0x3ff] += 1;
+      items[at + index] = item;
+      prediction = value;
+    } while (++index < blockCount);
   }
-  counts[firstSymbol] += repeats;
   return prediction;
 }

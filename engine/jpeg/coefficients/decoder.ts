@@ -13,7 +13,8 @@ export interface Channel {
 /** One row of one channel's blocks within a row of MCUs. */
 interface Lane {
   readonly channel: Channel;
-  readonly channelIndex: number;
+  /** The last DC value, which the lanes of a channel share. */
+  readonly predictor: { value: number };
   readonly across: number;
   readonly dc: Int16Array;
   readonly dcTable: Int32Array;
@@ -30,7 +31,6 @@ export class ScanDecoder {
   private readonly lanes: Lane[] = [];
   private readonly mcusWide: number;
   private readonly restartInterval: number;
-  private readonly predictions = [0, 0, 0, 0];
   private bitOffset = 0;
   private interval = 0;
   private mcusToRestart: number;
@@ -39,7 +39,8 @@ export class ScanDecoder {
     this.data = data;
     this.mcusWide = mcusWide;
     this.restartInterval = this.mcusToRestart = restartInterval || Infinity;
-    channels.forEach((channel, channelIndex) => {
+    for (const channel of channels) {
+      const predictor = { value: 0 };
       const { across, down, dc, dcStride } = channel.plane;
       for (let row = 0; row < down; row++) {
         const coefficients = new Int32Array(dcStride * BLOCK_SIZE);
@@ -47,7 +48,7 @@ export class ScanDecoder {
         const dcRowStart = row * dcStride;
         this.lanes.push({
           channel,
-          channelIndex,
+          predictor,
           across,
           dc,
           dcTable,
@@ -57,7 +58,7 @@ export class ScanDecoder {
           dcRowStart,
         });
       }
-    });
+    }
   }
 
   decodeRow(): void {
@@ -75,7 +76,7 @@ export class ScanDecoder {
   private restart(): void {
     this.bitOffset = 8 * this.data.intervalEnds[this.interval++];
     this.mcusToRestart = this.restartInterval;
-    this.predictions.fill(0);
+    for (const { predictor } of this.lanes) predictor.value = 0;
   }
 
   /** Blocks that only pad an MCU are no part of a progressive AC scan. */
@@ -89,74 +90,60 @@ export class ScanDecoder {
     lane.dcRowStart += down * dcStride;
   }
 
-  /** One function with its state in locals: on an interpreter, a call a block would double the time. */
   private decodeMcus(firstMcu: number, endMcu: number): void {
-    const { lanes, predictions } = this;
-    const { bytes } = this.data;
+    const { lanes } = this;
+    const { windows } = this.data;
     const laneCount = lanes.length;
-    let at = this.bitOffset >> 3;
-    let buffer = bytes[at++];
-    // How many bits the buffer holds beyond the 16 that a lookup takes.
-    let spare = -8 - (this.bitOffset & 7);
+    let bit = this.bitOffset;
     for (let mcu = firstMcu; mcu < endMcu; mcu++) {
-      for (let laneIndex = 0; laneIndex < laneCount; laneIndex++) {
-        const lane = lanes[laneIndex];
-        const { across, channelIndex, dcTable, acTable, coefficients } = lane;
-        let { length } = lane;
-        let prediction = predictions[channelIndex];
-        for (let column = mcu * across, end = column + across; column < end; column++) {
-          if (spare < 0) {
-            buffer = (buffer << 16) | (bytes[at++] << 8) | bytes[at++];
-            spare += 16;
-          }
-          let entry = dcTable[(buffer >> spare) & 0xffff];
-          spare -= entry & 31;
-          if (entry > 31) {
-            if (spare < 0) {
-              buffer = (buffer << 16) | (bytes[at++] << 8) | bytes[at++];
-              spare += 16;
-            }
-            const size = entry >> 5;
-            const mask = (1 << size) - 1;
-            spare -= size;
-            const bits = (buffer >> (spare + 16)) & mask;
-            prediction += bits > mask >> 1 ? bits : bits - mask;
-            if (size > 11 || (prediction + 1024) >> 11) throw new Refusal("damaged", "bad DC coefficient");
-          }
-          lane.dc[lane.dcRowStart + column] = prediction;
-
-          let coefficient = column << 20;
-          const last = coefficient | (63 << 14);
-          do {
-            if (spare < 0) {
-              buffer = (buffer << 16) | (bytes[at++] << 8) | bytes[at++];
-              spare += 16;
-            }
-            entry = acTable[(buffer >> spare) & 0xffff];
-            if (entry > 0) {
-              spare -= entry & 31;
-              coefficients[length++] = coefficient = (coefficient & -0x4000) + (entry >> 5);
-              continue;
-            }
-            entry = ~entry;
-            spare -= entry & 31;
-            if (entry < 32) break;
-            coefficient = (coefficient & -0x4000) + (entry >> 5);
-            const size = coefficient & 15;
-            if (size === 0) continue;
-            if (spare < 0) {
-              buffer = (buffer << 16) | (bytes[at++] << 8) | bytes[at++];
-              spare += 16;
-            }
-            spare -= size;
-            coefficients[length++] = coefficient | (((buffer >> (spare + 16)) & ((1 << size) - 1)) << 4);
-          } while (coefficient < last);
-          if (coefficient >> 20 !== column) throw new Refusal("damaged", "a run past its block's end");
-        }
-        lane.length = length;
-        predictions[channelIndex] = prediction;
-      }
+      for (let index = 0; index < laneCount; index++) bit = decodeBlocks(lanes[index], mcu, windows, bit);
     }
-    this.bitOffset = 8 * at - spare - 16;
+    this.bitOffset = bit;
   }
+}
+
+/** Decodes a lane's part of one MCU, and gives the offset of the bit after it. */
+function decodeBlocks(lane: Lane, mcu: number, windows: Int32Array, firstBit: number): number {
+  const { across, predictor, dc, dcRowStart, dcTable, acTable, coefficients } = lane;
+  let bit = firstBit | 0;
+  let length = lane.length | 0;
+  let column = mcu * across;
+  const end = column + across;
+  do {
+    const dcEntry = dcTable[(windows[bit >> 4] << (bit & 15)) >>> 16];
+    bit += dcEntry & 31;
+    if (dcEntry > 31) {
+      const size = dcEntry >> 5;
+      const ahead = windows[bit >> 4] << (bit & 15);
+      // A negative value starts with a zero, and is the complement of its magnitude.
+      const value = predictor.value + (ahead < 0 ? ahead >>> -size : -(~ahead >>> -size));
+      if (size > 11 || value > 1023 || value < -1024) throw new Refusal("damaged", "bad DC coefficient");
+      predictor.value = value | 0;
+      bit += size;
+    }
+    dc[dcRowStart + column] = predictor.value;
+
+    let coefficient = column * 0x100000;
+    const last = coefficient + 0xfc000;
+    do {
+      const entry = acTable[(windows[bit >> 4] << (bit & 15)) >>> 16];
+      if (entry > 0) {
+        bit += entry & 31;
+        coefficients[length++] = coefficient = (coefficient & -0x4000) + (entry >> 5);
+      } else if (entry >= -32) {
+        bit += ~entry;
+        coefficient = last;
+      } else {
+        bit += ~entry & 31;
+        coefficient = (coefficient & -0x4000) + (~entry >> 5);
+        const size = coefficient & 15;
+        if (size > 0)
+          coefficients[length++] = coefficient | (((windows[bit >> 4] << (bit & 15)) >>> -size) << 4);
+        bit += size;
+      }
+    } while (coefficient < last);
+    if (coefficient >= last + 0x4000) throw new Refusal("damaged", "a run past its block's end");
+  } while (++column < end);
+  lane.length = length;
+  return bit;
 }

@@ -1,9 +1,9 @@
 import { Refusal } from "../../outcomes";
+import { SIXTEEN_ZEROS } from "./symbols";
 
 export const LONGEST_CODE = 16;
 const MAX_DC_SIZE = 11;
 const MAX_AC_SIZE = 10;
-const SIXTEEN_ZEROS = 0xf0;
 
 /**
  * Lookup tables by the next 16 bits. An entry's low five bits are the bits that it takes.

@@ -1,12 +1,12 @@
 import type { Job } from "../../job";
-import { BARE_BITS, type SymbolList } from "./symbols";
+import { BARE_BITS, MAX_EXTRA_BITS, type SymbolList } from "./symbols";
 
 const STEP_SYMBOLS = 32 * 1024;
-/** A code and its extra bits make four bytes at most. */
-const MAX_BYTES_EACH = 4;
+/** One for a code, and one for its extra bits. */
+const MAX_WORDS_EACH = 2;
 const WORD_BITS = 16;
 
-/** A scan's coded data, in pieces. `codes` comes from `buildOptimalTable`. */
+/** A scan's coded data, in pieces. `codes` comes from `buildOptimalTable`. The list is used up. */
 export async function packBits(list: SymbolList, codes: Int32Array, job: Job): Promise<Uint8Array[]> {
   const packer = new BitPacker(codes, Math.min(list.length, STEP_SYMBOLS));
   const pieces: Uint8Array[] = [];
@@ -19,44 +19,56 @@ export async function packBits(list: SymbolList, codes: Int32Array, job: Job): P
 
 class BitPacker {
   private readonly codes: Int32Array;
-  /** By symbol and count of extra bits: the code with room for them. Zero where the two do not fit one word. */
-  private readonly widened = new Int32Array((WORD_BITS + 1) << 9);
-  private readonly words: DataView;
+  /** Added to an item, this gives its code and extra bits above their length. Zero where they do not fit one word. */
+  private readonly widening = new Int32Array((MAX_EXTRA_BITS + 1) << 10);
+  private readonly words: Uint16Array;
   private buffer = 0;
   private count = 0;
 
   constructor(codes: Int32Array, maxSymbols: number) {
     this.codes = codes;
-    this.words = new DataView(new ArrayBuffer(MAX_BYTES_EACH * maxSymbols));
+    this.words = new Uint16Array(MAX_WORDS_EACH * maxSymbols);
     for (let symbol = 0; symbol <= BARE_BITS; symbol++) {
-      const code = codes[symbol];
-      if (code === 0 && symbol < BARE_BITS) continue;
-      for (let extra = 0; (code & 31) + extra <= WORD_BITS; extra++) {
-        this.widened[(extra << 9) | symbol] = ((code & -32) << extra) | ((code & 31) + extra);
+      const code = codes[symbol] >> 5;
+      const length = codes[symbol] & 31;
+      if (length === 0 && symbol < BARE_BITS) continue;
+      for (let extra = 0; extra <= MAX_EXTRA_BITS && length + extra <= WORD_BITS; extra++) {
+        const key = (extra << 10) | symbol;
+        this.widening[key] = (code << (extra + 14)) + length + extra - key;
       }
     }
   }
 
+  /** Takes at least one item. */
   pack(items: Int32Array, from: number, to: number): Uint8Array {
-    const { codes, widened, words } = this;
-    let { buffer, count } = this;
+    const { widening, words } = this;
+    let buffer = this.buffer | 0;
+    let count = this.count | 0;
     let length = 0;
-    for (let i = from; i < to; i++) {
-      const item = items[i];
+    let i = from | 0;
+    do {
+      const item = items[i++];
+      const widen = widening[item & 0x3fff];
+      const word = widen === 0 ? this.takeCode(items, --i) : item + widen;
       // A shift takes only the low five bits of its count, which are the length.
-      let code = widened[item & 0x3fff];
-      if (!code) {
-        code = codes[item & 511];
-        buffer = (buffer << code) | (code >> 5);
-        if ((count += code & 31) > 15) words.setInt16((length += 2) - 2, buffer >> (count -= 16));
-        code = (item >> 9) & 31;
+      buffer = (buffer << word) | (word >> 14);
+      count += word & 31;
+      if (count > 15) {
+        const full = buffer >> (count -= 16);
+        // Words are stored low byte first.
+        words[length++] = (full << 8) | ((full >> 8) & 0xff);
       }
-      buffer = (buffer << code) | (code >> 5) | (item >> 14);
-      if ((count += code & 31) > 15) words.setInt16((length += 2) - 2, buffer >> (count -= 16));
-    }
+    } while (i < to);
     this.buffer = buffer;
     this.count = count;
-    return new Uint8Array(words.buffer, 0, length);
+    return new Uint8Array(words.buffer, 0, 2 * length);
+  }
+
+  /** Gives an item's code alone, and leaves its extra bits in its place. */
+  private takeCode(items: Int32Array, index: number): number {
+    const code = this.codes[items[index] & 0x3ff];
+    items[index] = (items[index] & ~0x3ff) | BARE_BITS;
+    return ((code >> 5) << 14) | (code & 31);
   }
 
   /** The last byte is filled up with ones (T.81, F.1.2.3). */

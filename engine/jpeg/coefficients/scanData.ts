@@ -4,12 +4,13 @@ import type { Source } from "../../ports";
 import { MARKER } from "../markers";
 
 const STEP_BYTES = 32 * 1024;
-/** The decoder reads a little ahead. */
+/** The last window reaches past the data. */
 const SPARE_BYTES = 4;
 
 /** A scan's bits with the stuffed zeros and the restart markers taken out. */
 export interface ScanData {
-  readonly bytes: Uint8Array;
+  /** One for every two bytes, holding those and the next two. So any 16 bits take one read. */
+  readonly windows: Int32Array;
   /** Where each restart interval ends, the last one included. */
   readonly intervalEnds: readonly number[];
 }
@@ -40,5 +41,19 @@ export async function readScanData(coded: Source, job: Job): Promise<ScanData> {
     at += Math.max(1, take(await coded.read(at, STEP_BYTES)));
     await job.checkpoint();
   }
-  return { bytes, intervalEnds: [...intervalEnds, length] };
+  const windows = new Int32Array(1 + (length >> 1));
+  for (let from = 0; from < windows.length; from += STEP_BYTES) {
+    fillWindows(windows, bytes, from, Math.min(from + STEP_BYTES, windows.length));
+    await job.checkpoint();
+  }
+  return { windows, intervalEnds: [...intervalEnds, length] };
+}
+
+function fillWindows(windows: Int32Array, bytes: Uint8Array, from: number, to: number): void {
+  let high = bytes[2 * from] * 256 + bytes[2 * from + 1];
+  for (let i = from | 0; i < to; i++) {
+    const low = bytes[2 * i + 2] * 256 + bytes[2 * i + 3];
+    windows[i] = (high << 16) + low;
+    high = low;
+  }
 }

@@ -1,12 +1,17 @@
 /** Stands for no symbol, so that bits can be written on their own. */
 export const BARE_BITS = 256;
+export const SIXTEEN_ZEROS = 0xf0;
+export const MAX_EXTRA_BITS = 15;
 /** The longest run of ended blocks that one symbol can give (T.81, G.1.2.2). */
 export const LONGEST_END_RUN = 0x7fff;
 
 /**
  * A scan's symbols, held until their counts have given the Huffman table. Each is one integer:
  *
- *     extra bits (16) | how many extra bits (5) | symbol (9)
+ *     extra bits (15) | how many extra bits (4) | symbol (10)
+ *
+ * The loops that fill it carry few variables and leave rare cases to methods, because Hermes copies each such variable
+ * wherever two branches meet.
  */
 export class SymbolList {
   readonly counts = new Int32Array(BARE_BITS + 1);
@@ -25,12 +30,17 @@ export class SymbolList {
     }
     return this.items;
   }
-}
 
-/** Counts and gives the symbol that ends `run` blocks. */
-export function endRunSymbol(counts: Int32Array, run: number): number {
-  if (run === 0) return BARE_BITS;
-  const size = 31 - Math.clz32(run);
-  counts[size << 4] += 1;
-  return ((run - (1 << size)) << 14) | (size << 9) | (size << 4);
+  /** Counts a symbol, and gives its item. */
+  itemOf(symbol: number, bits = 0, bitCount = 0): number {
+    this.counts[symbol] += 1;
+    return (bits << 14) | (bitCount << 10) | symbol;
+  }
+
+  /** The same for the symbol that ends `run` blocks. */
+  endRunItem(run: number): number {
+    if (run === 0) return BARE_BITS;
+    const size = 31 - Math.clz32(run);
+    return this.itemOf(size << 4, run - (1 << size), size);
+  }
 }

@@ -3,7 +3,7 @@ import type { Job } from "../../job";
 import { MARKER, segmentBytes } from "../markers";
 import { quantTableBytes } from "../quantisation";
 import { chooseBands, WHOLE_BAND } from "./bands";
-import { type Band, BandScan } from "./bandScan";
+import { type Band, BandScans } from "./bandScan";
 import { DC_SYMBOLS, dcSymbols } from "./dcScan";
 import { buildOptimalTable } from "./optimalTable";
 import { packBits } from "./packBits";
@@ -70,11 +70,11 @@ async function acScans(plane: Plane, effort: Effort, isRefined: boolean, job: Jo
   const blocksWide = blocksIn(plane.width);
   const [rows, refinement] = isRefined ? await refinementScan(plane, job) : [plane.rows, []];
   const bands = effort === "smallest" ? await chooseBands(rows, blocksWide, job) : [WHOLE_BAND];
+  const coder = new BandScans(bands, blocksWide, 1.25 * coefficientsIn(rows));
+  await addRows(coder, rows, job);
   const scans: Uint8Array[][] = [];
-  for (const band of bands) {
-    const scan = new BandScan(band, blocksWide, (1.5 * coefficientsIn(rows)) / bands.length);
-    await addRows(scan, rows, job);
-    scans.push(await acScan(plane, scan.finish(), band, isRefined ? HIGH_BITS : ALL_BITS, job));
+  for (const [index, list] of coder.finish().entries()) {
+    scans.push(await acScan(plane, list, bands[index], isRefined ? HIGH_BITS : ALL_BITS, job));
   }
   return [...scans, refinement].flat();
 }
