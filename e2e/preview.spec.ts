@@ -9,7 +9,8 @@ async function openPreview(app) {
   );
   /** Where the page lies in a pane, and how wide it is, in whole pixels. */
   const placeIn = async (pane) => {
-    const [frame, sheet] = [await pane.boundingBox(), await pane.locator("canvas").boundingBox()];
+    // By the canvas's parent, since each new drawing replaces the canvas.
+    const [frame, sheet] = [await pane.boundingBox(), await pane.locator("div:has(> canvas)").boundingBox()];
     return [sheet.x - frame.x, sheet.y - frame.y, sheet.width].map((px) => Math.round(px) + 0);
   };
   return { panes, places: () => Promise.all(panes.map(placeIn)) };

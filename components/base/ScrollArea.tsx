@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   ringFrame: { position: "absolute", inset: 6, borderRadius: RADIUS.control, pointerEvents: "none" },
   content: { flexGrow: 1, width: "100%", alignSelf: "center", padding: GUTTER, gap: 10 },
   reading: { maxWidth: READING_WIDTH },
-  sidePanel: { paddingLeft: 0 },
+  // Room for a focus ring.
+  sidePanel: { paddingLeft: 6 },
 });

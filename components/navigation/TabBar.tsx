@@ -30,11 +30,10 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const shown = stack?.[stack.length - 1];
   // Two pages need all the height that a short window has.
   const makesWay = useIsShort() && shown?.name === "Preview";
-  if (makesWay) return <View style={{ backgroundColor: card, height: insets.bottom }} />;
   return (
     <>
       <RunningBatch shownBatchId={shown?.name === "Batch" ? shown.params.batchId : undefined} />
-      <View
+      {makesWay ? <View style={{ backgroundColor: card, height: insets.bottom }} /> : <View
         style={[
           styles.bar,
           { backgroundColor: card, borderColor: border, paddingBottom: Math.max(insets.bottom, 8) },
@@ -45,7 +44,7 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
             <TabButton key={tab} tab={tab} isActive={index === state.index} />
           ))}
         </View>
-      </View>
+      </View>}
     </>
   );
 }

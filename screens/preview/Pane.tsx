@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function Pane({ side, page, view, onTouch }: Props): ReactNode {
-  const { viewer, border, toast } = usePalette();
+  const { viewer, border } = usePalette();
   const { width, height } = view.shapes;
   const drag = usePanGesture({
     testID: `drag ${side.title}`,
@@ -52,8 +52,8 @@ export function Pane({ side, page, view, onTouch }: Props): ReactNode {
           <ExtractedPage side={side} page={page} view={view} />
         </View>
       </GestureDetector>
-      <View style={[styles.title, { backgroundColor: toast }]}>
-        <AppText type="badge" colour="onToast">
+      <View style={[styles.title, { backgroundColor: viewer }]}>
+        <AppText type="badge" colour="onColour">
           {side.title}
         </AppText>
       </View>

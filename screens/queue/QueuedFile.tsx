@@ -10,12 +10,16 @@ import { FileNotes } from "@/components/files/FileNotes";
 import { OpenFileButton } from "@/components/files/OpenFileButton";
 import { SwipeToRemove } from "@/components/files/SwipeToRemove";
 import type { Mode } from "@/engine/batch/model";
+import type { Note } from "@/engine/outcomes";
 import { previewQueued } from "@/services/batch/openPreview";
 import { canPreview, isReady, type QueueRow } from "@/services/batch/queue";
 import { removeFromList } from "@/services/batch/removing";
 import { hasUnreadParts } from "@/services/batch/unread";
 import { formatFoundCategories } from "@/services/ui/formatting";
 import { showSheet } from "@/services/ui/overlays";
+
+/** What bears on whether to press Remove. The other notes are in the sheet. */
+const ROW_NOTES: readonly Note[] = ["locationHidden", "locationMayBeHidden", "attachmentsStay", "eInvoice"];
 
 /** What a row opens: its metadata in Clean, a PDF's preview in Compress. */
 export function openerOf(mode: Mode, row: QueueRow): (() => void) | undefined {
@@ -67,10 +71,7 @@ export const QueuedFile = memo(function QueuedFile({ mode, row, showsShortcut }:
         {item.isSigned && isReady(row) && (
           <Notice tone="warning" text={t(mode === "clean" ? "metadata.signed" : "queue.signed")} />
         )}
-        <FileNotes notes={item.findings.flatMap(({ note }) => note ?? [])} />
-        {hasUnreadParts(item) && (
-          <FileNotes notes={["attachmentsStay"]} keptAttachments={item.keptAttachments} />
-        )}
+        <FileNotes notes={item.notes.filter((note) => ROW_NOTES.includes(note))} keptAttachments={item.keptAttachments} />
       </FileCard>
     </SwipeToRemove>
   );

@@ -3,7 +3,7 @@ import { create } from "zustand";
 
 import type { FileItem } from "@/engine/batch/model";
 
-const TOAST_MS = 3500;
+export const TOAST_MS = 3500;
 /** A system sheet is up by then, so a later press can only have reached the app because the sheet has gone. */
 const SHEET_OPENING_MS = 2000;
 

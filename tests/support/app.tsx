@@ -16,7 +16,7 @@ import { useKeyboard } from "@/services/keyboard/state";
 import { useLaunch } from "@/services/launch";
 import { device } from "@/services/platform/device";
 import { host } from "@/services/platform/host";
-import { useOverlays } from "@/services/ui/overlays";
+import { TOAST_MS, useOverlays } from "@/services/ui/overlays";
 import { useTapGuard } from "@/services/ui/tapGuard";
 
 import { killApp } from "./appProcess";
@@ -24,6 +24,10 @@ import { killApp } from "./appProcess";
 export { screen };
 
 let rendered;
+
+// A toast stays until the next one, or a busy machine could take it away before a test has looked.
+const realSetTimeout = setTimeout;
+globalThis.setTimeout = (callback, ms, ...args) => (ms === TOAST_MS ? undefined : realSetTimeout(callback, ms, ...args));
 
 // The engine and the stores work on between a test's steps, as they do on a phone.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));

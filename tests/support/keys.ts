@@ -1,4 +1,4 @@
-import { screen, settle } from "./app";
+import { screen, settle, until } from "./app";
 
 import { act } from "@testing-library/react-native";
 import { Dimensions, ScrollView, StyleSheet } from "react-native";
@@ -76,6 +76,6 @@ export async function walk(phone, steps) {
   for (const [keys, name] of steps) {
     await press(phone, keys);
     await settle();
-    expect([keys, ...rings().map((ringed) => ringed.slice(0, name.length))]).toEqual([keys, name]);
+    await until(() => expect([keys, ...rings().map((ringed) => ringed.slice(0, name.length))]).toEqual([keys, name]));
   }
 }
