@@ -20,17 +20,19 @@ export function subSource(source: Source, start: number, length: number): Source
 export function windowed(source: Source): Source {
   let start = 0;
   let window: Uint8Array = new Uint8Array(0);
+  const refill = async (offset: number, length: number): Promise<Uint8Array> => {
+    window = await source.read(offset, Math.min(WINDOW_BYTES, source.size - offset));
+    start = offset;
+    return window.subarray(0, length);
+  };
   return {
     size: source.size,
-    async read(offset, wanted) {
+    read(offset, wanted) {
       const length = Math.min(wanted, source.size - offset);
-      if (!(offset >= 0 && length > 0)) return new Uint8Array(0);
-      if (offset < start || offset + length > start + window.length) {
-        if (length >= WINDOW_BYTES) return source.read(offset, length);
-        window = await source.read(offset, Math.min(WINDOW_BYTES, source.size - offset));
-        start = offset;
-      }
-      return window.subarray(offset - start, offset - start + length);
+      if (!(offset >= 0 && length > 0)) return Promise.resolve(new Uint8Array(0));
+      if (offset >= start && offset + length <= start + window.length)
+        return Promise.resolve(window.subarray(offset - start, offset - start + length));
+      return length >= WINDOW_BYTES ? source.read(offset, length) : refill(offset, length);
     },
   };
 }

@@ -1,8 +1,9 @@
 import { PDFDict, type PDFObject, PDFRef } from "pdf-lib";
 
 import { isImage } from "../images/image";
-import { nameOf, PdfStream } from "../objects";
+import { dictIn, nameOf, PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
+import { after, forEachInTurn, type Later } from "../unparsed/later";
 import { Effect, type EffectChange, effectChangeOf, isTransfer } from "./effects";
 import { type Matrix, matrixOf, UNKNOWN } from "./matrix";
 import { perDocument } from "./perDocument";
@@ -47,19 +48,27 @@ export class Resources {
     this.doc = doc;
   }
 
-  async scopeOf(owner: PDFDict | undefined, key = "Resources"): Promise<Scope | undefined> {
-    const dict = await this.sharedDict(owner, key);
-    if (!dict) return undefined;
-    const scope: Scope = {};
-    for (const category of CATEGORIES) scope[category] = await this.sharedDict(dict, category);
-    return scope;
+  scopeOf(owner: PDFDict | undefined, key = "Resources"): Later<Scope | undefined> {
+    return after(this.sharedDict(owner, key), (dict) => {
+      if (!dict) return undefined;
+      const scope: Scope = {};
+      const adding = forEachInTurn(this.doc.job, CATEGORIES.length, (at) =>
+        after(this.sharedDict(dict, CATEGORIES[at]), (list) => void (scope[CATEGORIES[at]] = list)),
+      );
+      return after(adding, () => scope);
+    });
   }
 
   /** `object` is an entry in that category's list. */
-  async at(category: ResourceKind, object: PDFObject): Promise<Resource> {
-    let resource = this.known[category].get(object);
-    if (!resource) this.known[category].set(object, (resource = await this.read(category, object)));
-    return resource;
+  at(category: ResourceKind, object: PDFObject): Later<Resource> {
+    const known = this.known[category];
+    return (
+      known.get(object) ??
+      this.read(category, object).then((resource) => {
+        known.set(object, resource);
+        return resource;
+      })
+    );
   }
 
   async drawingOf({ ref, dict }: PdfStream, effects: number): Promise<DrawnContent> {
@@ -67,11 +76,11 @@ export class Resources {
     return { streams: [ref], scope: await this.scopeOf(dict), matrix, effects };
   }
 
-  private async sharedDict(owner: PDFDict | undefined, key: string): Promise<PDFDict | undefined> {
+  private sharedDict(owner: PDFDict | undefined, key: string): Later<PDFDict | undefined> {
     const entry = owner?.get(nameOf(key));
-    if (!(entry instanceof PDFRef)) return entry instanceof PDFDict ? entry : undefined;
-    if (!this.dicts.has(entry)) this.dicts.set(entry, await this.doc.dict(owner, key));
-    return this.dicts.get(entry);
+    if (!(entry instanceof PDFRef)) return dictIn(entry);
+    if (this.dicts.has(entry)) return this.dicts.get(entry);
+    return after(this.doc.dict(owner, key), (dict) => this.dicts.set(entry, dict).get(entry));
   }
 
   private async read(category: ResourceKind, object: PDFObject): Promise<Resource> {

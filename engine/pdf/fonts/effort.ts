@@ -1,6 +1,7 @@
 import type { Job } from "../../job";
 import { Refusal } from "../../outcomes";
 import { perDocument } from "../content/perDocument";
+import type { Later } from "../unparsed/later";
 
 const FREE_STEPS = 4_000_000;
 const STEPS_PER_FILE_BYTE = 16;
@@ -31,16 +32,17 @@ export class FontEffort {
     return this.job.isDue();
   }
 
-  async pay(steps: number): Promise<void> {
-    if (this.spend(steps)) await this.job.checkpoint();
+  pay(steps: number): Later<void> {
+    return this.spend(steps) ? this.job.checkpoint() : undefined;
   }
 
-  /** Counts from 0. */
-  async repeat(count: number, step: (index: number) => void): Promise<void> {
-    for (let index = 0; index < count;) {
+  /** Counts from `first`. */
+  repeat(count: number, step: (index: number) => void, first = 0): Later<void> {
+    for (let index = first; index < count;) {
       const end = Math.min(count, index + STEPS_PER_LOOK);
-      if (this.spend(end - index)) await this.job.checkpoint();
+      const isDue = this.spend(end - index);
       while (index < end) step(index++);
+      if (isDue) return this.job.checkpoint().then(() => this.repeat(count, step, end));
     }
   }
 }

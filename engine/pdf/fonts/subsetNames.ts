@@ -12,7 +12,7 @@ import { type Cut, cutterOf } from "./cutter";
 import { embeddedFont, programsIn } from "./embedded";
 
 /** Only picks what is parsed. A name may be written with escapes. */
-const LEADS_TO_PROGRAM = /\/(?:FontDescriptor|DescendantFonts|FontFile[23])|#/;
+const LEADS_TO_PROGRAM = /\/(?:FontDescriptor|DescendantFonts|FontFile[23]|\w*#)/;
 const TAG = /^[A-Z]{6}\+/;
 const TAG_LENGTH = 6;
 /** No D: MuPDF hints a font whose name starts with DF or DLC, taking it for one that needs that. */

@@ -2,11 +2,12 @@ import { type PDFObject, PDFRef } from "pdf-lib";
 
 import { Refusal } from "../../outcomes";
 import { MAX_HELD_BYTES, maxDecodedBytes } from "../limits";
-import { numberIn, type StoredObject } from "../objects";
+import { numberIn, type PdfValue, type StoredObject } from "../objects";
 import { after, type Later } from "../unparsed/later";
 import type { DictReader } from "./dictReader";
 import type { FileReader, ObjectInFile } from "./fileReader";
 import { ObjectStream } from "./objectStreams";
+import { RecentObjects } from "./recentObjects";
 import type { XrefEntries } from "./xref/entries";
 
 /** Fetches unparsed objects by number, and keeps account of which parts of the file it has had to read. */
@@ -19,6 +20,7 @@ export class ObjectStore {
   private readonly reader: FileReader;
   private readonly entries: XrefEntries;
   private readonly dicts: DictReader;
+  private readonly recent = new RecentObjects();
   /** Oldest first. */
   private readonly unpacked = new Map<number, ObjectStream>();
   private heldBytes = 0;
@@ -39,6 +41,8 @@ export class ObjectStore {
   }
 
   read(number: number): Later<StoredObject | undefined> {
+    const recent = this.recent.get(number);
+    if (recent) return recent;
     const entry = this.entries.find(number);
     if (!entry) return undefined;
     if (entry.container === undefined) {
@@ -49,7 +53,7 @@ export class ObjectStore {
     const reading = after(container, (packed) => packed.read(number, this.reader.job));
     return after(reading, (object) => {
       if (this.markRead(number, object.hadComments)) this.packedUnread--;
-      return object;
+      return this.recent.add(number, object);
     });
   }
 
@@ -73,7 +77,7 @@ export class ObjectStore {
       throw new Refusal("brokenXref", `object ${number} is not at its offset`);
     }
     if (this.markRead(number, object.hadComments)) this.bytesRead += object.span;
-    return object;
+    return this.recent.add(number, object);
   }
 
   private markRead(number: number, hadComments: boolean): boolean {
@@ -84,18 +88,18 @@ export class ObjectStore {
   }
 
   private lengthOf(number: number, length: PDFObject | undefined): Later<number | undefined> {
-    return length instanceof PDFRef ? this.indirectLength(number, length) : numberIn(length);
-  }
-
-  private async indirectLength(number: number, length: PDFRef): Promise<number | undefined> {
+    if (!(length instanceof PDFRef)) return numberIn(length);
     // A length that leads to further streams is no length, and the stream is measured instead.
     if (this.waiting.has(number) || this.waiting.size > 4) return undefined;
+    const stopWaiting = (): void => void this.waiting.delete(number);
     this.waiting.add(number);
+    let value: Later<PdfValue | undefined>;
     try {
-      return numberIn(await this.dicts.resolve(length));
+      value = this.dicts.resolve(length);
     } finally {
-      this.waiting.delete(number);
+      if (!(value instanceof Promise)) stopWaiting();
     }
+    return value instanceof Promise ? value.finally(stopWaiting).then(numberIn) : numberIn(value);
   }
 
   private async unpack(number: number): Promise<ObjectStream> {

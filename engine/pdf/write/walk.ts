@@ -5,7 +5,7 @@ import type { PdfDocument } from "../read/document";
 import { filtersOf } from "../read/filters";
 import { formatStreamDict, formatValue } from "../read/syntax/format";
 import { lastKeyIn, type Reference, replaceReferences } from "../read/syntax/references";
-import { after } from "../unparsed/later";
+import { after, type Later } from "../unparsed/later";
 import { type OutputStyle, Output } from "./output";
 
 const CONTAINERS = ["ObjStm", "XRef"];
@@ -83,7 +83,7 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
   let bytesDone = 0;
   let uncheckedBytes = 0;
   const trailer = await replaceReferences(formatValue(plan.trailer), doc.job, follow);
-  // On an interpreter an await costs as much as a plain object does, so none is made without need.
+  // On Hermes an await costs as much as a plain object does, so none is made without need.
   while (reached.numbers.length > 0) {
     const level = reached;
     reached = noneReached();
@@ -93,8 +93,9 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
       const firstKey = level.keys[index];
       const reading = doc.read(number);
       const { text = "null", stream } = (reading instanceof Promise ? await reading : reading) ?? {};
-      const edited =
+      const outcome =
         stream && (await editStream(doc, plan, new PdfStream(doc.refTo(number), stream), firstKey));
+      const edited: Replacement | undefined = outcome === "omit" ? undefined : (outcome ?? stream);
       let newText = edited ? formatStreamDict(edited.dict) : stream ? "null" : plan.editText(text, number);
       if (typeof newText !== "string") newText = await newText;
       key = firstKey;
@@ -102,8 +103,8 @@ export async function walk(doc: PdfDocument, plan: WalkPlan, output?: Output): P
       newText = replaceReferences(newText, doc.job, follow);
       if (typeof newText !== "string") newText = await newText;
       if (edited) {
-        await output?.writeStream(newNumber, newText, edited.data);
-        await edited.release?.();
+        if (output) await output.writeStream(newNumber, newText, edited.data);
+        if (edited.release) await edited.release();
       } else if (output?.add(newNumber, newText)) await output.flush();
       bytesDone += stream ? stream.data.size : text.length / 4;
       if (!stream && (uncheckedBytes += text.length) < BYTES_PER_LOOK) continue;
@@ -121,15 +122,13 @@ function grown(numbers: Int32Array, length: number): Int32Array<ArrayBuffer> {
   return larger;
 }
 
-async function editStream(
+function editStream(
   doc: PdfDocument,
   plan: WalkPlan,
   stream: PdfStream,
   key: string,
-): Promise<Replacement | undefined> {
+): Later<Replacement | "omit" | null> {
   // A stale reference can land on a container of objects, which would bring them along unedited.
-  if (CONTAINERS.includes(textOfName(stream.dict.get(nameOf("Type"))) ?? "")) return undefined;
-  await filtersOf(doc, stream);
-  const edited = await plan.editStream(stream, key);
-  return edited === "omit" ? undefined : (edited ?? stream);
+  if (CONTAINERS.includes(textOfName(stream.dict.get(nameOf("Type"))) ?? "")) return "omit";
+  return after(filtersOf(doc, stream), () => plan.editStream(stream, key));
 }

@@ -1,6 +1,7 @@
 import { uintBytes } from "../../../bytes/fields";
 import { concat } from "../../../bytes/sinks";
 import { doubt } from "../../doubt";
+import { after, type Later } from "../../unparsed/later";
 import type { FontEffort } from "../effort";
 import { fieldAt, partOf, uint16s } from "../program";
 import { searchFields } from "./tables";
@@ -48,10 +49,11 @@ export async function forEachCode(
   visit: (code: number, glyph: number) => void,
 ): Promise<void> {
   const field = (at: number, byteCount = 2): number => fieldAt(data, at, byteCount);
-  const range = async (first: number, last: number, glyphAt: (index: number) => number): Promise<void> => {
+  const range = (first: number, last: number, glyphAt: (index: number) => number): Later<void> => {
     if (last - first > 0xffff) throw doubt("more codes than glyphs");
-    await effort.pay(RANGE_STEPS);
-    return effort.repeat(last - first + 1, (index) => visit(first + index, glyphAt(index)));
+    return after(effort.pay(RANGE_STEPS), () =>
+      effort.repeat(last - first + 1, (index) => visit(first + index, glyphAt(index))),
+    );
   };
   if (format === 0) return range(0, 255, (code) => field(6 + code, 1));
   if (format === 6) return range(field(6), field(6) + field(8) - 1, (index) => field(10 + 2 * index));
