@@ -5,10 +5,10 @@ import { parseValue } from "../read/syntax/parse";
 import type { EntryTexts } from "../unparsed/entries";
 import type { Later } from "../unparsed/later";
 import { categoryOfCell } from "./columns";
-import type { Owner, Rules } from "./editor";
+import type { Rules } from "./editor";
 import type { Findings } from "./findings";
 import { firstThatHolds, type PrivateKey, rulesIn } from "./keys";
-import type { Kind } from "./kinds";
+import type { KeyList, Kind } from "./kinds";
 import { PathNames } from "./pathNames";
 import type { SoughtNames } from "./soughtNames";
 import { editString } from "./texts";
@@ -29,7 +29,7 @@ export class CleanRules implements Rules {
     this.pathNames = new PathNames(doc);
   }
 
-  removes(key: string, value: string, owner: Owner): Later<boolean> {
+  removes(key: string, value: string, owner: KeyList): Later<boolean> {
     const rules = rulesIn(owner, key);
     const isForeign = owner.others === undefined && !owner.keys.has(key);
     if (owner.others && owner.kind.has("*cell") && !rules.some(({ owners }) => owners))
@@ -57,7 +57,7 @@ export class CleanRules implements Rules {
   private async removesByValue(
     key: string,
     written: string,
-    { others, isStream }: Owner,
+    { others, isStream }: KeyList,
     rules: readonly PrivateKey[],
     isForeign: boolean,
   ): Promise<boolean> {

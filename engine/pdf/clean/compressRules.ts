@@ -4,9 +4,9 @@ import { type EntryTexts, plainName } from "../unparsed/entries";
 import type { Later } from "../unparsed/later";
 import { resolveText } from "./cleanRules";
 import { categoryOfCell } from "./columns";
-import type { Owner, Rules } from "./editor";
+import type { Rules } from "./editor";
 import { firstThatHolds, type PrivateKey, privateKeysLike, rulesIn } from "./keys";
-import type { Kind } from "./kinds";
+import type { KeyList, Kind } from "./kinds";
 import type { Remarks } from "./remarks";
 
 /** These lead to an attachment's name and to a portfolio's columns, which must be known for what they are. */
@@ -43,7 +43,7 @@ export class CompressRules implements Rules {
     return false;
   }
 
-  removes(key: string, value: string, owner: Owner): Later<boolean> {
+  removes(key: string, value: string, owner: KeyList): Later<boolean> {
     // The document's own XMP stays.
     if (key === "Metadata" && owner.kind.has("catalog")) return false;
     const rules = rulesIn(owner, key, rulesFor(key));
@@ -57,7 +57,7 @@ export class CompressRules implements Rules {
   private async removesByValue(
     key: string,
     written: string,
-    { kind, others, isStream }: Owner,
+    { kind, others, isStream }: KeyList,
     rules: readonly PrivateKey[],
   ): Promise<boolean> {
     const { doc } = this;

@@ -6,31 +6,29 @@ import type { PdfDocument } from "../read/document";
 import { formatStreamDict } from "../read/syntax/format";
 import { parseValue } from "../read/syntax/parse";
 import { valuesIn } from "../read/syntax/value";
+import { type Dictionaries, dictionariesOf, type SplitDict } from "../unparsed/dictionaries";
 import { Draft, indirectInTrailer } from "../unparsed/draft";
 import {
   arrayText,
   dictText,
-  entriesOf,
   type EntryTexts,
-  hasStrayToken,
+  includesAny,
   isDictText,
   isReference,
+  numberOf,
   plainName,
 } from "../unparsed/entries";
 import { after, forEachInTurn, type Later } from "../unparsed/later";
-import { type Dictionary, identify, refined } from "./identify";
+import { identify, refined } from "./identify";
 import { isStandardKey, type KeyList, Kind, UNKNOWN } from "./kinds";
 import type { Places } from "./places";
 
-/** The dictionary that an entry is in. */
-export interface Owner extends KeyList {
-  readonly kind: Kind;
-  readonly isStream: boolean;
-}
+/** Most arrays hold only numbers, and need not be split. */
+const TEXT_OR_REFERENCE = ["R", "(", "<"];
 
 /** What a mode takes out. All values are as they are written. */
 export interface Rules {
-  removes(key: string, value: string, owner: Owner): Later<boolean>;
+  removes(key: string, value: string, owner: KeyList): Later<boolean>;
   /** For a string or a name. */
   editText?(written: string, kind: Kind): string;
   /** For a whole dictionary, ahead of its entries. `number` is 0 for one that is written in place. */
@@ -43,12 +41,14 @@ export interface Rules {
 export class Editor {
   private readonly doc: PdfDocument;
   private readonly draft: Draft;
+  private readonly dictionaries: Dictionaries;
   private readonly rules: Rules;
   private readonly places: Places;
 
   constructor(doc: PdfDocument, rules: Rules, places: Places) {
     this.doc = doc;
     this.draft = new Draft(doc);
+    this.dictionaries = dictionariesOf(doc);
     this.rules = rules;
     this.places = places;
   }
@@ -69,7 +69,7 @@ export class Editor {
   editObject(text: string, number: number): Later<string> {
     const place = this.places.of(number);
     if (isDictText(text)) return this.editDict(text, place, false, number);
-    if (text[0] === "/" || holdsTextOrReference(text)) this.places.take(number, place, false);
+    if (text[0] === "/" || includesAny(text, TEXT_OR_REFERENCE)) this.places.take(number, place, false);
     return this.editValue(text, place);
   }
 
@@ -83,7 +83,7 @@ export class Editor {
     const first = text[0];
     if (first === "<" && text[1] === "<") return this.editDict(text, kind, false, 0);
     if (first === "[")
-      return (kind.isUnknown ? text.includes("<<") : holdsTextOrReference(text))
+      return (kind.isUnknown ? text.includes("<<") : includesAny(text, TEXT_OR_REFERENCE))
         ? this.editArray(text, kind)
         : text;
     if (kind.isUnknown) return text;
@@ -107,60 +107,47 @@ export class Editor {
   }
 
   private editDict(original: string, place: Kind, isStream: boolean, number: number): Later<string> {
-    const { job } = this.doc;
     return after(this.rules.editNames?.(original, place, number) ?? original, (text) =>
-      after(valuesIn(text, job), (values) =>
-        after(entriesOf(values, job), (entries) =>
-          after(this.draft.find(entries.get("Subtype") ?? ""), (subtype) => {
-            const dictionary = { entries, subtype: plainName(subtype.text), isStream };
-            const kind = identify(place, dictionary);
-            if (number > 0)
-              this.places.take(number, kind.with(isStream ? place.ofStream() : place), isStream);
-            return this.editEntries(text, values, dictionary, refined(kind, dictionary));
-          }),
-        ),
-      ),
+      after(this.dictionaries.split(text), (split) => {
+        const { entries } = split;
+        const editAs = (subtype: string | undefined): Later<string> => {
+          const dictionary = { entries, subtype: plainName(subtype), isStream };
+          const kind = identify(place, dictionary);
+          if (number > 0) this.places.take(number, kind.with(isStream ? place.ofStream() : place), isStream);
+          return this.editEntries(text, split, refined(kind, dictionary).keyList(isStream));
+        };
+        const subtype = entries.get("Subtype");
+        return numberOf(subtype)
+          ? after(this.draft.find(subtype), (found) => editAs(found.text))
+          : editAs(subtype);
+      }),
     );
   }
 
-  private editEntries(
-    text: string,
-    values: readonly string[],
-    dictionary: Dictionary,
-    kind: Kind,
-  ): Later<string> {
-    const { entries, isStream } = dictionary;
-    const { keys, others } = kind.keyList(isStream);
-    const owner: Owner = { kind, isStream, keys, others };
-    const isUneven = 2 * entries.size < values.length;
-    const isMalformed = isUneven && hasStrayToken(values);
-    // A repeated key hides its first value.
-    let hasChanged = isUneven && !isMalformed;
+  private editEntries(text: string, { entries, keys, flaw }: SplitDict, owner: KeyList): Later<string> {
+    let changed = flaw === "hiddenValue" ? new Map(entries) : undefined;
     const settle = (key: string, value: string, isRemoved: boolean): Later<void> => {
       if (isRemoved) {
-        if (isMalformed && isStandardKey(value.slice(1)))
+        if (flaw === "strayToken" && isStandardKey(value.slice(1)))
           throw new Refusal("damaged", "a value may be a key");
-        hasChanged = entries.delete(key);
-        return;
+        return void (changed ??= new Map(entries)).delete(key);
       }
-      const editing = this.editValue(value, keys.get(key) ?? others ?? UNKNOWN);
+      const editing = this.editValue(value, owner.keys.get(key) ?? owner.others ?? UNKNOWN);
       if (editing === value) return;
       return after(editing, (edited) => {
-        hasChanged ||= edited !== value;
-        entries.set(key, edited);
+        if (edited !== value) (changed ??= new Map(entries)).set(key, edited);
       });
     };
-    const names = Array.from(entries.keys());
     const editEntry = (at: number): Later<void> => {
-      const key = names[at];
+      const key = keys[at];
       const value = entries.get(key) as string;
       const removing = this.rules.removes(key, value, owner);
       return typeof removing === "boolean"
         ? settle(key, value, removing)
         : removing.then((isRemoved) => settle(key, value, isRemoved));
     };
-    return after(forEachInTurn(this.doc.job, names.length, editEntry), () =>
-      after(this.rules.onKept(kind, entries), () => (hasChanged ? dictText(entries) : text)),
+    return after(forEachInTurn(this.doc.job, keys.length, editEntry), () =>
+      after(this.rules.onKept(owner.kind, changed ?? entries), () => (changed ? dictText(changed) : text)),
     );
   }
 }
@@ -169,11 +156,6 @@ export async function replaceEntries(dict: PDFDict, text: string, doc: PdfDocume
   const newDict = (await parseValue(text, doc.job)) as PDFDict;
   for (const key of dict.keys()) dict.delete(key);
   for (const [key, value] of newDict.entries()) dict.set(key, value);
-}
-
-/** Most arrays hold only numbers, and need not be split. */
-function holdsTextOrReference(text: string): boolean {
-  return text.includes("R") || text.includes("(") || text.includes("<");
 }
 
 /** It points back at a page, which must not take on the kind of what holds it. */

@@ -55,11 +55,11 @@ export class Findings {
     const { doc, report } = this;
     if (!wereMet) return;
     this.add(["xmp"]);
-    for (const number of unlisted) {
+    const classify = async (number: number): Promise<void> => {
       const stream = await doc.resolve(doc.refTo(number));
-      if (stream instanceof PdfStream)
-        await unlessRefused(stripPictures(doc, stream, "", { keepsProfile: false, report }));
-    }
+      if (stream instanceof PdfStream) await stripPictures(doc, stream, "", { keepsProfile: false, report });
+    };
+    for (const number of unlisted) await unlessRefused(classify(number));
   }
 
   addAttachment(number: number, examined: Examined): void {

@@ -101,8 +101,10 @@ export class CompressCleaner {
       (!isAttached && mayBeFile(stream, key) && (await isUntypedPacket(stream, doc)));
     const packet = isPacket ? await this.stripPacket(stream) : null;
     if (packet) return packet;
-    if (!isNamed && !mayBeFile(stream, key))
-      return unlessRefused(stripStream(doc, stream, key, { keepsProfile: false }));
+    if (!isNamed && !mayBeFile(stream, key)) {
+      const stripping = stripStream(doc, stream, key, { keepsProfile: false });
+      return stripping instanceof Promise ? unlessRefused(stripping) : stripping;
+    }
     const cleaned = await this.attachments.clean(stream, (found) => found.categories.has("location"));
     if (isNamed) this.remarks.noteAttachment(number, cleaned);
     return cleaned.replacement;

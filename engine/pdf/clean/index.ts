@@ -127,9 +127,8 @@ function cleaningPlan(doc: PdfDocument, nesting: Nesting, known: Knowledge, find
       const place = places.of(number).ofStream();
       if (type === nameOf("EmbeddedFile") || place.has("attachment")) return cleanAttachment(stream);
       if (isMarkup(place)) return stripMarkup(doc, stream, place, findings?.report);
-      return stripStream(doc, stream, key, { keepsProfile: true, report: findings?.report }).catch(
-        onUnreadable,
-      );
+      const stripping = stripStream(doc, stream, key, { keepsProfile: true, report: findings?.report });
+      return stripping instanceof Promise ? stripping.catch(onUnreadable) : stripping;
     },
   };
 }

@@ -4,7 +4,7 @@ import { memorySource, subSource } from "../../bytes/sources";
 import { readPicture } from "../../jpeg/header";
 import { Refusal } from "../../outcomes";
 import type { Source } from "../../ports";
-import { mentionsOf } from "../content/mentions";
+import { mentionsIn } from "../content/mentions";
 import { MAX_HELD_BYTES } from "../limits";
 import { dictOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
@@ -31,7 +31,7 @@ export async function replaceInlineJpegs(
   stream: PdfStream,
   strip: Strip,
 ): Promise<Source | null> {
-  const mentions = await mentionsOf(doc).jpegFiltersIn(stream.ref.objectNumber, stream);
+  const mentions = (await mentionsIn(doc, stream.ref.objectNumber, stream)).jpegFilters;
   if (mentions.length === 0) return null;
   const content = await decode(doc, stream, MAX_HELD_BYTES);
   const parts: Source[] = [];

@@ -4,7 +4,7 @@ import type { Category } from "../../format";
 import { LOCATION_NAME } from "../../metadata/xmp";
 import { itemsOf, nameOf, type PdfValue } from "../objects";
 import type { DictReader } from "../read/dictReader";
-import type { Owner } from "./editor";
+import type { KeyList } from "./kinds";
 import { hasEditorData, isText, isUntypedXml, isXmp } from "./recognise";
 import type { Role } from "./standardKeys";
 
@@ -75,7 +75,7 @@ export function privateKeysLike(key: string): readonly PrivateKey[] {
 }
 
 /** Those of the rules that may hold in this dictionary, so that a value is read only where it matters. */
-export function rulesIn(owner: Owner, key: string, rules = privateKeysLike(key)): readonly PrivateKey[] {
+export function rulesIn(owner: KeyList, key: string, rules = privateKeysLike(key)): readonly PrivateKey[] {
   if (rules.length === 0) return rules;
   return rules.filter(({ owners, goesOnlyIf }) =>
     owners ? owners.some((role) => owner.kind.has(role)) : goesOnlyIf !== undefined || !owner.keys.has(key),

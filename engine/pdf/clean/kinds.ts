@@ -9,7 +9,10 @@ import {
 
 const MAX_REMEMBERED = 4096;
 
+/** What a dictionary of some kind may hold. */
 export interface KeyList {
+  readonly kind: Kind;
+  readonly isStream: boolean;
   /** Each allowed key, with the kind of its value. */
   readonly keys: ReadonlyMap<string, Kind>;
   /** Where the keys are the author's, or of no known kind, every key is allowed: the kind of their values. */
@@ -59,7 +62,7 @@ export class Kind {
   }
 
   keyList(isStream: boolean): KeyList {
-    return (this.lists[Number(isStream)] ??= newKeyList(this.parts, isStream));
+    return (this.lists[Number(isStream)] ??= newKeyList(this, isStream));
   }
 }
 
@@ -71,14 +74,15 @@ function innerOf(part: Part): Kind {
   return role === "any" ? UNKNOWN : Kind.of(role);
 }
 
-function newKeyList(parts: readonly Part[], isStream: boolean): KeyList {
+function newKeyList(kind: Kind, isStream: boolean): KeyList {
+  const { parts } = kind;
   const named = parts.find((part) => part[0] === "*");
   const lists = parts.filter((part) => part[0] !== "*").map(keysOfPart);
   if (lists.length > 0 && !parts.includes("packetHolder")) lists.push(keysIn(KEYS_OF_ANY_ROLE));
   if (isStream) lists.push(keysIn(KEYS_OF_STREAMS));
   // The first list that has a key gives the kind of its value.
   const keys = new Map(lists.reverse().flatMap((list) => [...list]));
-  return { keys, others: named ? innerOf(named) : parts.length === 0 ? UNKNOWN : undefined };
+  return { kind, isStream, keys, others: named ? innerOf(named) : parts.length === 0 ? UNKNOWN : undefined };
 }
 
 function keysOfPart(part: Part): Map<string, Kind> {

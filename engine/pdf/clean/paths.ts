@@ -1,3 +1,6 @@
+import { includesAny } from "../unparsed/entries";
+
+const PATH_MARKS = ["/", "\\", ":", "%"];
 const SEPARATOR = String.raw`(?:[/\\]|%5C|%2F)`;
 const COLON = "(?::|%3A)";
 const LOCAL_SCHEME = `(?:file|smb|afp)${COLON}`;
@@ -31,7 +34,7 @@ const EXTENSION = /\.[a-z\d]{1,5}\b/i;
 
 /** False for most texts, at a fraction of the cost of searching them. */
 export function mayBePath(text: string): boolean {
-  return text.includes("/") || text.includes("\\") || text.includes(":") || text.includes("%");
+  return includesAny(text, PATH_MARKS);
 }
 
 /** The last part of an address that is a path on someone's machine. Any other address is given back. */

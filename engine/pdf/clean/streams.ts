@@ -7,6 +7,7 @@ import type { Source } from "../../ports";
 import { nameOf, type PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decode, filtersOf, isImageCodec, unpack, withFilters } from "../read/filters";
+import { after, type Later } from "../unparsed/later";
 import { Repacker } from "../write/repack";
 import type { Replacement } from "../write/walk";
 import type { Kind } from "./kinds";
@@ -14,17 +15,17 @@ import { type PictureOptions, stripPictures } from "./pictures";
 import { decoded, editMarkup, LONGEST_EDITED_CHARS } from "./texts";
 
 /** A picture, page or colour profile without its metadata; null where there is nothing to change. */
-export async function stripStream(
+export function stripStream(
   doc: PdfDocument,
   stream: PdfStream,
   key: string,
   options: PictureOptions,
-): Promise<Replacement | null> {
-  const plain =
+): Later<Replacement | null> {
+  const stripping =
     stream.dict.has(nameOf("N")) && !stream.dict.has(nameOf("Subtype"))
-      ? await stripProfile(doc, stream, options.report)
-      : await stripPictures(doc, stream, key, options);
-  return plain && !options.report ? withData(doc, stream, plain) : null;
+      ? stripProfile(doc, stream, options.report)
+      : stripPictures(doc, stream, key, options);
+  return after(stripping, (plain) => (plain && !options.report ? withData(doc, stream, plain) : null));
 }
 
 /** The same for rich text or a player's settings that are held in a stream. */

@@ -1,3 +1,4 @@
+import { latin1 } from "../../bytes/fields";
 import { concat } from "../../bytes/sinks";
 import { Refusal } from "../../outcomes";
 import type { StreamContent } from "../objects";
@@ -12,6 +13,8 @@ export const LONGEST_MENTION_CHARS = 64;
 /** Room for the longest name with each character escaped, and for what follows it. */
 const OVERLAP_BYTES = 4 * LONGEST_MENTION_CHARS;
 const STEP_BYTES = 64 * 1024;
+/** Room for the checksum, and a line end that is counted with the data. */
+const TAIL_BYTES = 8;
 const LOOK_BACK_BYTES = 80;
 const MAX_NAMES = 100_000;
 const [SLASH, OPEN, CLOSE, PERCENT, LINE_FEED, RETURN, LETTER_D, LETTER_O] = codesOf("/()%\n\rDo");
@@ -24,35 +27,46 @@ export interface Mentions {
   readonly jpegFilters: readonly number[];
 }
 
-export const mentionsOf = perDocument((doc) => new MentionReader(doc));
+/**
+ * By each stream's fingerprint, and across documents: Clean meets the same content at import, when it writes and when
+ * it checks the result.
+ */
+const known = new Map<string, Mentions>();
+let knownNames = 0;
+let unnamedCount = 0;
+const fingerprintsIn = perDocument(() => new Map<number, string>());
 
 /** Searches content for names, without holding it. On Hermes that is many times as fast as following its operators. */
-export class MentionReader {
-  private readonly doc: PdfDocument;
-  private readonly known = new Map<number, Mentions>();
-  private knownNames = 0;
-  private readonly withoutJpeg = new Set<number>();
-
-  constructor(doc: PdfDocument) {
-    this.doc = doc;
+export async function mentionsIn(doc: PdfDocument, number: number, stream: StreamContent): Promise<Mentions> {
+  const fingerprints = fingerprintsIn(doc);
+  const fingerprint = fingerprints.get(number) ?? (await fingerprintOf(doc, stream));
+  fingerprints.set(number, fingerprint);
+  let mentions = known.get(fingerprint);
+  if (mentions) return mentions;
+  mentions = await search(doc, stream);
+  if ((knownNames += 1 + mentions.jpegFilters.length + (mentions.names?.size ?? 0)) > MAX_NAMES) {
+    known.clear();
+    knownNames = 0;
   }
+  known.set(fingerprint, mentions);
+  return mentions;
+}
 
-  async jpegFiltersIn(number: number, stream: StreamContent): Promise<readonly number[]> {
-    return this.withoutJpeg.has(number) ? [] : (await this.read(number, stream)).jpegFilters;
+/** Two checksums make a chance match impossible in practice: ours, and the one that deflated data ends with. */
+async function fingerprintOf(doc: PdfDocument, stream: StreamContent): Promise<string> {
+  const { data } = stream;
+  const filters = await filtersOf(doc, stream);
+  // Any other is known only within its document.
+  if (filters.length !== 1 || filters[0].name !== "FlateDecode" || filters[0].parms)
+    return `${++unnamedCount}`;
+  let fingerprint = `${data.size}`;
+  for (let at = 0; at < data.size; at += STEP_BYTES) {
+    const bytes = await data.read(at, STEP_BYTES + TAIL_BYTES);
+    fingerprint += ` ${doc.job.crc32(bytes)}`;
+    if (at + bytes.length === data.size)
+      return `${fingerprint} ${latin1(bytes, Math.max(0, bytes.length - TAIL_BYTES))}`;
   }
-
-  async read(number: number, stream: StreamContent): Promise<Mentions> {
-    let mentions = this.known.get(number);
-    if (mentions) return mentions;
-    mentions = await search(this.doc, stream);
-    if ((this.knownNames += mentions.names?.size ?? 0) > MAX_NAMES) {
-      this.known.clear();
-      this.knownNames = 0;
-    }
-    this.known.set(number, mentions);
-    if (mentions.jpegFilters.length === 0) this.withoutJpeg.add(number);
-    return mentions;
-  }
+  return `${fingerprint} `;
 }
 
 async function search(doc: PdfDocument, stream: StreamContent): Promise<Mentions> {

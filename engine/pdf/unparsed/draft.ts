@@ -3,7 +3,8 @@ import { PDFRef } from "pdf-lib";
 import { nameOf, type StreamContent } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { valuesIn } from "../read/syntax/value";
-import { dictText, entriesOf, type EntryTexts, isDictText, isReference } from "./entries";
+import { type Dictionaries, dictionariesOf } from "./dictionaries";
+import { dictText, type EntryTexts, isDictText, isReference } from "./entries";
 import { after, type Later } from "./later";
 
 const MAX_HOPS = 8;
@@ -28,16 +29,19 @@ export interface FoundList {
 }
 
 const NOTHING: Found = { number: 0, text: "null" };
+const NO_ENTRIES: EntryTexts = new Map();
 
 /** Reads a document's objects as text, and holds changes to them until they are written. */
 export class Draft {
   readonly doc: PdfDocument;
   /** By object number. */
   readonly changes = new Map<number, string>();
+  private readonly dictionaries: Dictionaries;
   private readonly root: PDFRef;
 
   constructor(doc: PdfDocument, root = rootOf(doc)) {
     this.doc = doc;
+    this.dictionaries = dictionariesOf(doc);
     this.root = root;
   }
 
@@ -63,11 +67,8 @@ export class Draft {
   }
 
   opened({ number, text, stream }: Found): Later<FoundDict> {
-    const { job } = this.doc;
-    const entries = isDictText(text)
-      ? after(valuesIn(text, job), (values) => entriesOf(values, job))
-      : new Map<string, string>();
-    return after(entries, (read) => ({ number, text, stream, entries: read }));
+    if (!isDictText(text)) return { number, text, stream, entries: NO_ENTRIES };
+    return after(this.dictionaries.split(text), ({ entries }) => ({ number, text, stream, entries }));
   }
 
   /** A lone value counts as a list of one. */

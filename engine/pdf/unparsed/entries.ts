@@ -1,10 +1,7 @@
-import type { Job } from "../../job";
 import { nameOf } from "../objects";
-import { STEPS_PER_LOOK } from "../read/syntax/scan";
-import { after, forEachInTurn, type Later } from "./later";
 
 /** A dictionary's values as they are written, by their keys. */
-export type EntryTexts = Map<string, string>;
+export type EntryTexts = ReadonlyMap<string, string>;
 
 export function isDictText(text: string): boolean {
   return text[0] === "<" && text[1] === "<";
@@ -34,23 +31,6 @@ export function withoutEscapes(name: string): string {
   return name.replace(/#([\da-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
 }
 
-/** As in viewers, a later key replaces an earlier one, and what is no name in a key's place is passed over. */
-export function entriesOf(values: readonly string[], job: Job): Later<EntryTexts> {
-  const entries: EntryTexts = new Map();
-  let next = 0;
-  const addSome = (): void => {
-    for (const end = Math.min(next + STEPS_PER_LOOK, values.length - 1); next < end; next++) {
-      if (values[next][0] === "/") entries.set(plainName(values[next]).slice(1), values[++next]);
-    }
-  };
-  return after(forEachInTurn(job, Math.ceil(values.length / STEPS_PER_LOOK), addSome), () => entries);
-}
-
-/** Whether something that is no name stands in a key's place. Viewers then pair the rest in their own ways. */
-export function hasStrayToken(values: readonly string[]): boolean {
-  return values.some((value, at) => at % 2 === 0 && value[0] !== "/");
-}
-
 export function dictText(entries: EntryTexts): string {
   let text = "<<";
   for (const [key, value] of entries)
@@ -60,4 +40,10 @@ export function dictText(entries: EntryTexts): string {
 
 export function arrayText(items: readonly string[]): string {
   return `[${items.join(" ")}]`;
+}
+
+/** A native search, so a cheap way to pass over most objects. It decides nothing: a match may lie in a string. */
+export function includesAny(text: string, parts: readonly string[]): boolean {
+  for (let at = 0; at < parts.length; at++) if (text.includes(parts[at])) return true;
+  return false;
 }

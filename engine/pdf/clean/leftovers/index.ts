@@ -6,7 +6,7 @@ import type { PdfStream } from "../../objects";
 import type { PdfDocument } from "../../read/document";
 import { forEachPage } from "../../read/pages";
 import { Draft } from "../../unparsed/draft";
-import { isDictText } from "../../unparsed/entries";
+import { includesAny, isDictText } from "../../unparsed/entries";
 import { after, type Later } from "../../unparsed/later";
 import { replaceEntries } from "../editor";
 import { Fields } from "./fields";
@@ -15,7 +15,7 @@ import { isTag, Tags } from "./tags";
 import { Undrawn } from "./undrawn";
 
 /** An object whose text has none of these is no page, annotation or tag. */
-const TELLING_TEXTS = ["/Rect", "/Page", "/MediaBox", "/Contents", "/K", "/Pg", "/Struct", "#"];
+const TELLING_TEXTS = ["/Rect", "/Page", "/Contents", "/K", "/Pg", "/Struct", "#"];
 
 export const leftoversOf = perDocument(async (doc): Promise<Leftovers> => {
   const pages: PDFRef[] = [];
@@ -52,7 +52,7 @@ export class Leftovers {
     if (!judges || draft.changes.has(number) || !isDictText(text)) return changed();
     const { live, fields, tags } = judges;
     if (tags.hasMet(number) || live.annotations.has(number) || live.pages.has(number)) return text;
-    if (fields.keeps(number) || !TELLING_TEXTS.some((each) => text.includes(each))) return text;
+    if (fields.keeps(number) || !includesAny(text, TELLING_TEXTS)) return text;
     return after(draft.opened({ number, text }), (dict) => {
       if (live.isDeletedPage(dict) || live.isOffEveryPage(dict)) draft.drop(number);
       return isTag(dict) ? tags.pruneStray(number).then(changed) : changed();

@@ -1,7 +1,7 @@
 import type { PDFRef } from "pdf-lib";
 
 import type { Draft, FoundDict } from "../../unparsed/draft";
-import { isReference, numberOf, plainName } from "../../unparsed/entries";
+import { includesAny, isReference, numberOf, plainName } from "../../unparsed/entries";
 import { namedIn } from "../../unparsed/trees";
 
 /** An annotation whose text has none of these, as most links have, neither draws nor is a field. */
@@ -78,8 +78,7 @@ export class LivePages {
     for (const item of items) {
       const found = await draft.find(item, number);
       if (numberOf(item)) this.annotations.add(numberOf(item)).add(found.number);
-      if (TELLING_TEXTS.some((text) => found.text.includes(text)))
-        annotations.push(await draft.opened(found));
+      if (includesAny(found.text, TELLING_TEXTS)) annotations.push(await draft.opened(found));
     }
     return { page, annotations };
   }

@@ -14,8 +14,8 @@ export interface Judge<Context> {
   contextOf(node: FoundDict, outer: Context): Context;
   /** Also for an item that is no dictionary. `kids` is "stays" if any kid does, or else "goes" if any does. */
   fateOf(node: FoundDict, context: Context, kids: Fate): Fate;
-  /** Takes out of a node that is kept what has lost its meaning. Gives whether there was any. */
-  mend?(node: FoundDict): boolean;
+  /** For a node that is kept: a key that has lost its meaning. */
+  staleKeyOf?(node: FoundDict): string | undefined;
 }
 
 interface Pruned {
@@ -26,10 +26,11 @@ interface Pruned {
 
 interface PrunedKids {
   readonly fate: Fate;
-  readonly haveChanged: boolean;
+  /** The new list; undefined where it has not changed. */
+  readonly list?: string;
 }
 
-const NO_KIDS: PrunedKids = { fate: "either", haveChanged: false };
+const NO_KIDS: PrunedKids = { fate: "either" };
 
 /** Takes out of a tree the nodes that go, and each node that holds nothing else. */
 export class Pruner<Context> {
@@ -51,8 +52,8 @@ export class Pruner<Context> {
 
   /** The root stays even with nothing in it. */
   async pruneBelow(root: FoundDict, key: string, context: Context): Promise<void> {
-    if ((await this.pruneKids(root, key, context, 0)).haveChanged)
-      await this.draft.change(root, root.entries);
+    const { list } = await this.pruneKids(root, key, context, 0);
+    if (list) await this.draft.change(root, new Map(root.entries).set(key, list));
   }
 
   /** For a branch that the root does not list, but that one of its nodes leads up to. */
@@ -87,11 +88,21 @@ export class Pruner<Context> {
         if (number > 0) this.followers.push(node.number);
         if (number > 0) fates[number] = fate;
         if (fate !== "either") this.settleFollowers(followerCount, fate);
-        const hasChanged = fate !== "goes" && (judge.mend?.(node) || kids.haveChanged);
-        if (hasChanged && number > 0) this.draft.changes.set(node.number, dictText(node.entries));
-        return { fate, written: hasChanged && number === 0 ? dictText(node.entries) : written };
+        const mended = fate === "goes" ? undefined : this.mended(node, kids);
+        if (mended && number > 0) this.draft.changes.set(node.number, mended);
+        return { fate, written: mended && number === 0 ? mended : written };
       });
     });
+  }
+
+  /** Undefined where it is as it was. */
+  private mended(node: FoundDict, { list }: PrunedKids): string | undefined {
+    const staleKey = this.judge.staleKeyOf?.(node);
+    if (!list && !staleKey) return undefined;
+    const entries = new Map(node.entries);
+    if (list) entries.set(this.judge.kidsKey, list);
+    if (staleKey) entries.delete(staleKey);
+    return dictText(entries);
   }
 
   private settleFollowers(from: number, fate: Fate): void {
@@ -111,10 +122,8 @@ export class Pruner<Context> {
           if (kid.fate !== "either" && fate !== "stays") fate = kid.fate;
           haveChanged ||= kid.fate === "goes" || kid.written !== items[index];
         });
-      return after(forEachInTurn(this.draft.doc.job, items.length, pruneOne), () => {
-        if (haveChanged) node.entries.set(key, arrayText(kept));
-        return { fate, haveChanged };
-      });
+      const pruning = forEachInTurn(this.draft.doc.job, items.length, pruneOne);
+      return after(pruning, () => ({ fate, list: haveChanged ? arrayText(kept) : undefined }));
     });
   }
 }

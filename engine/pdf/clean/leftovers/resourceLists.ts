@@ -1,7 +1,7 @@
 import { LONGEST_MENTION_CHARS } from "../../content/mentions";
-import { valuesIn } from "../../read/syntax/value";
+import { dictionariesOf } from "../../unparsed/dictionaries";
 import type { Draft, FoundDict } from "../../unparsed/draft";
-import { hasStrayToken, isDictText, numberOf, withoutEscapes } from "../../unparsed/entries";
+import { isDictText, numberOf, withoutEscapes } from "../../unparsed/entries";
 import { forEachInTurn } from "../../unparsed/later";
 
 /** Colour spaces are left alone: some apply without being named, and none holds content. */
@@ -105,12 +105,12 @@ export class ResourceLists {
   }
 
   private async addList(dict: FoundDict, category: Category): Promise<ResourceList> {
-    const { job } = this.draft.doc;
+    const { doc } = this.draft;
     const list: ResourceList = { dict, entries: new Map(), holders: new Set() };
     this.lists[category].set(dict.text, list);
-    const isInDoubt = hasStrayToken(await valuesIn(dict.text, job));
+    const isInDoubt = (await dictionariesOf(doc).split(dict.text)).flaw === "strayToken";
     const written = [...dict.entries];
-    await forEachInTurn(job, written.length, (at) => {
+    await forEachInTurn(doc.job, written.length, (at) => {
       const [key, value] = written[at];
       const entry = { category, key, value, isUsed: false };
       const name = withoutEscapes(key);

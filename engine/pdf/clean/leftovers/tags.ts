@@ -104,9 +104,9 @@ export class Tags implements Judge<Context> {
     return context.isOnLivePage ? "stays" : "goes";
   }
 
-  mend({ number, entries }: FoundDict): boolean {
+  staleKeyOf({ number, entries }: FoundDict): string | undefined {
     if (entries.has("Ref")) this.crossReferring.push(number);
-    return entries.has("Pg") && !this.live.pages.has(numberOf(entries.get("Pg"))) && entries.delete("Pg");
+    return entries.has("Pg") && !this.live.pages.has(numberOf(entries.get("Pg"))) ? "Pg" : undefined;
   }
 
   /** A tag may name an old copy of its page, or none, so the parent tree is asked too. */

@@ -1,6 +1,6 @@
 import { unlessRefused } from "../../../outcomes";
 import { maxLookUps } from "../../content/limits";
-import { mentionsOf } from "../../content/mentions";
+import { mentionsIn } from "../../content/mentions";
 import { readersOf } from "../../content/reader";
 import { doubt } from "../../doubt";
 import type { Draft, Found, FoundDict } from "../../unparsed/draft";
@@ -164,7 +164,7 @@ export class Undrawn {
     for (const { number, stream } of streams) {
       if (!stream) continue;
       this.drawn.add(number);
-      const names = (await unlessRefused(mentionsOf(doc).read(number, stream)))?.names;
+      const names = (await unlessRefused(mentionsIn(doc, number, stream)))?.names;
       if (!names && !scope.XObject) throw doubt("content that cannot be read may draw anything");
       if (!names) for (const category of CATEGORIES) this.lists.useAll(scope[category]);
       if ((this.nameCount += names?.size ?? 0) > maxLookUps(doc.fileBytes)) throw doubt("too many names");
