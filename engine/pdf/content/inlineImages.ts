@@ -1,7 +1,7 @@
 import { unlessRefused } from "../../outcomes";
 import { PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
-import { mentionsOf } from "./mentions";
+import { mentionsIn } from "./mentions";
 import { perDocument } from "./perDocument";
 import { readersOf } from "./reader";
 import type { DrawnContent } from "./resources";
@@ -26,7 +26,7 @@ async function holdsInlineImage(doc: PdfDocument, streams: DrawnContent["streams
   for (const item of streams) {
     const stream = await doc.resolve(item);
     if (!(stream instanceof PdfStream)) continue;
-    const names = (await unlessRefused(mentionsOf(doc).read(stream.ref.objectNumber, stream)))?.names;
+    const names = (await unlessRefused(mentionsIn(doc, stream.ref.objectNumber, stream)))?.names;
     if (names?.has("W") || names?.has("Width"))
       return (await readersOf(doc).pictures.read(streams))?.hasInlineImage ?? true;
   }
