@@ -149,6 +149,7 @@ test("acceptance 7: Cancel after file 3 of 20 keeps the finished results, and no
   const results = [1, 2, 3].map((n) => expect.stringMatching(`^results/.*/${n}-compressed.jpg$`));
   await expect.poll(app.sandbox).toEqual([...results, ...files.map(() => expect.stringMatching(/^work\//))]);
   await app.button("Done").click();
+  await app.button("Give up").click();
   await expect.poll(app.sandbox).toEqual(results);
 });
 

@@ -34,6 +34,7 @@ test("a slow double tap acts once", async ({ app, page }) => {
   await twice("Cancel");
   await expect(app.button("Continue with 1 file")).toBeVisible();
   await twice("Done");
+  await twice("Give up");
   await expect(app.text("Add PDFs or images")).toBeVisible();
 
   await app.tab("Clean").click();

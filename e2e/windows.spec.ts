@@ -1,4 +1,4 @@
-import { gpsPhotoFile, scanFile } from "../tests/support/everydayFiles";
+import { gpsPhotoFile, scanFile, textFile } from "../tests/support/everydayFiles";
 import { expect, resize, sized, TABLET, test } from "./support/app";
 
 const DARK_CARD = "rgb(30, 41, 59)";
@@ -101,3 +101,16 @@ for (const [width, height, paneHeight] of [
     await expect(app.button("Next page")).toBeInViewport();
   });
 }
+
+test("at 320×568, Results shows that files are unfinished, and Continue, without scrolling", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.add([textFile(), scanFile("long.pdf", 40)]);
+  await app.button("Start").click();
+  await expect(app.text("2 of 2")).toBeVisible();
+  await app.button("Cancel").click();
+  await expect(page.getByText(/^1 file is unfinished\./)).toBeInViewport({ ratio: 1 });
+  await expect(app.button("Continue with 1 file")).toBeInViewport({ ratio: 1 });
+});

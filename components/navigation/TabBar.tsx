@@ -33,18 +33,22 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   return (
     <>
       <RunningBatch shownBatchId={shown?.name === "Batch" ? shown.params.batchId : undefined} />
-      {makesWay ? <View style={{ backgroundColor: card, height: insets.bottom }} /> : <View
-        style={[
-          styles.bar,
-          { backgroundColor: card, borderColor: border, paddingBottom: Math.max(insets.bottom, 8) },
-        ]}
-      >
-        <View role="tablist" style={styles.tabs}>
-          {TABS.map((tab, index) => (
-            <TabButton key={tab} tab={tab} isActive={index === state.index} />
-          ))}
+      {makesWay ? (
+        <View style={{ backgroundColor: card, height: insets.bottom }} />
+      ) : (
+        <View
+          style={[
+            styles.bar,
+            { backgroundColor: card, borderColor: border, paddingBottom: Math.max(insets.bottom, 8) },
+          ]}
+        >
+          <View role="tablist" style={styles.tabs}>
+            {TABS.map((tab, index) => (
+              <TabButton key={tab} tab={tab} isActive={index === state.index} />
+            ))}
+          </View>
         </View>
-      </View>}
+      )}
     </>
   );
 }

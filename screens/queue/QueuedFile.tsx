@@ -71,7 +71,10 @@ export const QueuedFile = memo(function QueuedFile({ mode, row, showsShortcut }:
         {item.isSigned && isReady(row) && (
           <Notice tone="warning" text={t(mode === "clean" ? "metadata.signed" : "queue.signed")} />
         )}
-        <FileNotes notes={item.notes.filter((note) => ROW_NOTES.includes(note))} keptAttachments={item.keptAttachments} />
+        <FileNotes
+          notes={item.notes.filter((note) => ROW_NOTES.includes(note))}
+          keptAttachments={item.keptAttachments}
+        />
       </FileCard>
     </SwipeToRemove>
   );

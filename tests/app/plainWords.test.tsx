@@ -18,6 +18,7 @@ import {
 import { act, fireEvent } from "@testing-library/react-native";
 
 import { photoFile, textFile } from "@/tests/support/everydayFiles";
+import { stream, textPdf } from "@/tests/support/pdf";
 
 const typeTarget = (text) => fireEvent.changeText(screen.getByLabelText("PDF target size (MB)"), text);
 
@@ -87,4 +88,13 @@ test("where the lowest quality has missed the target, no other profile is offere
   await runBatchOf(phone, [textFile()]);
   await until(() => button("Try another target"));
   expect(screen.queryByText(/another profile/)).toBeNull();
+});
+
+test("an e-invoice's row warns before Remove", async () => {
+  const phone = await install();
+  const packet = '<x:xmpmeta xmlns:fx="urn:factur-x:pdfa:CrossIndustryDocument:invoice:1p0#"/>';
+  const pdf = textPdf(1, { objects: { 4: stream("/Type /Metadata", packet) }, catalog: "/Metadata 4 0 R" });
+  await openTab("Clean");
+  await addFiles(phone, [{ name: "invoice.pdf", bytes: Buffer.from(pdf) }]);
+  await sees(/^E-invoice/);
 });

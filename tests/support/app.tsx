@@ -27,7 +27,8 @@ let rendered;
 
 // A toast stays until the next one, or a busy machine could take it away before a test has looked.
 const realSetTimeout = setTimeout;
-globalThis.setTimeout = (callback, ms, ...args) => (ms === TOAST_MS ? undefined : realSetTimeout(callback, ms, ...args));
+globalThis.setTimeout = (callback, ms, ...args) =>
+  ms === TOAST_MS ? undefined : realSetTimeout(callback, ms, ...args);
 
 // The engine and the stores work on between a test's steps, as they do on a phone.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));

@@ -76,6 +76,8 @@ export async function walk(phone, steps) {
   for (const [keys, name] of steps) {
     await press(phone, keys);
     await settle();
-    await until(() => expect([keys, ...rings().map((ringed) => ringed.slice(0, name.length))]).toEqual([keys, name]));
+    await until(() =>
+      expect([keys, ...rings().map((ringed) => ringed.slice(0, name.length))]).toEqual([keys, name]),
+    );
   }
 }
