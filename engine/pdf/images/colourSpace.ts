@@ -1,7 +1,7 @@
 import { PDFArray, PDFHexString, type PDFObject, PDFString } from "pdf-lib";
 
 import { doubt } from "../doubt";
-import { itemsOf, numberIn, PdfStream, textOfName } from "../objects";
+import { itemsOf, nameOf, numberIn, PdfStream, textOfName } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decode } from "../read/filters";
 
@@ -14,6 +14,13 @@ export interface ColourSpace {
   readonly isDevice: boolean;
   readonly palette: Uint8Array | null;
 }
+
+export const DEVICE_GREY: ColourSpace = {
+  channels: 1,
+  base: nameOf("DeviceGray"),
+  isDevice: true,
+  palette: null,
+};
 
 const CHANNELS: Record<string, number | undefined> = {
   DeviceGray: 1,

@@ -2,20 +2,20 @@ import { canDecodeJpeg, MAX_CODEC_PIXELS } from "../../codec/decoding";
 import { sizeOfStripped, type Stripped } from "../../jpeg/clean";
 import { stripEmbedded } from "../../jpeg/embedded";
 import { type Header, readWholePicture } from "../../jpeg/header";
-import type { Step } from "../../profiles";
+import { PROFILES, type Step } from "../../profiles";
 import { doubt } from "../doubt";
 import { maxDecodedBytes } from "../limits";
 import { nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decodeInto } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
-import { type PdfImage, readImage } from "./image";
+import { matteBytes, type PdfImage, readImage } from "./image";
 import { type PrintSizing, printSizingFor } from "./layers/printSizing";
 import { MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
 import type { Placement } from "./placement/placement";
 import { noGain } from "./recode/recoded";
 import { storedRowBytes } from "./samples";
-import { sizeFor, type Sizing } from "./sizing";
+import { isSheet, sharpSizeFor, sizeFor, type Sizing } from "./sizing";
 
 /** What may be done to an image at a step. */
 export interface Permit {
@@ -32,7 +32,10 @@ export interface Permit {
 
 export interface Lossy {
   readonly space: ColourSpace;
+  readonly step: Step;
   readonly size: Sizing;
+  /** Its size if it turns out to have edges that must be kept. Null for one that is not looked at for them. */
+  readonly sharpSize: Sizing | null;
   readonly quality: number;
   /** Set where it may be parted into print and paper. */
   readonly print: PrintSizing | null;
@@ -44,13 +47,17 @@ const QUALITY_MARGIN = 0.08;
 const MASK_QUALITY = 0.9;
 /** Deflate around a JPEG that takes it below this share has saved more than better coding would. */
 const MIN_REWRITTEN_SHARE = 0.75;
-/** About the least that an image comes to once recoded, after shrinking and at its own size. */
-const SHRUNK_BYTES_PER_PIXEL = 0.05;
-const WHOLE_BYTES_PER_PIXEL = 0.09;
+/** About the least that an image comes to once recoded. */
+const LEAST_BYTES_PER_PIXEL = 0.05;
 /** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
 const PALETTE_SCALE = 0.6;
-/** Unpacking more than this takes too long. It also keeps bombs out. */
-const MAX_BYTES_READ_PER_BYTE_SAVED = 200;
+/** Unpacking more than this takes too long. It also keeps bombs out, which unpack to a thousand times their size. */
+const MAX_BYTES_READ_PER_BYTE_SAVED = 700;
+/** Office writes lettering as such a mask, at up to 10,000 dpi. It becomes 8 bits a pixel, so it must shrink well. */
+const ONE_BIT_MASK = { sidePx: 2 ** 18, pixels: 2 ** 30, maxScale: 0.4 };
+/** A picture that keeps its edges is held whole. A JPEG larger than a label or a ticket is a scan or a photo. */
+const MAX_SHARP_PIXELS = 12_000_000;
+const MAX_SHARP_JPEG_PIXELS = 4_000_000;
 
 /** Objects are looked up one at a time. Only for a JPEG with no mask has the gate done all of that. */
 export function mayRunAlongside({ jpeg, image }: Permit): boolean {
@@ -61,11 +68,14 @@ export function mayRunAlongside({ jpeg, image }: Permit): boolean {
 export async function admit(doc: PdfDocument, placement: Placement, step: Step): Promise<Permit> {
   const image = await readImage(doc, placement);
   const { width, height, bits, space, stream } = image;
-  const isSide = (side: number): boolean => Number.isInteger(side) && side > 0 && side <= MAX_IMAGE_SIDE_PX;
-  if (!isSide(width) || !isSide(height) || width * height > MAX_IMAGE_PIXELS) throw doubt("the size");
+  const isOneBitMask = bits === 1 && image.isMask && space?.channels === 1 && !space.palette;
+  const most = isOneBitMask ? ONE_BIT_MASK : { sidePx: MAX_IMAGE_SIDE_PX, pixels: MAX_IMAGE_PIXELS };
+  const isSide = (side: number): boolean => Number.isInteger(side) && side > 0 && side <= most.sidePx;
+  if (!isSide(width) || !isSide(height) || width * height > most.pixels) throw doubt("the size");
   if (stream.dict.has(nameOf("F"))) throw doubt("data in another file");
   if (!(space ? [1, 2, 4, 8, 16] : [1]).includes(bits)) throw doubt("the depth");
   if (image.isJpeg) return admitJpeg(image, step);
+  if (isOneBitMask) return admitOneBitMask(image, space, step);
   if (space && (bits > 1 || (space.channels > 1 && !space.palette))) return admitPixels(image, space, step);
 
   if (space && image.isMask) throw doubt("a one-bit soft mask, which not every viewer draws as a fax");
@@ -73,15 +83,31 @@ export async function admit(doc: PdfDocument, placement: Placement, step: Step):
   return { image, lossless: true };
 }
 
+/** It is lettering or a barcode, so it keeps its edges. Not every viewer would draw it as a fax. */
+function admitOneBitMask(image: PdfImage, space: ColourSpace, step: Step): Permit {
+  const size = sharpSizeFor(image);
+  if (size.width > image.width * ONE_BIT_MASK.maxScale)
+    throw noGain("a one-bit mask no finer than its edges need");
+  const lossy = lossyFor({ ...image, isMinor: false }, space, step, size);
+  if (typeof lossy === "string") throw doubt(lossy);
+  if (!isWorthUnpacking(image, image.bytes)) throw noGain("too much to unpack");
+  return { image, lossy: { ...lossy, sharpSize: null } };
+}
+
 function admitPixels(image: PdfImage, space: ColourSpace, step: Step): Permit {
   if (space.palette && (image.hasDecode || image.bits > 8)) throw doubt("an unusual palette");
-  const lossy = lossyFor(image, space, step);
+  const lossy = lossyFor(image, space, step, sizeFor(image, step));
   if (typeof lossy === "string") throw doubt(lossy);
   const { width, height } = lossy.size;
+  const bytes = image.bytes + matteBytes(image.matte);
   const isMuchShrunk = width < image.width * (space.palette ? PALETTE_SCALE : 1);
-  const saving =
-    image.bytes - width * height * (isMuchShrunk ? SHRUNK_BYTES_PER_PIXEL : WHOLE_BYTES_PER_PIXEL);
-  if (saving <= image.bytes / 3) throw noGain("already small for its pixels");
+  // A nearly blank page is smaller still: its bytes follow the length of its lines.
+  const least = Math.min(
+    width * height * LEAST_BYTES_PER_PIXEL,
+    bytes * (isMuchShrunk ? width / image.width : 1),
+  );
+  const saving = bytes - least;
+  if (saving <= bytes / 3) throw noGain("already small for its pixels");
   if (!isWorthUnpacking(image, saving)) throw noGain("too much to unpack");
   return { image, lossy };
 }
@@ -104,7 +130,7 @@ async function admitJpeg(stored: PdfImage, step: Step): Promise<Permit> {
     // Metadata goes in any case, so it is no gain to set against a loss of detail.
     const image = { ...stored, bytes: Math.min(stored.bytes, sizeOfStripped(jpeg)) };
 
-    const lossy = lossyFor(image, space, step, header.quality);
+    const lossy = lossyFor(image, space, step, sizeFor(image, step), header.quality);
     const isPacked = image.bytes < sizeOfStripped(jpeg) * MIN_REWRITTEN_SHARE;
     const lossless = header.coding === "sequential" && !isPacked && !image.isMask;
     if (typeof lossy !== "string") return { image, jpeg, scratchPath, lossy, lossless };
@@ -117,19 +143,41 @@ async function admitJpeg(stored: PdfImage, step: Step): Promise<Permit> {
 }
 
 /** Or else why it must keep its samples. */
-function lossyFor(image: PdfImage, space: ColourSpace, step: Step, jpegQuality = Infinity): Lossy | string {
-  const size = sizeFor(image, step);
+function lossyFor(
+  image: PdfImage,
+  space: ColourSpace,
+  step: Step,
+  size: Sizing,
+  jpegQuality = Infinity,
+): Lossy | string {
+  const { matte } = image;
   const isShrunk = size.width < image.width;
   if (image.hasColourKey) return "transparency by exact colours";
   if (image.hasTransfer) return "a transfer function or blend mode that magnifies small changes";
+  if (matte && (image.hasDecode || matte.colour.length !== space.channels)) return "an unusual matte";
   if (!fitsCodec(image, size)) return "too many pixels for the codec";
   if (!isShrunk && image.isMask && image.isJpeg) return "a mask that is no finer than the step";
   if (!isShrunk && jpegQuality <= step.jpegQuality + QUALITY_MARGIN) return "no finer than the step";
+  if (image.isMinor && matteBytes(matte) <= image.bytes) return "too small to matter";
 
   const mayLayer = image.isPlain && !hasOwnMask(image) && !image.hasDecode && space.channels < 4;
   const print = mayLayer ? printSizingFor(image, step) : null;
   const quality = image.isMask ? MASK_QUALITY : step.jpegQuality;
-  return { space, size, quality, print: print && fitsCodec(image, print) ? print : null };
+  return {
+    space,
+    step,
+    size,
+    sharpSize: sharpSizeWithin(image, step),
+    quality,
+    print: print && fitsCodec(image, print) ? print : null,
+  };
+}
+
+/** Below Small, which only a target reaches, whole sheets give way: there may be no other means to meet it. */
+function sharpSizeWithin(image: PdfImage, step: Step): Sizing | null {
+  if (isSheet(image) && step.pdfImageDpi < PROFILES.small.pdfImageDpi) return null;
+  const size = sharpSizeFor(image);
+  return size.width * size.height <= (image.isJpeg ? MAX_SHARP_JPEG_PIXELS : MAX_SHARP_PIXELS) ? size : null;
 }
 
 function hasOwnMask({ stream }: PdfImage): boolean {

@@ -21,8 +21,14 @@ export interface PdfImage extends PixelSize, Placement {
   readonly hasDecode: boolean;
   /** Transparency by colour, which needs exact samples. */
   readonly hasColourKey: boolean;
-  /** An image that was blended with a matte must match its mask pixel for pixel (ISO 32000-1, 11.6.5.3). */
-  readonly hasMatte: boolean;
+  readonly matte: Matte | null;
+}
+
+/** A soft mask whose image was blended with a colour, as Word and PowerPoint do (ISO 32000-1, 11.6.5.3). */
+export interface Matte {
+  readonly stream: PdfStream;
+  /** From 0 to 1 for each channel. */
+  readonly colour: readonly number[];
 }
 
 export async function isImage(doc: PdfDocument, stream: PdfStream): Promise<boolean> {
@@ -35,9 +41,22 @@ export async function mayShrink(doc: PdfDocument, stream: PdfStream): Promise<bo
 }
 
 export async function whyUnshrinkable(doc: PdfDocument, stream: PdfStream): Promise<string | null> {
-  if (stream.data.size < MIN_STREAM_BYTES) return "tiny";
+  const { size } = stream.data;
+  if (size < MIN_STREAM_BYTES && size + matteBytes(await matteOf(doc, stream)) < MIN_STREAM_BYTES)
+    return "tiny";
   const codec = (await filtersOf(doc, stream)).find(isImageCodec);
   return codec && codec.name !== "DCTDecode" ? `coded as ${codec.name}` : null;
+}
+
+/** A mask with a matte shrinks only together with its image, so its bytes count towards that. */
+export function matteBytes(matte: Matte | null): number {
+  return matte?.stream.data.size ?? 0;
+}
+
+async function matteOf(doc: PdfDocument, image: PdfStream): Promise<Matte | null> {
+  const stream = await doc.stream(image.dict, "SMask");
+  if (!stream?.dict.has(nameOf("Matte"))) return null;
+  return { stream, colour: (await doc.numbers(stream.dict, "Matte")) ?? [] };
 }
 
 /** The image, then its masks. */
@@ -59,7 +78,6 @@ export async function readImage(doc: PdfDocument, placement: Placement): Promise
   const decode = (await doc.get(dict, "Decode")) ? ((await doc.numbers(dict, "Decode")) ?? [NaN]) : [];
   const highest = space?.palette ? 2 ** bits - 1 : 1;
   const filters = await filtersOf(doc, stream);
-  const softMask = await doc.stream(dict, "SMask");
   return {
     ...placement,
     doc,
@@ -72,6 +90,6 @@ export async function readImage(doc: PdfDocument, placement: Placement): Promise
     space,
     hasDecode: decode.some((limit, at) => limit !== (at % 2) * highest),
     hasColourKey: (await doc.get(dict, "Mask")) instanceof PDFArray,
-    hasMatte: [dict, softMask?.dict].some((owner) => owner?.has(nameOf("Matte"))),
+    matte: await matteOf(doc, stream),
   };
 }

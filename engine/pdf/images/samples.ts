@@ -1,7 +1,7 @@
 import { type RowListener, rowSink } from "../../bytes/rows";
 import type { Source } from "../../ports";
 import { doubt } from "../doubt";
-import { decodeInto } from "../read/filters";
+import { decodeInto, isImageCodec } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
 import type { PdfImage } from "./image";
 import type { Sizing } from "./sizing";
@@ -10,10 +10,22 @@ import type { Sizing } from "./sizing";
 export interface Samples extends Sizing {
   readonly channels: number;
   readonly data: Source;
+  /** Whether they are just what the image holds. */
+  readonly isExact: boolean;
+  readonly isLineArt: boolean;
 }
 
-/** Some producers leave a few bytes, or rows, after the last row. */
-const SPARE_BYTES = 64 * 1024;
+/** A row's whole words, for passing over four samples at once. */
+export function wordsOf(row: Uint8Array): Int32Array {
+  return new Int32Array(row.buffer, row.byteOffset, row.length >> 2);
+}
+
+/** A pixel's brightness, or of inks its darkness. */
+export function shadeAt(row: Uint8Array, at: number, channels: number): number {
+  if (channels === 1) return row[at];
+  const colours = (row[at] + 2 * row[at + 1] + row[at + 2]) >> 2;
+  return channels === 3 ? colours : (colours + 3 * row[at + 3]) >> 2;
+}
 
 export function storedRowBytes({ width, bits, space }: PdfImage): number {
   return Math.ceil((width * bits * (!space || space.palette ? 1 : space.channels)) / 8);
@@ -21,12 +33,25 @@ export function storedRowBytes({ width, bits, space }: PdfImage): number {
 
 /** Gives each row as it is stored. Refuses an image that has too few, since viewers fill the rest differently. */
 export async function readStoredRows(image: PdfImage, onRow: RowListener): Promise<void> {
-  const { doc, height } = image;
+  const { doc, height, filters } = image;
+  if (filters.some(isImageCodec)) throw doubt("samples in a codec");
   const rowBytes = storedRowBytes(image);
-  let count = 0;
-  const rows = rowSink(rowBytes, doc.job, (row) => (count++ < height ? onRow(row) : undefined));
-  await decodeInto(rows, doc, image.stream, rowBytes * height + SPARE_BYTES);
-  if (count < height) throw doubt("too few rows");
+  const complete = new Error("All rows have been read");
+  const stop = (): never => {
+    throw complete;
+  };
+  let rowsLeft = height;
+  // Viewers ignore whatever follows the last row. pdfTeX can leave as much again.
+  const rows = rowSink(rowBytes, doc.job, (row) =>
+    --rowsLeft > 0 ? onRow(row) : Promise.resolve(onRow(row)).then(stop),
+  );
+  try {
+    await decodeInto(rows, doc, image.stream, Infinity);
+  } catch (error) {
+    if (error === complete) return;
+    throw error;
+  }
+  throw doubt("too few rows");
 }
 
 /** Gives each row as 8-bit samples of the base colour space. */
@@ -43,25 +68,6 @@ export function readSampleRows(image: PdfImage, space: ColourSpace, onRow: RowLi
     if (palette) lookUp(values, palette, channels, samples);
     return onRow(palette ? samples : values);
   });
-}
-
-/** Gives the first rows only, and unpacks little more. */
-export async function readFirstRows(
-  image: PdfImage,
-  space: ColourSpace,
-  count: number,
-  onRow: RowListener,
-): Promise<void> {
-  const enough = new Error("Enough rows");
-  let rows = 0;
-  try {
-    await readSampleRows(image, space, (row) => {
-      if (++rows > count) throw enough;
-      return onRow(row);
-    });
-  } catch (error) {
-    if (error !== enough) throw error;
-  }
 }
 
 function takeHighBytes(row: Uint8Array, samples: Uint8Array): void {

@@ -2,7 +2,7 @@ import type { PixelSize } from "../../codec/size";
 import type { Step } from "../../profiles";
 import type { PdfImage } from "./image";
 
-/** The pixels that an image is to have, and the dpi that they stand for. */
+/** The pixels that an image is to have, and a dpi that they do not exceed: NaN where its size on the page is not known. */
 export interface Sizing extends PixelSize {
   readonly dpi: number;
 }
@@ -10,9 +10,13 @@ export interface Sizing extends PixelSize {
 const POINTS_PER_INCH = 72;
 /** Resampling blurs, so it must take away more than this. It also leaves our own results alone. */
 const MAX_USEFUL_SCALE = 0.85;
+/** The thinnest bar in common use, a sixth of a millimetre, is then more than two and a half pixels wide. */
+const SHARP_DPI = 400;
+const MAX_USEFUL_SHARP_SCALE = 0.6;
 /** Thinner than this, an image is a rule or a gradient strip that viewers stretch. */
 const MIN_SIDE_PX = 16;
 
+const MIN_SHEET_SQUARE_INCHES = 40;
 const A4_LONG_SIDE_PT = 842;
 const A3_PT = [842, 1191];
 /** A2, A1, A0, and the two usual posters in inches. */
@@ -35,8 +39,19 @@ export function sizeFor(image: PdfImage, step: Step): Sizing {
     ? step.maxImageLongSide / Math.max(width, height)
     : step.pdfImageDpi / dpiOf(image);
   const scale = Math.max(isWrapped ? wanted : snapped(wanted), MIN_SIDE_PX / Math.min(width, height));
-  const size = scaled(image, !image.hasMatte && scale <= (isWrapped ? 1 : MAX_USEFUL_SCALE) ? scale : 1);
-  return isWrapped ? size : { ...size, dpi: step.pdfImageDpi };
+  const size = scaled(image, scale <= (isWrapped ? 1 : MAX_USEFUL_SCALE) ? scale : 1);
+  return isWrapped ? size : { ...size, dpi: Math.max(size.dpi, step.pdfImageDpi) };
+}
+
+/** For what must keep its edges: the image's own size, unless that is far finer than any scanner or eye needs. */
+export function sharpSizeFor(image: PdfImage): Sizing {
+  const scale = Math.max(SHARP_DPI / dpiOf(image), MIN_SIDE_PX / Math.min(image.width, image.height));
+  return scaled(image, scale <= MAX_USEFUL_SHARP_SCALE ? scale : 1);
+}
+
+/** From a little under A5. */
+export function isSheet(image: PdfImage): boolean {
+  return image.width * image.height >= MIN_SHEET_SQUARE_INCHES * dpiOf(image) ** 2;
 }
 
 /** A hair above a half, a quarter or an eighth, a JPEG would have to be decoded at four times the pixels. */

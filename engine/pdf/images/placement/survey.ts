@@ -6,7 +6,7 @@ import { Reach } from "../../content/reach";
 import type { Resource, Scope } from "../../content/resources";
 import type { Content } from "../../content/scanner";
 import { ContentWalk, type Setting, unitOf, type Visitor } from "../../content/walk";
-import type { PdfStream } from "../../objects";
+import { nameOf, type PdfStream } from "../../objects";
 import type { PdfDocument } from "../../read/document";
 import { mayShrink, withMasks } from "../image";
 import type { PageSize, Placement } from "./placement";
@@ -90,7 +90,8 @@ export class Survey implements Visitor {
   private async place({ image, setting }: Drawn, page: PageSize | null): Promise<void> {
     const [a, b, c, d] = setting.matrix;
     for (const stream of await withMasks(this.doc, image)) {
-      if (!(await mayShrink(this.doc, stream))) continue;
+      // A mask with a matte is recoded with its image.
+      if (stream.dict.has(nameOf("Matte")) || !(await mayShrink(this.doc, stream))) continue;
       const effects = setting.effects | (stream === image ? 0 : Effect.masking);
       const use: Placement = {
         stream,

@@ -1,64 +1,93 @@
+import type { RowListener } from "../../../bytes/rows";
 import { copyInto } from "../../../bytes/sources";
 import { writeStoredPng } from "../../../png/write";
 import type { ColourSpace } from "../colourSpace";
-import type { Lossy } from "../gate";
+import { readCutOutRows } from "../cutOut/weigh";
 import type { PdfImage } from "../image";
-import { readFirstRows, readSampleRows, storedRowBytes } from "../samples";
+import { readSampleRows, type Samples, storedRowBytes } from "../samples";
 import { cmykToJpeg } from "./cmykToJpeg";
-import { pngFor, withCodecInput } from "./codecInput";
+import { pngFor } from "./codecInput";
+import { readCoverageRows } from "./coverage";
+import type { Look } from "./look";
+import type { Shrinking } from "./lossy";
+import { readRows } from "./pixelRows";
 import { type Recoded, using } from "./recoded";
 import { Resampler } from "./resampler";
 import { Texture } from "./texture";
-import { recodeAsFlate, recodeLineArt } from "./toFlate";
+import { recodeLineArt } from "./toFlate";
 import { recodeAsJpeg } from "./toJpeg";
+import { recodeMask } from "./toMask";
 
 /** Between these shares of its plain size, a deflated image is nearly always continuous in tone. */
 const MIN_PHOTO_SHARE = 0.35;
 const MAX_PHOTO_SHARE = 0.99;
 const FIRST_ROWS = 48;
 
-/** For images in Flate, LZW or no coding at all. Photos become JPEGs; masks and line art never do. */
-export async function recodePixels(image: PdfImage, lossy: Lossy, isForShow: boolean): Promise<Recoded> {
+/** Gives `work` an image's samples at their new size, in a scratch file. */
+export async function withSamples<T>(
+  shrinking: Shrinking,
+  work: (samples: Samples) => Promise<T>,
+  look?: Look,
+): Promise<T> {
+  const { image, lossy, alpha } = shrinking;
   const { job } = image.doc;
-  const { space, size } = lossy;
-  const { channels } = space;
-  const toJpeg = (input: string): Promise<Recoded> => recodeAsJpeg(image, input, lossy, isForShow);
-  // The codec resamples far more quickly than we can.
-  if (weighsAsPhoto(image, space) && (await startsAsPhoto(image, space))) {
-    return withCodecInput({ image }, lossy, size, toJpeg);
-  }
-
+  const { size } = lossy;
+  const { channels } = lossy.space;
   const texture = new Texture(channels);
-  const resampler = size.width < image.width ? new Resampler(image, size, channels) : null;
   const path = await job.write("raw", (sink) =>
-    readSampleRows(image, space, (row) => {
-      const output = resampler ? resampler.push(row) : row;
-      if (!output) return;
-      texture.addRow(output);
-      return sink.write(output);
+    readShrunkRows(shrinking, look, (row) => {
+      texture.addRow(row);
+      return sink.write(row);
     }),
   );
-  return using(job, path, async () => {
-    const samples = { ...size, channels, data: await job.open(path) };
-    if (image.isMask) return recodeAsFlate(image, samples);
-    if (texture.isLineArt) return recodeLineArt(image, samples);
-    if (channels === 4) return cmykToJpeg(image, samples, lossy.quality);
-    const png = await writeStoredPng(pngFor(size, channels), job, (rows) => copyInto(rows, samples.data));
-    return using(job, png, toJpeg);
-  });
+  const isExact = size.width === image.width && image.bits <= 8 && !image.isJpeg && !alpha;
+  return using(job, path, async () =>
+    work({ ...size, channels, isExact, isLineArt: texture.isLineArt, data: await job.open(path) }),
+  );
 }
 
-function weighsAsPhoto(image: PdfImage, { channels, palette }: ColourSpace): boolean {
-  const { filters, bits, bytes, height, isMask } = image;
-  const share = bytes / (storedRowBytes(image) * height);
-  const isPlain = !isMask && !palette && bits >= 8 && channels < 4;
+/** Photos become JPEGs; masks and line art never do. */
+export async function recodeSamples(
+  { image, lossy, isForShow }: Shrinking,
+  samples: Samples,
+): Promise<Recoded> {
+  const { job } = image.doc;
+  const { channels, data } = samples;
+  if (image.isMask) return recodeMask(image, samples);
+  if (samples.isLineArt) return recodeLineArt(image, samples);
+  if (channels === 4) return cmykToJpeg(image, samples, lossy.quality);
+  const png = await writeStoredPng(pngFor(samples, channels), job, (rows) => copyInto(rows, data));
+  return using(job, png, (input) => recodeAsJpeg(image, input, lossy, isForShow));
+}
+
+/** By its weight, and by its first rows, since very dense print can weigh as much as a photo. */
+export async function looksLikePhoto(image: PdfImage, space: ColourSpace): Promise<boolean> {
+  const { filters, bits, stream, height, isMask } = image;
+  const share = stream.data.size / (storedRowBytes(image) * height);
+  const isPlain = !isMask && !space.palette && bits >= 8 && space.channels < 4;
   const isDeflated = filters.length === 1 && filters[0].name === "FlateDecode";
-  return isPlain && isDeflated && share > MIN_PHOTO_SHARE && share < MAX_PHOTO_SHARE;
+  if (!(isPlain && isDeflated && share > MIN_PHOTO_SHARE && share < MAX_PHOTO_SHARE)) return false;
+  const texture = new Texture(space.channels);
+  await readSampleRows({ ...image, height: Math.min(height, FIRST_ROWS) }, space, (row) =>
+    texture.addRow(row),
+  );
+  return texture.isSmooth;
 }
 
-/** Very dense print can weigh as much as a photo. */
-async function startsAsPhoto(image: PdfImage, space: ColourSpace): Promise<boolean> {
-  const texture = new Texture(space.channels);
-  await readFirstRows(image, space, FIRST_ROWS, (row) => texture.addRow(row));
-  return texture.isSmooth;
+function readShrunkRows(shrinking: Shrinking, look: Look | undefined, onRow: RowListener): Promise<void> {
+  const { image, lossy, alpha } = shrinking;
+  const { space, size } = lossy;
+  const readSource = (onSourceRow: RowListener): Promise<void> =>
+    readRows(shrinking, space, (row) => {
+      look?.addRow(row, space.channels);
+      return onSourceRow(row);
+    });
+  if (alpha) return readCutOutRows(image, lossy, { readSource, opacity: alpha }, onRow);
+  if (size.width === image.width) return readSource(onRow);
+  if (image.bits === 1 && space.channels === 1 && !space.palette) return readCoverageRows(image, size, onRow);
+  const resampler = new Resampler(image, size, space.channels);
+  return readSource((row) => {
+    const output = resampler.push(row);
+    return output ? onRow(output) : undefined;
+  });
 }

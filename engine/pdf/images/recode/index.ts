@@ -1,12 +1,12 @@
 import { endsFile, Refusal } from "../../../outcomes";
-import type { Permit } from "../gate";
+import { withOwnMask } from "../cutOut/matte";
+import { admit, type Lossy, type Permit } from "../gate";
+import { type Matte, matteBytes } from "../image";
 import { layerPage } from "../layers";
 import { recodeBilevel } from "./bilevel";
-import { withCodecInput } from "./codecInput";
-import { reencodeInks, rewriteJpeg } from "./fromJpeg";
-import { recodePixels } from "./fromPixels";
+import { rewriteJpeg } from "./fromJpeg";
+import { recodeLossy } from "./lossy";
 import type { Recoded } from "./recoded";
-import { recodeAsJpeg } from "./toJpeg";
 
 export interface RecodeOptions {
   /** For a picture that is only looked at: work that changes no pixel is left out. */
@@ -33,20 +33,33 @@ export function orReason<T>(work: Promise<T>): Promise<T | string> {
   });
 }
 
-function waysOf(permit: Permit, { isForShow, onProgress }: RecodeOptions): (() => Promise<Recoded>)[] {
+function waysOf(permit: Permit, options: RecodeOptions): (() => Promise<Recoded>)[] {
+  const { isForShow, onProgress } = options;
   const { image, jpeg, lossy, lossless } = permit;
   const ways: (() => Promise<Recoded>)[] = [];
   if (lossy) {
-    const { print, size, space } = lossy;
+    const { print } = lossy;
     if (print) ways.push(() => layerPage(permit, { ...lossy, print }, onProgress));
-    if (!jpeg) ways.push(() => recodePixels(image, lossy, isForShow));
-    else if (space.channels === 4) ways.push(() => reencodeInks(image, jpeg, lossy));
-    else {
-      ways.push(() =>
-        withCodecInput(permit, lossy, size, (path) => recodeAsJpeg(image, path, lossy, isForShow)),
-      );
-    }
+    const { matte } = image;
+    ways.push(() =>
+      matte ? recodeWithMask(permit, lossy, matte, options) : recodeLossy(permit, lossy, isForShow),
+    );
   }
   if (lossless && !isForShow) ways.push(() => (jpeg ? rewriteJpeg(image, jpeg) : recodeBilevel(image)));
   return ways;
+}
+
+async function recodeWithMask(
+  permit: Permit,
+  lossy: Lossy,
+  matte: Matte,
+  options: RecodeOptions,
+): Promise<Recoded> {
+  const image = { ...permit.image, bytes: permit.image.bytes + matteBytes(matte) };
+  const picture = await recodeLossy({ ...permit, image }, lossy, options.isForShow);
+  const maskPermit = await orReason(
+    admit(image.doc, { ...image, stream: matte.stream, isMask: true, isMinor: false }, lossy.step),
+  );
+  const mask = typeof maskPermit === "string" ? maskPermit : await recodeImage(maskPermit, options);
+  return withOwnMask(image, matte, picture, typeof mask === "string" ? null : mask);
 }

@@ -13,6 +13,8 @@ export interface Recoded {
   readonly dpi: number | null;
   /** Null unless it is layered. */
   readonly printDpi: number | null;
+  /** What a layered page's ink and mask take of its bytes. */
+  readonly printBytes?: number;
   /** Whether it stays finer than the step, as a barcode or a picture of two tones does. */
   readonly keepsEdges?: boolean;
   /** Whether its file also holds other objects, which are written long after it. */

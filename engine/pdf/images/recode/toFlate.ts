@@ -7,10 +7,9 @@ import { filteringSink } from "../../../png/filters";
 import { MAX_COLOURS, quantise } from "../../../png/quantise";
 import { OPAQUE } from "../../../png/rgba";
 import type { Sink } from "../../../ports";
-import { doubt } from "../../doubt";
 import { CONTEXT } from "../../objects";
 import type { PdfImage } from "../image";
-import type { Samples } from "../samples";
+import { type Samples, wordsOf } from "../samples";
 import { type ImageEntries, maxBytes, noGain, type Recoded, sampleEntries, writeRecoded } from "./recoded";
 
 const PNG_PREDICTOR = 15;
@@ -24,7 +23,7 @@ export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recode
   const { width, channels, data } = samples;
   const shape = { rowBytes: width * channels, pixelBytes: channels };
   const DecodeParms = { Predictor: PNG_PREDICTOR, Colors: channels, Columns: width };
-  return writeDeflated(image, samples, isExact(image, samples), { DecodeParms }, (plain) =>
+  return writeDeflated(image, samples, samples.isExact, { DecodeParms }, (plain) =>
     copyInto(filteringSink(plain, shape, image.doc.job), data),
   );
 }
@@ -33,7 +32,7 @@ export function recodeAsFlate(image: PdfImage, samples: Samples): Promise<Recode
 export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<Recoded> {
   const { job } = image.doc;
   const { width, height, channels } = samples;
-  const isShrunk = !isExact(image, samples);
+  const isShrunk = !samples.isExact;
   if (channels === 4 || image.hasDecode || width * height > MAX_PALETTE_PIXELS) {
     if (isShrunk) return recodeAsFlate(image, samples);
     throw noGain("line art at its own size");
@@ -50,14 +49,10 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   });
   await copyInto(rows, samples.data);
   const isLossless = !isShrunk && colours.size <= MAX_COLOURS;
-  if (!isLossless && image.hasMatte) throw doubt("line art that was blended with a matte");
   const fidelity = { exactColours: isLossless ? MAX_COLOURS : 0, tolerance: EDGE_TOLERANCE };
   const { palette, nextRow } = await quantise({ width, height, pixels }, fidelity, job);
   const lookup = palette.flatMap((pixel) => [pixel, pixel >> 8, pixel >> 16].slice(0, channels));
-  const hex = PDFHexString.of(lookup.map((sample) => (sample & 255).toString(16).padStart(2, "0")).join(""));
-  // As an object of its own: MuPDF takes a direct palette over an indirect base for the base itself.
-  const ColorSpace = image.doc.add(CONTEXT.obj(["Indexed", image.space?.base, palette.length - 1, hex]));
-  return writeDeflated(image, samples, isLossless, { ColorSpace, Decode: undefined }, async (plain) => {
+  return writeDeflated(image, samples, isLossless, paletteEntries(image, lookup, channels), async (plain) => {
     for (let row = 0; row < height; row++) {
       await plain.write(nextRow());
       await job.checkpoint();
@@ -65,13 +60,21 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   });
 }
 
-function isExact(image: PdfImage, samples: Samples): boolean {
-  return samples.width === image.width && image.bits <= 8;
+/** `lookup` holds each colour's samples in turn, of which only the low byte counts. */
+export function paletteEntries(
+  { doc, space }: PdfImage,
+  lookup: readonly number[],
+  channels: number,
+): ImageEntries {
+  const hex = PDFHexString.of(lookup.map((sample) => (sample & 255).toString(16).padStart(2, "0")).join(""));
+  // As an object of its own: MuPDF takes a direct palette over an indirect base for the base itself.
+  const ColorSpace = doc.add(CONTEXT.obj(["Indexed", space?.base, lookup.length / channels - 1, hex]));
+  return { ColorSpace, Decode: undefined };
 }
 
 /** A row starts on a word boundary, so three words give four pixels. */
 function packColours(row: Uint8Array, pixels: Int32Array): void {
-  const words = new Int32Array(row.buffer, row.byteOffset, row.length >> 2);
+  const words = wordsOf(row);
   const opaque = OPAQUE;
   let x = 0;
   for (let at = 0, end = pixels.length - 3; x < end;) {
@@ -97,7 +100,7 @@ function addColours(pixels: Int32Array, colours: Set<number>): void {
 }
 
 /** Stops as soon as the result is too large to be taken. */
-function writeDeflated(
+export function writeDeflated(
   image: PdfImage,
   samples: Samples,
   isLossless: boolean,

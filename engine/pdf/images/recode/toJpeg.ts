@@ -1,6 +1,9 @@
 import { memorySource } from "../../../bytes/sources";
 import type { PixelSize } from "../../../codec/size";
+import type { Job } from "../../../job";
 import { sizeOfStripped, writeStripped } from "../../../jpeg/clean";
+import type { Plane } from "../../../jpeg/coefficients/plane";
+import { readPlanes } from "../../../jpeg/coefficients/read";
 import type { Effort } from "../../../jpeg/coefficients/write";
 import { type CodecRequest, type CodecJpeg, runCodec } from "../../../jpeg/convert";
 import { stripEmbedded } from "../../../jpeg/embedded";
@@ -10,6 +13,7 @@ import { doubt } from "../../doubt";
 import { dictOf } from "../../objects";
 import type { Lossy } from "../gate";
 import type { PdfImage } from "../image";
+import type { Look } from "./look";
 import {
   type ImageEntries,
   maxBytes,
@@ -26,6 +30,9 @@ export const SIZE_TOLERANCE_PX = 1.5;
 /** A scan has many pages, so half the time is worth the 3% that the best coding would save. */
 export const EFFORT: Effort = "quick";
 
+/** Enough to keep a bar's contrast. The fewer the coefficients, the sooner they are read. */
+const LOOK_QUALITY = 0.5;
+
 export function codecRequestFor({ width, height }: PixelSize, quality: number): CodecRequest {
   return { maxWidth: width, maxHeight: height, quality };
 }
@@ -36,6 +43,7 @@ export async function recodeAsJpeg(
   input: string,
   { size, quality }: Lossy,
   isForShow: boolean,
+  look?: Look,
 ): Promise<Recoded> {
   const { job } = image.doc;
   const picture = await runCodec({ ...codecRequestFor(size, quality), input }, job);
@@ -45,12 +53,20 @@ export async function recodeAsJpeg(
       // Rewriting would shrink the original too, so its gain must not count towards a loss of detail.
       if (image.isJpeg && sizeOfStripped(bare) >= maxBytes(image, false)) throw noGain();
       const { entries, grey } = readAnswer(image, picture, size);
-      const rewritten = isForShow && !grey ? null : await optimise(bare, job, { grey, effort: EFFORT });
+      const onPlanes = look && ((planes: readonly Plane[]) => look.addPlanes(planes, job));
+      const isNeeded = !isForShow || grey || look;
+      const rewritten = isNeeded ? await optimise(bare, job, { grey, effort: EFFORT, onPlanes }) : null;
       if (grey && !rewritten && picture.header.components.length > 1) throw doubt("the codec gave no grey");
       await writeStripped(sink, rewritten ?? bare);
       return entries;
     }),
   );
+}
+
+export async function lookThroughCodec(look: Look, input: string, job: Job): Promise<void> {
+  const picture = await runCodec({ ...codecRequestFor(look.size, LOOK_QUALITY), input }, job);
+  const planes = await using(job, picture.path, () => readPlanes(picture, job));
+  if (planes) await look.addPlanes(planes, job);
 }
 
 /** The entries that describe the codec's JPEG, and whether only its luma is to be kept. */
@@ -70,8 +86,7 @@ export function readAnswer(
 export function jpegEntries(image: PdfImage, { width, height }: PixelSize, asked: PixelSize): ImageEntries {
   const skew = Math.abs(width * image.height - height * image.width) / Math.max(image.width, image.height);
   const shortfall = Math.max(asked.width - width, asked.height - height);
-  const tolerance = image.hasMatte ? 0 : SIZE_TOLERANCE_PX;
-  if (skew > tolerance || shortfall > tolerance || width > image.width)
+  if (skew > SIZE_TOLERANCE_PX || shortfall > SIZE_TOLERANCE_PX || width > image.width)
     throw doubt("the codec gave another size");
   return { ...sampleEntries(image, { width, height }), Filter: "DCTDecode" };
 }

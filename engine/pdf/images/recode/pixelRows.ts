@@ -1,0 +1,58 @@
+import type { RowListener } from "../../../bytes/rows";
+import { MAX_CODEC_PIXELS } from "../../../codec/decoding";
+import { type Stripped, writeStripped } from "../../../jpeg/clean";
+import { stripEmbedded } from "../../../jpeg/embedded";
+import { readWholePicture } from "../../../jpeg/header";
+import { readPng } from "../../../png/chunks";
+import { readPixelRows } from "../../../png/decode";
+import { isPlainSrgb } from "../../../png/resize";
+import { doubt } from "../../doubt";
+import type { ColourSpace } from "../colourSpace";
+import type { PdfImage } from "../image";
+import { readSampleRows } from "../samples";
+import { using } from "./recoded";
+
+/** Whether `readRows` may be tried. The codec gives no inks. */
+export function hasReadableRows({ isJpeg, space, width, height }: PdfImage): boolean {
+  return !isJpeg || (space?.channels !== 4 && width * height <= MAX_CODEC_PIXELS);
+}
+
+/** Gives each row as 8-bit samples, also a JPEG's: the codec makes a PNG of it, which is slow but can be read. */
+export async function readRows(
+  { image, jpeg }: { readonly image: PdfImage; readonly jpeg?: Stripped },
+  space: ColourSpace,
+  onRow: RowListener,
+): Promise<void> {
+  if (!image.isJpeg) return readSampleRows(image, space, onRow);
+  const { width, height, stream } = image;
+  const { job } = image.doc;
+  const bare = jpeg ?? (await stripEmbedded(await readWholePicture(stream.data, job)));
+  const decoded = await using(job, await job.write("jpg", (sink) => writeStripped(sink, bare)), (input) =>
+    job.convert({ input, format: "png", maxWidth: width, maxHeight: height, quality: 1 }),
+  );
+  await using(job, decoded, async () => {
+    const png = await readPng(await job.open(decoded), job);
+    const { header } = png;
+    if (header.width !== width || header.height !== height || header.isInterlaced)
+      throw doubt("the codec gave another size");
+    if (!(await isPlainSrgb(png, job))) throw doubt("the codec converted the colours");
+    const row = new Uint8Array(width * space.channels);
+    const take = space.channels === 1 ? takeGreys : takeColours;
+    await readPixelRows(png, job, (pixels) => onRow(take(pixels, row)));
+  });
+}
+
+function takeGreys(pixels: Int32Array, row: Uint8Array): Uint8Array {
+  row.set(pixels);
+  return row;
+}
+
+function takeColours(pixels: Int32Array, row: Uint8Array): Uint8Array {
+  for (let x = 0, at = 0, end = pixels.length; x < end; x++) {
+    const pixel = pixels[x];
+    row[at++] = pixel;
+    row[at++] = pixel >> 8;
+    row[at++] = pixel >> 16;
+  }
+  return row;
+}
