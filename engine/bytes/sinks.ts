@@ -1,4 +1,6 @@
-import type { Sink } from "../ports";
+import type { Sink, Source } from "../ports";
+import { joinedSource } from "./joinedSource";
+import { memorySource } from "./sources";
 
 const BUFFER_BYTES = 256 * 1024;
 
@@ -56,6 +58,11 @@ export class MemorySink implements Sink {
 
   bytes(): Uint8Array {
     return this.parts.length === 1 ? this.parts[0] : concat(this.parts);
+  }
+
+  /** Unlike `bytes`, it makes no copy. */
+  source(): Source {
+    return this.parts.length === 1 ? memorySource(this.parts[0]) : joinedSource(this.parts.map(memorySource));
   }
 }
 

@@ -1,7 +1,9 @@
 import type { PDFRef } from "pdf-lib";
 
-import { deflate } from "../../bytes/zlib";
+import { MemorySink } from "../../bytes/sinks";
+import { deflateInto } from "../../bytes/zlib";
 import { unlessRefused } from "../../outcomes";
+import type { Source } from "../../ports";
 import { perDocument } from "../content/perDocument";
 import { storedContentBytes } from "../content/streams";
 import { doubt } from "../doubt";
@@ -32,7 +34,7 @@ const MAX_REMEMBERED_BYTES = 24 * 1024 * 1024;
 const LONGEST_AT_LEVEL_9 = 512 * 1024;
 
 export interface Cut {
-  readonly deflated: Uint8Array;
+  readonly deflated: Source;
   readonly plainBytes: number;
   /** Whether glyphs may have gone, and not only tables. */
   readonly isSubset: boolean;
@@ -57,7 +59,7 @@ class Cutter {
     const known = this.cuts.get(stream.ref);
     if (known !== undefined) return known;
     const cut = await unlessRefused(this.cut(stream));
-    this.rememberedBytes += cut?.deflated.length ?? 0;
+    this.rememberedBytes += cut?.deflated.size ?? 0;
     if (!cut || this.rememberedBytes <= MAX_REMEMBERED_BYTES) this.cuts.set(stream.ref, cut);
     return cut;
   }
@@ -77,11 +79,15 @@ class Cutter {
     const cutting = text && demandOn(doc, stream.ref, text).then((demand) => program.cut(demand));
     const subset = cutting && (await unlessRefused(cutting));
     const font = subset ?? (await program.cut(null));
-    if (font === whole) return null;
-    await effort.pay(font.length / 4);
-    const deflated = await deflate(font, font.length > LONGEST_AT_LEVEL_9 ? 6 : 9, doc.job);
-    if (deflated.length >= stream.data.size) return null;
-    return { deflated, plainBytes: font.length, isSubset: subset !== null };
+    if (font[0] === whole) return null;
+    const plainBytes = font.reduce((sum, part) => sum + part.length, 0);
+    await effort.pay(plainBytes / 4);
+    const deflated = new MemorySink();
+    await deflateInto(deflated, plainBytes > LONGEST_AT_LEVEL_9 ? 6 : 9, doc.job, async (plain) => {
+      for (const part of font) await plain.write(part);
+    });
+    if (deflated.size >= stream.data.size) return null;
+    return { deflated: deflated.source(), plainBytes, isSubset: subset !== null };
   }
 
   /** Once it has been read for one font, it serves the others. */

@@ -1,6 +1,5 @@
 import { PDFNumber } from "pdf-lib";
 
-import { memorySource } from "../../bytes/sources";
 import { nameOf, type PdfStream, type StreamContent } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { withFilters } from "../read/filters";
@@ -19,5 +18,5 @@ export async function cutFont(doc: PdfDocument, stream: PdfStream): Promise<Stre
   for (const key of ["Length1", "Length2", "Length3"]) dict.delete(nameOf(key));
   // Only TrueType, which has no subtype, states its length (ISO 32000-1, 9.9).
   if (!dict.has(nameOf("Subtype"))) dict.set(nameOf("Length1"), PDFNumber.of(cut.plainBytes));
-  return { dict, data: memorySource(cut.deflated) };
+  return { dict, data: cut.deflated };
 }

@@ -25,8 +25,11 @@ export interface FontProgram {
   /** Those that are not blank. */
   readonly outlineCount: number;
   readonly outlineBytes: number;
-  /** Without the glyphs that the demand cannot reach; with no demand, without what no viewer reads. Refuses in doubt. */
-  cut(demand: Demand | null): Promise<Uint8Array>;
+  /**
+   * Without the glyphs that the demand cannot reach; with no demand, without what no viewer reads. In parts, which may
+   * share the original's memory. Refuses in doubt.
+   */
+  cut(demand: Demand | null): Promise<Uint8Array[]>;
 }
 
 /** A big-endian field that must be there. */

@@ -52,13 +52,13 @@ async function renameFont(doc: PdfDocument, dict: PDFDict): Promise<boolean> {
   // PDF/A-1 wants a list of the glyphs beside any font that is named as a subset.
   const standard = await standardOf(doc);
   if (standard?.name === "PDF/A" && standard.forbidsObjectStreams && !TAG.test(name)) return false;
-  dict.set(nameOf(key), nameOf(`${tagOf(cut)}+${name.replace(TAG, "")}`));
+  dict.set(nameOf(key), nameOf(`${await tagOf(cut)}+${name.replace(TAG, "")}`));
   return true;
 }
 
 /** From the checksum that ends the deflated font. */
-function tagOf({ deflated }: Cut): string {
-  const checksum = readUint(deflated, deflated.length - 4, 4);
+async function tagOf({ deflated }: Cut): Promise<string> {
+  const checksum = readUint(await deflated.read(deflated.size - 4, 4), 0, 4);
   const letterAt = (place: number): string =>
     LETTERS[Math.floor(checksum / LETTERS.length ** place) % LETTERS.length];
   return Array.from({ length: TAG_LENGTH }, (_, place) => letterAt(place)).join("");

@@ -26,6 +26,7 @@ const FULL_NAMES = new Map([
 const IMAGE_CODECS = new Set(["DCTDecode", "JPXDecode", "CCITTFaxDecode", "JBIG2Decode"]);
 const KNOWN_FILTERS = new Set([...FULL_NAMES.values(), ...IMAGE_CODECS, "Crypt"]);
 const EMPTY_LAST_BLOCK = Uint8Array.of(3, 0);
+const MAX_JOINED_BYTES = 4 * 1024 * 1024;
 const DECODE_STEP_BYTES = 16 * 1024;
 
 export interface Filter {
@@ -87,14 +88,8 @@ export async function decodeInto(
   return codec;
 }
 
-export async function decode(
-  dicts: DictReader,
-  stream: StreamContent,
-  maxBytes: number,
-): Promise<Uint8Array> {
-  const sink = new MemorySink();
-  await decodeInto(sink, dicts, stream, maxBytes);
-  return sink.bytes();
+export function decode(dicts: DictReader, stream: StreamContent, maxBytes: number): Promise<Uint8Array> {
+  return decodeWhole(decodeInto, dicts, stream, maxBytes);
 }
 
 /**
@@ -119,10 +114,32 @@ export async function unpackInto(
   await decodeInto({ write }, dicts, { dict: stream.dict, data: { size: stream.data.size, read } }, maxBytes);
 }
 
-export async function unpack(dicts: DictReader, stream: StreamContent): Promise<Uint8Array> {
-  const sink = new MemorySink();
-  await unpackInto(sink, dicts, stream, MAX_HELD_BYTES);
-  return sink.bytes();
+export function unpack(dicts: DictReader, stream: StreamContent): Promise<Uint8Array> {
+  return decodeWhole(unpackInto, dicts, stream, MAX_HELD_BYTES);
+}
+
+/** Joining pieces holds a stream twice. So a long one is only measured at first, and then decoded into its place. */
+async function decodeWhole(
+  firstPass: (sink: Sink, dicts: DictReader, stream: StreamContent, maxBytes: number) => Promise<unknown>,
+  dicts: DictReader,
+  stream: StreamContent,
+  maxBytes: number,
+): Promise<Uint8Array> {
+  const pieces = new MemorySink();
+  let size = 0;
+  const gather = (bytes: Uint8Array): Promise<void> =>
+    (size += bytes.length) > MAX_JOINED_BYTES ? Promise.resolve() : pieces.write(bytes);
+  await firstPass({ write: gather }, dicts, stream, maxBytes);
+  if (size === pieces.size) return pieces.bytes();
+
+  const whole = new Uint8Array(size);
+  let filled = 0;
+  const place = async (bytes: Uint8Array): Promise<void> => {
+    whole.set(bytes, filled);
+    filled += bytes.length;
+  };
+  await decodeInto({ write: place }, dicts, stream, maxBytes);
+  return whole;
 }
 
 /** A copy of a stream's dictionary that names these filters. */

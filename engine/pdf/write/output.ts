@@ -1,6 +1,6 @@
 import { latin1Bytes } from "../../bytes/fields";
 import { MemorySink } from "../../bytes/sinks";
-import { copyInto, memorySource } from "../../bytes/sources";
+import { copyInto } from "../../bytes/sources";
 import { deflateInto } from "../../bytes/zlib";
 import type { Job, ScratchSink } from "../../job";
 import type { Sink, Source } from "../../ports";
@@ -157,7 +157,7 @@ export class Output {
   private async deflated(fill: (plain: Sink) => Promise<void>): Promise<Source> {
     const packed = new MemorySink();
     await deflateInto(packed, LEVEL, this.job, fill);
-    return memorySource(packed.bytes());
+    return packed.source();
   }
 }
 

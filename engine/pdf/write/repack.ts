@@ -1,5 +1,4 @@
 import { MemorySink } from "../../bytes/sinks";
-import { memorySource } from "../../bytes/sources";
 import { deflateInto, levelFor } from "../../bytes/zlib";
 import { unlessRefused } from "../../outcomes";
 import type { Sink } from "../../ports";
@@ -125,7 +124,7 @@ export class Repacker {
     }
     const sink = new MemorySink();
     await fill(sink);
-    return { data: memorySource(sink.bytes()) };
+    return { data: sink.source() };
   }
 }
 

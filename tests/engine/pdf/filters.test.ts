@@ -3,7 +3,7 @@ import { deflateSync } from "node:zlib";
 import { PDFRef } from "pdf-lib";
 
 import { MemorySink } from "@/engine/bytes/sinks";
-import { decodeInto } from "@/engine/pdf/read/filters";
+import { decodeInto, unpack } from "@/engine/pdf/read/filters";
 import { bytesOf, flateStream, stream, textPdf } from "@/tests/support/pdf";
 import { ascii85, lzw } from "@/tests/support/pdfSamples";
 
@@ -29,6 +29,13 @@ test.each([
   ["[/Crypt /A85 /Fl]", ascii85(deflateSync(words))],
 ])("the filter %s is taken off", async (filter, data) => {
   expect(Buffer.from((await decoded(stream(`/Filter ${filter}`, data))).bytes).equals(words)).toBe(true);
+});
+
+test("a long stream is unpacked whole, and is no bomb for being read twice", async () => {
+  const long = Buffer.alloc(6 * 2 ** 20, "abcdefg");
+  const pdf = textPdf(1, { objects: { 4: flateStream("", long) } });
+  const bytes = await withDocument(pdf, async (doc) => unpack(doc, await doc.resolve(PDFRef.of(4))));
+  expect(long.equals(bytes)).toBe(true);
 });
 
 test("run lengths are expanded", async () => {

@@ -37,8 +37,8 @@ export class CffFont implements FontProgram {
     return result;
   }
 
-  async cut(demand: Demand | null): Promise<Uint8Array> {
-    return demand ? this.keepOnly(await this.glyphsFor(demand)) : this.font;
+  async cut(demand: Demand | null): Promise<Uint8Array[]> {
+    return [demand ? await this.keepOnly(await this.glyphsFor(demand)) : this.font];
   }
 
   async glyphsFor({ ids, characters }: Demand): Promise<Set<number>> {

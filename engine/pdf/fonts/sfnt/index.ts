@@ -31,7 +31,7 @@ export async function openSfnt(font: Uint8Array, effort: FontEffort): Promise<Fo
     : await CffFont.read(requiredTable(tables, "CFF "), effort);
   const outlineCount = shapes instanceof Outlines ? await shapes.count() : shapes.outlineCount;
 
-  const cut = async (demand: Demand | null): Promise<Uint8Array> => {
+  const cut = async (demand: Demand | null): Promise<Uint8Array[]> => {
     const kept = new Map(tables);
     // PDFium finds the upright forms for vertical writing in GSUB.
     if (!tables.has("vhea") || demand?.isVertical === false) kept.delete("GSUB");

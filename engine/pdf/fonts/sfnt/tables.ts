@@ -50,7 +50,7 @@ export async function writeTables(
   original: Uint8Array,
   tables: Tables,
   effort: FontEffort,
-): Promise<Uint8Array> {
+): Promise<Uint8Array[]> {
   const directory = [
     original.subarray(0, 4),
     uint16s([tables.size, ...searchFields(tables.size, RECORD_BYTES)]),
@@ -64,7 +64,7 @@ export async function writeTables(
     bodies.push(data, padding);
     at += data.length + padding.length;
   }
-  return concat([...directory, ...bodies]);
+  return [concat(directory), ...bodies];
 }
 
 /** The three numbers that speed a binary search of so many records. */
