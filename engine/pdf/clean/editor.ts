@@ -25,6 +25,10 @@ import type { Places } from "./places";
 
 /** Most arrays hold only numbers, and need not be split. */
 const TEXT_OR_REFERENCE = ["R", "(", "<"];
+const TAG = Kind.of("structure");
+const NUMBERS = /[ [][\d .-]+/g;
+const LONGEST_SHAPE_CHARS = 512;
+const MAX_SHAPES = 4096;
 
 /** What a mode takes out. All values are as they are written. */
 export interface Rules {
@@ -44,6 +48,10 @@ export class Editor {
   private readonly dictionaries: Dictionaries;
   private readonly rules: Rules;
   private readonly places: Places;
+  /** Tags without their numbers, in which there was nothing to do. */
+  private readonly plainTags = new Set<string>();
+  /** Nothing in the tag at hand has depended on a string or on another object. */
+  private isPlain = true;
 
   constructor(doc: PdfDocument, rules: Rules, places: Places) {
     this.doc = doc;
@@ -68,7 +76,8 @@ export class Editor {
   /** Gives the same text where there is nothing to remove. */
   editObject(text: string, number: number): Later<string> {
     const place = this.places.of(number);
-    if (isDictText(text)) return this.editDict(text, place, false, number);
+    if (isDictText(text))
+      return place === TAG ? this.editTag(text, number) : this.editDict(text, place, false, number);
     if (text[0] === "/" || includesAny(text, TEXT_OR_REFERENCE)) this.places.take(number, place, false);
     return this.editValue(text, place);
   }
@@ -79,6 +88,20 @@ export class Editor {
     });
   }
 
+  /** Most objects of a tagged document are tags that differ only in their numbers. */
+  private editTag(text: string, number: number): Later<string> {
+    const shape = text.length < LONGEST_SHAPE_CHARS ? text.replace(NUMBERS, " ") : "";
+    if (this.plainTags.has(shape)) {
+      this.places.take(number, TAG, false);
+      return text;
+    }
+    this.isPlain = true;
+    const edited = this.editDict(text, TAG, false, number);
+    if (shape && edited === text && this.isPlain && this.plainTags.size < MAX_SHAPES)
+      this.plainTags.add(shape);
+    return edited;
+  }
+
   private editValue(text: string, kind: Kind): Later<string> {
     const first = text[0];
     if (first === "<" && text[1] === "<") return this.editDict(text, kind, false, 0);
@@ -87,6 +110,7 @@ export class Editor {
         ? this.editArray(text, kind)
         : text;
     if (kind.isUnknown) return text;
+    if (first === "(" || first === "<" || isReference(text)) this.isPlain = false;
     if (first === "(" || first === "<" || first === "/") return this.rules.editText?.(text, kind) ?? text;
     if (isReference(text)) this.places.add(parseInt(text, 10), kind);
     return text;
@@ -113,6 +137,7 @@ export class Editor {
         const editAs = (subtype: string | undefined): Later<string> => {
           const dictionary = { entries, subtype: plainName(subtype), isStream };
           const kind = identify(place, dictionary);
+          if (number > 0 && (kind !== TAG || subtype)) this.isPlain = false;
           if (number > 0) this.places.take(number, kind.with(isStream ? place.ofStream() : place), isStream);
           return this.editEntries(text, split, refined(kind, dictionary).keyList(isStream));
         };

@@ -34,8 +34,9 @@ export class Kind {
     const name = parts.join();
     let kind = remembered.get(name);
     if (!kind) {
-      if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-      remembered.set(name, (kind = new Kind([...new Set(parts)])));
+      kind = new Kind([...new Set(parts)]);
+      // Only a freak file has so many mixtures. A single part is always the same object.
+      if (parts.length < 2 || remembered.size < MAX_REMEMBERED) remembered.set(name, kind);
     }
     return kind;
   }

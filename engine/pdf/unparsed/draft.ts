@@ -38,6 +38,7 @@ export class Draft {
   readonly changes = new Map<number, string>();
   private readonly dictionaries: Dictionaries;
   private readonly root: PDFRef;
+  private knownCatalog?: FoundDict;
 
   constructor(doc: PdfDocument, root = rootOf(doc)) {
     this.doc = doc;
@@ -83,11 +84,14 @@ export class Draft {
   }
 
   catalog(): Later<FoundDict> {
-    return this.dict(this.root.toString());
+    const known = this.knownCatalog;
+    if (known && !this.changes.has(known.number)) return known;
+    return after(this.dict(this.root.toString()), (catalog) => (this.knownCatalog = catalog));
   }
 
   /** Gives a dictionary that was found in this draft these entries. */
   async change({ number, text }: Found, entries: EntryTexts): Promise<void> {
+    await this.doc.job.checkpoint();
     const whole = this.changes.get(number) ?? (await this.doc.read(number))?.text;
     if (whole) this.changes.set(number, whole.split(text).join(dictText(entries)));
   }

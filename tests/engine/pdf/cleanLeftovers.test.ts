@@ -25,6 +25,8 @@ const tagged = (root, objects, entries = "") =>
     catalog: "/StructTreeRoot 10 0 R",
     objects: { ...DELETED["is null"], 10: `<< /Type /StructTreeRoot ${root} >>`, ...objects },
   });
+const MANY = Array.from({ length: 300 }, (_, index) => 200 + index);
+const MANY_REFS = MANY.map((number) => `${number} 0 R`).join(" ");
 const at = (dict, ...path) =>
   path.reduce((each, step) => each.lookup(typeof step === "string" ? PDFName.of(step) : step), dict);
 
@@ -108,6 +110,16 @@ test.each([
     "no longer name their page, in a file with no parent tree",
     `/K [${tag("/K 0 /Alt (SECRET)")} ${tag(`/Pg ${LIVE} /K 0 /Alt (KEPT)`)}]`,
     {},
+  ],
+  [
+    "lie inside a live one, and that the parent tree has lost",
+    `/K [11 0 R ${MANY_REFS}] /ParentTree << /Nums [0 [11 0 R null ${MANY_REFS}]] >>`,
+    {
+      ...Object.fromEntries(MANY.map((number, at) => [number, tag(`/Pg ${LIVE} /K ${at + 2}`)])),
+      11: tag(`/Pg ${LIVE} /K [0 12 0 R 13 0 R]`),
+      12: "<< /S /Span /P 11 0 R /Pg 9 0 R /K 0 /Alt (SECRET) >>",
+      13: "<< /S /Span /P 11 0 R /K 1 /Alt (KEPT) >>",
+    },
   ],
   [
     "only the parent tree still lists",

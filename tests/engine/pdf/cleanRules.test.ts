@@ -40,6 +40,13 @@ test("a text that is met before it is known to be a title is still cut", async (
   expect((await cleaned(textPdf(1, { catalog, objects }))).text).not.toContain("SECRET");
 });
 
+test("of tags that differ only in their numbers, each leads to its own cleaning", async () => {
+  const tags = { 4: "<< /S /P /A 6 0 R >>", 5: "<< /S /P /A 7 0 R >>" };
+  const objects = { ...tags, 6: "<< /O /Layout >>", 7: "<< /O /Layout /By (SECRET) >>" };
+  const pdf = textPdf(1, { catalog: "/StructTreeRoot << /K [4 0 R 5 0 R] >>", objects });
+  expect((await cleaned(pdf)).text).not.toContain("SECRET");
+});
+
 const RICH =
   '<body xfa:APIVersion="SECRET:21.7" xfa:spec="2.0.2"><a href=\'file:///home/SECRET/a.ods\'>See APIVersion="1"</a></body>';
 

@@ -14,6 +14,8 @@ export interface Judge<Context> {
   contextOf(node: FoundDict, outer: Context): Context;
   /** Also for an item that is no dictionary. `kids` is "stays" if any kid does, or else "goes" if any does. */
   fateOf(node: FoundDict, context: Context, kids: Fate): Fate;
+  /** For a node that need not be read. */
+  isKnownToStay?(number: number): boolean;
   /** For a node that is kept: a key that has lost its meaning. */
   staleKeyOf?(node: FoundDict): string | undefined;
 }
@@ -47,7 +49,7 @@ export class Pruner<Context> {
   }
 
   hasMet(number: number): boolean {
-    return this.fates[number] !== undefined;
+    return this.knownFateOf(number) !== undefined;
   }
 
   /** The root stays even with nothing in it. */
@@ -72,9 +74,13 @@ export class Pruner<Context> {
     if (top !== written) await this.prune(written, 0, context, 0);
   }
 
+  private knownFateOf(number: number): Fate | undefined {
+    return this.fates[number] ?? (this.judge.isKnownToStay?.(number) ? "stays" : undefined);
+  }
+
   private prune(written: string, holder: number, outer: Context, depth: number): Later<Pruned> {
     const { judge, fates } = this;
-    const known = depth > MAX_DEPTH ? "stays" : fates[numberOf(written)];
+    const known = depth > MAX_DEPTH ? "stays" : this.knownFateOf(numberOf(written));
     if (known) return { fate: known, written };
     return after(this.draft.dict(written, holder), (node) => {
       if (!isDictText(node.text)) return { fate: judge.fateOf(node, outer, "either"), written };

@@ -15,6 +15,7 @@ interface Context {
   readonly isOwnPage: boolean;
 }
 
+const MAX_ALWAYS_READ = 200;
 const TOP: Context = { element: 0, isOwnPage: false };
 
 export function isTag({ entries }: FoundDict): boolean {
@@ -35,6 +36,8 @@ export class Tags implements Judge<Context> {
   /** Whether any tag has been tied to a live page. A tag that names no page is then one that has lost it. */
   private tiesToPages = false;
   private hasSparedPiece = false;
+  /** In a large tree with no sign that anything was deleted, the tags of live content are not read. */
+  private trustsParentTree = false;
   /** By element: the first and last piece of marked content that the parent tree gives it on a live page. */
   private readonly firstPieces: (number | undefined)[] = [];
   private readonly lastPieces: number[] = [];
@@ -61,15 +64,20 @@ export class Tags implements Judge<Context> {
     const parents = await entriesOfTree(draft, await draft.dictAt(tree, "ParentTree"), "Nums");
     const names = await entriesOfTree(draft, await draft.dictAt(tree, "IDTree"), "Names");
     for (const entry of parents) await this.addParents(entry);
+    const changeCount = draft.changes.size;
+    this.trustsParentTree = this.isListedForLost.length === 0 && this.listed.length > MAX_ALWAYS_READ;
     await this.pruner.pruneBelow(tree, "K", TOP);
-    if (this.hasSparedPiece && this.tiesToPages)
+    const wasHasty = this.trustsParentTree && draft.changes.size > changeCount;
+    if (wasHasty || (this.hasSparedPiece && this.tiesToPages)) {
+      this.trustsParentTree = false;
       await (this.pruner = new Pruner(draft, this)).pruneBelow(await root(), "K", TOP);
+    }
     // Some programs take a page's tags out of the tree, and leave them in its two indexes.
     const indexed = this.listed.concat(names.map(({ value }) => numberOf(value)));
     await forEachInTurn(draft.doc.job, indexed.length, (at) =>
       indexed[at] === 0 || this.hasMet(indexed[at]) ? undefined : this.pruneStray(indexed[at]),
     );
-    if (draft.changes.size === 0) return;
+    if (draft.changes.size === changeCount) return;
     await this.pruneIndex(await draft.dictAt(await root(), "ParentTree"), "Nums", parents);
     await this.pruneIndex(await draft.dictAt(await root(), "IDTree"), "Names", names);
     for (const number of this.crossReferring)
@@ -82,8 +90,14 @@ export class Tags implements Judge<Context> {
 
   /** For a tag that the tree does not list, but a bookmark or link leads to. With no tree, no viewer can use it. */
   async pruneStray(number: number): Promise<void> {
-    if (this.rootNumber === undefined) this.draft.drop(number);
-    else await this.pruner.pruneStray(`${number} 0 R`, "P", TOP, this.rootNumber);
+    if (this.rootNumber === undefined) return this.draft.drop(number);
+    // It may lie below one that was not read.
+    const context = this.trustsParentTree ? { ...TOP, isOnLivePage: true } : TOP;
+    await this.pruner.pruneStray(`${number} 0 R`, "P", context, this.rootNumber);
+  }
+
+  isKnownToStay(number: number): boolean {
+    return this.trustsParentTree && this.firstPieces[number] !== undefined;
   }
 
   contextOf({ number, entries }: FoundDict, outer: Context): Context {
@@ -149,6 +163,7 @@ export class Tags implements Judge<Context> {
     const isDropped = (item: string): boolean => draft.isDropped(numberOf(item));
     const kept: TreeEntry[] = [];
     for (const entry of entries) {
+      if (draft.doc.job.isDue()) await draft.doc.job.checkpoint();
       const { text } = await draft.find(entry.value);
       const items = text[0] === "[" ? await valuesIn(text, draft.doc.job) : [entry.value];
       const isGone = items.some(isDropped) && items.every((item) => item === "null" || isDropped(item));
