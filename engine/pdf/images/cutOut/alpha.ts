@@ -75,7 +75,8 @@ async function hidesAny(
 function hasBelow(row: Uint8Array, count: number, least: number): boolean {
   const words = wordsOf(row);
   for (let word = 0; 4 * word < count; word++) {
-    while (words[word] === -1) word++;
+    while ((words[word] & words[word + 1] & words[word + 2] & words[word + 3]) === -1) word += 4;
+    if (words[word] === -1) continue;
     for (let x = 4 * word; x < count && x < 4 * word + 4; x++) if (row[x] < least) return true;
   }
   return false;

@@ -9,7 +9,7 @@ import { isPlainSrgb } from "../../../png/resize";
 import { doubt } from "../../doubt";
 import type { ColourSpace } from "../colourSpace";
 import type { PdfImage } from "../image";
-import { readSampleRows } from "../samples";
+import { readSampleRows, wordsOf } from "../samples";
 import { using } from "./recoded";
 
 /** Whether `readRows` may be tried. The codec gives no inks. */
@@ -47,8 +47,18 @@ function takeGreys(pixels: Int32Array, row: Uint8Array): Uint8Array {
   return row;
 }
 
+/** Four pixels make three words. */
 function takeColours(pixels: Int32Array, row: Uint8Array): Uint8Array {
-  for (let x = 0, at = 0, end = pixels.length; x < end; x++) {
+  const words = wordsOf(row);
+  let x = 0;
+  for (let at = 0, end = pixels.length - 3; x < end; x += 4) {
+    const second = pixels[x + 1];
+    const third = pixels[x + 2];
+    words[at++] = (pixels[x] & 0xffffff) | (second << 24);
+    words[at++] = ((second >> 8) & 0xffff) | (third << 16);
+    words[at++] = ((third >> 16) & 0xff) | (pixels[x + 3] << 8);
+  }
+  for (let at = 3 * x; x < pixels.length; x++) {
     const pixel = pixels[x];
     row[at++] = pixel;
     row[at++] = pixel >> 8;

@@ -37,9 +37,9 @@ export class Resampler {
     this.from = from;
     this.to = to;
     this.channels = channels;
-    this.row = new Int32Array(words);
+    this.row = new Int32Array(words + 1);
     this.rowBytes = new Uint8Array(this.row.buffer);
-    this.above = new Int32Array(words);
+    this.above = new Int32Array(words + 1);
     this.sums = new Int32Array(2 * words);
     this.halves = new Uint16Array(this.sums.buffer);
     this.nextSums = new Int32Array(2 * words);
@@ -57,6 +57,7 @@ export class Resampler {
   push(row: Uint8Array): Uint8Array | null {
     const { from, to, channels, changed } = this;
     this.rowBytes.set(row);
+    this.row[this.row.length - 1] ^= 1;
     this.addChanges(
       ROW_WEIGHT - weightBefore(this.rowsIn++, this.rowsOut, from.height, to.height, ROW_WEIGHT),
     );
@@ -80,9 +81,17 @@ export class Resampler {
   /** The hot loops spell their constants out, because on an interpreter each name is a load. */
   private addChanges(weightLeft: number): void {
     const { row, above, sums, nextSums, changed, nextChanged } = this;
-    for (let at = 0, end = row.length; at < end; at++) {
-      // Past the end both are undefined, which is as good as equal.
-      while (at < end && row[at] === above[at] && row[++at] === above[at] && row[++at] === above[at]) at++;
+    for (let at = 0, end = row.length - 1; at < end; at++) {
+      // The word after the row always differs, so this needs no other end.
+      while (
+        row[at] === above[at] &&
+        row[++at] === above[at] &&
+        row[++at] === above[at] &&
+        row[++at] === above[at] &&
+        row[++at] === above[at] &&
+        row[++at] === above[at]
+      )
+        at++;
       if (at >= end) return;
       const word = row[at];
       const old = above[at];

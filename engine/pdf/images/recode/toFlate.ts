@@ -2,7 +2,7 @@ import { PDFHexString } from "pdf-lib";
 
 import { rowSink } from "../../../bytes/rows";
 import { copyInto } from "../../../bytes/sources";
-import { deflateInto, levelFor } from "../../../bytes/zlib";
+import { deflateInto } from "../../../bytes/zlib";
 import { filteringSink } from "../../../png/filters";
 import { MAX_COLOURS, quantise } from "../../../png/quantise";
 import { OPAQUE } from "../../../png/rgba";
@@ -13,6 +13,8 @@ import { type Samples, wordsOf } from "../samples";
 import { type ImageEntries, maxBytes, noGain, type Recoded, sampleEntries, writeRecoded } from "./recoded";
 
 const PNG_PREDICTOR = 15;
+/** On flat pictures the best level takes several times as long, to save a few percent of them. */
+const DEFLATE_LEVEL = 6;
 /** Resampling makes thousands of in-between colours along edges. They may move by about this much, of 255. */
 const EDGE_TOLERANCE = 3;
 /** A palette is chosen with the whole picture in memory, at four bytes a pixel. */
@@ -112,7 +114,7 @@ export function writeDeflated(
       if (sink.size > maxBytes(image, isLossless)) throw noGain();
       return sink.write(bytes);
     };
-    await deflateInto({ write }, levelFor(samples.data.size), image.doc.job, fill);
+    await deflateInto({ write }, DEFLATE_LEVEL, image.doc.job, fill);
     return { ...sampleEntries(image, samples), ...entries, Filter: "FlateDecode" };
   });
 }
