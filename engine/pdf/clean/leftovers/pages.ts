@@ -6,6 +6,8 @@ import { namedIn } from "../../unparsed/trees";
 
 /** An annotation whose text has none of these, as most links have, neither draws nor is a field. */
 const TELLING_TEXTS = ["/AP", "/MK", "/RO", "/DA", "/Parent", "/FT", "/Widget", "#"];
+/** What has none of these only has the wrong type. */
+const PAGE_KEYS = ["Parent", "MediaBox", "Contents", "Resources", "Annots"];
 
 export interface LivePage {
   readonly page: FoundDict;
@@ -40,7 +42,7 @@ export class LivePages {
   isDeletedPage({ number, entries }: FoundDict): boolean {
     if (this.pages.has(number) || entries.has("Kids")) return false;
     const type = plainName(entries.get("Type"));
-    if (type) return type === "/Page";
+    if (type) return type === "/Page" && PAGE_KEYS.some((key) => entries.has(key));
     // Not a list of destinations that happen to have these names.
     const written = entries.get("Contents") ?? "";
     const contents = written[0] === "[" ? written.slice(1, -1).trim() : written;
