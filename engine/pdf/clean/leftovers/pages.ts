@@ -1,6 +1,6 @@
 import type { PDFRef } from "pdf-lib";
 
-import type { Draft, FoundDict } from "../../unparsed/draft";
+import type { Draft, Found, FoundDict } from "../../unparsed/draft";
 import { includesAny, isReference, numberOf, plainName } from "../../unparsed/entries";
 import { namedIn } from "../../unparsed/trees";
 
@@ -11,6 +11,7 @@ const PAGE_KEYS = ["Parent", "MediaBox", "Contents", "Resources", "Annots"];
 
 export interface LivePage {
   readonly page: FoundDict;
+  readonly streams: readonly Found[];
   /** Those that may draw something or belong to a field. */
   readonly annotations: readonly FoundDict[];
 }
@@ -19,6 +20,7 @@ export interface LivePage {
 export class LivePages {
   readonly pages = new Set<number>();
   readonly annotations = new Set<number>();
+  readonly contents = new Set<number>();
   /** Each page's key in the tags' parent tree. */
   readonly tagKeys = new Set<number>();
   private readonly draft: Draft;
@@ -75,6 +77,10 @@ export class LivePages {
     const tagKey = page.entries.get("StructParents");
     if (tagKey) this.tagKeys.add(Number((await draft.find(tagKey)).text));
 
+    const streams: Found[] = [];
+    for (const item of (await draft.listAt(page, "Contents")).items) streams.push(await draft.find(item));
+    for (const { number } of streams) this.contents.add(number);
+
     const annotations: FoundDict[] = [];
     const { number, items } = await draft.listAt(page, "Annots");
     for (const item of items) {
@@ -82,6 +88,6 @@ export class LivePages {
       if (numberOf(item)) this.annotations.add(numberOf(item)).add(found.number);
       if (includesAny(found.text, TELLING_TEXTS)) annotations.push(await draft.opened(found));
     }
-    return { page, annotations };
+    return { page, streams, annotations };
   }
 }
