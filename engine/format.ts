@@ -29,11 +29,30 @@ export interface CompressSettings {
   readonly targetBytes: number | null;
 }
 
+/** What most of a PDF that stays large is made of. Stored as a code, and translated when shown. */
+export interface Bulk {
+  /** "picturesFor…" are pictures that Small, or only a target, would shrink further. */
+  readonly cause:
+    | "drawings"
+    | "fonts"
+    | "attachments"
+    | "structure"
+    | "pictures"
+    | "picturesForSmall"
+    | "picturesForTarget";
+  readonly bytes: number;
+}
+
 export interface Compressed {
   /** A closed scratch file, or null to keep the original bytes. The runner drops one that is not smaller. */
   readonly path: string | null;
   readonly notes?: readonly CompressNote[];
   readonly step?: StepUsed;
+  readonly bulk?: Bulk | null;
+  /** The names of a PDF's attachments that could not be read whole. Null where there is none. */
+  readonly keptAttachments?: readonly string[] | null;
+  /** The original holds what the person took out, so the result is used even if it is no smaller. */
+  readonly hadLeftovers?: boolean;
 }
 
 /** Every call throws `Refusal` for a file that it cannot handle. */

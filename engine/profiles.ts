@@ -7,45 +7,43 @@ export interface Step {
   readonly pdfImageDpi: number;
   /** In a PDF, for a page that is only a wrapper around a photo. */
   readonly maxImageLongSide: number;
+  /** Of the sharp print that is lifted from scanned pages. Null leaves them plain pictures. */
+  readonly printDpi: number | null;
 }
 
 export interface QualityProfile extends Step {
   readonly id: ProfileId;
 }
 
+/** Of a scanned page's sharp print. One bit at the least of these still reads better than grey at the floor. */
+export const PRINT_DPI = { full: 250, least: 150 };
+
 export const PROFILES: Record<ProfileId, QualityProfile> = {
-  high: { id: "high", jpegQuality: 0.85, maxImageLongSide: 4096, pdfImageDpi: 200 },
-  balanced: { id: "balanced", jpegQuality: 0.7, maxImageLongSide: 2560, pdfImageDpi: 150 },
-  small: { id: "small", jpegQuality: 0.5, maxImageLongSide: 1600, pdfImageDpi: 100 },
+  high: { id: "high", jpegQuality: 0.85, maxImageLongSide: 4096, pdfImageDpi: 200, printDpi: null },
+  balanced: { id: "balanced", jpegQuality: 0.7, maxImageLongSide: 2560, pdfImageDpi: 150, printDpi: null },
+  small: {
+    id: "small",
+    jpegQuality: 0.5,
+    maxImageLongSide: 1600,
+    pdfImageDpi: 100,
+    printDpi: PRINT_DPI.full,
+  },
 };
 
-/** No target takes a PDF lower. Its long side is an A4 page's at that dpi. */
-export const FLOOR: Step = { jpegQuality: 0.4, maxImageLongSide: 842, pdfImageDpi: 72 };
+/** No target takes a PDF lower, and there every page is a plain picture. Its long side is an A4 page's at that dpi. */
+export const FLOOR: Step = { jpegQuality: 0.4, maxImageLongSide: 842, pdfImageDpi: 72, printDpi: null };
 
 /** How a PDF's images were recoded, as Results tells it. */
 export interface StepUsed {
   readonly dpi: number;
-  /** Of the sharp print layer, where any page was layered. */
+  /** Which of the file's pictures now have at most that dpi. "none" where no picture lost detail. */
+  readonly holdsFor: "all" | "some" | "none";
+  /** The coarsest sharp print layer's, where any page was layered. */
   readonly printDpi: number | null;
+  /** How many scanned pages have sharp print, and how many became plain pictures. Null where that was not stored. */
+  readonly pages: { readonly sharp: number; readonly plain: number } | null;
   /** A target made it go lower than the chosen profile. */
   readonly isBelowProfile: boolean;
-}
-
-/** The steps run evenly from the floor through the three profiles, and one's dpi names it. */
-export function stepAt(pdfImageDpi: number): Step {
-  const marks = [FLOOR, PROFILES.small, PROFILES.balanced, PROFILES.high];
-  const next = Math.max(
-    1,
-    marks.findIndex((mark) => mark.pdfImageDpi >= pdfImageDpi),
-  );
-  const [low, high] = [marks[next - 1], marks[next]];
-  const share = (pdfImageDpi - low.pdfImageDpi) / (high.pdfImageDpi - low.pdfImageDpi);
-  const between = (key: keyof Step): number => low[key] + share * (high[key] - low[key]);
-  return {
-    jpegQuality: Math.round(100 * between("jpegQuality")) / 100,
-    maxImageLongSide: Math.round(between("maxImageLongSide")),
-    pdfImageDpi,
-  };
 }
 
 export const BYTES_PER_MB = 1_000_000;

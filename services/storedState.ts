@@ -5,7 +5,7 @@ import { t } from "./ui/i18n";
 import { showToast } from "./ui/overlays";
 
 /** Raise it only together with a tested migration: what people stored must open in every later release. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 export type StoredState<State> = UseBoundStore<StoreApi<State>> & {
   /** False when what was stored could not be read. */

@@ -1,4 +1,4 @@
-import type { Category } from "../format";
+import type { Bulk, Category } from "../format";
 import type { Note, Reason } from "../outcomes";
 import type { ProfileId, StepUsed } from "../profiles";
 import { nameInPath } from "../sandbox";
@@ -67,10 +67,12 @@ export interface FileItem {
   readonly savedToPhotos: boolean;
   /** The step that made a PDF's result. */
   readonly step: StepUsed | null;
+  /** Why a PDF's result is not smaller. */
+  readonly bulk: Bulk | null;
   readonly notes: readonly Note[];
   /** Empty in Compress. */
   readonly findings: readonly MetadataFinding[];
-  /** The names of a PDF's attachments that Clean has to leave as they are. */
+  /** The names of a PDF's attachments that could not be read, and stay as they are. */
   readonly keptAttachments: readonly string[];
 }
 
@@ -121,6 +123,7 @@ export function newItem(id: string, batchId: string, name: string, sourceUri: st
     outHeightPx: null,
     savedToPhotos: false,
     step: null,
+    bulk: null,
     notes: [],
     findings: [],
     keptAttachments: [],

@@ -36,34 +36,35 @@ async function compressFile(item: ValidItem, batch: Batch, job: Job): Promise<Un
   const format = FORMATS[item.kind];
   const original = await job.open(item.workingCopyUri);
   const settings = { profile: PROFILES[batch.profile ?? "balanced"], targetBytes: batch.targetBytes };
-  const { path, notes = [], step = null } = await format.compress(original, settings, job);
+  const made = await format.compress(original, settings, job);
+  const { path, notes = [], step = null, bulk = null, keptAttachments, hadLeftovers } = made;
   const compressed = path === null ? null : await job.open(path);
-  const isSmaller = compressed !== null && compressed.size < original.size;
-  const changed = isSmaller ? compressed : await strippedCopy(item.kind, original, compressed, job);
+  const isUsed = compressed !== null && (compressed.size < original.size || hadLeftovers);
+  const changed = isUsed ? compressed : await strippedCopy(item.kind, original, compressed, job);
   const missed =
     item.kind === "pdf" && batch.targetBytes !== null && (changed ?? original).size > batch.targetBytes;
-  const status = missed ? "targetMissed" : "done";
+  const changesWith = (told: readonly Note[]): Partial<FileItem> => ({
+    status: missed ? "targetMissed" : "done",
+    bulk,
+    keptAttachments: keptAttachments ?? [],
+    notes: keptAttachments ? [...told, "attachmentsStay"] : told,
+  });
   if (changed) {
     const { kind, widthPx = null, heightPx = null } = await readBack(changed, item, job);
     const told = changed === compressed ? notes : notesOfKept(notes, "metadataOnly");
-    const changes = {
-      step,
-      outWidthPx: widthPx,
-      outHeightPx: heightPx,
-      notes: [...told, ...signatureNotes(item)],
-    };
-    return { file: changed, kind, changes: { ...changes, status } };
+    const changes = changesWith([...told, ...signatureNotes(item)]);
+    return { file: changed, kind, changes: { ...changes, step, outWidthPx: widthPx, outHeightPx: heightPx } };
   }
 
   if (path !== null) await job.discard(path);
   // A copy, since the working copy is not the runner's to move.
   const file = await job.open(await job.write(item.kind, (sink) => copyInto(sink, original)));
-  const changes = {
-    outWidthPx: item.widthPx,
-    outHeightPx: item.heightPx,
-    notes: notesOfKept(notes, "alreadyOptimal"),
+  const changes = changesWith(notesOfKept(notes, "alreadyOptimal"));
+  return {
+    file,
+    kind: item.kind,
+    changes: { ...changes, outWidthPx: item.widthPx, outHeightPx: item.heightPx },
   };
-  return { file, kind: item.kind, changes: { ...changes, status } };
 }
 
 /** For a file whose compressed form is not used. `outcome` is said unless a note gives a better reason. */
@@ -84,7 +85,8 @@ async function cleanFile(item: ValidItem, job: Job): Promise<UnnamedResult> {
     removed: finding.present && !left.categories.has(finding.category),
   }));
   const notes: Note[] = [...item.notes, ...signatureNotes(item)];
-  if (!findings.some((finding) => finding.present)) notes.unshift("alreadyClean");
+  const isUnsure = notes.includes("attachmentsStay");
+  if (!isUnsure && !findings.some((finding) => finding.present)) notes.unshift("alreadyClean");
   return { file, kind, changes: { status: "done", findings, notes } };
 }
 

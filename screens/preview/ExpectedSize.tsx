@@ -31,9 +31,9 @@ export function ExpectedSize({ result, progress, inBytes, profileId, targetBytes
       </View>
     );
   }
-  const { bytes, fitsTarget, used } = result;
+  const { bytes, fitsTarget, isBelowProfile, costsSharpPrint } = result;
   const size = hasTarget && !fitsTarget ? formatTargetMiss(targetBytes, bytes).size : formatSize(bytes);
-  const verdict = !fitsTarget ? "misses" : used.isBelowProfile ? "fitsBelowProfile" : "fits";
+  const verdict = !fitsTarget ? "misses" : isBelowProfile ? "fitsBelowProfile" : "fits";
   return (
     <View aria-live="polite" style={styles.lines}>
       <AppText type="detail">{t("preview.estimate", { size, original: formatSize(inBytes) })}</AppText>
@@ -43,6 +43,11 @@ export function ExpectedSize({ result, progress, inBytes, profileId, targetBytes
             target: formatTarget(targetBytes),
             profile: t(`profiles.${profileId}`),
           })}
+        </AppText>
+      )}
+      {costsSharpPrint && (
+        <AppText type="detail" colour="warning">
+          {t("preview.costsSharpPrint")}
         </AppText>
       )}
     </View>

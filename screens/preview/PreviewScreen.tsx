@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,11 +7,8 @@ import { LongName } from "@/components/base/LongName";
 import { Page } from "@/components/base/Page";
 import { ScrollArea } from "@/components/base/ScrollArea";
 import { type FileItem, type FinishedItem, hasResult, shownName } from "@/engine/batch/model";
-import type { Job } from "@/engine/job";
-import { forecast } from "@/engine/pdf/preview";
-import { parseTargetMb, PROFILES } from "@/engine/profiles";
+import { parseTargetMb } from "@/engine/profiles";
 import { useCommands } from "@/hooks/useCommands";
-import { useJobResult } from "@/hooks/useJobResult";
 import { useLeaveWhen } from "@/hooks/useLeaveWhen";
 import { useQueues } from "@/services/batch/queue";
 import { requestStart, startBlocker } from "@/services/batch/requestStart";
@@ -25,6 +22,7 @@ import type { ScreenProps } from "@/services/ui/navigation";
 import { Comparison } from "./Comparison";
 import { ExpectedSize } from "./ExpectedSize";
 import { ProfileBar } from "./ProfileBar";
+import { useForecast } from "./useForecast";
 
 export function PreviewScreen({ route }: ScreenProps<"Preview">): ReactNode {
   const { fileId, batchId = "" } = route.params;
@@ -40,17 +38,9 @@ export function PreviewScreen({ route }: ScreenProps<"Preview">): ReactNode {
 function QueuedPreview({ item, path }: { readonly item: FileItem; readonly path: string }): ReactNode {
   const { t } = useTranslation();
   const [profileId, setProfileId] = useState(useSettings.getState().defaultProfile);
-  const profile = PROFILES[profileId];
   const typedTarget = useQueues(({ targetText }) => parseTargetMb(targetText));
   const targetBytes = typedTarget ?? null;
-  const expected = useJobResult(
-    useCallback(
-      async (job: Job) => forecast(await job.open(path), { profile, targetBytes }, job),
-      [path, profile, targetBytes],
-    ),
-  );
-  // With no target, or no forecast to be had, the page is the profile's.
-  const step = targetBytes === null || expected.result === null ? profile : expected.result?.step;
+  const { step, ...expected } = useForecast(path, profileId, targetBytes);
 
   const isRunning = useRuns(({ active }) => active !== null);
   const blocker = useQueues(({ compress }) => startBlocker(compress, isRunning));

@@ -2,6 +2,7 @@ import type { FileItem, Mode } from "@/engine/batch/model";
 import type { CancelFlag } from "@/engine/cancelFlag";
 
 import { isItem, withoutSource } from "../history/records";
+import { itemFromVersion2 } from "../history/version2";
 import { createStoredState, FORMAT_VERSION } from "../storedState";
 
 export interface QueueRow {
@@ -30,9 +31,10 @@ export const useQueues = createStoredState<Queues, Lists<FileItem>>(
   "drafts",
   ({ version = FORMAT_VERSION, compress = [], clean = [], targetText = "" }) => {
     if (version > FORMAT_VERSION) throw new Error("The stored lists are from a later release");
+    const revive = (item: FileItem): QueueRow => reviveRow(version <= 2 ? itemFromVersion2(item) : item);
     return {
-      compress: compress.map(reviveRow),
-      clean: clean.map(reviveRow),
+      compress: compress.map(revive),
+      clean: clean.map(revive),
       targetText: String(targetText),
       unstored: { compress: [], clean: [] },
     };

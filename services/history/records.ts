@@ -3,6 +3,7 @@ import { resultsFolderOf, WORK_FOLDER } from "@/engine/sandbox";
 
 import { FORMAT_VERSION } from "../storedState";
 import { fromVersion1 } from "./version1";
+import { itemFromVersion2 } from "./version2";
 
 export interface BatchRecord {
   readonly batch: Batch;
@@ -42,8 +43,9 @@ export function encodeRecord({ batch, items, isOpen }: BatchRecord): string {
 export function decodeRecord(id: string, text: string | null): BatchRecord | null {
   try {
     const stored = JSON.parse(text ?? "");
-    if (stored.version !== 1 && stored.version !== FORMAT_VERSION) return null;
-    const { batch, items, isOpen }: BatchRecord = stored.version === 1 ? fromVersion1(stored) : stored;
+    if (![1, 2, FORMAT_VERSION].includes(stored.version)) return null;
+    const { batch, isOpen, ...rest } = stored.version === 1 ? fromVersion1(stored) : stored;
+    const items: FileItem[] = stored.version <= 2 ? rest.items.map(itemFromVersion2) : rest.items;
     return isBatch(batch, id) && items.every((item) => isItem(item, id)) ? { batch, items, isOpen } : null;
   } catch {
     return null;

@@ -1,10 +1,12 @@
-import { type Batch, type FileItem, hasCopy } from "@/engine/batch/model";
+import type { Batch } from "@/engine/batch/model";
+
+import type { ItemVersion2, RecordVersion2 } from "./version2";
 
 /** The resolution that each step had when version 1 stored it by name. */
 const STEP_DPI = { high: 200, balanced: 150, small: 100, floor: 72 };
 
 interface ItemVersion1 extends Omit<
-  FileItem,
+  ItemVersion2,
   "workingCopyUri" | "outWidthPx" | "outHeightPx" | "step" | "keptAttachments"
 > {
   /** Empty for none. */
@@ -17,7 +19,7 @@ interface RecordVersion1 {
   readonly items: readonly ItemVersion1[];
 }
 
-export function fromVersion1(stored: RecordVersion1): { batch: Batch; items: FileItem[]; isOpen: boolean } {
+export function fromVersion1(stored: RecordVersion1): RecordVersion2 {
   const items = stored.items.map(({ step, workingCopyUri, ...item }) => ({
     ...item,
     workingCopyUri: workingCopyUri || null,
@@ -28,5 +30,9 @@ export function fromVersion1(stored: RecordVersion1): { batch: Batch; items: Fil
   }));
   // A batch with a signed PDF could only be started by confirming.
   const signedConfirmed = items.some((item) => item.isSigned);
-  return { batch: { ...stored.batch, signedConfirmed }, items, isOpen: items.some(hasCopy) };
+  return {
+    batch: { ...stored.batch, signedConfirmed },
+    items,
+    isOpen: items.some((item) => item.workingCopyUri !== null),
+  };
 }

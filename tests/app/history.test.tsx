@@ -23,6 +23,7 @@ import { gpsPhotoFile, photoFile } from "@/tests/support/everydayFiles";
 
 import storedV1 from "./storedV1.json";
 import storedV2 from "./storedV2.json";
+import storedV3 from "./storedV3.json";
 
 const BATCH_KEY = Object.keys(storedV1).find((key) => key.startsWith("batch/"));
 const RECORD = storedV1[BATCH_KEY];
@@ -75,31 +76,45 @@ test.each([
   expect(decodeRecord(RECORD.batch.id, encodeRecord(record))).toEqual(record);
 });
 
-test("what format 2 stored opens whole, and its Results tell the truth about sizes", async () => {
-  const { settings, tips, drafts, ...batches } = storedV2;
+/** Starts the app on a frozen sample, checks that all of it opens, and goes to its batch's Results. */
+async function openSample(sample) {
+  const { settings, tips, drafts, ...batches } = sample;
   const [{ version, ...record }] = Object.values(batches);
   const paths = [...drafts.compress, ...drafts.clean, ...record.items]
     .flatMap((item) => [item.workingCopyUri, item.outUri])
     .filter(Boolean);
   const phone = await install({}, async () => {
-    await store(storedV2);
+    await store(sample);
     for (const path of paths) await writeResult(path);
   });
   expect(allRecords()).toMatchObject([record]);
   expect(useQueues.getState()).toMatchObject({
-    compress: [{ item: drafts.compress[0] }],
+    compress: [{ item: { ...drafts.compress[0], bulk: null } }],
     clean: [{ item: drafts.clean[0] }],
     targetText: "1,5",
   });
   expect(settings).toMatchObject(useSettings.getState());
   expect(useTips.getState().tips).toEqual(tips.tips);
   expect(phone.appFiles()).toHaveLength(paths.length);
-
   await tap("View");
+}
+
+test("what format 3 stored opens whole, and says which pages are sharp and why a file stays large", async () => {
+  await openSample(storedV3);
+  await sees(
+    /sharp on 2 scanned pages, at 150 dots per inch or more\. Some pictures were reduced to at most 72/,
+  );
+  await sees("6 pages became plain pictures, so any small print on them is no longer sharp.");
+  await sees("810 kB of this is drawings and text, which cannot be shrunk.");
+  await sees("The target of 1.22 MB is for PDFs only, and this picture takes 1.5 MB.");
+});
+
+test("what format 2 stored opens whole, and its Results tell the truth about sizes", async () => {
+  await openSample(storedV2);
   await sees("1 PDF is still larger than your target of 1.22 MB");
   await sees("The target of 1.22 MB could not be reached safely. The best result, 1.223 MB, is kept.");
   await sees(
-    /^Compressed more than Balanced.* sharp, at 200 dots per inch; paper and pictures have up to 72\./,
+    /^Compressed more than Balanced.* Some scanned print stays sharp\. Some pictures .* at most 72 dots/,
   );
   await sees(/192 × 2560 px$/);
   expect(screen.getAllByText(/^Compression can reduce readability/)).toHaveLength(1);
@@ -158,7 +173,7 @@ const withItem = (changes) => ({
 
 test.each([
   ["cut off", JSON.stringify(recordWithId("bad")).slice(0, 200)],
-  ["of a later format", JSON.stringify({ ...recordWithId("bad"), version: 3 })],
+  ["of a later format", JSON.stringify({ ...recordWithId("bad"), version: 4 })],
   ["without its findings", JSON.stringify(withItem({ findings: null }))],
   ["with a path outside its folder", JSON.stringify(withItem({ outUri: "results/bad/../../x.jpg" }))],
 ])("a record %s hides no other, and its files are left alone", async (_, text) => {

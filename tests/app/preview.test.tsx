@@ -23,7 +23,6 @@ jest.mock("@/engine/pdf/preview", () => ({ extractPage: jest.fn(), forecast: jes
 const engine = jest.requireActual("@/engine/pdf/preview");
 
 const LOWER_STEP = { ...PROFILES.small, pdfImageDpi: 83 };
-const USED = { dpi: 83, printDpi: null, isBelowProfile: true };
 
 beforeEach(() => {
   extractPage.mockReset().mockImplementation(engine.extractPage);
@@ -93,12 +92,26 @@ describe("the size and page that are shown", () => {
       [],
     ]);
 
-    answer({ step: LOWER_STEP, used: USED, bytes, fitsTarget });
+    answer({ step: LOWER_STEP, isBelowProfile: true, bytes, fitsTarget });
     await showsPage(phone, 1);
     await sees(verdict);
     await sees(new RegExp(`about ${bytes / 1e6}\\sMB`));
     expect(stepsShown()).toEqual([LOWER_STEP]);
     expect(screen.getAllByText("letter.pdf")).toHaveLength(1);
+  });
+
+  it("are a draft's at first, and warn where the target may cost the print its sharpness", async () => {
+    let answer;
+    forecast.mockImplementation((_file, _settings, _job, onDraft) => {
+      onDraft(LOWER_STEP);
+      return new Promise((resolve) => (answer = resolve));
+    });
+    const phone = await openPreview({ target: "2" });
+    await showsPage(phone, 1);
+    await sees("Estimating the size…");
+    answer({ step: { ...LOWER_STEP }, bytes: 1_900_000, fitsTarget: true, costsSharpPrint: true });
+    await sees(/^This target may cost scanned pages their sharp print/);
+    expect(stepsShown()).toEqual([LOWER_STEP]);
   });
 
   it("fall back to the profile's page, with no promise, where there is no forecast", async () => {

@@ -22,7 +22,7 @@ test("a tip is thanked for, and its record survives a restart", async () => {
   await sees("Thank you");
 
   const tips = [{ productId: "tip.medium", purchasedAt: expect.stringMatching(/^\d{4}-.*Z$/) }];
-  expect(JSON.parse(await AsyncStorage.getItem("tips"))).toEqual({ version: 2, tips });
+  expect(JSON.parse(await AsyncStorage.getItem("tips"))).toEqual({ version: 3, tips });
   await relaunch();
   expect(useTips.getState().tips).toEqual(tips);
 });

@@ -21,9 +21,9 @@ export const MARKS = {
 };
 
 /** A row of bars and boxes, of the size of 8 pt print. */
-function printLine(y, ink, random, right = 690) {
+export function printLine(y, ink, random, right = 690, pitch = 16) {
   let path = "";
-  for (let x = 50; x < right; x += 16 + 10 * (random() < 0.2)) {
+  for (let x = 50; x < right; x += pitch + 10 * (random() < 0.2 && pitch >= 16)) {
     path += [`M${x} ${y}v18`, `M${x} ${y + 5}h9v13h-9z`, `M${x} ${y + 18}l5-18l5 18`][
       Math.floor(random() * 3)
     ];
@@ -31,8 +31,8 @@ function printLine(y, ink, random, right = 690) {
   return `<path d="${path}" fill="none" stroke="${ink}" stroke-width="2.6"/>`;
 }
 
-/** A scanned form with one of each of `MARKS`, as `{ width, height, channels, data }`. */
-export async function paperwork({ seed = 1, channels = 3, scale = 1 } = {}) {
+/** A scanned form with one of each of `MARKS` and any `more` in SVG, as `{ width, height, channels, data }`. */
+export async function paperwork({ seed = 1, channels = 3, scale = 1, more = "" } = {}) {
   const random = randomFrom(seed);
   const box = (name, fill) => {
     const [x, y, width, height] = MARKS[name];
@@ -41,7 +41,7 @@ export async function paperwork({ seed = 1, channels = 3, scale = 1 } = {}) {
   const ten = (shape) => Array.from({ length: 10 }, (_, at) => shape(at * 28)).join("");
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="750" height="1000">
     <rect width="750" height="1000" fill="${PAPER}"/>
-    ${box("white print on a band", "#19326e")}${printLine(51, PAPER, random, 400)}
+    ${box("white print on a band", "#19326e")}${printLine(51, PAPER, random, 400, 10)}
     ${box("black print on a grey strip", "#848484")}${printLine(119, "#111", random)}
     ${box("highlighter", "#fff078")}${printLine(176, "#111", random)}
     ${ten((x) => `<path d="M${46 + x} 236v28" stroke="#111" stroke-width="4"/>`)}
@@ -50,6 +50,7 @@ export async function paperwork({ seed = 1, channels = 3, scale = 1 } = {}) {
     ${Array.from({ length: 14 }, (_, line) => printLine(300 + 30 * line, "#111", random)).join("")}
     <path d="M50 820c40-90 60 60 100-30s50 70 140-10" fill="none" stroke="#1e32a5" stroke-width="3"/>
     <path d="M60 890v50h50v-50zM140 890v50h50M230 890v50" fill="none" stroke="#c4d2ea" stroke-width="10"/>
+    ${more}
   </svg>`;
   const [left, top, width, height] = MARKS.photo;
   const { data: input, ...raw } = photo(24, 22, 3, { seed, grain: 150 });

@@ -26,6 +26,30 @@ export interface Plane {
   readonly rows: readonly Int32Array[];
 }
 
+/** `position` is the block's column times 64, plus the zigzag index. The value is not zero. */
+export function packedCoefficient(position: number, value: number): number {
+  const amount = Math.min(1023, Math.abs(value));
+  const size = 32 - Math.clz32(amount);
+  return (position << 14) | ((value > 0 ? amount : (1 << size) - 1 - amount) << 4) | size;
+}
+
+export function valueOfCoefficient(coefficient: number): number {
+  const bits = (coefficient >> 4) & 1023;
+  const full = (1 << (coefficient & 15)) - 1;
+  return bits > full >> 1 ? bits : bits - full;
+}
+
+/** Where a block's coefficients start in its row, or would start if it had any. */
+export function firstOfBlock(row: Int32Array, column: number): number {
+  let low = 0;
+  for (let high = row.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (row[middle] >> 20 < column) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 export function blocksIn(samples: number): number {
   return Math.ceil(samples / 8);
 }

@@ -2,7 +2,7 @@ import type { PDFRef } from "pdf-lib";
 
 import { copyInto, subSource } from "../../bytes/sources";
 import { unlessRefused } from "../../outcomes";
-import type { Step, StepUsed } from "../../profiles";
+import type { Step } from "../../profiles";
 import type { PdfDocument } from "../read/document";
 import { forEachPage } from "../read/pages";
 import type { Replacement } from "../write/walk";
@@ -26,12 +26,14 @@ export interface RecodeRun {
 /** Recodes a document's images at one step into scratch files, each once however often it is asked for. */
 export class Recoder {
   readonly step: Step;
+  readonly placements: Placements;
   /** For each image that was tried, its new form or why it stays. */
   readonly outcomes = new Map<PDFRef, Recoded | string>();
+  /** The images whose form is another step's. */
+  readonly adopted = new Set<PDFRef>();
   /** What the images that were tried now take. */
   bytes = 0;
   private readonly doc: PdfDocument;
-  private readonly placements: Placements;
   private readonly isForShow: boolean;
 
   constructor(doc: PdfDocument, placements: Placements, step: Step, { isForShow = false } = {}) {
@@ -47,6 +49,12 @@ export class Recoder {
 
   get recoded(): Recoded[] {
     return [...this.outcomes.values()].filter((outcome) => typeof outcome !== "string");
+  }
+
+  /** Undefined for an image that is no layered page. */
+  layersOf(ref: PDFRef): Recoded | undefined {
+    const outcome = this.outcomes.get(ref);
+    return typeof outcome === "object" && outcome.printDpi !== null ? outcome : undefined;
   }
 
   /** Undefined until the image has been tried. */
@@ -87,6 +95,15 @@ export class Recoder {
     }
   }
 
+  /** Takes another step's form of an image in place of its own. */
+  adopt(ref: PDFRef, other: Recoder): void {
+    const outcome = other.outcomes.get(ref);
+    if (outcome === undefined) return;
+    this.bytes += (other.bytesOf(ref) ?? 0) - (this.bytesOf(ref) ?? 0);
+    this.outcomes.set(ref, outcome);
+    this.adopted.add(ref);
+  }
+
   /** Hands the new forms to the writer, which frees their scratch files. Null for an image that stays. */
   async handOver(): Promise<(ref: PDFRef) => Promise<Replacement | null>> {
     const { job } = this.doc;
@@ -113,7 +130,7 @@ export class Recoder {
     };
   }
 
-  /** Frees the scratch files of a step that will not be written. The sizes stay known. */
+  /** Frees the scratch files of a step that will not be written. */
   async discard(): Promise<void> {
     for (const { path } of this.recoded) {
       await this.doc.job.discard(path);
@@ -142,16 +159,4 @@ export async function findPlacements(doc: PdfDocument): Promise<Placements> {
   const survey = new Survey(doc);
   const pagesRead = await unlessRefused(forEachPage(doc, (page) => survey.addPage(page.dict)));
   return pagesRead === null ? new Map() : withMinorsMarked(survey.placements, doc.fileBytes);
-}
-
-/** By the largest image that lost detail, since a wrapped photo's dpi is not the step's. */
-export function stepUsedBy(recoder: Recoder | undefined, profile: Step): StepUsed {
-  const lossy = (recoder?.recoded ?? []).filter(({ dpi }) => dpi !== null);
-  const largest = lossy.reduce((most, each) => (each.bytes > most.bytes ? each : most), lossy[0]);
-  const step = largest && recoder ? recoder.step : profile;
-  return {
-    dpi: largest?.dpi ?? step.pdfImageDpi,
-    printDpi: lossy.find(({ printDpi }) => printDpi !== null)?.printDpi ?? null,
-    isBelowProfile: step.pdfImageDpi < profile.pdfImageDpi,
-  };
 }

@@ -1,59 +1,56 @@
-import { FLOOR, type Step } from "../../profiles";
-import { chooseStep, type SizeAtStep } from "./search";
-import type { Sizes } from "./sizes";
+import type { Step } from "../../profiles";
+import { findPlacements, type Recoder } from "../images/recoder";
+import type { PdfDocument } from "../read/document";
+import { stageOf } from "../stages";
+import { planAtFloor, planBelow, roomFor } from "./plan";
+import { Recodings } from "./recodings";
+import { SAMPLED_SHARE, type Sizes, sizesOf } from "./sizes";
 
-/** A result that takes less of its target has thrown quality away, and a higher step is tried. */
-const MIN_USED_SHARE = 0.75;
-/** The sum of a file's parts is this close to the file. */
-const SUM_ERROR = 0.004;
-
-/** Reports a stage's own progress as taking this share of what is left. */
-export type Stages = (share: number) => (fraction: number) => void;
-
-/** The first step below the profile, from the sample alone. Preview and Start both get it here, and so agree. */
-export function firstLowerStep(
-  sizes: Sizes,
-  profile: Step,
-  targetBytes: number,
-  stage: Stages,
-): Promise<SizeAtStep> {
-  return chooseStep((dpi) => sizes.estimate(dpi, stage(0.08)), targetBytes, profile.pdfImageDpi);
+interface Written {
+  readonly path: string;
+  readonly bytes: number;
 }
 
-/**
- * For a file that its profile leaves too large: recodes its images at up to two lower steps, and gives the dpi of the
- * one to write. Should both turn out too large, the floor takes the second's place, so only the floor ever misses.
- */
-export async function fitBelow(
-  sizes: Sizes,
+/** Writes the document at its profile if that fits the target, and else as the plan for the target has it. */
+export async function writeToFit<Result extends Written>(
+  doc: PdfDocument,
   profile: Step,
   targetBytes: number,
-  stage: Stages,
-): Promise<number> {
-  const maxBytes = targetBytes * (1 - SUM_ERROR);
-  const floor = FLOOR.pdfImageDpi;
-  const measure = (dpi: number): Promise<number> =>
-    sizes.measure(dpi, dpi === floor ? Infinity : maxBytes, stage(0.8));
-
-  const expected = await firstLowerStep(sizes, profile, targetBytes, stage);
-  const first = { dpi: expected.dpi, bytes: await measure(expected.dpi) };
-  const fits = first.bytes <= maxBytes;
-  if (fits ? first.bytes >= targetBytes * MIN_USED_SHARE : first.dpi === floor) return first.dpi;
-
-  const corrected = async (dpi: number): Promise<number> =>
-    ((await sizes.estimate(dpi, stage(0.08))) * first.bytes) / expected.bytes;
-  const second = await (fits
-    ? chooseStep(corrected, targetBytes, profile.pdfImageDpi, first)
-    : chooseStep(corrected, targetBytes, first.dpi));
-  if ((await measure(second.dpi)) <= maxBytes) return second.dpi;
-  if (fits) return first.dpi;
-  await measure(floor);
-  return floor;
-}
-
-export function stagesOf(job: { progress: number }): Stages {
-  return (share) => {
-    const start = job.progress;
-    return (fraction) => (job.progress = Math.max(job.progress, start + (1 - start) * share * fraction));
+  write: (recoder: Recoder) => Promise<Result>,
+): Promise<Result> {
+  const { job } = doc;
+  const recodings = new Recodings(doc, await findPlacements(doc));
+  let known: Sizes | undefined;
+  const weigh = async (): Promise<Sizes> => (known ??= await sizesOf(recodings, SAMPLED_SHARE.forTarget));
+  const giveUp = async ({ path }: Written): Promise<void> => {
+    await job.discard(path);
+    await recodings.forget();
   };
+
+  // Layers are slow, so they are not made of a whole file that is sure to be too large.
+  const isWorthTrying = profile.printDpi === null || (await mayFit(await weigh(), profile, targetBytes));
+  if (isWorthTrying || recodings.placements.size === 0) {
+    const recoder = recodings.at(profile);
+    await recoder.run({ maxBytes: targetBytes, onProgress: stageOf(job, 0.25) });
+    if (recoder.isComplete && recoder.bytes <= targetBytes) {
+      const written = await write(recoder);
+      if (written.bytes <= targetBytes || recodings.placements.size === 0) return written;
+      await giveUp(written);
+    }
+  }
+
+  const sizes = await weigh();
+  for (let planner = planBelow; ; planner = planAtFloor) {
+    const plan = await planner(sizes, profile.pdfImageDpi, targetBytes);
+    const { recoder, bytes } = await sizes.recodeFor(plan);
+    const written = await write(recoder);
+    if (written.bytes <= targetBytes || plan.isFinal) return written;
+    // The sum of the parts fell short of the whole.
+    sizes.otherBytes = written.bytes - bytes;
+    await giveUp(written);
+  }
+}
+
+async function mayFit(sizes: Sizes, profile: Step, targetBytes: number): Promise<boolean> {
+  return (await sizes.estimate(profile.pdfImageDpi)) <= roomFor(sizes, targetBytes) * (1 + 2 * sizes.margin);
 }

@@ -30,11 +30,14 @@ const SAME_AREA = 0.02;
 const MIN_DISTANCE_ACROSS_SOURCES = 0.45;
 /** Sampling stops once the guessed part of the result is expected to be off by less than this share of it. */
 const MAX_EXPECTED_ERROR = 0.05;
+/** Many errors partly cancel, so their sum counts only up to this. */
+const MAX_COUNTED_ERROR = 0.2;
 /** So few images are all recoded, since one odd page would be a large part of the error. */
 const MAX_TAKEN_WHOLE = 3;
 const MAX_SAMPLES = 32;
-/** About twelve A4 pages on Balanced. */
-const MAX_SAMPLED_PIXELS = 26_000_000;
+/** A little under a sheet of A4 or Letter on Balanced. */
+const PAGE_PIXELS = 2_000_000;
+const MAX_SAMPLED_PAGES = 12;
 /** Small images are so quick that this many pixels of them are sampled in any case. */
 const MIN_SAMPLED_PIXELS = 1_000_000;
 const MAX_CANDIDATES = 64;
@@ -73,25 +76,39 @@ export function distance(one: Traits, other: Traits): number {
   return spread / (1 + spread);
 }
 
+export interface Sample {
+  readonly images: readonly Traits[];
+  /** Those to recode for real. */
+  readonly chosen: readonly Traits[];
+  /** Of the images' total, as a share. */
+  readonly expectedError: number;
+}
+
 /**
- * The images to recode for real. Each is the one that best speaks for those that have no near sample yet, so a scan
- * from one source needs one or two, and a merged one about one for each source. It depends on no step or target.
+ * Each image chosen is the one that best speaks for those that have no near sample yet, so a scan from one source needs
+ * one or two, and a merged one about one for each source. It stops at `maxShare` of the pixels, but not before two
+ * pages' worth. It depends on no step or target, and a smaller sample is the start of a larger one.
  */
 export async function chooseSample(
   images: readonly Traits[],
-  otherBytes: number,
+  maxShare: number,
   doc: PdfDocument,
-): Promise<PDFRef[]> {
-  if (images.length <= MAX_TAKEN_WHOLE) return images.map(({ ref }) => ref);
+): Promise<Sample> {
+  if (images.length <= MAX_TAKEN_WHOLE) return { images, chosen: images, expectedError: 0 };
+  const sumOf = (list: readonly number[]): number => list.reduce((sum, each) => sum + each, 0);
+  const pixelsOf = (list: readonly Traits[]): number =>
+    sumOf(list.map((each) => Math.min(each.resultPixels, 1.5 * PAGE_PIXELS)));
+  const maxPixels = Math.min(
+    MAX_SAMPLED_PAGES * PAGE_PIXELS,
+    Math.max(2 * PAGE_PIXELS, maxShare * pixelsOf(images)),
+  );
   const candidates = candidatesOf(images);
-  const total = candidates.reduce((sum, { weight }) => sum + weight, otherBytes);
+  const total = sumOf(candidates.map(({ weight }) => weight));
   const sample: Traits[] = [];
   let errors = candidates.map(({ weight }) => weight);
-  const sumOf = (list: readonly number[]): number => list.reduce((sum, each) => sum + each, 0);
   const needsMore = (): boolean => {
-    const pixels = sumOf(sample.map((each) => Math.min(each.resultPixels, MAX_SAMPLED_PIXELS / 8)));
-    if (sample.length >= Math.min(MAX_SAMPLES, candidates.length) || pixels >= MAX_SAMPLED_PIXELS)
-      return false;
+    const pixels = pixelsOf(sample);
+    if (sample.length >= Math.min(MAX_SAMPLES, candidates.length) || pixels >= maxPixels) return false;
     return pixels < MIN_SAMPLED_PIXELS || sumOf(errors) > total * MAX_EXPECTED_ERROR;
   };
   while (needsMore()) {
@@ -107,7 +124,7 @@ export async function chooseSample(
     sample.push(best.image);
     errors = best.errors;
   }
-  return sample.map(({ ref }) => ref);
+  return { images, chosen: sample, expectedError: Math.min(MAX_COUNTED_ERROR, sumOf(errors) / total) };
 }
 
 /** Of many images, a few at even steps through their weight stand for all. */

@@ -1,54 +1,52 @@
-import { FLOOR, PROFILES } from "../../profiles";
+import { PROFILES } from "../../profiles";
+import { LOWEST_LEVEL } from "./ladder";
 
-/** A step, and what the file is measured or expected to take at it. */
-export interface SizeAtStep {
-  readonly dpi: number;
+/** A level, and what the images are measured or expected to take at it. */
+export interface SizeAtLevel {
+  readonly level: number;
   readonly bytes: number;
 }
 
-/** Shares of the target. An estimate is taken between the outer two, which leave room for its error either way. */
-const LOWEST_SHARE = 0.84;
-const AIMED_SHARE = 0.91;
-const HIGHEST_SHARE = 0.96;
-/** Size grows about as this power of the dpi: more slowly for layered pages, and faster for photos. */
-const USUAL_POWER = 1.5;
-const MAX_ROUNDS = 5;
-
-/**
- * The step to try below `tooLarge`: one that is expected to use most of the target, or the highest that is expected
- * to fit, or else the floor. With `fitting`, it looks no lower than that.
- */
-export async function chooseStep(
-  estimate: (dpi: number) => Promise<number>,
-  targetBytes: number,
-  tooLarge: number,
-  fitting?: SizeAtStep,
-): Promise<SizeAtStep> {
-  const pointAt = async (dpi: number): Promise<SizeAtStep> => ({ dpi, bytes: await estimate(dpi) });
-  let [low, highDpi] = [fitting, tooLarge];
-  let high: SizeAtStep | undefined;
-  for (let round = 1; ; round++) {
-    const lowest = (low ?? { dpi: FLOOR.pdfImageDpi }).dpi + 1;
-    if (lowest >= highDpi || (low && round > MAX_ROUNDS)) return low ?? pointAt(FLOOR.pdfImageDpi);
-    const guessed = round > MAX_ROUNDS ? lowest : guess(targetBytes, highDpi, low, high);
-    const point = await pointAt(Math.max(lowest, Math.min(highDpi - 1, guessed)));
-    // The floor may give up a scan's layers, so the step above it is worth a try however close it comes.
-    const highestShare = point.dpi === FLOOR.pdfImageDpi + 1 ? 1 : HIGHEST_SHARE;
-    if (point.bytes > targetBytes * highestShare) [high, highDpi] = [point, point.dpi];
-    else if (point.bytes >= targetBytes * LOWEST_SHARE) return point;
-    else low = point;
-  }
+export interface Search {
+  readonly maxBytes: number;
+  /** A level that takes this share of `maxBytes` is near enough. */
+  readonly minShare: number;
+  /** The search stays below this level, and above that one. */
+  readonly tooLarge: number;
+  readonly fitting?: SizeAtLevel;
 }
 
-function guess(targetBytes: number, highDpi: number, low?: SizeAtStep, high?: SizeAtStep): number {
+/** Size grows about as this power of the level: more slowly for layered pages, and faster for photos. */
+const USUAL_POWER = 1.5;
+const MAX_ROUNDS = 6;
+
+/** A level that is expected to use most of the bytes, or the highest that is expected to fit, or else the lowest. */
+export async function chooseLevel(
+  estimate: (level: number) => Promise<number>,
+  { maxBytes, minShare, tooLarge, fitting }: Search,
+): Promise<SizeAtLevel> {
+  const pointAt = async (level: number): Promise<SizeAtLevel> => ({ level, bytes: await estimate(level) });
+  let [low, highLevel] = [fitting, tooLarge];
+  let high: SizeAtLevel | undefined;
+  for (let round = 1; round <= MAX_ROUNDS && maxBytes > 0; round++) {
+    const lowest = low ? low.level + 1 : LOWEST_LEVEL;
+    if (lowest >= highLevel) break;
+    const guessed = guess((maxBytes * (1 + minShare)) / 2, highLevel, low, high);
+    const point = await pointAt(Math.max(lowest, Math.min(highLevel - 1, guessed)));
+    if (point.bytes > maxBytes) [high, highLevel] = [point, point.level];
+    else if (point.bytes >= maxBytes * minShare) return point;
+    else low = point;
+  }
+  return low ?? pointAt(LOWEST_LEVEL);
+}
+
+function guess(bytes: number, highLevel: number, low?: SizeAtLevel, high?: SizeAtLevel): number {
   const [balanced, small] = [PROFILES.balanced.pdfImageDpi, PROFILES.small.pdfImageDpi];
   // Just below Balanced, layers make a scan's size drop by half, so no line is drawn across it.
-  if (highDpi > balanced && !low) return balanced;
-  const far = highDpi === balanced ? undefined : high;
+  if (highLevel > balanced && (!low || low.level < balanced)) return balanced;
+  const far = highLevel === balanced ? undefined : high;
   const near = low ?? far;
-  if (!near) return highDpi > small ? small : Math.round((FLOOR.pdfImageDpi + highDpi) / 2);
-  const measuredPower = low && far && Math.log(far.bytes / low.bytes) / Math.log(far.dpi / low.dpi);
-  return Math.round(
-    near.dpi * ((targetBytes * AIMED_SHARE) / near.bytes) ** (1 / (measuredPower ?? USUAL_POWER)),
-  );
+  if (!near) return highLevel > small ? small : Math.round((LOWEST_LEVEL + highLevel) / 2);
+  const measuredPower = low && far && Math.log(far.bytes / low.bytes) / Math.log(far.level / low.level);
+  return Math.round(near.level * (bytes / Math.max(1, near.bytes)) ** (1 / (measuredPower || USUAL_POWER)));
 }

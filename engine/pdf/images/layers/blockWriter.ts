@@ -1,6 +1,5 @@
 import { forwardDct, NATURAL_ORDER } from "../../../jpeg/coefficients/dct";
-import type { Plane } from "../../../jpeg/coefficients/plane";
-import { packed } from "./coefficient";
+import { firstOfBlock, packedCoefficient, type Plane } from "../../../jpeg/coefficients/plane";
 
 /** In place of a sample that nobody will see. */
 export const HIDDEN = -1;
@@ -47,11 +46,13 @@ export class BlockWriter {
     plane.dc[row * plane.dcStride + column] = this.lastDc;
   }
 
-  /** Takes a block over as it is already coded. */
-  keep(coefficients: Int32Array, dc: number): void {
-    this.row.set(coefficients, this.length);
-    this.length += coefficients.length;
-    this.lastDc = dc;
+  /** Takes a block over as another plane of the same shape and steps has coded it. */
+  copy({ rows, dc, dcStride }: Plane, row: number, column: number): void {
+    const coded = rows[row];
+    for (let at = firstOfBlock(coded, column), end = firstOfBlock(coded, column + 1); at < end; at++) {
+      this.row[this.length++] = coded[at];
+    }
+    this.plane.dc[row * dcStride + column] = this.lastDc = dc[row * dcStride + column];
   }
 
   takeRow(): Int32Array {
@@ -70,7 +71,8 @@ export class BlockWriter {
     for (let index = 1; index < 64; index++) {
       const value = exact[order[index]];
       const amount = (Math.abs(value) / steps[index] + ROUNDING) | 0;
-      if (amount > 0) row[this.length++] = packed(64 * column + index, value > 0 ? amount : -amount);
+      if (amount > 0)
+        row[this.length++] = packedCoefficient(64 * column + index, value > 0 ? amount : -amount);
     }
     return exact[0] / 8;
   }

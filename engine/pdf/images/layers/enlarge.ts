@@ -1,14 +1,15 @@
 import type { PixelSize } from "../../../codec/size";
-import { forEachRow, highestAround, lowestAround } from "./grid";
-import { measureCell, newRaster, type Raster } from "./raster";
+import { forEachRow } from "./grid";
+import { dilate, erode } from "./morphology";
+import { measureCell, newRaster, placesOf, type Raster } from "./raster";
 
 /** A range this small across nine cells holds no stroke. */
 const MAX_BLANK_RANGE = 8;
 
 /** Bilinear. In a coarse scan, the grey along a stroke tells where its edge lies, to a fraction of a pixel. */
 export async function enlarge(small: Raster, { width, height }: PixelSize): Promise<Raster> {
-  const large = newRaster(width, height, small.job);
-  const [dark, light] = [await lowestAround(small, small.lows), await highestAround(small, small.highs)];
+  const large = newRaster({ width, height }, small.job);
+  const [dark, light] = [await erode(small, small.lows), await dilate(small, small.highs)];
   const xs = placesOf(8 * large.columns, width, small.width);
   const ys = placesOf(8 * large.rows, height, small.height);
   await forEachRow(large, (start, _end, row) => {
@@ -26,13 +27,6 @@ export async function enlarge(small: Raster, { width, height }: PixelSize): Prom
     }
   });
   return large;
-}
-
-/** Where each large pixel lies among the small ones, in 256ths. */
-function placesOf(count: number, largeSide: number, smallSide: number): Int32Array {
-  return Int32Array.from({ length: count }, (_, at) =>
-    Math.max(0, Math.min(256 * (smallSide - 1) - 1, 256 * (((at + 0.5) * smallSide) / largeSide - 0.5))),
-  );
 }
 
 function interpolateCell(

@@ -1,20 +1,24 @@
 import type { Plane } from "../../../jpeg/coefficients/plane";
-import { sampledQuantile } from "./grid";
+import { forEachRow } from "./grid";
+import { MIN_PAPER_TONE } from "./lighting";
+import { meanOf, type Raster } from "./raster";
 
-/** The means of a page's blocks lie mostly within this share of its paper's level. */
-const MIN_PAGE_TONE = 0.6;
-/** Bare paper differs from the blocks beside and below it by no more than this, of 255. */
-const MAX_PAPER_STEP = 4;
-const MIN_BARE_SHARE = 0.12;
+/** A block has detail if its darkest pixel is this far below its lightest, as a share. */
+const MIN_CONTRAST = 0.25;
+/** Where such blocks' means lie between their darkest and lightest pixels. A photo's lie about halfway. */
+const MIN_MEAN_PLACE = 0.54;
 
-/** A quick look at a small picture's block means, which spares most photos the search for print. */
-export function looksLikePaper({ dc, dcStride, steps }: Plane): boolean {
-  const count = dc.length - dcStride - 1;
-  const toneAt = (block: number): number => 128 + (dc[block] * steps[0]) / 8;
-  const darkestPaper = sampledQuantile(count, 0.9, toneAt) * MIN_PAGE_TONE;
-  const isBare = (block: number): boolean =>
-    toneAt(block) >= darkestPaper &&
-    [1, dcStride].every((step) => Math.abs(toneAt(block + step) - toneAt(block)) <= MAX_PAPER_STEP);
-  const bareAtLeast = sampledQuantile(count, 1 - MIN_BARE_SHARE, (block) => Number(isBare(block)));
-  return bareAtLeast === 1 && sampledQuantile(count, 0.4, toneAt) >= darkestPaper;
+/** A quick look at the plain picture, which spares most photos the search for print: thin dark marks on light. */
+export async function mayHoldPrint(plain: Plane, raster: Raster): Promise<boolean> {
+  const { lows, highs } = raster;
+  let [ranges, places] = [0, 0];
+  await forEachRow(raster, (start, end, row) => {
+    for (let cell = start; cell < end; cell++) {
+      const range = highs[cell] - lows[cell];
+      if (highs[cell] < MIN_PAPER_TONE || range < highs[cell] * MIN_CONTRAST) continue;
+      ranges += range;
+      places += meanOf(plain, row, cell - start) - lows[cell];
+    }
+  });
+  return places > ranges * MIN_MEAN_PLACE;
 }

@@ -16,15 +16,18 @@ interface Part {
 export const FORM_BYTES = 700;
 const CONTENT = latin1Bytes("/Paper Do /Ink Do");
 
+type Parts = Record<"paper" | "ink" | "mask", Part>;
+
+/** Made here, since a closure keeps its scope alive, and the scope that codes a page holds all of its bytes. */
+export function formMakerOf(image: PdfImage, parts: Parts): (data: Source) => StreamContent {
+  return (data) => layeredForm(image, parts, data);
+}
+
 /**
  * A form that draws the paper, and then the ink through the mask. It fills the unit square as an image does, so it
  * takes the image's place and the page's content stays as it is. `data` holds the three parts in that order.
  */
-export function layeredForm(
-  { doc, stream }: PdfImage,
-  { paper, ink, mask }: Record<"paper" | "ink" | "mask", Part>,
-  data: Source,
-): StreamContent {
+function layeredForm({ doc, stream }: PdfImage, { paper, ink, mask }: Parts, data: Source): StreamContent {
   const own = (key: string): ImageEntries[string] => stream.dict.get(nameOf(key));
   const add = ({ entries, bytes }: Part, start: number, more: ImageEntries): PDFRef =>
     doc.add({ dict: dictOf({ Subtype: "Image", ...entries, ...more }), data: subSource(data, start, bytes) });

@@ -7,24 +7,21 @@ import { encodePlanes } from "../../../jpeg/coefficients/write";
 import { runCodec } from "../../../jpeg/convert";
 import { END_BYTES, START_BYTES } from "../../../jpeg/markers";
 import { doubt } from "../../doubt";
-import type { PdfStream } from "../../objects";
 import type { Lossy, Permit } from "../gate";
 import type { PdfImage } from "../image";
 import { withCodecInput } from "../recode/codecInput";
 import { FaxEncoder } from "../recode/faxEncoder";
 import { type ImageEntries, maxBytes, noGain, type Recoded, using } from "../recode/recoded";
 import { codecRequestFor, EFFORT, readAnswer } from "../recode/toJpeg";
-import { looksLikePaper } from "./firstLook";
-import { FORM_BYTES, layeredForm } from "./form";
+import { mayHoldPrint } from "./firstLook";
+import { FORM_BYTES, formMakerOf } from "./form";
 import type { PrintSizing } from "./printSizing";
+import { rastersOf } from "./raster";
 import { type Layers, separate } from "./separate";
 
 /** The finer the picture, the truer each stroke's edge. But grain is slow to read, so a large grainy one is coarser. */
 const FINE_QUALITY = 0.9;
 const GRAINY = { minBytesPerPixel: 0.25, minDpi: 225, quality: 0.8 };
-
-/** A target tries an image at several steps, and a photo need only be found out once. */
-const photos = new WeakSet<PdfStream>();
 
 /** Makes a scanned page into sharp one-bit print over a small picture of its paper. */
 export async function layerPage(
@@ -35,21 +32,17 @@ export async function layerPage(
   const { image } = permit;
   const { job } = image.doc;
   const { size, print } = lossy;
-  if (photos.has(image.stream)) throw doubt("no page of print");
   // The codec never enlarges.
   const scanned = print.width > image.width ? image : print;
   const isGrainy = image.bytes > image.width * image.height * GRAINY.minBytesPerPixel;
   const fineQuality = isGrainy && print.dpi > GRAINY.minDpi ? GRAINY.quality : FINE_QUALITY;
   const [plain, fine] = await withCodecInput(permit, lossy, scanned, async (input) => {
     const small = await planesOf(image, input, size, lossy.quality);
-    if (!looksLikePaper(small.planes[0])) throw doubt("no page of print");
-    return [small, await planesOf(image, input, scanned, fineQuality)];
+    const drawn = await rastersOf(small.planes, job);
+    if (!(await mayHoldPrint(small.planes[0], drawn[0]))) throw doubt("no page of print");
+    return [{ ...small, drawn }, await planesOf(image, input, scanned, fineQuality)] as const;
   });
-  const layers = await separate(fine.planes, plain.planes, print, job, onProgress);
-  if (!layers) {
-    photos.add(image.stream);
-    throw doubt("no page of print");
-  }
+  const layers = await separate(fine.planes, plain, print, job, onProgress);
 
   const [paper, ink] = [await jpegOf(layers.paper, job), await jpegOf(layers.ink, job)];
   const mask = await faxOf(layers.mask, job);
@@ -58,21 +51,19 @@ export async function layerPage(
   if (bytes > Math.min(plainBytes * print.allowance, maxBytes(image, false)))
     throw noGain("larger in layers");
   const { width, height } = layers.mask;
-  const parts = {
-    paper: { entries: plain.entries, bytes: paper.length },
-    ink: {
-      entries: { ...fine.entries, Width: blocksIn(width), Height: blocksIn(height) },
-      bytes: ink.length,
-    },
-    mask: { entries: { Width: width, Height: height }, bytes: mask.length },
-  };
+  const inkEntries = { ...fine.entries, Width: blocksIn(width), Height: blocksIn(height) };
   return {
     path: await job.write("bin", (sink) => sink.write(concat([paper, ink, mask]))),
     bytes,
     dpi: size.dpi,
     printDpi: print.dpi,
+    printBytes: ink.length + mask.length,
     hasParts: true,
-    streamOf: (data) => layeredForm(image, parts, data),
+    streamOf: formMakerOf(image, {
+      paper: { entries: plain.entries, bytes: paper.length },
+      ink: { entries: inkEntries, bytes: ink.length },
+      mask: { entries: { Width: width, Height: height }, bytes: mask.length },
+    }),
   };
 }
 

@@ -1,137 +1,116 @@
 import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
-import { BlockWriter, HIDDEN } from "./blockWriter";
-import { forEachRow } from "./grid";
-import type { Mask } from "./mask";
-import type { PrintAreas } from "./print";
-import type { Raster } from "./raster";
+import { BarePaper } from "./barePaper";
+import { BlockWriter } from "./blockWriter";
+import { forEachOf, forEachRow, newMap } from "./grid";
+import type { Page, PlainJpeg } from "./page";
+import { copyOf, type Raster, rowDrawerOf } from "./raster";
+import { tintRow } from "./tint";
 
+/** A block of paper that strays from its mean by no more than this, as a root mean square, is coded flat. */
 const MAX_GRAIN = 4;
-/** Paper beside print is spread under it only if it has this share of the print's level. */
-const MIN_SPREAD_SHARE = 0.62;
-const NONE = 256;
+/** The codec's resampling spreads a stroke about this many of the mask's pixels. */
+const INK_REACH = 4;
 
 /**
- * The luma of the plain JPEG without its print. Blocks that no print touches keep their very coefficients, so a photo
- * or a pale stamp is just what it would be in the plain JPEG. The others are made anew from the pixels that show.
+ * The plain JPEG without its print. Blocks that no print touches keep their very coefficients, so a photo or a pale
+ * stamp is just what it would be in the plain JPEG. The others are made anew from the pixels that show.
  */
-export async function paperOf(plain: Plane, raster: Raster, print: PrintAreas, mask: Mask): Promise<Plane> {
-  const clear = await clearOfPrint(raster, print, mask);
-  const paper = { ...plain, dc: plain.dc.slice(), rows: [] as Int32Array[] };
-  const writer = new BlockWriter(paper, MAX_GRAIN);
-  const lefts = edgesOf(plain.width, raster.width);
-  const tops = edgesOf(plain.height, raster.height);
-  const grid = { columns: blocksIn(plain.width), rows: plain.rows.length, job: raster.job };
-  await forEachRow(grid, (_start, _end, row) => {
-    const coded = plain.rows[row];
-    const ys = tops.subarray(8 * row, 8 * row + 9);
-    for (let column = 0, at = 0; column < grid.columns; column++) {
-      const first = at;
-      while (coded[at] >> 20 === column && at < coded.length) at++;
-      const xs = lefts.subarray(8 * column, 8 * column + 9);
-      const isTouched = hasInkNear(xs, ys, raster, mask);
-      if (!isTouched) writer.keep(coded.subarray(first, at), plain.dc[row * plain.dcStride + column]);
-      else {
-        const darkest = average(writer.samples, xs, ys, raster, clear);
-        holdLevels(writer.samples, darkest, xs, ys, raster, print);
-        writer.write(row, column);
-      }
-    }
-    paper.rows.push(writer.takeRow());
-  });
-  return paper;
-}
+export class Paper {
+  readonly planes: readonly (Plane & { readonly rows: Int32Array[] })[];
+  /** The planes as a viewer decodes them. */
+  readonly drawn: readonly Raster[];
+  private readonly page: Page;
+  private readonly plain: readonly Plane[];
+  private readonly bare: BarePaper;
+  private readonly columns: readonly Span[];
+  private readonly rows: readonly Span[];
 
-/** Where each of the paper's pixels starts in the raster. Those that only pad a block are empty. */
-function edgesOf(paperSide: number, rasterSide: number): Int32Array {
-  return Int32Array.from({ length: 8 * blocksIn(paperSide) + 1 }, (_, at) =>
-    Math.min(rasterSide, Math.round((at * rasterSide) / paperSide)),
-  );
-}
-
-/** Whether ink lies in the block or just beside it, from where the codec's resampling would spread it. */
-function hasInkNear(xs: Int32Array, ys: Int32Array, { columns, rows }: Raster, { counts }: Mask): boolean {
-  const left = Math.max(0, (xs[0] - 4) >> 3);
-  const right = Math.min(columns - 1, (xs[8] + 3) >> 3);
-  for (
-    let row = Math.max(0, (ys[0] - 4) >> 3), last = Math.min(rows - 1, (ys[8] + 3) >> 3);
-    row <= last;
-    row++
-  ) {
-    for (let cell = row * columns + left, end = row * columns + right; cell <= end; cell++) {
-      if (counts[cell] > 0) return true;
-    }
+  constructor(page: Page, { planes: plain, drawn }: PlainJpeg) {
+    this.planes = plain.map((plane) => ({ ...plane, dc: plane.dc.slice(), rows: [...plane.rows] }));
+    this.drawn = drawn.map(copyOf);
+    this.page = page;
+    this.plain = plain;
+    this.bare = new BarePaper(page);
+    this.columns = spansOf(plain[0].width, page.raster.width);
+    this.rows = spansOf(plain[0].height, page.raster.height);
   }
-  return false;
-}
 
-/** Gives each sample the mean of its clear pixels, and gives the darkest of those means. */
-function average(
-  samples: Int16Array,
-  xs: Int32Array,
-  ys: Int32Array,
-  { columns, pixels }: Raster,
-  clear: Uint8Array,
-): number {
-  const stride = 8 * columns;
-  let darkest = NONE;
-  for (let y = 0, to = 0; y < 8; y++) {
-    const top = ys[y] * stride;
-    const bottom = ys[y + 1] * stride;
-    for (let x = 0; x < 8; x++) {
-      const left = xs[x];
-      const right = xs[x + 1];
-      let sum = 0;
-      let count = 0;
-      for (let line = top; line < bottom; line += stride) {
-        for (let at = line + left, end = line + right; at < end; at++) {
-          if (((clear[at >> 3] << (at & 7)) & 0x80) === 0) continue;
-          sum += pixels[at];
-          count++;
+  /** Follows a change of the mask in these cells, and gives a map of the cells that may now look different. */
+  async update(changed: readonly number[]): Promise<Uint8Array> {
+    const { planes, plain, drawn, columns, rows } = this;
+    const { raster, mask } = this.page;
+    const [luma] = planes;
+    await this.bare.update(changed);
+    const [isChanged, redrawn] = [newMap(raster), newMap(raster)];
+    const hasChanged = new Uint8Array(raster.rows);
+    await forEachOf(
+      changed,
+      raster,
+      (cell) => void (isChanged[cell] = hasChanged[(cell / raster.columns) | 0] = 1),
+    );
+    const isStale = (row: number): boolean =>
+      row < rows.length && hasChanged.subarray(rows[row].firstCell, rows[row].endCell).includes(1);
+
+    const writer = new BlockWriter(luma, MAX_GRAIN);
+    const drawRow = planes.map((plane, at) => rowDrawerOf(plane, drawn[at]));
+    await forEachRow(drawn[0], (_start, _end, row) => {
+      if (!isStale(row)) return;
+      const down = rows[row];
+      columns.forEach((across, column) => {
+        if (!this.hasAny(isChanged, across, down)) return writer.copy(luma, row, column);
+        // Two by two blocks share their colour.
+        const [left, right] = [columns[column & ~1].firstCell, (columns[column | 1] ?? across).endCell];
+        for (let y = rows[row & ~1].firstCell, end = (rows[row | 1] ?? down).endCell; y < end; y++) {
+          redrawn.fill(1, y * raster.columns + left, y * raster.columns + right);
         }
-      }
-      const mean = count > 0 ? ((sum + (count >> 1)) / count) | 0 : HIDDEN;
-      samples[to++] = mean;
-      if (count > 0 && mean < darkest) darkest = mean;
-    }
-  }
-  return darkest;
-}
-
-/** Gaps in the ink show the paper under it. Where nothing clear and light is near, that takes the print's level. */
-function holdLevels(
-  samples: Int16Array,
-  darkest: number,
-  xs: Int32Array,
-  ys: Int32Array,
-  { columns }: Raster,
-  { cells, levels }: PrintAreas,
-): void {
-  for (let at = samples.indexOf(HIDDEN); at >= 0; at = samples.indexOf(HIDDEN, at + 1)) {
-    const cell = (ys[at >> 3] >> 3) * columns + (xs[at & 7] >> 3);
-    if (cells[cell] && (darkest === NONE || darkest < levels[cell] * MIN_SPREAD_SHARE))
-      samples[at] = levels[cell];
-  }
-}
-
-/** A bit for each pixel that is neither ink nor within two pixels of it, where a stroke's blur lies. */
-async function clearOfPrint(raster: Raster, { cells }: PrintAreas, { bits }: Mask): Promise<Uint8Array> {
-  const { columns } = raster;
-  const narrowed = bits.slice();
-  const clear = new Uint8Array(bits.length).fill(0xff);
-  const forEachByte = (work: (at: number) => void): Promise<void> =>
-    forEachRow(raster, (start, end) => {
-      for (let cell = start; cell < end; cell++) {
-        if (!cells[cell]) continue;
-        for (let at = 7 * start + cell, y = 0; y < 8; y++, at += columns) work(at);
-      }
+        if (!this.hasAny(mask.counts, across, down)) return writer.copy(plain[0], row, column);
+        this.bare.sample(writer.samples, across.edges, down.edges);
+        writer.write(row, column);
+      });
+      luma.rows[row] = writer.takeRow();
+      drawRow[0](row);
     });
-  await forEachByte((at) => {
-    const three = ((bits[at - 1] ?? 0xff) << 16) | (bits[at] << 8) | (bits[at + 1] ?? 0xff);
-    narrowed[at] = (three & (three << 1) & (three << 2) & (three >> 1) & (three >> 2)) >> 8;
+    for (let at = 1; at < planes.length; at++) {
+      const lumaRows = luma.down / planes[at].down;
+      await forEachRow(drawn[at], (_start, _end, row) => {
+        if (!isStale(lumaRows * row) && !isStale(lumaRows * (row + 1) - 1)) return;
+        tintRow(planes[at], plain[at], luma, plain[0], row);
+        drawRow[at](row);
+      });
+    }
+    return redrawn;
+  }
+
+  private hasAny(map: Uint8Array, across: Span, down: Span): boolean {
+    const { columns } = this.page.raster;
+    const { firstCell, endCell } = across;
+    for (
+      let line = down.firstCell * columns, bottom = down.endCell * columns;
+      line < bottom;
+      line += columns
+    ) {
+      for (let cell = line + firstCell, end = line + endCell; cell < end; cell++)
+        if (map[cell] > 0) return true;
+    }
+    return false;
+  }
+}
+
+/** Where a row or a column of the paper's blocks lies in the mask. */
+interface Span {
+  /** Of its eight pixels. Those that only pad a block are empty. */
+  readonly edges: Int32Array;
+  /** The cells whose ink would show in it. */
+  readonly firstCell: number;
+  readonly endCell: number;
+}
+
+function spansOf(paperSide: number, maskSide: number): Span[] {
+  return Array.from({ length: blocksIn(paperSide) }, (_, block) => {
+    const edges = Int32Array.from({ length: 9 }, (_, at) =>
+      Math.min(maskSide, Math.round(((8 * block + at) * maskSide) / paperSide)),
+    );
+    const endCell = blocksIn(Math.min(maskSide, edges[8] + INK_REACH));
+    return { edges, firstCell: Math.max(0, edges[0] - INK_REACH) >> 3, endCell };
   });
-  await forEachByte((at) => {
-    const near = narrowed[at] & (narrowed[at - columns] ?? 0xff) & (narrowed[at + columns] ?? 0xff);
-    clear[at] = near & (bits[at - 2 * columns] ?? 0xff) & (bits[at + 2 * columns] ?? 0xff);
-  });
-  return clear;
 }

@@ -1,6 +1,7 @@
-import { forEachRow, type Grid, highestAround, lowestAround, newMap, sampledQuantile } from "./grid";
+import { forEachRow, type Grid, newMap, sampledQuantile } from "./grid";
+import { MAX_SHADED_SHARE } from "./lighting";
+import { dilate, erode } from "./morphology";
 import type { Raster } from "./raster";
-import type { Shade } from "./shade";
 
 /** Of 255, between neighbouring cells. Ringing beside strong print adds a sixteenth of the cell's range. */
 const MIN_SLOPE = 5;
@@ -15,7 +16,7 @@ const REACH = 6;
  * darkest at a letter, the lightest at the rim of a box. In a picture both move together, across and down, and unlike
  * under a shadow they do so unevenly.
  */
-export async function findPictures(raster: Raster, shade: Shade): Promise<Uint8Array> {
+export async function findPictures(raster: Raster, paper: Uint8Array): Promise<Uint8Array> {
   const { columns, lows, highs } = raster;
   const slopes = newMap(raster);
   const roughness = sampledQuantile(highs.length - 1, 0.5, (cell) => Math.abs(highs[cell + 1] - highs[cell]));
@@ -41,16 +42,17 @@ export async function findPictures(raster: Raster, shade: Shade): Promise<Uint8A
   const crowds = await crowded(raster, slopes);
   // A picture ends where bare paper begins, which spares its caption.
   await forEachRow(raster, (start, end) => {
-    for (let cell = start; cell < end; cell++) crowds[cell] &= shade.cells[cell];
+    for (let cell = start; cell < end; cell++)
+      if (highs[cell] >= paper[cell] * MAX_SHADED_SHARE) crowds[cell] = 0;
   });
   return crowds.includes(1) ? closeGaps(raster, crowds) : crowds;
 }
 
-/** Drops what is as narrow as a stamp's stroke, and takes in the rest's highlights and rim. */
+/** An opening drops what is as narrow as a stamp's stroke, and a closing takes in the rest's highlights and rim. */
 async function closeGaps(grid: Grid, map: Uint8Array): Promise<Uint8Array> {
-  let closed = await lowestAround(grid, map);
+  let closed = await erode(grid, map);
   if (!closed.includes(1)) return closed;
-  for (let step = 0; step < 8; step++) closed = await (step < 5 ? highestAround : lowestAround)(grid, closed);
+  for (let step = 0; step < 9; step++) closed = await (step < 6 ? dilate : erode)(grid, closed);
   return closed;
 }
 

@@ -1,41 +1,43 @@
-import { FLOOR, PROFILES, type Step } from "../../../profiles";
+import { PROFILES, type Step } from "../../../profiles";
 import type { PdfImage } from "../image";
 import { MAX_PRINT_PIXELS } from "../limits";
-import { dpiOf, scaled, type Sizing } from "../sizing";
+import { dpiOf, isSheet, scaled, type Sizing } from "../sizing";
 
 export interface PrintSizing extends Sizing {
   /** How many times the plain JPEG's bytes the layers may take. */
   readonly allowance: number;
+  /** How much of the print must pass the guard. */
+  readonly minKeptShare: number;
 }
 
-/** The print layer's dpi at the floor, and from a little above it: bytes do more there than in the paper. */
-const LOWEST_PRINT_DPI = 200;
-const HIGHEST_PRINT_DPI = 250;
-const STEPS_TO_HIGHEST_PRINT = 18;
-/** A large sheet may fall short of the lowest, but not of this. */
-const MIN_PRINT_DPI = 180;
+/** Sharp print is worth a third more bytes than Small's plain page. */
+const ALLOWANCE = 4 / 3;
+/** Below Small that is not known, but a plain page grows about as this power of the dpi. */
+const PLAIN_POWER = 2.5;
+/** A coarser scan, or a sheet too large for this, has no sharp print to keep. */
+const MIN_DPI = 140;
 /** One bit a pixel needs more pixels than grey does, so a coarse scan is enlarged, within these bounds. */
-const MIN_ENLARGEMENT = 1.04;
-const MAX_ENLARGEMENT = 1.4;
-const MIN_SCAN_DPI = 140;
-/** In square inches, a little under A5 and A6. A smaller picture that shares its page is a figure. */
-const MIN_SHEET_AREA = 40;
-const MIN_JPEG_SHEET_AREA = 20;
+const ENLARGEMENT = { least: 1.04, most: 1.4 };
+/** Below this dpi, small letters are only just told apart and the plain JPEG loses little, so doubt weighs more. */
+const MIN_FINE_DPI = 180;
+const MIN_KEPT_SHARE = { fine: 0.5, coarse: 0.9 };
+/** In square inches, a little under A6: a scanned card or receipt. A smaller JPEG that shares its page is a figure. */
+const MIN_JPEG_AREA = 20;
 const MIN_SHEET_SIDE_PX = 400;
 
 /** The size of the print layer. Null at a step that has none, and for an image that is no scanned sheet. */
-export function printSizingFor(image: PdfImage, step: Step): PrintSizing | null {
+export function printSizingFor(image: PdfImage, { printDpi, pdfImageDpi }: Step): PrintSizing | null {
   const { width, height, solePage } = image;
   const dpi = dpiOf(image);
-  const isSheet =
-    solePage !== null || width * height >= (image.isJpeg ? MIN_JPEG_SHEET_AREA : MIN_SHEET_AREA) * dpi * dpi;
-  const isFine = dpi >= MIN_SCAN_DPI && Math.min(width, height) >= MIN_SHEET_SIDE_PX;
-  if (step.pdfImageDpi >= PROFILES.balanced.pdfImageDpi || !isSheet || !isFine) return null;
-  const rise = (step.pdfImageDpi - FLOOR.pdfImageDpi) / STEPS_TO_HIGHEST_PRINT;
-  const wanted = LOWEST_PRINT_DPI + Math.min(1, rise) * (HIGHEST_PRINT_DPI - LOWEST_PRINT_DPI);
-  const scale = Math.min(wanted / dpi, MAX_ENLARGEMENT, Math.sqrt(MAX_PRINT_PIXELS / (width * height)));
-  const size = scaled(image, scale < MIN_ENLARGEMENT ? Math.min(1, scale) : scale);
-  // Below Small a plain page is unreadable, so layers may take what Small's would. Only the floor puts size first.
-  const allowance = rise > 0 ? Math.max(1, PROFILES.small.pdfImageDpi / step.pdfImageDpi) ** 2 : 1;
-  return size.dpi >= MIN_PRINT_DPI ? { ...size, allowance } : null;
+  const isScan =
+    solePage !== null || isSheet(image) || (image.isJpeg && width * height >= MIN_JPEG_AREA * dpi * dpi);
+  if (printDpi === null || !isScan || Math.min(width, height) < MIN_SHEET_SIDE_PX) return null;
+  const scale = Math.min(printDpi / dpi, ENLARGEMENT.most, Math.sqrt(MAX_PRINT_PIXELS / (width * height)));
+  const size = scaled(image, scale < ENLARGEMENT.least ? Math.min(1, scale) : scale);
+  if (!(Math.min(dpi, size.dpi) >= MIN_DPI)) return null;
+  return {
+    ...size,
+    allowance: ALLOWANCE * Math.max(1, PROFILES.small.pdfImageDpi / pdfImageDpi) ** PLAIN_POWER,
+    minKeptShare: MIN_KEPT_SHARE[dpi < MIN_FINE_DPI ? "coarse" : "fine"],
+  };
 }

@@ -1,13 +1,11 @@
+import type { PixelSize } from "../../../codec/size";
 import type { Job } from "../../../job";
 import { inverseDct, inverseFactors, NATURAL_ORDER } from "../../../jpeg/coefficients/dct";
-import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
-import { valueOf } from "./coefficient";
+import { blocksIn, type Plane, valueOfCoefficient } from "../../../jpeg/coefficients/plane";
 import { forEachRow, type Grid, newMap } from "./grid";
 
 /** One channel as pixels, in whole cells. */
-export interface Raster extends Grid {
-  readonly width: number;
-  readonly height: number;
+export interface Raster extends Grid, PixelSize {
   /** Eight for each column of cells, to a row. */
   readonly pixels: Uint8ClampedArray;
   /** Each cell's darkest and lightest pixel. */
@@ -15,76 +13,74 @@ export interface Raster extends Grid {
   readonly highs: Uint8Array;
 }
 
-/** A block whose pixels stray no further than this, by their root mean square, is only grain. */
-const MAX_LUMA_GRAIN = 6;
-const MAX_CHROMA_GRAIN = 3;
-
-/** By a packed coefficient's extra bits and size. Made at first use, since it takes a few milliseconds. */
-let coefficientValues: Int16Array | undefined;
-
-export function newRaster(width: number, height: number, job: Job): Raster {
+export function newRaster({ width, height }: PixelSize, job: Job): Raster {
   const grid = { columns: blocksIn(width), rows: blocksIn(height), job };
   const pixels = new Uint8ClampedArray(64 * grid.columns * grid.rows);
   return { ...grid, width, height, pixels, lows: newMap(grid), highs: newMap(grid) };
 }
 
-/** Most of a page is blank, and a blank block is filled with its mean instead of being transformed. */
-export async function rasterOf(plane: Plane, job: Job, { isChroma = false } = {}): Promise<Raster> {
-  const raster = newRaster(plane.width, plane.height, job);
-  const factors = inverseFactors(plane.steps);
-  await forEachRow(raster, (_start, _end, row) => {
-    fillWithMeans(raster, plane, row);
-    transformRow(raster, plane, factors, row, isChroma);
-  });
-  return raster;
+export function copyOf(raster: Raster): Raster {
+  return { ...raster, pixels: raster.pixels.slice(), lows: raster.lows.slice(), highs: raster.highs.slice() };
 }
 
-function fillWithMeans({ columns, pixels, lows, highs }: Raster, plane: Plane, row: number): void {
-  const { dc } = plane;
-  const [step] = plane.steps;
-  const words = new Int32Array(pixels.buffer, 64 * columns * row, 16 * columns);
-  for (let column = 0, at = row * plane.dcStride, cell = row * columns; column < columns; column++, cell++) {
-    const exact = ((dc[at++] * step + 4) >> 3) + 128;
-    const mean = exact < 0 ? 0 : exact > 255 ? 255 : exact;
-    lows[cell] = highs[cell] = mean;
-    words[2 * column] = words[2 * column + 1] = mean | (mean << 8) | (mean << 16) | (mean << 24);
+/** Decodes each channel. A block that strays from its mean by no more than `maxGrain`, as a root mean square, is left flat. */
+export async function rastersOf(
+  planes: readonly Plane[],
+  job: Job,
+  maxGrain: readonly number[] = [],
+): Promise<Raster[]> {
+  const rasters = planes.map((plane) => newRaster(plane, job));
+  for (const [at, raster] of rasters.entries()) {
+    const drawRow = rowDrawerOf(planes[at], raster, maxGrain[at]);
+    await forEachRow(raster, (_start, _end, row) => drawRow(row));
   }
-  for (let y = 1; y < 8; y++) words.copyWithin(2 * columns * y, 0, 2 * columns);
+  return rasters;
 }
 
-function transformRow(
-  raster: Raster,
-  plane: Plane,
-  factors: Int32Array,
-  row: number,
-  isChroma: boolean,
-): void {
-  const { columns, pixels } = raster;
+/** Gives what decodes one row of blocks. Most of a page is blank, and is filled in instead of being transformed. */
+export function rowDrawerOf(plane: Plane, raster: Raster, maxGrain = 0): (row: number) => void {
+  const { columns, pixels, lows, highs } = raster;
   const { dc, dcStride, steps } = plane;
-  const coefficients = plane.rows[row];
-  const maxEnergy = 64 * (isChroma ? MAX_CHROMA_GRAIN : MAX_LUMA_GRAIN) ** 2;
-  const [order, block] = [NATURAL_ORDER, new Int32Array(64)];
-  const values = (coefficientValues ??= Int16Array.from({ length: 1 << 14 }, (_, low) => valueOf(low)));
-  for (let at = 0, end = coefficients.length; at < end;) {
-    const column = coefficients[at] >> 20;
-    let energy = 0;
-    let usedColumns = 0;
-    for (let coefficient; at < end && (coefficient = coefficients[at]) >> 20 === column; at++) {
-      const index = (coefficient >> 14) & 63;
-      const value = values[coefficient & 0x3fff];
-      const amount = value * steps[index];
-      const place = order[index];
-      block[place] = value * factors[index];
-      usedColumns |= 1 << (place & 7);
-      energy += amount * amount;
+  const factors = inverseFactors(steps);
+  const maxEnergy = 64 * maxGrain ** 2;
+  const words = new Int32Array(pixels.buffer);
+  const block = new Int32Array(64);
+  return (row) => {
+    const top = 16 * columns * row;
+    for (let column = 0, at = top, cell = row * columns; column < columns; column++, cell++, at += 2) {
+      const mean = (lows[cell] = highs[cell] = meanOf(plane, row, column));
+      words[at] = words[at + 1] = mean | (mean << 8) | (mean << 16) | (mean << 24);
     }
-    if (energy > maxEnergy) {
-      block[0] = dc[row * dcStride + column] * factors[0];
-      inverseDct(block, usedColumns, pixels, 64 * columns * row + 8 * column, 8 * columns);
-      measureCell(raster, row, column);
+    for (let y = 1; y < 8; y++) words.copyWithin(top + 2 * columns * y, top, top + 2 * columns);
+
+    const coefficients = plane.rows[row];
+    const order = NATURAL_ORDER;
+    for (let at = 0, end = coefficients.length; at < end;) {
+      const column = coefficients[at] >> 20;
+      let energy = 0;
+      let usedColumns = 0;
+      for (let coefficient; at < end && (coefficient = coefficients[at]) >> 20 === column; at++) {
+        const index = (coefficient >> 14) & 63;
+        const value = valueOfCoefficient(coefficient);
+        const amount = value * steps[index];
+        const place = order[index];
+        block[place] = value * factors[index];
+        usedColumns |= 1 << (place & 7);
+        energy += amount * amount;
+      }
+      if (energy > maxEnergy) {
+        block[0] = dc[row * dcStride + column] * factors[0];
+        inverseDct(block, usedColumns, pixels, 4 * top + 8 * column, 8 * columns);
+        measureCell(raster, row, column);
+      }
+      block.fill(0);
     }
-    block.fill(0);
-  }
+  };
+}
+
+export function meanOf({ dc, dcStride, steps }: Plane, row: number, column: number): number {
+  const exact = ((dc[row * dcStride + column] * steps[0] + 4) >> 3) + 128;
+  return exact < 0 ? 0 : exact > 255 ? 255 : exact;
 }
 
 export function measureCell({ columns, pixels, lows, highs }: Raster, row: number, column: number): void {
@@ -105,4 +101,11 @@ export function measureCell({ columns, pixels, lows, highs }: Raster, row: numbe
   }
   lows[row * columns + column] = low;
   highs[row * columns + column] = high;
+}
+
+/** For bilinear sampling: where each of `count` places along `side` lies among a raster's pixels, in 256ths. */
+export function placesOf(count: number, side: number, rasterSide: number): Int32Array {
+  return Int32Array.from({ length: count }, (_, at) =>
+    Math.max(0, Math.min(256 * (rasterSide - 1) - 1, 256 * (((at + 0.5) * rasterSide) / side - 0.5))),
+  );
 }

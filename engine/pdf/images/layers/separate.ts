@@ -1,16 +1,18 @@
-import type { PixelSize } from "../../../codec/size";
 import type { Job } from "../../../job";
 import type { Plane } from "../../../jpeg/coefficients/plane";
 import { doubt } from "../../doubt";
 import { SIZE_TOLERANCE_PX } from "../recode/toJpeg";
-import { shareUnlike } from "./compare";
 import { enlarge } from "./enlarge";
-import { inkOf } from "./ink";
-import { maskOf } from "./mask";
-import { paperOf } from "./paper";
+import { giveBack } from "./giveBack";
+import { cellsOf, forEachOf } from "./grid";
+import { Guard } from "./guard";
+import { inkColourOf } from "./inkColour";
+import { maskOf, MIN_SOLID_PIXELS } from "./mask";
+import type { Page, PlainJpeg } from "./page";
+import { Paper } from "./paper";
 import { findPrint } from "./print";
-import { type Raster, rasterOf } from "./raster";
-import { tintOf } from "./tint";
+import type { PrintSizing } from "./printSizing";
+import { rastersOf } from "./raster";
 
 export interface Layers {
   readonly paper: readonly Plane[];
@@ -19,43 +21,67 @@ export interface Layers {
   readonly mask: { readonly width: number; readonly height: number; readonly bits: Uint8Array };
 }
 
-const MAX_PICTURE_SHARE = 0.5;
-const MAX_UNLIKE_SHARE = 0.01;
+/** For luma and chroma: a block of the scan that strays from its mean by no more than this is only grain. */
+const MAX_GRAIN = [6, 3, 3];
+/** Each round gives back a wider area around what still loses. */
+const MAX_ROUNDS = 8;
 
 /**
- * Parts a page into print and paper, from a fine picture of it and the plain JPEG that would otherwise be sent.
- * Null for one that is not clearly print. Refuses one whose layers do not add up to the page.
+ * Parts a page into print and paper (mixed raster content), from a fine picture of it and the plain JPEG that would
+ * otherwise be sent. Wherever the guard finds the layers worse than that JPEG, the print goes back to the paper.
+ * Refuses a page that keeps too little of its print.
  */
 export async function separate(
   fine: readonly Plane[],
-  plain: readonly Plane[],
-  size: PixelSize,
+  plain: PlainJpeg,
+  size: PrintSizing,
   job: Job,
   onProgress: (fraction: number) => void,
-): Promise<Layers | null> {
-  const scan = await rasterOf(fine[0], job);
+): Promise<Layers> {
+  const [scan, ...chroma] = await rastersOf(fine, job, MAX_GRAIN);
   const raster = size.width > scan.width + SIZE_TOLERANCE_PX ? await enlarge(scan, size) : scan;
   onProgress(0.3);
   const print = await findPrint(raster);
-  if (print.pictureShare > MAX_PICTURE_SHARE || !print.cells.includes(1)) return null;
   const mask = await maskOf(raster, print);
+  const page = { raster, print, mask };
+  let changed = await cellsOf(raster, mask.counts);
+  if (changed.length === 0) throw doubt("no print");
   onProgress(0.5);
-  const chroma: Raster[] = [];
-  for (const plane of fine.slice(1)) chroma.push(await rasterOf(plane, job, { isChroma: true }));
-  const ink = await inkOf(raster, chroma, mask);
-  const paper = await paperOf(plain[0], raster, print, mask);
-  onProgress(0.8);
-  const unlike = await shareUnlike(
-    raster,
-    print,
-    mask,
-    await rasterOf(ink[0], job),
-    await rasterOf(paper, job),
-  );
-  // A page with no ink at all gives NaN.
-  if (!(unlike <= MAX_UNLIKE_SHARE)) throw doubt("unlike the page in layers");
-  const { width, height } = raster;
-  const tints: Plane[] = [];
-  for (const plane of plain.slice(1)) tints.push(await tintOf(plane, plain[0], paper, job));
-  return { paper: [paper, ...tints], ink, mask: { width, height, bits: mask.bits } };
+
+  const ink = await inkColourOf(page, chroma, size.dpi);
+  const guard = new Guard([raster, ...chroma], plain.drawn, await rastersOf(ink, job), mask.bits, size.dpi);
+  const paper = new Paper(page, plain);
+  const weightOf = await weigherOf(page, changed);
+  const lifted = await weightOf(changed);
+  let kept = lifted;
+  for (let round = 0; round < MAX_ROUNDS && kept >= lifted * size.minKeptShare; round++) {
+    const losses = await guard.findLosses(paper.drawn, await paper.update(changed));
+    if (losses.length === 0) {
+      return {
+        paper: paper.planes,
+        ink,
+        mask: { width: raster.width, height: raster.height, bits: mask.bits },
+      };
+    }
+    onProgress(0.8);
+    changed = await giveBack(losses, round, page);
+    kept -= await weightOf(changed);
+  }
+  throw doubt("too many places that are worse in layers");
+}
+
+/** Strong print counts for more than the faint specks of a table's grain. Solid ink, which any JPEG shows, counts for nothing. */
+async function weigherOf(
+  { raster, print, mask }: Page,
+  inked: readonly number[],
+): Promise<(cells: readonly number[]) => Promise<number>> {
+  const weights = new Uint16Array(mask.counts.length);
+  await forEachOf(inked, raster, (cell) => {
+    if (mask.counts[cell] < MIN_SOLID_PIXELS) weights[cell] = (print.grounds[cell] - print.peaks[cell]) ** 2;
+  });
+  return async (cells) => {
+    let sum = 0;
+    await forEachOf(cells, raster, (cell) => void (sum += weights[cell]));
+    return sum;
+  };
 }

@@ -1,19 +1,26 @@
-import type { Job } from "../../../job";
-import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
-import { packed, valueOf } from "./coefficient";
-import { forEachRow } from "./grid";
+import {
+  blocksIn,
+  packedCoefficient,
+  type Plane,
+  valueOfCoefficient,
+} from "../../../jpeg/coefficients/plane";
 
-/** Print darkens a block by less. Beyond this it is a band, whose colour is the ink's. */
+/** Print on a tint darkens a block by less than this. A darker block has the ink's own colour. */
 const MAX_GAIN = 1.4;
 
 /**
- * A colour channel of the plain JPEG, for the paper. Black print thins a tint as much as it darkens it, so each block
- * is deepened by as much as taking the print away has lightened it. Otherwise a highlighter would fade.
+ * Sets one row of the paper's chroma from the plain JPEG's. Black print thins a tint as much as it darkens it, so each
+ * block is deepened by as much as taking the print away has lightened it. Otherwise a highlighter would fade.
  */
-export async function tintOf(chroma: Plane, plain: Plane, paper: Plane, job: Job): Promise<Plane> {
-  const [across, down] = [plain.across / chroma.across, plain.down / chroma.down];
-  const grid = { columns: blocksIn(chroma.width), rows: chroma.rows.length, job };
-  const lightOf = ({ dc, dcStride, steps }: Plane, row: number, column: number): number => {
+export function tintRow(
+  tint: Plane & { readonly rows: Int32Array[] },
+  plain: Plane,
+  paperLuma: Plane,
+  plainLuma: Plane,
+  row: number,
+): void {
+  const [across, down] = [plainLuma.across / plain.across, plainLuma.down / plain.down];
+  const lightOf = ({ dc, dcStride, steps }: Plane, column: number): number => {
     let sum = 0;
     for (let y = row * down; y < (row + 1) * down; y++) {
       for (let x = column * across; x < (column + 1) * across; x++)
@@ -21,20 +28,17 @@ export async function tintOf(chroma: Plane, plain: Plane, paper: Plane, job: Job
     }
     return sum;
   };
-  const tint = { ...chroma, dc: chroma.dc.slice(), rows: [] as Int32Array[] };
-  const maxDc = Math.floor(1023 / chroma.steps[0]);
-  await forEachRow(grid, (_start, _end, row) => {
-    const gains = Array.from({ length: grid.columns }, (_, column) => {
-      const gain = lightOf(paper, row, column) / lightOf(plain, row, column);
-      return gain > 1 && gain <= MAX_GAIN ? gain : 1;
-    });
-    gains.forEach((gain, column) => {
-      const at = row * chroma.dcStride + column;
-      if (gain > 1) tint.dc[at] = Math.max(-maxDc, Math.min(maxDc, Math.round(tint.dc[at] * gain)));
-    });
-    tint.rows.push(
-      chroma.rows[row].map((each) => packed(each >> 14, Math.round(valueOf(each) * gains[each >> 20]))),
-    );
+  const maxDc = Math.floor(1023 / plain.steps[0]);
+  const gains = Array.from({ length: blocksIn(plain.width) }, (_, column) => {
+    const gain = lightOf(paperLuma, column) / lightOf(plainLuma, column);
+    return gain > 1 && gain <= MAX_GAIN ? gain : 1;
   });
-  return tint;
+  gains.forEach((gain, column) => {
+    const at = row * plain.dcStride + column;
+    tint.dc[at] =
+      gain > 1 ? Math.max(-maxDc, Math.min(maxDc, Math.round(plain.dc[at] * gain))) : plain.dc[at];
+  });
+  tint.rows[row] = plain.rows[row].map((each) =>
+    packedCoefficient(each >> 14, Math.round(valueOfCoefficient(each) * gains[each >> 20])),
+  );
 }

@@ -1,22 +1,26 @@
 import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
+import { PRINT_DPI } from "../../../profiles";
 import { BlockWriter, HIDDEN } from "./blockWriter";
 import { forEachRow, newMap } from "./grid";
 import type { Mask } from "./mask";
+import type { Page } from "./page";
 import type { Raster } from "./raster";
 
 /** Shades of one ink need not be told apart, so its coding is coarse. */
-const LUMA = { step: 48, maxGrain: 16 };
-const CHROMA = { step: 24, maxGrain: 5 };
+const LUMA = { step: 40, maxGrain: 12 };
+const CHROMA = { step: 20, maxGrain: 4 };
 
 /** The ink's colour, one sample for each cell. `chroma` is empty for a grey page. */
-export async function inkOf(
-  raster: Raster,
+export async function inkColourOf(
+  { raster, mask }: Page,
   chroma: readonly Raster[],
-
-  mask: Mask,
+  dpi: number,
 ): Promise<Plane[]> {
+  // Where a target makes the print coarser, its tone is too.
+  const coarseness = (PRINT_DPI.full / dpi) ** 1.5;
+  const luma = { step: 2 * Math.round((LUMA.step * coarseness) / 2), maxGrain: LUMA.maxGrain * coarseness };
   const toneAt = (cell: number): number => mask.tones[cell];
-  const planes = [await channelOf(1, LUMA, toneAt, raster, mask)];
+  const planes = [await channelOf(1, luma, toneAt, raster, mask)];
   for (const channel of chroma) {
     const meanAt = (cell: number): number => meanUnderInk(channel, cell, raster, mask);
     planes.push(await channelOf(planes.length + 1, CHROMA, meanAt, raster, mask));

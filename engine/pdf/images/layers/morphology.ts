@@ -1,0 +1,67 @@
+import { forEachRow, type Grid, newMap } from "./grid";
+
+/** The highest value among each cell and the eight around it. */
+export function dilate(grid: Grid, map: Uint8Array): Promise<Uint8Array> {
+  return extremeAround(grid, map, 0);
+}
+
+/** The lowest value among each cell and the eight around it. */
+export function erode(grid: Grid, map: Uint8Array): Promise<Uint8Array> {
+  return extremeAround(grid, map, 255);
+}
+
+async function extremeAround(grid: Grid, map: Uint8Array, flip: number): Promise<Uint8Array> {
+  const { columns } = grid;
+  const result = newMap(grid);
+  await forEachRow(grid, (start, end) => {
+    const [values, extremes, mask] = [map, result, flip];
+    const up = start > 0 ? -columns : 0;
+    const down = end < values.length ? columns : 0;
+    // The extremes of three columns of three slide along the row.
+    for (let cell = start, left = 0, middle = 0; cell <= end; cell++) {
+      let right = 0;
+      if (cell < end) {
+        right = values[cell] ^ mask;
+        const above = values[cell + up] ^ mask;
+        const below = values[cell + down] ^ mask;
+        if (above > right) right = above;
+        if (below > right) right = below;
+      }
+      const most = left > middle ? left : middle;
+      if (cell > start) extremes[cell - 1] = (most > right ? most : right) ^ mask;
+      left = middle;
+      middle = right;
+    }
+  });
+  return result;
+}
+
+/** Calls `work` with the cells of each connected area whose cells are 1 in `map`. The list is reused. */
+export async function forEachArea(
+  grid: Grid,
+  map: Uint8Array,
+  work: (cells: Int32Array) => Promise<void> | void,
+): Promise<void> {
+  const { columns, job } = grid;
+  const waiting = map.slice();
+  const cells = new Int32Array(map.length);
+  for (let seed = waiting.indexOf(1); seed >= 0; seed = waiting.indexOf(1, seed)) {
+    let count = 0;
+    const add = (cell: number): void => {
+      waiting[cell] = 0;
+      cells[count++] = cell;
+    };
+    add(seed);
+    for (let next = 0; next < count; next++) {
+      const cell = cells[next];
+      const column = cell % columns;
+      if (column > 0 && waiting[cell - 1] === 1) add(cell - 1);
+      if (column < columns - 1 && waiting[cell + 1] === 1) add(cell + 1);
+      if (waiting[cell - columns] === 1) add(cell - columns);
+      if (waiting[cell + columns] === 1) add(cell + columns);
+      if ((next & 1023) === 0 && job.isDue()) await job.checkpoint();
+    }
+    await work(cells.subarray(0, count));
+    if (job.isDue()) await job.checkpoint();
+  }
+}

@@ -1,0 +1,24 @@
+import { memorySource } from "../../bytes/sources";
+import type { Placements } from "../images/recoder";
+import type { PdfDocument } from "../read/document";
+import { filtersOf, isImageCodec } from "../read/filters";
+import { writeCompressed } from "../writeCompressed";
+
+const NO_DATA = memorySource(new Uint8Array(0));
+
+/** What a result takes beside the images that may shrink. It is found by writing the file without their data. */
+export async function measureOtherBytes(doc: PdfDocument, placements: Placements): Promise<number> {
+  let keptBytes = 0;
+  const path = await writeCompressed(doc, async (stream) => {
+    if (!placements.has(stream.ref)) {
+      const codec = (await filtersOf(doc, stream))[0];
+      // Only a JPEG, or a picture inside another filter, gets smaller on the way.
+      if (!codec || !isImageCodec(codec) || codec.name === "DCTDecode") return null;
+      keptBytes += stream.data.size;
+    }
+    return { dict: stream.dict, data: NO_DATA };
+  });
+  const { size } = await doc.job.open(path);
+  await doc.job.discard(path);
+  return size + keptBytes;
+}
