@@ -9,7 +9,7 @@ import { nameOf } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { decodeInto } from "../read/filters";
 import type { ColourSpace } from "./colourSpace";
-import { matteBytes, type PdfImage, readImage } from "./image";
+import { bytesOfMask, type PdfImage, readImage } from "./image";
 import { type PrintSizing, printSizingFor } from "./layers/printSizing";
 import { MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PX } from "./limits";
 import type { Placement } from "./placement/placement";
@@ -51,11 +51,13 @@ const MIN_REWRITTEN_SHARE = 0.75;
 const LEAST_BYTES_PER_PIXEL = 0.05;
 /** Shrinking gives a palette image in-between colours, which cost all that it saves above this scale. */
 const PALETTE_SCALE = 0.6;
+/** A small picture is none if it has a large mask. */
+const MAX_MINOR_MASK_BYTES = 8000;
 /** Unpacking more than this takes too long. It also keeps bombs out, which unpack to a thousand times their size. */
 const MAX_BYTES_READ_PER_BYTE_SAVED = 700;
 /** Office writes lettering as such a mask, at up to 10,000 dpi. It becomes 8 bits a pixel, so it must shrink well. */
 const ONE_BIT_MASK = { sidePx: 2 ** 18, pixels: 2 ** 30, maxScale: 0.4 };
-/** A picture that keeps its edges is held whole. A JPEG larger than a label or a ticket is a scan or a photo. */
+/** A picture that keeps its edges is held whole. A sheet in JPEG that is finer than about 200 dpi is a scan. */
 const MAX_SHARP_PIXELS = 12_000_000;
 const MAX_SHARP_JPEG_PIXELS = 4_000_000;
 
@@ -99,7 +101,7 @@ function admitPixels(image: PdfImage, space: ColourSpace, step: Step): Permit {
   const lossy = lossyFor(image, space, step, sizeFor(image, step));
   if (typeof lossy === "string") throw doubt(lossy);
   const { width, height } = lossy.size;
-  const bytes = image.bytes + matteBytes(image.matte);
+  const bytes = image.bytes + bytesOfMask(image.pairedMask);
   const isMuchShrunk = width < image.width * (space.palette ? PALETTE_SCALE : 1);
   // A nearly blank page is smaller still: its bytes follow the length of its lines.
   const least = Math.min(
@@ -150,15 +152,16 @@ function lossyFor(
   size: Sizing,
   jpegQuality = Infinity,
 ): Lossy | string {
-  const { matte } = image;
+  const matte = image.pairedMask?.matte;
   const isShrunk = size.width < image.width;
   if (image.hasColourKey) return "transparency by exact colours";
   if (image.hasTransfer) return "a transfer function or blend mode that magnifies small changes";
-  if (matte && (image.hasDecode || matte.colour.length !== space.channels)) return "an unusual matte";
+  if (matte && (image.hasDecode || matte.length !== space.channels)) return "an unusual matte";
   if (!fitsCodec(image, size)) return "too many pixels for the codec";
   if (!isShrunk && image.isMask && image.isJpeg) return "a mask that is no finer than the step";
   if (!isShrunk && jpegQuality <= step.jpegQuality + QUALITY_MARGIN) return "no finer than the step";
-  if (image.isMinor && matteBytes(matte) <= image.bytes) return "too small to matter";
+  if (image.isMinor && bytesOfMask(image.pairedMask) <= Math.max(image.bytes, MAX_MINOR_MASK_BYTES))
+    return "too small to matter";
 
   const mayLayer = image.isPlain && !hasOwnMask(image) && !image.hasDecode && space.channels < 4;
   const print = mayLayer ? printSizingFor(image, step) : null;
@@ -177,7 +180,10 @@ function lossyFor(
 function sharpSizeWithin(image: PdfImage, step: Step): Sizing | null {
   if (isSheet(image) && step.pdfImageDpi < PROFILES.small.pdfImageDpi) return null;
   const size = sharpSizeFor(image);
-  return size.width * size.height <= (image.isJpeg ? MAX_SHARP_JPEG_PIXELS : MAX_SHARP_PIXELS) ? size : null;
+  return size.width * size.height <=
+    (image.isJpeg && isSheet(image) ? MAX_SHARP_JPEG_PIXELS : MAX_SHARP_PIXELS)
+    ? size
+    : null;
 }
 
 function hasOwnMask({ stream }: PdfImage): boolean {

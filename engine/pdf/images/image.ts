@@ -8,6 +8,8 @@ import { type ColourSpace, readColourSpace } from "./colourSpace";
 import type { Placement } from "./placement/placement";
 
 const MIN_STREAM_BYTES = 2048;
+/** A mask that is opaque all over stays below this however it was deflated. Many images may share it. */
+const MAX_PLAIN_MASK_BYTES_PER_PIXEL = 1 / 150;
 
 export interface PdfImage extends PixelSize, Placement {
   readonly doc: PdfDocument;
@@ -21,14 +23,17 @@ export interface PdfImage extends PixelSize, Placement {
   readonly hasDecode: boolean;
   /** Transparency by colour, which needs exact samples. */
   readonly hasColourKey: boolean;
-  readonly matte: Matte | null;
+  readonly pairedMask: PairedMask | null;
 }
 
-/** A soft mask whose image was blended with a colour, as Word and PowerPoint do (ISO 32000-1, 11.6.5.3). */
-export interface Matte {
+/**
+ * A soft mask that shrinks only together with its image, and whose bytes count towards that. Alone, it would spread
+ * over the colours that the image hides.
+ */
+export interface PairedMask {
   readonly stream: PdfStream;
-  /** From 0 to 1 for each channel. */
-  readonly colour: readonly number[];
+  /** The colour that Word and PowerPoint blend an image with, from 0 to 1 (ISO 32000-1, 11.6.5.3). */
+  readonly matte: readonly number[] | null;
 }
 
 export async function isImage(doc: PdfDocument, stream: PdfStream): Promise<boolean> {
@@ -42,21 +47,29 @@ export async function mayShrink(doc: PdfDocument, stream: PdfStream): Promise<bo
 
 export async function whyUnshrinkable(doc: PdfDocument, stream: PdfStream): Promise<string | null> {
   const { size } = stream.data;
-  if (size < MIN_STREAM_BYTES && size + matteBytes(await matteOf(doc, stream)) < MIN_STREAM_BYTES)
+  if (size < MIN_STREAM_BYTES && size + bytesOfMask(await pairedMaskOf(doc, stream)) < MIN_STREAM_BYTES)
     return "tiny";
   const codec = (await filtersOf(doc, stream)).find(isImageCodec);
   return codec && codec.name !== "DCTDecode" ? `coded as ${codec.name}` : null;
 }
 
-/** A mask with a matte shrinks only together with its image, so its bytes count towards that. */
-export function matteBytes(matte: Matte | null): number {
-  return matte?.stream.data.size ?? 0;
+export function bytesOfMask(mask: PairedMask | null): number {
+  return mask?.stream.data.size ?? 0;
 }
 
-async function matteOf(doc: PdfDocument, image: PdfStream): Promise<Matte | null> {
-  const stream = await doc.stream(image.dict, "SMask");
-  if (!stream?.dict.has(nameOf("Matte"))) return null;
-  return { stream, colour: (await doc.numbers(stream.dict, "Matte")) ?? [] };
+/** One with a matte, or one that cuts a shape out of an image of just its size. */
+export async function pairedMaskOf(doc: PdfDocument, { dict }: PdfStream): Promise<PairedMask | null> {
+  const stream = await doc.stream(dict, "SMask");
+  if (!stream) return null;
+  if (stream.dict.has(nameOf("Matte")))
+    return { stream, matte: (await doc.numbers(stream.dict, "Matte")) ?? [] };
+  const [width, height] = [await doc.number(dict, "Width"), await doc.number(dict, "Height")];
+  const isPaired =
+    stream.data.size > (width ?? 0) * (height ?? 0) * MAX_PLAIN_MASK_BYTES_PER_PIXEL &&
+    width === (await doc.number(stream.dict, "Width")) &&
+    height === (await doc.number(stream.dict, "Height")) &&
+    (await doc.number(dict, "BitsPerComponent")) !== 1;
+  return isPaired ? { stream, matte: null } : null;
 }
 
 /** The image, then its masks. */
@@ -90,6 +103,6 @@ export async function readImage(doc: PdfDocument, placement: Placement): Promise
     space,
     hasDecode: decode.some((limit, at) => limit !== (at % 2) * highest),
     hasColourKey: (await doc.get(dict, "Mask")) instanceof PDFArray,
-    matte: await matteOf(doc, stream),
+    pairedMask: await pairedMaskOf(doc, stream),
   };
 }

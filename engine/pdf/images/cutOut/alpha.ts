@@ -26,7 +26,9 @@ export async function withAlpha<T>(
 ): Promise<T> {
   const { job } = image.doc;
   // A matte must be taken out, so there a mask that cannot be read stops the work.
-  const path = await (image.matte ? writeAlpha(image, size) : unlessRefused(writeAlpha(image, size)));
+  const path = await (image.pairedMask?.matte
+    ? writeAlpha(image, size)
+    : unlessRefused(writeAlpha(image, size)));
   return path ? using(job, path, async () => work(await job.open(path))) : work(null);
 }
 
@@ -48,7 +50,7 @@ async function writeAlpha(image: PdfImage, size: Sizing): Promise<string | null>
       // In a stencil, a set bit hides.
       onRow(mask.hasDecode === !mask.space ? row : invert(row, inverted)),
     );
-  if (!(await hidesAny(mask, image.matte ? 255 : MIN_SHOWN, readAlpha))) return null;
+  if (!(await hidesAny(mask, image.pairedMask?.matte ? 255 : MIN_SHOWN, readAlpha))) return null;
   if (!hasReadableRows(image) || size.width * size.height > MAX_CUT_OUT_PIXELS) throw doubt("a huge cut-out");
   return doc.job.write("raw", (sink) => readAlpha((row) => sink.write(row)));
 }

@@ -41,7 +41,7 @@ export async function readCutOutRows(
   await readSource(async (row) => {
     weights.set(await opacity.read(rowsIn++ * image.width, image.width));
     weighed.set(row);
-    weigh(weighed, weights, channels, image.matte?.colour);
+    weigh(weighed, weights, channels, image.pairedMask?.matte);
     const colours = isShrunk ? colourShrinker.push(weighed) : weighed;
     const alpha = isShrunk ? alphaShrinker.push(weights) : weights;
     if (!colours || !alpha) return;
@@ -59,7 +59,7 @@ export async function readCutOutRows(
 }
 
 /** Multiplies colours by their opacity. With a matte they already are, plus the matte's share (ISO 32000-1, 11.6.5.3). */
-function weigh(row: Uint8Array, alpha: Uint8Array, channels: number, matte?: readonly number[]): void {
+function weigh(row: Uint8Array, alpha: Uint8Array, channels: number, matte?: readonly number[] | null): void {
   const words = wordsOf(alpha);
   for (let word = 0, width = alpha.length; 4 * word < width; word++) {
     while (words[word] === -1) word++;

@@ -8,7 +8,7 @@ import type { Content } from "../../content/scanner";
 import { ContentWalk, type Setting, unitOf, type Visitor } from "../../content/walk";
 import { nameOf, type PdfStream } from "../../objects";
 import type { PdfDocument } from "../../read/document";
-import { mayShrink, withMasks } from "../image";
+import { mayShrink, pairedMaskOf, withMasks } from "../image";
 import type { PageSize, Placement } from "./placement";
 
 /** Of each side of the page. A picture may also overhang by as much. */
@@ -89,9 +89,10 @@ export class Survey implements Visitor {
 
   private async place({ image, setting }: Drawn, page: PageSize | null): Promise<void> {
     const [a, b, c, d] = setting.matrix;
+    const paired = await pairedMaskOf(this.doc, image);
     for (const stream of await withMasks(this.doc, image)) {
-      // A mask with a matte is recoded with its image.
-      if (stream.dict.has(nameOf("Matte")) || !(await mayShrink(this.doc, stream))) continue;
+      const isPaired = stream.ref === paired?.stream.ref || stream.dict.has(nameOf("Matte"));
+      if (isPaired || !(await mayShrink(this.doc, stream))) continue;
       const effects = setting.effects | (stream === image ? 0 : Effect.masking);
       const use: Placement = {
         stream,

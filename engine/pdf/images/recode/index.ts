@@ -1,7 +1,7 @@
 import { endsFile, Refusal } from "../../../outcomes";
-import { withOwnMask } from "../cutOut/matte";
+import { withOwnMask } from "../cutOut/ownMask";
 import { admit, type Lossy, type Permit } from "../gate";
-import { type Matte, matteBytes } from "../image";
+import { bytesOfMask, type PairedMask } from "../image";
 import { layerPage } from "../layers";
 import { recodeBilevel } from "./bilevel";
 import { rewriteJpeg } from "./fromJpeg";
@@ -40,9 +40,9 @@ function waysOf(permit: Permit, options: RecodeOptions): (() => Promise<Recoded>
   if (lossy) {
     const { print } = lossy;
     if (print) ways.push(() => layerPage(permit, { ...lossy, print }, onProgress));
-    const { matte } = image;
+    const { pairedMask } = image;
     ways.push(() =>
-      matte ? recodeWithMask(permit, lossy, matte, options) : recodeLossy(permit, lossy, isForShow),
+      pairedMask ? recodeWithMask(permit, lossy, pairedMask, options) : recodeLossy(permit, lossy, isForShow),
     );
   }
   if (lossless && !isForShow) ways.push(() => (jpeg ? rewriteJpeg(image, jpeg) : recodeBilevel(image)));
@@ -52,14 +52,14 @@ function waysOf(permit: Permit, options: RecodeOptions): (() => Promise<Recoded>
 async function recodeWithMask(
   permit: Permit,
   lossy: Lossy,
-  matte: Matte,
+  paired: PairedMask,
   options: RecodeOptions,
 ): Promise<Recoded> {
-  const image = { ...permit.image, bytes: permit.image.bytes + matteBytes(matte) };
+  const image = { ...permit.image, bytes: permit.image.bytes + bytesOfMask(paired) };
   const picture = await recodeLossy({ ...permit, image }, lossy, options.isForShow);
   const maskPermit = await orReason(
-    admit(image.doc, { ...image, stream: matte.stream, isMask: true, isMinor: false }, lossy.step),
+    admit(image.doc, { ...image, stream: paired.stream, isMask: true, isMinor: false }, lossy.step),
   );
   const mask = typeof maskPermit === "string" ? maskPermit : await recodeImage(maskPermit, options);
-  return withOwnMask(image, matte, picture, typeof mask === "string" ? null : mask);
+  return withOwnMask(image, paired, picture, typeof mask === "string" ? null : mask);
 }

@@ -19,7 +19,7 @@ export interface Recoded {
   readonly keepsEdges?: boolean;
   /** Whether its file also holds other objects, which are written long after it. */
   readonly hasParts?: boolean;
-  /** Of a mask that it no longer needs, since it brings its own. */
+  /** Of a paired mask that it no longer needs, since it brings its own. */
   readonly freedBytes?: number;
   /** What takes the image's place, given the scratch file's bytes. */
   streamOf(data: Source): StreamContent;

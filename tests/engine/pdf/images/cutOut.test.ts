@@ -63,6 +63,14 @@ test.each([
   expect(await darkest(output)).toBeGreaterThan(200);
 });
 
+test("a mask never shrinks alone, which would show the black that a flat, tiny picture hides", async () => {
+  const white = pixels(SIDE, SIDE, 1, (x, y) => (alphaAt(x, y) > 0 ? 255 : 0));
+  const input = imagePdf(flateObject(white, `${GREY} /SMask 5 0 R`), { 5: flateObject(cover) }, ON_WHITE);
+  const { output, images } = await compressed(input, SMALL);
+  expect(images.map(({ width }) => width)).toEqual([200, 200]);
+  expect(await darkest(output)).toBeGreaterThan(240);
+});
+
 test("a faint shadow does not darken the lettering beside it", async () => {
   const shadowed = pixels(SIDE, SIDE, 1, (x, y) => (alphaAt(x, y) > 0 ? 255 : 12));
   const input = imagePdf(flateObject(overBlack, MASKED), { 5: flateObject(shadowed) }, ON_WHITE);

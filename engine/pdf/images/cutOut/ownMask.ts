@@ -1,15 +1,15 @@
 import { copyInto, subSource } from "../../../bytes/sources";
 import { nameOf } from "../../objects";
-import type { Matte, PdfImage } from "../image";
+import type { PairedMask, PdfImage } from "../image";
 import { maxBytes, noGain, type Recoded, using } from "../recode/recoded";
 
 /**
- * A picture that was blended with a matte must match its mask pixel for pixel. Once the matte is out of it, it needs
- * a mask that names none, so it brings its own: `mask`, or else the old one's data. `image.bytes` counts both.
+ * Other pictures may share the old mask, and any matte is now out of this one. So it brings a mask of its own: `mask`,
+ * or else the old one's data. `image.bytes` counts both.
  */
 export function withOwnMask(
   image: PdfImage,
-  { stream: oldMask }: Matte,
+  { stream: oldMask }: PairedMask,
   picture: Recoded,
   mask: Recoded | null,
 ): Promise<Recoded> {
