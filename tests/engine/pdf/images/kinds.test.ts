@@ -1,4 +1,4 @@
-import { deflateSync } from "node:zlib";
+import { deflateSync, inflateSync } from "node:zlib";
 
 import sharp from "sharp";
 
@@ -311,6 +311,7 @@ describe("line art", () => {
     const { output, images } = await compressed(input);
     expect(images).toMatchObject([{ width: 300, filter: "/FlateDecode" }]);
     expect(await colourShift(input, output)).toBeLessThan(12);
-    expect((await compressed(output)).images[0].data.equals(images[0].data)).toBe(true);
+    const again = (await compressed(output)).images[0];
+    expect(inflateSync(again.data).equals(inflateSync(images[0].data))).toBe(true);
   });
 });
