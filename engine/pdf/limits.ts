@@ -5,6 +5,9 @@ export const MAX_OBJECT_NUMBER = 4_000_000;
 export const MAX_XREF_SECTIONS = 4096;
 /** One object, without its stream's data. */
 export const MAX_OBJECT_BYTES = 8 * MB;
+/** A name or a number, and a run of white space or comments. Each is read without a pause. */
+export const MAX_WORD_BYTES = 16 * 1024;
+export const MAX_BLANK_BYTES = 256 * 1024;
 /** As in PDFium. Far deeper values overflow the stack on Hermes. */
 export const MAX_NESTING = 64;
 /** Merging tools add a level with each file that they append. */

@@ -89,8 +89,9 @@ export class CompressCleaner {
   }
 
   /** Null where the stream's data holds nothing that is to go. */
-  async strip(stream: PdfStream, key: string): Promise<Replacement | "omit" | null> {
+  async strip(stream: PdfStream, firstKey: string): Promise<Replacement | "omit" | null> {
     const { doc } = this;
+    const key = this.leftovers.keyOf(stream, firstKey);
     const number = stream.ref.objectNumber;
     const isNamed =
       stream.dict.get(nameOf("Type")) === nameOf("EmbeddedFile") || this.remarks.isAttached(number);

@@ -127,7 +127,10 @@ function cleaningPlan(doc: PdfDocument, nesting: Nesting, known: Knowledge, find
       const place = places.of(number).ofStream();
       if (type === nameOf("EmbeddedFile") || place.has("attachment")) return cleanAttachment(stream);
       if (isMarkup(place)) return stripMarkup(doc, stream, place, findings?.report);
-      const stripping = stripStream(doc, stream, key, { keepsProfile: true, report: findings?.report });
+      const stripping = stripStream(doc, stream, leftovers.keyOf(stream, key), {
+        keepsProfile: true,
+        report: findings?.report,
+      });
       return stripping instanceof Promise ? stripping.catch(onUnreadable) : stripping;
     },
   };

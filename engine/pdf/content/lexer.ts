@@ -1,7 +1,8 @@
 import { latin1 } from "../../bytes/fields";
 import type { Job } from "../../job";
 import { doubt } from "../doubt";
-import { codesOf, IS_REGULAR, SPACE } from "../read/syntax/tokens";
+import { SPACE } from "../read/syntax/scan";
+import { codesOf, IS_REGULAR } from "../read/syntax/tokens";
 import type { Landmarks } from "./landmarks";
 import { MAX_STRING_BYTES } from "./limits";
 import { OPERAND_BYTES, Operands } from "./operands";

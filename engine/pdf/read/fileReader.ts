@@ -5,7 +5,7 @@ import { subSource } from "../../bytes/sources";
 import type { Job } from "../../job";
 import { Refusal } from "../../outcomes";
 import type { Source } from "../../ports";
-import { MAX_OBJECT_BYTES } from "../limits";
+import { MAX_BLANK_BYTES, MAX_OBJECT_BYTES } from "../limits";
 import { nameOf, type StoredObject } from "../objects";
 import { after, type Later } from "../unparsed/later";
 import { type Block, Blocks } from "./blocks";
@@ -94,10 +94,10 @@ export class FileReader {
 
   private valueIn({ bytes, start }: Block, offset: number): Later<ValueInFile> {
     const from = offset - start;
-    const valueStart = blankEnd(bytes, from);
+    const valueStart = shortBlankEnd(bytes, from);
     return after(scanValue(bytes, valueStart, this.job), (value) => {
       const isAtEnd = start + bytes.length >= this.source.size;
-      const next = value ? blankEnd(bytes, value.end) : bytes.length;
+      const next = value ? shortBlankEnd(bytes, value.end) : bytes.length;
       if (value && (isAtEnd || next + KEYWORD_BYTES <= bytes.length)) {
         const hadComments =
           value.hadComments || valueStart > spacesEnd(bytes, from) || next > spacesEnd(bytes, value.end);
@@ -174,6 +174,12 @@ function objectStartIn({ bytes, start }: Block, offset: number): ObjectStart | n
   if (keyword < 0 || !hasText(bytes, "obj", keyword)) return null;
   const valueOffset = start + keyword + "obj".length;
   return { number: integerAt(bytes, at), generation: secondOfPair(bytes, at), offset, valueOffset };
+}
+
+function shortBlankEnd(bytes: Uint8Array, start: number): number {
+  const end = blankEnd(bytes, start);
+  if (end - start > MAX_BLANK_BYTES) throw new Refusal("tooComplex", "a blank is too long");
+  return end;
 }
 
 /** Past a line end that only blanks come before, or else `start`. */

@@ -217,6 +217,17 @@ function formPdf(form, objects) {
   });
 }
 
+test.each([
+  ["a catalog with a page's type", { 1: "<< /Type /Page /Pages 2 0 R /Lang (KEPT) >>" }, ""],
+  [
+    "destinations with the names of a page's keys",
+    { 4: `<< /Parent (KEPT) /Contents [${LIVE} /Fit] >>` },
+    "/Dests 4 0 R",
+  ],
+])("%s is not taken for a deleted page", (_, objects, catalog) =>
+  expectOnlyKept(pagePdf([{}], { objects, catalog })),
+);
+
 test("Compress does not fall back on an original that holds a deleted page's tag", async () => {
   const pdf = tagged(`/K ${tag("/Pg 9 0 R /K 0 /E (SECRET)")}`, {});
   expect(searchableText((await compress(pdf)).output)).not.toContain("SECRET");

@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { clean, compress } from "@/tests/support/engine";
 import { xmpPacket } from "@/tests/support/exif";
 import { flateStream, pagePdf, renderPage, searchableText, stream, textPdf } from "@/tests/support/pdf";
-import { ascii85, withExif } from "@/tests/support/pdfSamples";
+import { ascii85, barePhoto, withExif } from "@/tests/support/pdfSamples";
 
 import { loaded } from "./support";
 
@@ -165,6 +165,14 @@ test.each([
   const packet = `${xmpPacket({ "pdfaid:part": "3" })}<a xmlns:fx="urn:${namespace}"/>`;
   const pdf = textPdf(1, { objects: { 4: stream("/Type /Metadata", packet) }, catalog: "/Metadata 4 0 R" });
   expect((await clean(pdf)).notes).toEqual(["eInvoice", "pdfA"]);
+});
+
+test("an inline photo is cleaned in both modes where something else leads to the page's content first", async () => {
+  const photo = withExif(await barePhoto(), "SECRET").toString("latin1");
+  const content = `BI /W 16 /H 16 /BPC 8 /CS /RGB /F /DCT ID ${photo}\nEI`;
+  const pdf = pagePdf([{ content }], { catalog: "/StructTreeRoot << /K << /MCID 0 /Stm 101 0 R >> >>" });
+  for (const mode of [clean, compress])
+    expect(searchableText((await mode(pdf)).output)).not.toContain("SECRET");
 });
 
 test("an inline photo that is written anew in ASCII85 never spells the end of an image", async () => {

@@ -25,6 +25,10 @@ test.each([
   ["a page tree that holds itself", "damaged", edited(plain, "[100 0 R]", "[  2 0 R]")],
   ["deep nesting", "tooComplex", withLanguage(nested(MAX_NESTING + 1))],
   ["an endless object", "tooComplex", withLanguage(`(${"a".repeat(MAX_OBJECT_BYTES + 1000)})`)],
+  ["an endless name", "tooComplex", withLanguage(`/${"a".repeat(50_000)}`)],
+  ["an endless number in an array", "tooComplex", withLanguage(`[${"1".repeat(50_000)}]`)],
+  ["an endless comment", "tooComplex", withLanguage(`%${"a".repeat(300_000)}\n1`)],
+  ["an endless blank in an array", "tooComplex", withLanguage(`[${" ".repeat(600_000)}]`)],
   ["an object without an end", "damaged", withLanguage("<< /A [")],
   ["a pile of filters", "tooComplex", withLanguage(stream(`/Filter [${"/AHx ".repeat(9)}]`, "00"))],
   [

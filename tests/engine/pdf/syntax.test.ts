@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { latin1, latin1Bytes } from "@/engine/bytes/fields";
+import { parseValue } from "@/engine/pdf/read/syntax/parse";
 import { lastKeyIn, replaceReferences } from "@/engine/pdf/read/syntax/references";
 import { scanValue, valuesIn } from "@/engine/pdf/read/syntax/value";
 import { inJob } from "@/tests/support/engine";
@@ -16,15 +17,18 @@ const VALUES = [
   "<</C 2 0 R>>",
 ];
 
-test("an array splits into its values, however long they are", () =>
+test("an array splits into its values, and parses to the same, however long they are", () =>
   inJob(async (job) => {
     const long = fc.constantFrom(`(${"\xe9".repeat(40_000)})`, `[${"7 ".repeat(20_000)}]`);
     const value = fc.oneof(
       { arbitrary: fc.constantFrom(...VALUES), weight: 20 },
       { arbitrary: long, weight: 1 },
     );
-    for (const values of fc.sample(fc.array(value), { seed: 1, numRuns: 100 }))
-      expect(await valuesIn(`[${values.join(" ")}]`, job)).toEqual(values);
+    for (const values of fc.sample(fc.array(value), { seed: 1, numRuns: 100 })) {
+      const text = `[${values.join(" ")}]`;
+      expect(await valuesIn(text, job)).toEqual(values);
+      expect((await parseValue(text, job)).size()).toBe(values.length);
+    }
   }));
 
 test("a value reads the same wherever its scan pauses", () =>
@@ -49,6 +53,10 @@ describe.each([
       "<</Root <12,0>/R 3/Rect[1 2 0 4]/K[<7,1> <8,0>]>>",
     ],
     ["[(1 0 R)(\\) (2 0 R) 3 0 R)()4 0 R(R)]", "[(1 0 R)(\\) (2 0 R) 3 0 R)()<4,0>(R)]"],
+    ...[1023, 1024, 1025].map((length) => {
+      const string = `(${`${"a".repeat(length)}\\)1 0 R()`.repeat(300)})`;
+      return [`[${string}2 0 R]`, `[${string}<2,0>]`];
+    }),
     ["[/F1 0 R /1 0 R 1 0 RG]", "[/F1 0 R /1 0 R 1 0 RG]"],
     [`[${"5 0 R ".repeat(1200)}]`, `[${"<5,0> ".repeat(1200)}]`],
   ])("references are rewritten, and nothing else (%#)", async (text, expected) => {

@@ -59,6 +59,11 @@ export class Leftovers {
     });
   }
 
+  /** The key to judge a stream by. Something else may lead to a page's content before the page does. */
+  keyOf({ ref }: PdfStream, firstKey: string): string {
+    return this.judges?.live.contents.has(ref.objectNumber) ? "Contents" : firstKey;
+  }
+
   /** Changes the dictionary of a form or pattern that lists some. */
   takeFromStream({ ref, dict }: PdfStream): Later<void> {
     const changed = this.draft.changes.get(ref.objectNumber);

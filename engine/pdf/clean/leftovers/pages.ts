@@ -1,14 +1,17 @@
 import type { PDFRef } from "pdf-lib";
 
-import type { Draft, FoundDict } from "../../unparsed/draft";
+import type { Draft, Found, FoundDict } from "../../unparsed/draft";
 import { includesAny, isReference, numberOf, plainName } from "../../unparsed/entries";
 import { namedIn } from "../../unparsed/trees";
 
 /** An annotation whose text has none of these, as most links have, neither draws nor is a field. */
 const TELLING_TEXTS = ["/AP", "/MK", "/RO", "/DA", "/Parent", "/FT", "/Widget", "#"];
+/** What has none of these only has the wrong type. */
+const PAGE_KEYS = ["Parent", "MediaBox", "Contents", "Resources", "Annots"];
 
 export interface LivePage {
   readonly page: FoundDict;
+  readonly streams: readonly Found[];
   /** Those that may draw something or belong to a field. */
   readonly annotations: readonly FoundDict[];
 }
@@ -17,6 +20,7 @@ export interface LivePage {
 export class LivePages {
   readonly pages = new Set<number>();
   readonly annotations = new Set<number>();
+  readonly contents = new Set<number>();
   /** Each page's key in the tags' parent tree. */
   readonly tagKeys = new Set<number>();
   private readonly draft: Draft;
@@ -40,7 +44,7 @@ export class LivePages {
   isDeletedPage({ number, entries }: FoundDict): boolean {
     if (this.pages.has(number) || entries.has("Kids")) return false;
     const type = plainName(entries.get("Type"));
-    if (type) return type === "/Page";
+    if (type) return type === "/Page" && PAGE_KEYS.some((key) => entries.has(key));
     // Not a list of destinations that happen to have these names.
     const written = entries.get("Contents") ?? "";
     const contents = written[0] === "[" ? written.slice(1, -1).trim() : written;
@@ -73,6 +77,10 @@ export class LivePages {
     const tagKey = page.entries.get("StructParents");
     if (tagKey) this.tagKeys.add(Number((await draft.find(tagKey)).text));
 
+    const streams: Found[] = [];
+    for (const item of (await draft.listAt(page, "Contents")).items) streams.push(await draft.find(item));
+    for (const { number } of streams) this.contents.add(number);
+
     const annotations: FoundDict[] = [];
     const { number, items } = await draft.listAt(page, "Annots");
     for (const item of items) {
@@ -80,6 +88,6 @@ export class LivePages {
       if (numberOf(item)) this.annotations.add(numberOf(item)).add(found.number);
       if (includesAny(found.text, TELLING_TEXTS)) annotations.push(await draft.opened(found));
     }
-    return { page, annotations };
+    return { page, streams, annotations };
   }
 }

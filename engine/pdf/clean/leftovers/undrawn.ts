@@ -33,11 +33,9 @@ export class Undrawn {
     this.lists = new ResourceLists(draft);
   }
 
-  async addPage({ page, annotations }: LivePage): Promise<void> {
+  async addPage({ page, streams, annotations }: LivePage): Promise<void> {
     const { draft, lists } = this;
     const scope = await lists.scopeOf(page);
-    const streams: Found[] = [];
-    for (const item of (await draft.listAt(page, "Contents")).items) streams.push(await draft.find(item));
     await this.read(streams, scope);
     for (
       let node = page, parent;

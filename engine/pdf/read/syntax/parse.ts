@@ -15,7 +15,6 @@ import type { Job } from "../../../job";
 import { Refusal } from "../../../outcomes";
 import { CONTEXT, nameOf } from "../../objects";
 import { after, type Later } from "../../unparsed/later";
-import { stringEnd } from "./scan";
 import {
   bytesOfText,
   codesOf,
@@ -26,6 +25,7 @@ import {
   spacesEnd,
   wordEnd,
 } from "./tokens";
+import { BracketScan } from "./value";
 
 const STEP_CHARS = 4096;
 const MAX_WORDS_REMEMBERED = 4096;
@@ -68,6 +68,8 @@ class Parser {
   private at = 0;
   private readonly outer: PDFObject[][] = [];
   private items: PDFObject[] = [];
+  /** Of a string that takes more than one step. */
+  private stringScan: BracketScan | undefined;
 
   constructor(text: string, bytes: Uint8Array) {
     this.text = text;
@@ -83,8 +85,10 @@ class Parser {
       const start = at++;
       if (first === SLASH) this.items.push(nameOf(text.slice(at, (at = wordEnd(bytes, at)))));
       else if (first === OPEN_ARRAY || first === CLOSE_ARRAY) this.nest(first);
-      else if (first === OPEN) at = this.addString(start);
-      else if (first !== LESS && first !== GREATER) at = this.addWord(start);
+      else if (first === OPEN) {
+        at = this.addString(start);
+        if (at === start) break;
+      } else if (first !== LESS && first !== GREATER) at = this.addWord(start);
       else if (bytes[at] === first) this.nest(bytes[at++]);
       // A stray ">" is dropped: written back, it could join the ">>" after it.
       else if (first === LESS) at = this.addHexString(start);
@@ -104,9 +108,12 @@ class Parser {
     }
   }
 
+  /** Gives its end, or its start while there is more of it to pass. */
   private addString(start: number): number {
-    const end = stringEnd(this.text, start);
-    if (end < 0) throw new Refusal("damaged", "a string has no end");
+    const end = (this.stringScan ??= new BracketScan(this.bytes, start)).advance();
+    if (end === undefined) return start;
+    if (end === null) throw new Refusal("damaged", "a string has no end");
+    this.stringScan = undefined;
     this.items.push(PDFString.of(this.text.slice(start + 1, end - 1)));
     return end;
   }

@@ -1,9 +1,11 @@
 import type { Job } from "../../../job";
 import { nameOf, textOfName } from "../../objects";
-import { matchAt, STEPS_PER_LOOK, stringEnd } from "./scan";
-import { codesOf, IS_REGULAR, IS_SPACE, REGULAR } from "./tokens";
+import { matchAt, REGULAR, STEPS_PER_LOOK } from "./scan";
+import { codesOf, IS_REGULAR, IS_SPACE } from "./tokens";
 
 const [SLASH, ZERO, NINE] = codesOf("/09");
+/** Bounded, since a pattern cannot pause. */
+const PLAIN_IN_STRING = /[^()\\]{0,1024}/y;
 const KEY = new RegExp(`/(${REGULAR}*)`, "y");
 
 export interface Reference {
@@ -28,16 +30,23 @@ export function replaceReferences(
   let copiedUpTo = 0;
   let at = 0;
   let stringStart = text.indexOf("(");
+  let openParentheses = 0;
   /** Goes on to the end, or gives what must be waited for. */
   const advance = (): Promise<string | void> | undefined => {
     for (let step = 1; ; step++) {
       // A mark that lies beyond a string is kept, or many strings would each search to the same one.
       if (mark < at) mark = text.indexOf("R", at);
       if (mark < 0) break;
-      if (stringStart >= 0 && stringStart < mark) {
-        at = stringEnd(text, stringStart);
-        if (at < 0) break;
-        stringStart = text.indexOf("(", at);
+      if (openParentheses > 0) {
+        PLAIN_IN_STRING.lastIndex = at;
+        PLAIN_IN_STRING.test(text);
+        const found = text[PLAIN_IN_STRING.lastIndex];
+        at = PLAIN_IN_STRING.lastIndex + (found === "\\" ? 2 : 1);
+        if (found === "(") openParentheses++;
+        else if (found === ")" && --openParentheses === 0) stringStart = text.indexOf("(", at);
+      } else if (stringStart >= 0 && stringStart < mark) {
+        at = stringStart + 1;
+        openParentheses = 1;
       } else {
         at = mark + 1;
         const reference = referenceEndingAt(text, mark, copiedUpTo);

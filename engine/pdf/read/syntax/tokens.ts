@@ -2,11 +2,7 @@ import { latin1Bytes } from "../../../bytes/fields";
 import type { Job } from "../../../job";
 import type { Later } from "../../unparsed/later";
 
-/** Pieces of regular expressions for the character classes of ISO 32000-1, 7.2.2. */
-export const SPACE = "[\\0\\t\\n\\f\\r ]";
-export const REGULAR = "[^\\0\\t\\n\\f\\r ()<>[\\]{}/%]";
-
-/** The same classes by byte. On Hermes a loop over bytes is three times as fast as one over a string or its matches. */
+/** The classes of ISO 32000-1, 7.2.2. On Hermes a loop over bytes is three times as fast as one over a string. */
 export const IS_SPACE = tableOf("\0\t\n\f\r ");
 export const IS_REGULAR = tableOf("\0\t\n\f\r ()<>[]{}/%").map((isListed) => 1 - isListed);
 

@@ -1,7 +1,7 @@
 import { hasText, latin1 } from "../../../bytes/fields";
 import type { Job } from "../../../job";
 import { Refusal } from "../../../outcomes";
-import { MAX_NESTING } from "../../limits";
+import { MAX_BLANK_BYTES, MAX_NESTING, MAX_WORD_BYTES } from "../../limits";
 import { after, type Later } from "../../unparsed/later";
 import {
   bytesOfText,
@@ -38,6 +38,7 @@ export interface ScannedValue {
 export function scanValue(bytes: Uint8Array, start: number, job: Job): Later<ScannedValue | null> {
   if (bytes[start] === SLASH || IS_REGULAR[bytes[start]] === 1) {
     const end = simpleValueEnd(bytes, start);
+    if (end - start > MAX_WORD_BYTES) throw new Refusal("tooComplex", "a word is too long");
     return { text: latin1(bytes, start, end), end, hadComments: false };
   }
   const scan = new BracketScan(bytes, start);
@@ -85,7 +86,8 @@ function simpleValueEnd(bytes: Uint8Array, start: number): number {
   return ofDigits > start && hasText(bytes, "endobj", ofDigits) ? ofDigits : wordEnd(bytes, start + 1);
 }
 
-class BracketScan {
+/** Passes over an array, a dictionary or a string, a step at a time. */
+export class BracketScan {
   hadComments = false;
   private readonly bytes: Uint8Array;
   private at: number;
@@ -134,6 +136,7 @@ class BracketScan {
     this.at = at;
     this.stops = stops;
     if (isComplete) return at;
+    if (stops === IN_VALUE) this.refuseLongRun();
     return at < bytes.length ? undefined : null;
   }
 
@@ -144,6 +147,14 @@ class BracketScan {
     this.text = "";
     this.copiedUpTo = this.at;
     return text;
+  }
+
+  /** Everything that reads the value later takes a word or a blank in one go. */
+  private refuseLongRun(): void {
+    const { bytes, at } = this;
+    const ahead = bytes.subarray(at, at + MAX_BLANK_BYTES + 1);
+    if (spacesEnd(ahead, 0) > MAX_BLANK_BYTES || wordEnd(ahead, 0) > MAX_WORD_BYTES)
+      throw new Refusal("tooComplex", "a word or a blank is too long");
   }
 
   private nest(bracket: number): void {
