@@ -15,7 +15,8 @@ async function picturedPdf() {
     resources: "/XObject << /Photo 4 0 R /Pixels 5 0 R >>",
   };
   const objects = {
-    4: jpegImage(await jpegOf(photo(72, 72)), 72, 72),
+    // Grainy, since a picture of only a few kB keeps its pixels.
+    4: jpegImage(await jpegOf(photo(150, 150, 3, { grain: 200 })), 150, 150),
     5: flateObject(photo(40, 40)),
     6: "<< /Author (Someone) >>",
   };

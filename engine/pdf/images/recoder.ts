@@ -61,7 +61,7 @@ export class Recoder {
   bytesOf(ref: PDFRef): number | undefined {
     const outcome = this.outcomes.get(ref);
     if (typeof outcome === "string") return this.placements.get(ref)?.stream.data.size;
-    return outcome && outcome.bytes - (outcome.freedBytes ?? 0);
+    return outcome?.bytes;
   }
 
   /** Two JPEGs are in hand at once, so that the codec works on one while the other is finished here. */

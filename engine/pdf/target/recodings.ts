@@ -1,7 +1,9 @@
 import type { PDFRef } from "pdf-lib";
 
 import type { Step } from "../../profiles";
+import { pairedMaskOf } from "../images/image";
 import { type Placements, Recoder } from "../images/recoder";
+import type { PdfStream } from "../objects";
 import type { PdfDocument } from "../read/document";
 import { Repacker } from "../write/repack";
 
@@ -31,16 +33,25 @@ export class Recodings {
     this.recoders.clear();
   }
 
-  /** What an image that was tried will take. The writer still deflates one that stays, if that was done badly. */
-  async writtenBytes(recoder: Recoder, ref: PDFRef): Promise<number> {
-    const stream = this.placements.get(ref)?.stream;
-    if (!stream || typeof recoder.outcomes.get(ref) !== "string") return recoder.bytesOf(ref) ?? 0;
-    if (!this.repackedBytes.has(ref)) {
-      const repacked = await this.repacker.repack(stream);
-      this.repackedBytes.set(ref, (repacked ?? stream).data.size);
-      await repacked?.release?.();
-    }
-    return this.repackedBytes.get(ref) ?? 0;
+  /** What an image that was tried will take, with a mask that shrinks only together with it. */
+  async writtenBytes({ outcomes }: Recoder, ref: PDFRef): Promise<number> {
+    const [outcome, stream] = [outcomes.get(ref), this.placements.get(ref)?.stream];
+    if (!stream) return 0;
+    if (typeof outcome === "object" && outcome.freedBytes) return outcome.bytes;
+    const mask = await pairedMaskOf(this.doc, stream);
+    const ownBytes = typeof outcome === "object" ? outcome.bytes : await this.keptBytes(stream);
+    return ownBytes + (mask ? await this.keptBytes(mask.stream) : 0);
+  }
+
+  /** The writer still deflates an image that stays, if that was done badly or not at all. */
+  private async keptBytes(stream: PdfStream): Promise<number> {
+    const known = this.repackedBytes.get(stream.ref);
+    if (known !== undefined) return known;
+    const repacked = await this.repacker.repack(stream);
+    const { size } = (repacked ?? stream).data;
+    await repacked?.release?.();
+    this.repackedBytes.set(stream.ref, size);
+    return size;
   }
 }
 

@@ -2,7 +2,7 @@ import type { PDFRef } from "pdf-lib";
 
 import { unlessRefused } from "../../outcomes";
 import { PROFILES } from "../../profiles";
-import { readImage } from "../images/image";
+import { bytesOfMask, readImage } from "../images/image";
 import type { Placements } from "../images/recoder";
 import { sizeFor } from "../images/sizing";
 import type { PdfDocument } from "../read/document";
@@ -46,16 +46,16 @@ export async function traitsOf(doc: PdfDocument, placements: Placements): Promis
   const all: Traits[] = [];
   for (const [ref, placement] of placements) {
     await doc.job.checkpoint();
-    const bytes = placement.stream.data.size;
     const image = await unlessRefused(readImage(doc, placement));
+    const bytes = placement.stream.data.size + bytesOfMask(image?.pairedMask ?? null);
     const size = image && sizeFor(image, PROFILES.balanced);
     const pixels = Math.max(1, image ? image.width * image.height : 1);
     const resultPixels = Math.max(1, size ? size.width * size.height : 1);
-    const { isJpeg, isMask, hasTransfer, bits, space } = image ?? {};
+    const { isJpeg, isMask, hasTransfer, bits, space, pairedMask } = image ?? {};
     all.push({
       ref,
       bytes,
-      kind: [isJpeg, isMask, hasTransfer, bits, space?.channels, !space?.palette].join(),
+      kind: [isJpeg, isMask, hasTransfer, bits, space?.channels, !space?.palette, !pairedMask].join(),
       density: Math.log(bytes / pixels),
       shrinkage: Math.log(resultPixels / pixels),
       area: Math.log(pixels),
