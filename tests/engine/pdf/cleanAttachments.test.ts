@@ -62,6 +62,10 @@ test.each([
   expect(notes).toContain("attachmentsStay");
   expect([...(await reportOn(pdf)).keptAttachments]).toEqual(["Données.bin"]);
   expect((await attachmentOf(output)).equals(file)).toBe(true);
+  expect(await compress(pdf)).toMatchObject({
+    notes: expect.arrayContaining(["attachmentsStay"]),
+    keptAttachments: ["Données.bin"],
+  });
 });
 
 const converted = (format) =>
@@ -112,6 +116,7 @@ test("Compress cleans an attachment only if it holds a location", async () => {
   expect((await attachmentOf((await compress(pdfWithAttachment(authored))).output)).equals(authored)).toBe(
     true,
   );
-  const { output } = await compress(pdfWithAttachment(await located()));
+  const { output, notes } = await compress(pdfWithAttachment(await located()));
+  expect(notes).not.toContain("attachmentsStay");
   expect((await attachmentOf(output)).equals(await barePhoto())).toBe(true);
 });
