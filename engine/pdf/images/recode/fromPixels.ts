@@ -1,15 +1,16 @@
 import type { RowListener } from "../../../bytes/rows";
 import { copyInto } from "../../../bytes/sources";
 import { writeStoredPng } from "../../../png/write";
+import type { Source } from "../../../ports";
 import type { ColourSpace } from "../colourSpace";
 import { readCutOutRows } from "../cutOut/weigh";
+import type { Lossy, Permit } from "../gate";
 import type { PdfImage } from "../image";
 import { readSampleRows, type Samples, storedRowBytes } from "../samples";
 import { cmykToJpeg } from "./cmykToJpeg";
 import { pngFor } from "./codecInput";
 import { readCoverageRows } from "./coverage";
 import type { Look } from "./look";
-import type { Shrinking } from "./lossy";
 import { readRows } from "./pixelRows";
 import { type Recoded, using } from "./recoded";
 import { Resampler } from "./resampler";
@@ -17,6 +18,14 @@ import { Texture } from "./texture";
 import { recodeLineArt } from "./toFlate";
 import { recodeAsJpeg } from "./toJpeg";
 import { recodeMask } from "./toMask";
+
+/** An image on its way to fewer pixels. */
+export interface Shrinking extends Permit {
+  readonly lossy: Lossy;
+  /** Set for a cut-out. */
+  readonly alpha: Source | null;
+  readonly isForShow: boolean;
+}
 
 /** Between these shares of its plain size, a deflated image is nearly always continuous in tone. */
 const MIN_PHOTO_SHARE = 0.35;

@@ -1,5 +1,4 @@
 import { unlessRefused } from "../../../outcomes";
-import type { Source } from "../../../ports";
 import { PROFILES } from "../../../profiles";
 import { withAlpha } from "../cutOut/alpha";
 import type { Lossy, Permit } from "../gate";
@@ -7,20 +6,12 @@ import { isSheet, sizeFor, type Sizing } from "../sizing";
 import { holdsBarcode } from "./barcode";
 import { withCodecInput } from "./codecInput";
 import { reencodeInks } from "./fromJpeg";
-import { looksLikePhoto, recodeSamples, withSamples } from "./fromPixels";
+import { looksLikePhoto, recodeSamples, type Shrinking, withSamples } from "./fromPixels";
 import { Look } from "./look";
 import { hasReadableRows } from "./pixelRows";
 import type { Recoded } from "./recoded";
 import { lookThroughCodec, recodeAsJpeg } from "./toJpeg";
 import { recodeTwoTones } from "./twoTones";
-
-/** An image on its way to fewer pixels. */
-export interface Shrinking extends Permit {
-  readonly lossy: Lossy;
-  /** Set for a cut-out. */
-  readonly alpha: Source | null;
-  readonly isForShow: boolean;
-}
 
 /** Ringing at a lower quality can pass for bars. */
 const MIN_CODE_QUALITY = 0.7;
