@@ -30,6 +30,11 @@ function answerPickers(files) {
   };
 }
 
+/** No hand is quicker than this, and a list needs it to place its rows. */
+async function drawTwoFrames() {
+  for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
+}
+
 test("after each random key, click, scroll or resize one thing has the ring, and only a finger hides it", async ({
   app,
   page,
@@ -58,6 +63,7 @@ test("after each random key, click, scroll or resize one thing has the ring, and
     const step = any(random() < 0.25 ? TOUCHES : KEYS);
     steps.push(step);
     await (touches[step]?.() ?? page.keyboard.press(step));
+    await page.evaluate(drawTwoFrames);
     // A click may land on a row that is half in sight.
     if (step === "scroll" || step === "click") mayBeHidden = true;
     if (step.endsWith("Tab")) mayBeHidden = false;

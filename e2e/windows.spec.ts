@@ -51,7 +51,8 @@ test.describe("on a tablet", () => {
       await expect.poll(darkCount).toBe(0);
       await page.emulateMedia({ colorScheme: "dark" });
     }
-    await expect(app.tab("More")).toBeVisible();
+    await page.keyboard.press("Control+4");
+    await expect(app.tab("More")).toHaveAttribute("aria-selected", "true");
   });
 
   test("Preview's two columns of controls stand apart", async ({ app, page }) => {

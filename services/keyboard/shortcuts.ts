@@ -49,8 +49,9 @@ function listenToKeys(): () => void {
 export function startShortcuts(): () => void {
   let sent: string | undefined;
   const sync = (): void => {
-    const isListening = useKeyboard.getState().isTablet && navigationRef.isReady();
-    const bindings = isListening ? bindingsFor(currentSituation()) : [];
+    // Navigation cannot be asked in the middle of a commit that redraws it, as a new language or theme does.
+    if (!navigationRef.isReady()) return void Promise.resolve().then(() => navigationRef.isReady() && sync());
+    const bindings = useKeyboard.getState().isTablet ? bindingsFor(currentSituation()) : [];
     // iPadOS builds its menus anew for every table.
     const table = JSON.stringify(bindings);
     if (table !== sent) keyboard.setBindings(bindings);

@@ -178,3 +178,13 @@ test("⌘O leaves the person where they are until files arrive", async () => {
   await press(phone, "⌘o");
   await until(() => expect(place()).toBe("compress/Home"));
 });
+
+test("the keys go on working when a setting redraws the whole app", async () => {
+  const phone = await install(TABLET);
+  await walk(phone, [
+    ["⌘4 ArrowDown ArrowDown Enter ArrowDown", "English"],
+    ["ArrowDown", "Español"],
+    ["ArrowUp", "English"],
+    ["Escape", "Language"],
+  ]);
+});
