@@ -24,6 +24,9 @@ export interface Forecast {
 /** Sharp print is shown only if it would still fit with the estimate off by this many times its margin. */
 const SHARP_PRINT_CAUTION = 2;
 
+/** Two pages say little of a merged scan, so a draft is made for this share of the target. */
+const DRAFT_SHARE = 0.75;
+
 /** With a target, `onDraft` first hears a step from only two pages' work. */
 export async function forecast(
   file: OpenFile,
@@ -52,7 +55,7 @@ export async function forecast(
   const sizes = await sizesOf(recodings, SAMPLED_SHARE.forTarget);
   if (onDraft && !sizes.isSampledWhole) {
     const rough = await sizesOf(recodings, SAMPLED_SHARE.forDraft, sizes.otherBytes);
-    onDraft((await outlookOf(rough, profile, targetBytes)).step);
+    onDraft((await outlookOf(rough, profile, targetBytes * DRAFT_SHARE)).step);
   }
   return told(await outlookOf(sizes, profile, targetBytes));
 }
@@ -88,6 +91,5 @@ function guessing(sizes: Sizes): Scales {
     estimate: (level) => sizes.estimate(level),
     measure: async (level) => (await sizes.estimate(level)) * (1 + sizes.margin),
     measureSmallest: () => sizes.expectSmallest(),
-    losesPrint: () => false,
   };
 }

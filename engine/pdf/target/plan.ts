@@ -1,3 +1,4 @@
+import { FLOOR } from "../../profiles";
 import { LOWEST_LEVEL } from "./ladder";
 import { chooseLevel, type SizeAtLevel } from "./search";
 
@@ -13,8 +14,6 @@ export interface Scales {
   measure(level: number, maxBytes: number): Promise<number>;
   /** At the lowest level, with every page plain that is smaller so. */
   measureSmallest(): Promise<number>;
-  /** Whether a page that was measured with sharp print at one level has none at the other. */
-  losesPrint(from: number, to: number): boolean;
 }
 
 export interface Plan {
@@ -26,8 +25,10 @@ export interface Plan {
 }
 
 /** A result that takes less of its room has thrown quality away, and a higher level is tried. */
-const MIN_USED_SHARE = 0.75;
+const MIN_USED_SHARE = { usual: 0.75, withCoarserPrint: 0.85 };
 const AIMED_SHARE = 0.9;
+/** How far an estimate may be too low once another level has been measured. */
+const CORRECTED_MARGIN = 0.06;
 /** The sum of a file's parts is this close to the file. */
 const SUM_ERROR = 0.004;
 /** A target that is missed anyway is no reason to blur a page, so a result may then be this much above the smallest. */
@@ -36,25 +37,20 @@ const MISSED_ALLOWANCE = 1.1;
 /** For a file that its profile's level leaves too large: at most two lower levels, and failing those the floor. */
 export async function planBelow(scales: Scales, profileLevel: number, targetBytes: number): Promise<Plan> {
   const maxBytes = roomFor(scales, targetBytes);
-  const search = { maxBytes: maxBytes / (1 + scales.margin), minShare: AIMED_SHARE };
   const tried = async ({ level }: SizeAtLevel): Promise<SizeAtLevel> => ({
     level,
     bytes: await scales.measure(level, level === LOWEST_LEVEL ? Infinity : maxBytes),
   });
   const planAt = ({ level }: SizeAtLevel): Plan => ({ level, maxBytes, isFinal: false });
 
-  const expected = await chooseLevel((level) => scales.estimate(level), {
-    ...search,
-    tooLarge: profileLevel,
-  });
-  const first = await tried(expected);
+  const search = { maxBytes: maxBytes / (1 + scales.margin), minShare: AIMED_SHARE, tooLarge: profileLevel };
+  const first = await tried(await chooseLevel((level) => scales.estimate(level), search));
   const fits = first.bytes <= maxBytes;
-  if (fits && first.bytes >= maxBytes * MIN_USED_SHARE) return planAt(first);
+  const minUsedShare = MIN_USED_SHARE[first.level < FLOOR.pdfImageDpi ? "withCoarserPrint" : "usual"];
+  if (fits && first.bytes >= maxBytes * minUsedShare) return planAt(first);
 
-  const range = fits ? { tooLarge: profileLevel, fitting: first } : { tooLarge: first.level };
-  const second = await tried(await chooseLevel(await correctedBy(first, scales), { ...search, ...range }));
-  if (second.bytes <= maxBytes && !(fits && scales.losesPrint(first.level, second.level)))
-    return planAt(second);
+  const second = await tried(await chooseFrom(first, scales, maxBytes, profileLevel));
+  if (second.bytes <= maxBytes) return planAt(second);
   return fits ? planAt(first) : planAtFloor(scales, profileLevel, targetBytes);
 }
 
@@ -79,15 +75,26 @@ async function bestWithin(
   profileLevel: number,
   floor: SizeAtLevel,
 ): Promise<number> {
+  const fits = async (level: number): Promise<boolean> => (await scales.measure(level, maxBytes)) <= maxBytes;
   const estimate = await correctedBy(floor, scales);
-  const fits = async (level: number): Promise<boolean> =>
-    (await scales.measure(level, maxBytes)) <= maxBytes && !scales.losesPrint(floor.level, level);
   if ((await estimate(profileLevel)) <= maxBytes && (await fits(profileLevel))) return profileLevel;
   // Where pictures are nearly all of a file, a tenth more of them would not show.
-  if (floor.bytes >= maxBytes * MIN_USED_SHARE) return floor.level;
-  const search = { maxBytes: maxBytes / (1 + scales.margin), minShare: AIMED_SHARE };
-  const { level } = await chooseLevel(estimate, { ...search, tooLarge: profileLevel, fitting: floor });
+  if (floor.bytes >= maxBytes * MIN_USED_SHARE.usual) return floor.level;
+  const { level } = await chooseFrom(floor, scales, maxBytes, profileLevel);
   return (await fits(level)) ? level : floor.level;
+}
+
+/** The next level to try, with what measuring this one has shown. */
+async function chooseFrom(
+  measured: SizeAtLevel,
+  scales: Scales,
+  maxBytes: number,
+  profileLevel: number,
+): Promise<SizeAtLevel> {
+  const range =
+    measured.bytes <= maxBytes ? { tooLarge: profileLevel, fitting: measured } : { tooLarge: measured.level };
+  const search = { maxBytes: maxBytes / (1 + CORRECTED_MARGIN), minShare: AIMED_SHARE, ...range };
+  return chooseLevel(await correctedBy(measured, scales), search);
 }
 
 /** What the target leaves for the images. */

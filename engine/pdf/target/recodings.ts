@@ -27,6 +27,19 @@ export class Recodings {
     return recoder;
   }
 
+  /** A better plain JPEG sets the guard a higher bar. A page that fails it keeps the sharp print of a lower step. */
+  keepSharpPrint(recoder: Recoder): void {
+    const { pdfImageDpi, printDpi } = recoder.step;
+    if (printDpi === null) return;
+    const isLower = ({ step }: Recoder): boolean =>
+      step.pdfImageDpi <= pdfImageDpi && (step.printDpi ?? Infinity) <= printDpi;
+    const lower = [...this.recoders.values()].filter(isLower);
+    for (const ref of recoder.outcomes.keys()) {
+      const sharp = !recoder.layersOf(ref) && lower.find((each) => each.layersOf(ref));
+      if (sharp) recoder.adopt(ref, sharp);
+    }
+  }
+
   /** Frees the scratch files of every step. */
   async forget(): Promise<void> {
     for (const recoder of this.recoders.values()) await recoder.discard();

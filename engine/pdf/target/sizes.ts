@@ -18,7 +18,7 @@ const MEASURE_SHARE = 0.8;
 const LAYERED_ERROR = 0.04;
 
 /** How much of the images the sample may be. With a target it is tried at several steps, and layers are slow. */
-export const SAMPLED_SHARE = { forEstimate: 1, forTarget: 0.2, forDraft: 0 };
+export const SAMPLED_SHARE = { forEstimate: 1, forTarget: 0.15, forDraft: 0 };
 
 export async function sizesOf(
   recodings: Recodings,
@@ -66,6 +66,7 @@ export class Sizes implements Scales {
     const { recodings } = this;
     const recoder = recodings.at(stepAt(level));
     await recoder.run({ maxBytes, onProgress: stageOf(recodings.doc.job, MEASURE_SHARE) });
+    recodings.keepSharpPrint(recoder);
     const known = recoder.isComplete ? new Map<PDFRef, number>() : await this.weighSample(recoder.step, 0);
     for (const ref of recoder.outcomes.keys()) known.set(ref, await recodings.writtenBytes(recoder, ref));
     const bytes = await this.totalFrom(known);
@@ -87,12 +88,6 @@ export class Sizes implements Scales {
     return this.totalFrom(
       new Map([...plain].map(([ref, bytes]) => [ref, Math.min(bytes, layered.get(ref) ?? bytes)])),
     );
-  }
-
-  losesPrint(from: number, to: number): boolean {
-    const [before, after] = [from, to].map((level) => this.recodings.at(stepAt(level)));
-    const isBlurred = (ref: PDFRef): boolean => after.step.printDpi !== null && !after.layersOf(ref);
-    return [...after.outcomes.keys()].some((ref) => before.layersOf(ref) && isBlurred(ref));
   }
 
   /** Every image as the plan has it. The pages that save most are the first to become plain. */
