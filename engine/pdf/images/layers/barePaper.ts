@@ -1,6 +1,7 @@
 import { HIDDEN } from "./blockWriter";
 import { forEachOf, newMap } from "./grid";
 import type { Page } from "./page";
+import type { Raster } from "./raster";
 
 /** Paper beside print is spread under it only if it is within this much of the print's ground, of 255. */
 const MAX_SPREAD_STEP = 80;
@@ -33,7 +34,7 @@ export class BarePaper {
   }
 
   /** Gives each sample of a block the mean of its bare pixels. `xs` and `ys` are the samples' edges in the raster. */
-  sample(samples: Int16Array, xs: Int32Array, ys: Int32Array): void {
+  sampleTones(samples: Int16Array, xs: Int32Array, ys: Int32Array): void {
     const { bits } = this;
     const { columns, pixels } = this.page.raster;
     const stride = 8 * columns;
@@ -71,6 +72,25 @@ export class BarePaper {
       const maySpread =
         darkest <= lightest && darkest > ground - MAX_SPREAD_STEP && lightest < ground + MAX_SPREAD_STEP;
       if (cells[cell] && !maySpread) samples[at] = ground;
+    }
+  }
+
+  /** As `sampleTones`, for a channel of chroma. That is smooth, so the pixel in a sample's middle speaks for it. */
+  sampleTints(channel: Raster, samples: Int16Array, xs: Int32Array, ys: Int32Array): void {
+    const { bits } = this;
+    const { columns, width, height } = this.page.raster;
+    const { pixels } = channel;
+    const across = channel.width / width;
+    const down = channel.height / height;
+    for (let row = 0, to = 0; row < 8; row++) {
+      const y = (ys[row] + ys[row + 1] - 1) >> 1;
+      const bitLine = y * columns;
+      const line = ((y * down) | 0) * 8 * channel.columns;
+      for (let column = 0; column < 8; column++) {
+        const x = (xs[column] + xs[column + 1] - 1) >> 1;
+        const isBare = (bits[bitLine + (x >> 3)] << (x & 7)) & 0x80;
+        samples[to++] = isBare ? pixels[line + ((x * across) | 0)] : HIDDEN;
+      }
     }
   }
 

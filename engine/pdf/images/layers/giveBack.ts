@@ -8,12 +8,11 @@ const MARK_CELLS = 4;
 const OTHER_MARK_DEPTH = 1.3;
 
 /**
- * Leaves the marks at these places to the paper, and all print within `reach` cells of them. Solid ink goes back whole
- * and with its rim, since each cut through it would show. Gives the cells that held any ink.
+ * Leaves the marks at these places to the paper. Solid ink goes back whole and with its rim, since each cut through it
+ * would show. Gives the cells that held any ink.
  */
 export async function giveBack(
   places: readonly number[],
-  reach: number,
   { raster, print, mask: { bits, counts, tones } }: Page,
 ): Promise<number[]> {
   const { columns } = raster;
@@ -21,18 +20,17 @@ export async function giveBack(
   const strengths = newMap(raster);
   const emptied: number[] = [];
   const depthOf = (cell: number): number => Math.abs(print.grounds[cell] - tones[cell]);
-  await forEachOf(places, raster, (cell) => void (strengths[cell] = 1 + reach + MARK_CELLS));
+  await forEachOf(places, raster, (cell) => void (strengths[cell] = 1 + MARK_CELLS));
   for (let front = places; front.length > 0;) {
     const next: number[] = [];
     await forEachOf(front, raster, (cell) => {
       const column = cell % columns;
       const isSolid = counts[cell] >= MIN_SOLID_PIXELS;
       const strength = Math.max(strengths[cell] - 1, isSolid ? MARK_CELLS : 0);
-      const maxDepth = isSolid || reach > 0 ? Infinity : depthOf(cell) * OTHER_MARK_DEPTH;
+      const maxDepth = isSolid ? Infinity : depthOf(cell) * OTHER_MARK_DEPTH;
       const spread = (other: number): void => {
         const isSameMark = counts[other] > 0 && depthOf(other) <= maxDepth;
-        const isReached =
-          strength > MARK_CELLS || (strength > 0 && isSameMark) || counts[other] >= MIN_SOLID_PIXELS;
+        const isReached = (strength > 0 && isSameMark) || counts[other] >= MIN_SOLID_PIXELS;
         if (strengths[other] !== 0 || !isReached) return;
         strengths[other] = Math.max(1, strength);
         next.push(other);

@@ -10,12 +10,8 @@ import type { Raster } from "./raster";
 const LUMA = { step: 40, maxGrain: 12 };
 const CHROMA = { step: 20, maxGrain: 4 };
 
-/** The ink's colour, one sample for each cell. `chroma` is empty for a grey page. */
-export async function inkColourOf(
-  { raster, mask }: Page,
-  chroma: readonly Raster[],
-  dpi: number,
-): Promise<Plane[]> {
+/** The ink's colour, one sample for each cell. */
+export async function inkColourOf({ raster, chroma, mask }: Page, dpi: number): Promise<Plane[]> {
   // Where a target makes the print coarser, its tone is too.
   const coarseness = (PRINT_DPI.full / dpi) ** 1.5;
   const luma = { step: 2 * Math.round((LUMA.step * coarseness) / 2), maxGrain: LUMA.maxGrain * coarseness };

@@ -3,9 +3,12 @@ import type { Mask } from "./mask";
 import type { PrintAreas } from "./print";
 import type { Raster } from "./raster";
 
-/** A page's luma at the mask's size, and the print that is lifted from it. All three share one grid. */
+/** A page, and the print that is lifted from it. */
 export interface Page {
+  /** Its luma. The print and the mask share its grid. */
   readonly raster: Raster;
+  /** Empty for a grey page. */
+  readonly chroma: readonly Raster[];
   readonly print: PrintAreas;
   readonly mask: Mask;
 }

@@ -1,13 +1,12 @@
 import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
 import { BarePaper } from "./barePaper";
 import { BlockWriter } from "./blockWriter";
-import { forEachOf, forEachRow, newMap } from "./grid";
+import { cellsOf, forEachOf, forEachRow, newMap } from "./grid";
 import type { Page, PlainJpeg } from "./page";
 import { copyOf, type Raster, rowDrawerOf } from "./raster";
-import { tintRow } from "./tint";
 
 /** A block of paper that strays from its mean by no more than this, as a root mean square, is coded flat. */
-const MAX_GRAIN = 4;
+const MAX_GRAIN = 3;
 /** The codec's resampling spreads a stroke about this many of the mask's pixels. */
 const INK_REACH = 4;
 
@@ -22,8 +21,9 @@ export class Paper {
   private readonly page: Page;
   private readonly plain: readonly Plane[];
   private readonly bare: BarePaper;
-  private readonly columns: readonly Span[];
-  private readonly rows: readonly Span[];
+  /** The cells whose colour is the plain JPEG's, whatever ink is near. */
+  private readonly hasPlainTint: Uint8Array;
+  private readonly spans: readonly { readonly columns: Span[]; readonly rows: Span[] }[];
 
   constructor(page: Page, { planes: plain, drawn }: PlainJpeg) {
     this.planes = plain.map((plane) => ({ ...plane, dc: plane.dc.slice(), rows: [...plane.rows] }));
@@ -31,54 +31,75 @@ export class Paper {
     this.page = page;
     this.plain = plain;
     this.bare = new BarePaper(page);
-    this.columns = spansOf(plain[0].width, page.raster.width);
-    this.rows = spansOf(plain[0].height, page.raster.height);
+    this.hasPlainTint = newMap(page.raster);
+    this.spans = plain.map(({ width, height }) => ({
+      columns: spansOf(width, page.raster.width),
+      rows: spansOf(height, page.raster.height),
+    }));
   }
 
   /** Follows a change of the mask in these cells, and gives a map of the cells that may now look different. */
   async update(changed: readonly number[]): Promise<Uint8Array> {
-    const { planes, plain, drawn, columns, rows } = this;
-    const { raster, mask } = this.page;
-    const [luma] = planes;
+    const { raster } = this.page;
     await this.bare.update(changed);
     const [isChanged, redrawn] = [newMap(raster), newMap(raster)];
-    const hasChanged = new Uint8Array(raster.rows);
-    await forEachOf(
-      changed,
-      raster,
-      (cell) => void (isChanged[cell] = hasChanged[(cell / raster.columns) | 0] = 1),
-    );
-    const isStale = (row: number): boolean =>
-      row < rows.length && hasChanged.subarray(rows[row].firstCell, rows[row].endCell).includes(1);
+    await forEachOf(changed, raster, (cell) => void (isChanged[cell] = 1));
+    for (const channel of this.planes.keys()) await this.updateChannel(channel, isChanged, redrawn);
+    return redrawn;
+  }
 
-    const writer = new BlockWriter(luma, MAX_GRAIN);
-    const drawRow = planes.map((plane, at) => rowDrawerOf(plane, drawn[at]));
-    await forEachRow(drawn[0], (_start, _end, row) => {
-      if (!isStale(row)) return;
+  /** Takes effect with an `update` of the same cells. */
+  async restoreTint(cells: readonly number[]): Promise<void> {
+    await forEachOf(cells, this.page.raster, (cell) => void (this.hasPlainTint[cell] = 1));
+  }
+
+  /** The cells that must be free of ink for the paper to have the plain JPEG's tones at these places. */
+  async cellsBearingOn(places: readonly number[]): Promise<number[]> {
+    const { raster } = this.page;
+    const [{ columns, rows }] = this.spans;
+    const bears = newMap(raster);
+    const over = (spans: Span[], at: number): Span[] =>
+      spans.filter(({ firstCell, endCell }) => firstCell <= at && at < endCell);
+    await forEachOf(places, raster, (cell) => {
+      for (const across of over(columns, cell % raster.columns)) {
+        for (const down of over(rows, (cell / raster.columns) | 0)) this.mark(bears, across, down);
+      }
+    });
+    return cellsOf(raster, bears);
+  }
+
+  private async updateChannel(channel: number, isChanged: Uint8Array, redrawn: Uint8Array): Promise<void> {
+    const { raster, chroma, mask } = this.page;
+    const [plane, plain, { columns, rows }] = [
+      this.planes[channel],
+      this.plain[channel],
+      this.spans[channel],
+    ];
+    const writer = new BlockWriter(plane, MAX_GRAIN);
+    const drawRow = rowDrawerOf(plane, this.drawn[channel]);
+    await forEachRow(this.drawn[channel], (_start, _end, row) => {
       const down = rows[row];
+      if (!isChanged.subarray(down.firstCell * raster.columns, down.endCell * raster.columns).includes(1))
+        return;
       columns.forEach((across, column) => {
-        if (!this.hasAny(isChanged, across, down)) return writer.copy(luma, row, column);
-        // Two by two blocks share their colour.
-        const [left, right] = [columns[column & ~1].firstCell, (columns[column | 1] ?? across).endCell];
-        for (let y = rows[row & ~1].firstCell, end = (rows[row | 1] ?? down).endCell; y < end; y++) {
-          redrawn.fill(1, y * raster.columns + left, y * raster.columns + right);
-        }
-        if (!this.hasAny(mask.counts, across, down)) return writer.copy(plain[0], row, column);
-        this.bare.sample(writer.samples, across.edges, down.edges);
+        if (!this.hasAny(isChanged, across, down)) return writer.copy(plane, row, column);
+        this.mark(redrawn, across, down);
+        const isRestored = channel > 0 && this.hasAny(this.hasPlainTint, across, down);
+        if (isRestored || !this.hasAny(mask.counts, across, down)) return writer.copy(plain, row, column);
+        if (channel === 0) this.bare.sampleTones(writer.samples, across.edges, down.edges);
+        else this.bare.sampleTints(chroma[channel - 1], writer.samples, across.edges, down.edges);
         writer.write(row, column);
       });
-      luma.rows[row] = writer.takeRow();
-      drawRow[0](row);
+      plane.rows[row] = writer.takeRow();
+      drawRow(row);
     });
-    for (let at = 1; at < planes.length; at++) {
-      const lumaRows = luma.down / planes[at].down;
-      await forEachRow(drawn[at], (_start, _end, row) => {
-        if (!isStale(lumaRows * row) && !isStale(lumaRows * (row + 1) - 1)) return;
-        tintRow(planes[at], plain[at], luma, plain[0], row);
-        drawRow[at](row);
-      });
+  }
+
+  private mark(map: Uint8Array, across: Span, down: Span): void {
+    const { columns } = this.page.raster;
+    for (let row = down.firstCell; row < down.endCell; row++) {
+      map.fill(1, row * columns + across.firstCell, row * columns + across.endCell);
     }
-    return redrawn;
   }
 
   private hasAny(map: Uint8Array, across: Span, down: Span): boolean {

@@ -23,8 +23,8 @@ export interface Layers {
 
 /** For luma and chroma: a block of the scan that strays from its mean by no more than this is only grain. */
 const MAX_GRAIN = [6, 3, 3];
-/** Each round gives back a wider area around what still loses. */
-const MAX_ROUNDS = 8;
+/** Giving one place back can make the next one lose, as along a photo's frame. */
+const MAX_ROUNDS = 24;
 
 /**
  * Parts a page into print and paper (mixed raster content), from a fine picture of it and the plain JPEG that would
@@ -43,12 +43,12 @@ export async function separate(
   onProgress(0.3);
   const print = await findPrint(raster);
   const mask = await maskOf(raster, print);
-  const page = { raster, print, mask };
+  const page = { raster, chroma, print, mask };
   let changed = await cellsOf(raster, mask.counts);
   if (changed.length === 0) throw doubt("no print");
   onProgress(0.5);
 
-  const ink = await inkColourOf(page, chroma, size.dpi);
+  const ink = await inkColourOf(page, size.dpi);
   const guard = new Guard([raster, ...chroma], plain.drawn, await rastersOf(ink, job), mask.bits, size.dpi);
   const paper = new Paper(page, plain);
   const weightOf = await weigherOf(page, changed);
@@ -64,8 +64,11 @@ export async function separate(
       };
     }
     onProgress(0.8);
-    changed = await giveBack(losses, round, page);
-    kept -= await weightOf(changed);
+    // Mostly the mark itself is at fault. A place that loses after that becomes the plain JPEG outright.
+    const emptied = await giveBack(round === 0 ? losses : await paper.cellsBearingOn(losses), page);
+    await paper.restoreTint(losses);
+    kept -= await weightOf(emptied);
+    changed = emptied.concat(losses);
   }
   throw doubt("too many places that are worse in layers");
 }
