@@ -1,3 +1,4 @@
+import type { RowListener } from "../bytes/rows";
 import { inflateInto } from "../bytes/zlib";
 import type { Job } from "../job";
 import { Refusal } from "../outcomes";
@@ -42,17 +43,28 @@ function passesOf(header: Header): Pass[] {
     .filter(({ width, height }) => width > 0 && height > 0);
 }
 
-/** Streams a picture of any colour type and depth as RGBA rows. Too few rows is "cutOff". */
+/** Streams a picture of any colour type and depth as RGBA rows. */
 export async function readPixelRows(png: Png, job: Job, onRow: PixelListener): Promise<void> {
   const convert = await rowConverterOf(png);
-  const pending = passesOf(png.header).map((pass) => {
-    const shape = rowShapeOf(png.header, pass.width);
+  return readPlainRows(png, job, (pass) => {
     const pixels = new Int32Array(pass.width);
     let rowCount = 0;
-    const sink = unfilteringSink(shape, job, (row) => {
+    return (row) => {
       convert(row, pixels);
       return onRow(pixels, pass.top + pass.stepY * rowCount++, pass);
-    });
+    };
+  });
+}
+
+/** Streams each pass's rows in the picture's own colour type and depth. Too few rows is "cutOff". */
+export async function readPlainRows(
+  png: Png,
+  job: Job,
+  listenerOf: (pass: Pass) => RowListener,
+): Promise<void> {
+  const pending = passesOf(png.header).map((pass) => {
+    const shape = rowShapeOf(png.header, pass.width);
+    const sink = unfilteringSink(shape, job, listenerOf(pass));
     return { sink, bytesLeft: (shape.rowBytes + 1) * pass.height };
   });
   const passes: Sink = {

@@ -30,7 +30,7 @@ export async function rowConverterOf(png: Png): Promise<RowConverter> {
   );
   if (depth < 16 && colourType === GREY) return lookUp(greyColours(depth, key[0]), depth);
   if (depth === 8 && colourType === RGB)
-    return fromRgb(hasKey ? key[0] | (key[1] << 8) | (key[2] << 16) | OPAQUE : 0);
+    return hasKey ? fromKeyedRgb(key[0] | (key[1] << 8) | (key[2] << 16) | OPAQUE) : fromRgb;
   if (depth === 8 && colourType === GREY_ALPHA) return fromGreyAlpha;
   if (depth === 8 && colourType === RGBA) {
     return (row, pixels) => pixels.set(new Int32Array(row.buffer, row.byteOffset, pixels.length));
@@ -66,25 +66,47 @@ function lookUp(colours: Int32Array, depth: number): RowConverter {
   };
 }
 
-/** Four pixels from three words at a time. `key` is the transparent pixel, or 0. */
-function fromRgb(key: number): RowConverter {
+/** `key` is the transparent pixel. */
+function fromKeyedRgb(key: number): RowConverter {
   return (row, pixels) => {
-    const opaque = OPAQUE;
-    const width = pixels.length;
-    const words = new Int32Array(row.buffer, row.byteOffset, 3 * (width >> 2));
-    let x = 0;
-    for (let at = 0, end = words.length; at < end;) {
-      const first = words[at++];
-      const second = words[at++];
-      const third = words[at++];
-      pixels[x++] = first | opaque;
-      pixels[x++] = ((first >> 24) & 0xff) | (second << 8) | opaque;
-      pixels[x++] = ((second >> 16) & 0xffff) | (third << 16) | opaque;
-      pixels[x++] = (third >> 8) | opaque;
-    }
-    for (; x < width; x++) pixels[x] = row[3 * x] | (row[3 * x + 1] << 8) | (row[3 * x + 2] << 16) | opaque;
-    if (key !== 0) for (x = 0; x < width; x++) if (pixels[x] === key) pixels[x] = 0;
+    fromRgb(row, pixels);
+    for (let x = 0, end = pixels.length; x < end; x++) if (pixels[x] === key) pixels[x] = 0;
   };
+}
+
+/** Four pixels from three words at a time, and a flat run all at once. The row starts on a word boundary. */
+export function fromRgb(row: Uint8Array, pixels: Int32Array): void {
+  const opaque = OPAQUE;
+  const width = pixels.length;
+  const words = new Int32Array(row.buffer, row.byteOffset, 3 * (width >> 2));
+  let x = 0;
+  for (let at = 0, end = words.length; at < end;) {
+    const first = words[at++];
+    const second = words[at++];
+    const third = words[at++];
+    const pixel = first | opaque;
+    const repeats = words[at] === first && words[at + 3] === first;
+    if (repeats && isOneColour(first, second, third)) {
+      while (words[at] === first && words[++at] === second && words[++at] === third) at++;
+      at -= at % 3;
+      pixels.fill(pixel, x, (x = (4 * at) / 3));
+      continue;
+    }
+    pixels[x++] = pixel;
+    pixels[x++] = (first >>> 24) | (second << 8) | opaque;
+    pixels[x++] = (second >>> 16) | (third << 16) | opaque;
+    pixels[x++] = (third >> 8) | opaque;
+  }
+  for (; x < width; x++) pixels[x] = row[3 * x] | (row[3 * x + 1] << 8) | (row[3 * x + 2] << 16) | opaque;
+}
+
+/** Whether each of these twelve bytes equals the one three further on. */
+function isOneColour(first: number, second: number, third: number): boolean {
+  return (
+    first === ((first >>> 24) | (second << 8)) &&
+    second === ((second >>> 24) | (third << 8)) &&
+    (third & 0xff) === third >>> 24
+  );
 }
 
 function fromGreyAlpha(row: Uint8Array, pixels: Int32Array): void {

@@ -101,7 +101,8 @@ function admitPixels(image: PdfImage, space: ColourSpace, step: Step): Permit {
   const lossy = lossyFor(image, space, step, sizeFor(image, step));
   if (typeof lossy === "string") throw doubt(lossy);
   const { width, height } = lossy.size;
-  const bytes = image.bytes + bytesOfMask(image.pairedMask);
+  const maskBytes = bytesOfMask(image.pairedMask);
+  const bytes = image.bytes + (width < image.width ? maskBytes : 0);
   const isMuchShrunk = width < image.width * (space.palette ? PALETTE_SCALE : 1);
   // A nearly blank page is smaller still: its bytes follow the length of its lines.
   const least = Math.min(
@@ -109,7 +110,7 @@ function admitPixels(image: PdfImage, space: ColourSpace, step: Step): Permit {
     bytes * (isMuchShrunk ? width / image.width : 1),
   );
   const saving = bytes - least;
-  if (saving <= bytes / 3) throw noGain("already small for its pixels");
+  if (saving <= (image.bytes + maskBytes) / 3) throw noGain("already small for its pixels");
   if (!isWorthUnpacking(image, saving)) throw noGain("too much to unpack");
   return { image, lossy };
 }

@@ -1,10 +1,11 @@
 import type { RowListener } from "../../../bytes/rows";
+import { runEnd } from "../../../png/runs";
 import type { Source } from "../../../ports";
 import type { Lossy } from "../gate";
 import type { PdfImage } from "../image";
 import { Resampler } from "../recode/resampler";
 import { wordsOf } from "../samples";
-import { type CutOut, fillHidden, looksAlike } from "./fill";
+import { type CutOut, fillHidden, MAX_ROUNDING, newCutOut } from "./fill";
 
 interface CutOutSource {
   readonly readSource: (onRow: RowListener) => Promise<void>;
@@ -25,13 +26,8 @@ export async function readCutOutRows(
   const { job } = image.doc;
   const { channels } = space;
   const { width, height } = size;
-  const rowBytes = width * channels;
-  const cutOut: CutOut = {
-    width,
-    channels,
-    colours: new Uint8Array(rowBytes * height),
-    alpha: new Uint8Array(width * height),
-  };
+  const cutOut = newCutOut(size, channels);
+  const { stride } = cutOut;
   const isShrunk = width < image.width;
   const [colourShrinker, alphaShrinker] = isShrunk
     ? [channels, 1].map((count) => new Resampler(image, size, count))
@@ -45,15 +41,13 @@ export async function readCutOutRows(
     const colours = isShrunk ? colourShrinker.push(weighed) : weighed;
     const alpha = isShrunk ? alphaShrinker.push(weights) : weights;
     if (!colours || !alpha) return;
-    cutOut.colours.set(colours, rowsOut * rowBytes);
-    cutOut.alpha.set(alpha, rowsOut * width);
-    known = unweigh(cutOut, rowsOut++ * width, known);
+    cutOut.colours.set(colours, rowsOut * stride * channels);
+    cutOut.alpha.set(alpha, rowsOut * stride);
+    known = unweigh(cutOut, rowsOut++ * stride, known);
   });
   await fillHidden(cutOut, job);
-  const output = new Uint8Array(rowBytes);
   for (let y = 0; y < height; y++) {
-    output.set(cutOut.colours.subarray(y * rowBytes, (y + 1) * rowBytes));
-    await onRow(output);
+    await onRow(cutOut.colours.subarray(y * stride * channels, (y * stride + width) * channels));
     if (job.isDue()) await job.checkpoint();
   }
 }
@@ -62,16 +56,16 @@ export async function readCutOutRows(
 function weigh(row: Uint8Array, alpha: Uint8Array, channels: number, matte?: readonly number[] | null): void {
   const words = wordsOf(alpha);
   for (let word = 0, width = alpha.length; 4 * word < width; word++) {
-    while (words[word] === -1) word++;
-    const clearFrom = word;
-    while (words[word] === 0) word++;
+    const clearFrom = words[word] === -1 ? runEnd(words, word, -1) : word;
+    word = words[clearFrom] === 0 ? runEnd(words, clearFrom, 0) : clearFrom;
     if (word > clearFrom) row.fill(0, 4 * clearFrom * channels, 4 * word * channels);
-    for (let x = 4 * word, at = x * channels; x < width && x < 4 * word + 4; x++) {
+    for (let x = 4 * word, end = x + 4; x < end; x++) {
       const shown = alpha[x];
-      for (let channel = 0; channel < channels; channel++, at++) {
-        row[at] = matte
-          ? Math.max(0, Math.min(shown, row[at] - matte[channel] * (255 - shown) + 0.5))
-          : (row[at] * shown) / 255 + 0.5;
+      // Past the row it is undefined.
+      if (!(shown < 255)) continue;
+      for (let channel = 0, at = x * channels; channel < channels; channel++, at++) {
+        const value = matte ? row[at] - matte[channel] * (255 - shown) : (row[at] * shown) / 255;
+        row[at] = value < 0 ? 0 : value > shown ? shown : value + 0.5;
       }
     }
   }
@@ -82,18 +76,32 @@ function weigh(row: Uint8Array, alpha: Uint8Array, channels: number, matte?: rea
  * showed wherever the two would look alike. Takes and gives where that one is.
  */
 function unweigh(cutOut: CutOut, start: number, lastShown: number): number {
-  const { width, channels, colours, alpha } = cutOut;
-  let last = lastShown;
-  for (let pixel = start, end = start + width; pixel < end; pixel++) {
-    const shown = alpha[pixel];
-    if (shown === 0) continue;
-    if (shown < 255) {
-      for (let at = pixel * channels, next = at + channels; at < next; at++)
-        colours[at] = Math.min(255, (colours[at] * 255) / shown + 0.5);
-      if (looksAlike(cutOut, pixel, last))
-        colours.copyWithin(pixel * channels, last * channels, (last + 1) * channels);
+  const { stride, channels, colours, alpha } = cutOut;
+  const words = wordsOf(alpha.subarray(start, start + stride));
+  const most = MAX_ROUNDING;
+  let lastAt = lastShown * channels;
+  for (let word = 0; word < words.length; word++) {
+    const four = words[word];
+    if (four === 0 || four === -1) {
+      word = runEnd(words, word, four) - 1;
+      if (four === -1) lastAt = (start + 4 * word + 3) * channels;
+      continue;
     }
-    last = pixel;
+    for (let pixel = start + 4 * word, end = pixel + 4; pixel < end; pixel++) {
+      const share = alpha[pixel] / 255;
+      if (share === 0) continue;
+      const at = pixel * channels;
+      let isAlike = true;
+      for (let channel = 0; channel < channels && isAlike; channel++) {
+        const gap = colours[at + channel] - colours[lastAt + channel] * share;
+        isAlike = gap <= most && gap >= -most;
+      }
+      for (let channel = 0; channel < channels && share < 1; channel++) {
+        const value = isAlike ? colours[lastAt + channel] : colours[at + channel] / share + 0.5;
+        colours[at + channel] = value > 255 ? 255 : value;
+      }
+      lastAt = at;
+    }
   }
-  return last;
+  return lastAt / channels;
 }

@@ -4,12 +4,13 @@ import { type Stripped, writeStripped } from "../../../jpeg/clean";
 import { stripEmbedded } from "../../../jpeg/embedded";
 import { readWholePicture } from "../../../jpeg/header";
 import { readPng } from "../../../png/chunks";
-import { readPixelRows } from "../../../png/decode";
+import { readPixelRows, readPlainRows } from "../../../png/decode";
 import { isPlainSrgb } from "../../../png/resize";
 import { doubt } from "../../doubt";
 import type { ColourSpace } from "../colourSpace";
 import type { PdfImage } from "../image";
 import { readSampleRows, wordsOf } from "../samples";
+import { pngFor } from "./codecInput";
 import { using } from "./recoded";
 
 /** Whether `readRows` may be tried. The codec gives no inks. */
@@ -36,6 +37,8 @@ export async function readRows(
     if (header.width !== width || header.height !== height || header.isInterlaced)
       throw doubt("the codec gave another size");
     if (!(await isPlainSrgb(png, job))) throw doubt("the codec converted the colours");
+    if (header.depth === 8 && header.colourType === pngFor(image, space.channels).header.colourType)
+      return readPlainRows(png, job, () => onRow);
     const row = new Uint8Array(width * space.channels);
     const take = space.channels === 1 ? takeGreys : takeColours;
     await readPixelRows(png, job, (pixels) => onRow(take(pixels, row)));

@@ -6,6 +6,17 @@ const COLUMN_WEIGHT = 256;
 /** Changes are tracked for each four words of a row. */
 const SPAN_BYTES = 16;
 
+/** One input pixel's part in an output pixel. Objects, because Hermes reads a property faster than a typed array. */
+interface Term {
+  readonly weight: number;
+  /** Where each of its channels is among the 16-bit sums. */
+  readonly first: number;
+  readonly second: number;
+  readonly third: number;
+  readonly fourth: number;
+  readonly next: Term | null;
+}
+
 /**
  * Shrinks rows of 8-bit samples by area: each new pixel is the mean of all that it covers. It works only where a
  * row differs from the one above, since the large images that reach it are mostly flat.
@@ -25,10 +36,8 @@ export class Resampler {
   private readonly changed: Uint8Array;
   private readonly nextChanged: Uint8Array;
   private readonly output: Uint8Array;
-  /** For each output sample, its terms: an index into `halves` and a weight. */
-  private readonly termStarts: Int32Array;
-  private readonly termIndexes: Int32Array;
-  private readonly termWeights: Int32Array;
+  /** A chain for each output pixel. */
+  private readonly terms: readonly (Term | null)[];
   private rowsIn = 0;
   private rowsOut = 0;
 
@@ -47,10 +56,7 @@ export class Resampler {
     this.changed = new Uint8Array(Math.ceil((4 * words) / SPAN_BYTES) + 1);
     this.nextChanged = new Uint8Array(this.changed.length);
     this.output = new Uint8Array(to.width * channels);
-    this.termStarts = new Int32Array(this.output.length + 1);
-    this.termIndexes = new Int32Array((from.width + to.width) * channels);
-    this.termWeights = new Int32Array(this.termIndexes.length);
-    this.listTerms();
+    this.terms = Array.from({ length: to.width }, (_, x) => this.termsOf(x));
   }
 
   /** Gives an output row whenever one is complete. It is valid until the next call. */
@@ -69,7 +75,7 @@ export class Resampler {
       end = changed.indexOf(0, start);
       const first = Math.floor((Math.floor(columnAt(start)) * to.width) / from.width);
       const last = Math.min(to.width, Math.ceil((Math.ceil(columnAt(end)) * to.width) / from.width));
-      this.mergeColumns(first * channels, last * channels);
+      this.mergeColumns(first, last);
     }
     this.sums.set(this.nextSums);
     changed.set(this.nextChanged);
@@ -81,7 +87,7 @@ export class Resampler {
   /** The hot loops spell their constants out, because on an interpreter each name is a load. */
   private addChanges(weightLeft: number): void {
     const { row, above, sums, nextSums, changed, nextChanged } = this;
-    for (let at = 0, end = row.length - 1; at < end; at++) {
+    for (let at = 0, span = -1, end = row.length - 1; at < end; at++) {
       // The word after the row always differs, so this needs no other end.
       while (
         row[at] === above[at] &&
@@ -102,41 +108,57 @@ export class Resampler {
       sums[sumAt + 1] += (odd - ((old >> 8) & 0xff00ff)) * weightLeft;
       nextSums[sumAt] = even << 7;
       nextSums[sumAt + 1] = odd << 7;
-      changed[at >> 2] = nextChanged[at >> 2] = 1;
+      if (at >> 2 !== span) changed[(span = at >> 2)] = nextChanged[span] = 1;
     }
   }
 
   private mergeColumns(start: number, end: number): void {
-    const { halves, output, termStarts, termIndexes, termWeights } = this;
-    for (let at = start, term = termStarts[start]; at < end; at++) {
-      let total = 0x4000;
-      for (const last = termStarts[at + 1]; term < last; term++) {
-        total += halves[termIndexes[term]] * termWeights[term];
+    const { halves, output, terms, channels } = this;
+    const hasColours = channels > 1;
+    const hasBlack = channels > 3;
+    for (let x = start, at = start * channels; x < end; x++) {
+      let first = 0x4000;
+      let second = 0x4000;
+      let third = 0x4000;
+      let fourth = 0x4000;
+      for (let term = terms[x]; term; term = term.next) {
+        const { weight } = term;
+        first += halves[term.first] * weight;
+        if (!hasColours) continue;
+        second += halves[term.second] * weight;
+        third += halves[term.third] * weight;
+        if (hasBlack) fourth += halves[term.fourth] * weight;
       }
-      output[at] = total >> 15;
+      output[at++] = first >> 15;
+      if (!hasColours) continue;
+      output[at++] = second >> 15;
+      output[at++] = third >> 15;
+      if (hasBlack) output[at++] = fourth >> 15;
     }
   }
 
-  private listTerms(): void {
+  private termsOf(outX: number): Term | null {
     const { from, to, channels } = this;
-    let term = 0;
-    for (let outX = 0, at = 0; outX < to.width; outX++) {
-      const first = Math.floor((outX * from.width) / to.width);
-      const weights: number[] = [];
-      for (let x = first, passed = 0; x * to.width < (outX + 1) * from.width; x++) {
-        const upTo = weightBefore(x + 1, outX, from.width, to.width, COLUMN_WEIGHT);
-        weights.push(upTo - passed);
-        passed = upTo;
-      }
-      for (let channel = 0; channel < channels; channel++) {
-        for (let i = 0, byte = first * channels + channel; i < weights.length; i++, byte += channels) {
-          this.termIndexes[term] = (byte & ~3) | ((byte & 1) << 1) | ((byte & 2) >> 1);
-          this.termWeights[term++] = weights[i];
-        }
-        this.termStarts[++at] = term;
-      }
+    let next: Term | null = null;
+    for (let x = Math.floor((outX * from.width) / to.width), passed = 0; passed < COLUMN_WEIGHT; x++) {
+      const weight = weightBefore(x + 1, outX, from.width, to.width, COLUMN_WEIGHT) - passed;
+      const at = x * channels;
+      next = {
+        weight,
+        first: sumOf(at),
+        second: sumOf(at + 1),
+        third: sumOf(at + 2),
+        fourth: sumOf(at + 3),
+        next,
+      };
+      passed += weight;
     }
+    return next;
   }
+}
+
+function sumOf(byte: number): number {
+  return (byte & ~3) | ((byte & 1) << 1) | ((byte & 2) >> 1);
 }
 
 /** How much of an output pixel lies before an input pixel. Rounding edges makes the weights add up exactly. */

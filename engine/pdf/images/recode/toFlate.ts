@@ -5,11 +5,11 @@ import { copyInto } from "../../../bytes/sources";
 import { deflateInto } from "../../../bytes/zlib";
 import { filteringSink } from "../../../png/filters";
 import { MAX_COLOURS, quantise } from "../../../png/quantise";
-import { OPAQUE } from "../../../png/rgba";
+import { fromRgb, OPAQUE } from "../../../png/rgba";
 import type { Sink } from "../../../ports";
 import { CONTEXT } from "../../objects";
 import type { PdfImage } from "../image";
-import { type Samples, wordsOf } from "../samples";
+import type { Samples } from "../samples";
 import { type ImageEntries, maxBytes, noGain, type Recoded, sampleEntries, writeRecoded } from "./recoded";
 
 const PNG_PREDICTOR = 15;
@@ -46,7 +46,7 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   let y = 0;
   const rows = rowSink(width * channels, job, (row) => {
     const packed = pixels.subarray(y * width, ++y * width);
-    (channels === 1 ? packGreys : packColours)(row, packed);
+    (channels === 1 ? packGreys : fromRgb)(row, packed);
     if (!isShrunk && colours.size <= MAX_COLOURS) addColours(packed, colours);
   });
   await copyInto(rows, samples.data);
@@ -57,7 +57,7 @@ export async function recodeLineArt(image: PdfImage, samples: Samples): Promise<
   return writeDeflated(image, samples, isLossless, paletteEntries(image, lookup, channels), async (plain) => {
     for (let row = 0; row < height; row++) {
       await plain.write(nextRow());
-      await job.checkpoint();
+      if (job.isDue()) await job.checkpoint();
     }
   });
 }
@@ -72,24 +72,6 @@ export function paletteEntries(
   // As an object of its own: MuPDF takes a direct palette over an indirect base for the base itself.
   const ColorSpace = doc.add(CONTEXT.obj(["Indexed", space?.base, lookup.length / channels - 1, hex]));
   return { ColorSpace, Decode: undefined };
-}
-
-/** A row starts on a word boundary, so three words give four pixels. */
-function packColours(row: Uint8Array, pixels: Int32Array): void {
-  const words = wordsOf(row);
-  const opaque = OPAQUE;
-  let x = 0;
-  for (let at = 0, end = pixels.length - 3; x < end;) {
-    const first = words[at++];
-    const second = words[at++];
-    const third = words[at++];
-    pixels[x++] = first | opaque;
-    pixels[x++] = (first >>> 24) | (second << 8) | opaque;
-    pixels[x++] = (second >>> 16) | (third << 16) | opaque;
-    pixels[x++] = (third >> 8) | opaque;
-  }
-  for (; x < pixels.length; x++)
-    pixels[x] = row[3 * x] | (row[3 * x + 1] << 8) | (row[3 * x + 2] << 16) | opaque;
 }
 
 function packGreys(row: Uint8Array, pixels: Int32Array): void {
