@@ -1,5 +1,6 @@
 import type { Job } from "../job";
 import type { Sink } from "../ports";
+import { WRITTEN } from "./sinks";
 
 /** A look at the clock costs more than a row of a few bytes does. */
 const MIN_CHECKED_BYTES = 128;
@@ -17,22 +18,28 @@ export function rowSink(rowBytes: number, job: Job, onRow: RowListener): RowSink
   const row = new Uint8Array(rowBytes);
   let used = 0;
   let uncheckedBytes = 0;
+  const giveRows = async (bytes: Uint8Array): Promise<void> => {
+    for (let at = 0, end = bytes.length; at < end;) {
+      const count = Math.min(rowBytes - used, end - at);
+      row.set(bytes.subarray(at, at + count), used);
+      at += count;
+      used += count;
+      if (used < rowBytes) return;
+      used = 0;
+      const handling = onRow(row);
+      if (handling && handling !== WRITTEN) await handling;
+      if ((uncheckedBytes += rowBytes) < MIN_CHECKED_BYTES) continue;
+      uncheckedBytes = 0;
+      if (job.isDue()) await job.checkpoint();
+    }
+  };
   return {
     rest: () => row.subarray(0, used),
-    async write(bytes) {
-      for (let at = 0, end = bytes.length; at < end;) {
-        const count = Math.min(rowBytes - used, end - at);
-        row.set(bytes.subarray(at, at + count), used);
-        at += count;
-        used += count;
-        if (used < rowBytes) return;
-        used = 0;
-        const handling = onRow(row);
-        if (handling) await handling;
-        if ((uncheckedBytes += rowBytes) < MIN_CHECKED_BYTES) continue;
-        uncheckedBytes = 0;
-        if (job.isDue()) await job.checkpoint();
-      }
+    write(bytes) {
+      if (used + bytes.length >= rowBytes) return giveRows(bytes);
+      row.set(bytes, used);
+      used += bytes.length;
+      return WRITTEN;
     },
   };
 }

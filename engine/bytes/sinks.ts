@@ -4,6 +4,9 @@ import { memorySource } from "./sources";
 
 const BUFFER_BYTES = 256 * 1024;
 
+/** What a write gives that had nothing to wait for. On Hermes, an async call costs as much as a row of a flat picture. */
+export const WRITTEN = Promise.resolve();
+
 /** The part of a job that slices time. */
 interface Slicer {
   isDue(): boolean;
@@ -24,19 +27,28 @@ export class BufferedSink implements Sink {
     this.job = job;
   }
 
-  async write(bytes: Uint8Array): Promise<void> {
-    if (this.job.isDue()) await this.job.checkpoint();
+  write(bytes: Uint8Array): Promise<void> {
     this.size += bytes.length;
-    if (this.used + bytes.length > BUFFER_BYTES) await this.flush();
-    if (bytes.length >= BUFFER_BYTES) return this.target.write(bytes);
-    if (this.used + bytes.length > this.buffer.length) this.grow(this.used + bytes.length);
-    this.buffer.set(bytes, this.used);
-    this.used += bytes.length;
+    if (this.used + bytes.length >= BUFFER_BYTES || this.job.isDue()) return this.writeAfterWaiting(bytes);
+    this.gather(bytes);
+    return WRITTEN;
   }
 
   async flush(): Promise<void> {
     if (this.used > 0) await this.target.write(this.buffer.subarray(0, this.used));
     this.used = 0;
+  }
+
+  private async writeAfterWaiting(bytes: Uint8Array): Promise<void> {
+    await this.job.checkpoint();
+    if (this.used + bytes.length > BUFFER_BYTES) await this.flush();
+    return bytes.length >= BUFFER_BYTES ? this.target.write(bytes) : this.gather(bytes);
+  }
+
+  private gather(bytes: Uint8Array): void {
+    if (this.used + bytes.length > this.buffer.length) this.grow(this.used + bytes.length);
+    this.buffer.set(bytes, this.used);
+    this.used += bytes.length;
   }
 
   private grow(neededBytes: number): void {

@@ -9,7 +9,6 @@ import { chunkCrc } from "./crc";
 import { type Header, headerBytes, rowShapeOf, SIGNATURE } from "./header";
 
 const IDAT_BYTES = 256 * 1024;
-const NO_FILTER = Uint8Array.of(0);
 
 export interface NewChunk {
   readonly type: string;
@@ -50,12 +49,15 @@ export function writePng(
 
 /** Writes a scratch PNG around the plain rows that `fill` writes, uncompressed: the cheapest way to the codec. */
 export function writeStoredPng(png: NewPng, job: Job, fill: (rows: Sink) => Promise<void>): Promise<string> {
+  const { rowBytes } = rowShapeOf(png.header);
+  // A first byte of zero names no filter.
+  const unfiltered = new Uint8Array(1 + rowBytes);
   return writePng(png, job, (zlib) =>
     deflateInto(zlib, 0, job, (plain) =>
       fill(
-        rowSink(rowShapeOf(png.header).rowBytes, job, async (row) => {
-          await plain.write(NO_FILTER);
-          await plain.write(row);
+        rowSink(rowBytes, job, (row) => {
+          unfiltered.set(row, 1);
+          return plain.write(unfiltered);
         }),
       ),
     ),
