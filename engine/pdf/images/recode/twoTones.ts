@@ -14,6 +14,7 @@ const MAX_TINT = 24;
 const FLAT_TOLERANCE = 4;
 const MAX_ERROR_SHARE = 1 / 3;
 const MARGIN_PX = 3;
+const MAX_REMEMBERED_COLOURS = 50_000;
 const SAMPLED = { rows: 64, columns: 256 };
 /** The two tones and two between them, which keep a smooth edge in its place. */
 const LEVELS = 4;
@@ -30,6 +31,13 @@ interface Scale {
   readonly colours: Uint8Array;
   readonly levels: Uint8Array;
   readonly levelShades: readonly number[];
+}
+
+/** Where a colour lies on the scale, and how far it must move to a level. */
+interface Fit {
+  readonly shade: number;
+  readonly error: number;
+  readonly isBetween: boolean;
 }
 
 /**
@@ -101,45 +109,58 @@ async function findScale({ width, height, channels, data }: Samples): Promise<Sc
 /** Null at the first pixel of a third colour, or the first square of four in a third tone. */
 async function readShades(samples: Samples, scale: Scale): Promise<Shades | null> {
   const { width, height, channels, data } = samples;
-  const { colours, levels, levelShades } = scale;
   const shades = new Uint8Array(width * height);
   const errors = new Uint8Array(blocksIn(width) * blocksIn(height));
+  const fits = new Map<number, Fit | null>();
   let hasSmoothEdges = false;
   const addRow = (row: Uint8Array, y: number): boolean => {
     const [start, firstCell] = [y * width, (y >> 3) * blocksIn(width)];
-    let isBetween = false;
-    for (let x = 0, at = 0, left = NaN, shade = 0, error = 0; x < width; x++, at += channels) {
-      let pixel = row[at];
-      if (channels > 1) pixel |= (row[at + 1] << 8) | (row[at + 2] << 16) | (row[at + channels - 1] << 24);
-      if (pixel !== left) {
-        left = pixel;
-        shade = shadeAt(row, at, channels);
-        const level = levels[shade];
-        isBetween = level > 0 && level < LEVELS - 1;
-        hasSmoothEdges ||= isBetween;
-        error = Math.abs(shade - levelShades[level]);
-        for (let channel = 0; channel < channels; channel++) {
-          const tint = Math.abs(row[at + channel] - colours[shade * channels + channel]);
-          if (tint > MAX_TINT + Math.max(0, levelShades[0] - shade, shade - levelShades[LEVELS - 1]))
-            return false;
-          if (tint > error) error = tint;
-        }
-      } else if (
-        isBetween &&
-        shades[start + x - width] === shade &&
-        shades[start + x - width - 1] === shade
-      ) {
-        return false;
-      }
-      shades[start + x] = shade;
-      if (error > 0 && error > errors[firstCell + (x >> 3)]) errors[firstCell + (x >> 3)] = error;
+    for (let x = 0, at = 0; x < width;) {
+      const pixel =
+        channels === 1
+          ? row[at]
+          : row[at] | (row[at + 1] << 8) | (row[at + 2] << 16) | (channels > 3 ? row[at + 3] << 24 : 0);
+      let fit = fits.get(pixel);
+      if (fit === undefined) fits.set(pixel, (fit = fitOf(row, at, channels, scale)));
+      if (!fit) return false;
+      const { shade, error, isBetween } = fit;
+      const first = x;
+      while (row[at] === row[at + channels]) at++;
+      x = 1 + ((at / channels) | 0);
+      at = x * channels;
+      if (x === first + 1) shades[start + first] = shade;
+      else shades.fill(shade, start + first, start + x);
+      for (let cell = firstCell + (first >> 3); error > 0 && cell <= firstCell + ((x - 1) >> 3); cell++)
+        if (error > errors[cell]) errors[cell] = error;
+      if (!isBetween) continue;
+      hasSmoothEdges = true;
+      for (let above = start + first + 1 - width; above < start + x - width; above++)
+        if (shades[above] === shade && shades[above - 1] === shade) return false;
     }
     return true;
   };
   for (let y = 0, rowBytes = width * channels; y < height; y++) {
+    if (fits.size > MAX_REMEMBERED_COLOURS) fits.clear();
     if (!addRow(await data.read(y * rowBytes, rowBytes), y)) return null;
   }
   return { width, height, shades, errors, hasSmoothEdges };
+}
+
+/** Null for a third colour. */
+function fitOf(
+  row: Uint8Array,
+  at: number,
+  channels: number,
+  { colours, levels, levelShades }: Scale,
+): Fit | null {
+  const shade = shadeAt(row, at, channels);
+  const level = levels[shade];
+  let tint = 0;
+  for (let channel = 0; channel < channels; channel++)
+    tint = Math.max(tint, Math.abs(row[at + channel] - colours[shade * channels + channel]));
+  if (tint > MAX_TINT + Math.max(0, levelShades[0] - shade, shade - levelShades[LEVELS - 1])) return null;
+  const error = Math.max(tint, Math.abs(shade - levelShades[level]));
+  return { shade, error, isBetween: level > 0 && level < LEVELS - 1 };
 }
 
 /** Rounding an edge's slope, or a JPEG's ringing beside it, loses nothing. Anywhere else it would lose a mark or a tone. */
