@@ -232,3 +232,28 @@ test("Compress does not fall back on an original that holds a deleted page's tag
   const pdf = tagged(`/K ${tag("/Pg 9 0 R /K 0 /E (SECRET)")}`, {});
   expect(searchableText((await compress(pdf)).output)).not.toContain("SECRET");
 });
+
+describe.each([
+  "S P K",
+  "S P Pg",
+  "Rect Subtype",
+  "Rect FT",
+  "Contents Parent",
+  "Contents MediaBox",
+  "Type Parent",
+])("a list with the names %s", (names) => {
+  const list = `<< ${names.replace(/\w+/g, "/$& 6 0 R")} >>`;
+
+  test("keeps its glyphs", () => {
+    const page = { resources: "/Font << /F1 3 0 R /T3 4 0 R >>", content: "BT /T3 9 Tf (S) Tj ET" };
+    const objects = {
+      4: "<< /Type /Font /Subtype /Type3 /CharProcs 5 0 R >>",
+      5: list,
+      6: stream("", "% KEPT"),
+    };
+    return expectOnlyKept(pagePdf([page], { objects }));
+  });
+
+  test("keeps its destinations", () =>
+    expectOnlyKept(pagePdf([{}], { catalog: "/Dests 5 0 R", objects: { 5: list, 6: `[${LIVE} /KEPT]` } })));
+});

@@ -53,9 +53,10 @@ export class Leftovers {
     const { live, fields, tags } = judges;
     if (tags.hasMet(number) || live.annotations.has(number) || live.pages.has(number)) return text;
     if (fields.keeps(number) || !includesAny(text, TELLING_TEXTS)) return text;
-    return after(draft.opened({ number, text }), (dict) => {
-      if (live.isDeletedPage(dict) || live.isOffEveryPage(dict)) draft.drop(number);
-      return isTag(dict) ? tags.pruneStray(number).then(changed) : changed();
+    return after(draft.opened({ number, text }), async (dict) => {
+      if (await live.isLeftOver(dict)) draft.drop(number);
+      if (isTag(dict)) await tags.pruneStray(number);
+      return changed();
     });
   }
 

@@ -40,17 +40,24 @@ export class LivePages {
     for (const { value, holder } of templates) await visit(await this.add(value, holder));
   }
 
+  /** Values count as well as keys, since in a list of resources or destinations the author chooses the keys. */
+  async isLeftOver(dict: FoundDict): Promise<boolean> {
+    if (!this.isOffEveryPage(dict)) return this.isDeletedPage(dict);
+    const { entries } = dict;
+    return (await this.draft.find(entries.get("Subtype") ?? entries.get("FT"))).text[0] === "/";
+  }
+
   /** A page that was taken out stays in the file, whole, while a bookmark, link or tag points at it. */
-  isDeletedPage({ number, entries }: FoundDict): boolean {
+  private async isDeletedPage(dict: FoundDict): Promise<boolean> {
+    const { draft } = this;
+    const { number, entries } = dict;
     if (this.pages.has(number) || entries.has("Kids")) return false;
     const type = plainName(entries.get("Type"));
     if (type) return type === "/Page" && PAGE_KEYS.some((key) => entries.has(key));
-    // Not a list of destinations that happen to have these names.
-    const written = entries.get("Contents") ?? "";
-    const contents = written[0] === "[" ? written.slice(1, -1).trim() : written;
-    return (
-      isReference(contents) && !entries.has("Subtype") && (entries.has("MediaBox") || entries.has("Parent"))
-    );
+    const [contents] = (await draft.listAt(dict, "Contents")).items;
+    if (entries.has("Subtype") || !(await draft.find(contents)).stream) return false;
+    const hasBox = (await draft.find(entries.get("MediaBox"))).text[0] === "[";
+    return hasBox || (await draft.dictAt(dict, "Parent")).entries.has("Kids");
   }
 
   /** Whether this is an annotation that no page lists. A widget may still hold a value that the form needs. */

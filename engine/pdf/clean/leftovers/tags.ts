@@ -21,7 +21,10 @@ const TOP: Context = { element: 0, isOwnPage: false };
 export function isTag({ entries }: FoundDict): boolean {
   const type = plainName(entries.get("Type"));
   if (type) return type === "/StructElem" || type === "/StructTreeRoot";
-  return entries.has("S") && numberOf(entries.get("P")) > 0 && (entries.has("K") || entries.has("Pg"));
+  // A font's list of glyphs has the keys S, P and K too, but no name among its values.
+  return (
+    entries.get("S")?.[0] === "/" && numberOf(entries.get("P")) > 0 && (entries.has("K") || entries.has("Pg"))
+  );
 }
 
 /** Takes out the accessibility tags (ISO 32000-1, 14.7) of what is no longer in the document. */
