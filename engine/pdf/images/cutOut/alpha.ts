@@ -50,22 +50,19 @@ async function writeAlpha(image: PdfImage, size: Sizing): Promise<string | null>
       // In a stencil, a set bit hides.
       onRow(mask.hasDecode === !mask.space ? row : invert(row, inverted)),
     );
-  if (!(await hidesAny(mask, image.pairedMask?.matte ? 255 : MIN_SHOWN, readAlpha))) return null;
+  if (!(await hidesAny(image.pairedMask?.matte ? 255 : MIN_SHOWN, readAlpha))) return null;
   if (!hasReadableRows(image) || size.width * size.height > MAX_CUT_OUT_PIXELS) throw doubt("a huge cut-out");
   return doc.job.write("raw", (sink) => readAlpha((row) => sink.write(row)));
 }
 
-/** Passes over the last row and column, which Office leaves clear where it rounds a picture's size up. */
 async function hidesAny(
-  { width, height }: PdfImage,
   minShown: number,
   readAlpha: (onRow: RowListener) => Promise<void>,
 ): Promise<boolean> {
   const found = new Error("A hidden pixel");
-  let rowsLeft = height;
   try {
     await readAlpha((row) => {
-      if (--rowsLeft > 0 && hasBelow(row, width - 1, minShown)) throw found;
+      if (hasBelow(row, minShown)) throw found;
     });
   } catch (error) {
     if (error === found) return true;
@@ -74,7 +71,8 @@ async function hidesAny(
   return false;
 }
 
-function hasBelow(row: Uint8Array, count: number, least: number): boolean {
+function hasBelow(row: Uint8Array, least: number): boolean {
+  const count = row.length;
   const words = wordsOf(row);
   for (let word = 0; 4 * word < count; word++) {
     while ((words[word] & words[word + 1] & words[word + 2] & words[word + 3]) === -1) word += 4;

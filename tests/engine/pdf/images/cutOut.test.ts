@@ -50,6 +50,19 @@ test.each([
     "under a stencil",
     () => [flateObject(overBlack, `${RGB} /Mask 5 0 R`), flateObject(stencil, "/ImageMask true", 1)],
   ],
+  [
+    "that hides only its last row and column, as Office rounds a size up,",
+    () => {
+      const isShown = (x, y) => Math.max(x, y) < SIDE - 1;
+      return [
+        flateObject(
+          pixels(SIDE, SIDE, 3, (x, y, c) => (isShown(x, y) ? paleAt(x, y, c) : 0)),
+          MASKED,
+        ),
+        flateObject(pixels(SIDE, SIDE, 1, (x, y) => (isShown(x, y) ? 255 : 0))),
+      ];
+    },
+  ],
   ["as a JPEG", async () => [await jpegObject(overBlack, MASKED), flateObject(cover)]],
   ["with a matte", () => [flateObject(blended(0), MASKED), flateObject(cover, `${GREY} /Matte [0 0 0]`)]],
   [
