@@ -71,8 +71,11 @@ export async function finerPicturesOf(doc: PdfDocument, recoder: Recoder): Promi
     if (typeof permit === "string") continue;
     const { image, lossy, scratchPath } = permit;
     if (scratchPath) await doc.job.discard(scratchPath);
-    const keepsEdges = typeof outcome === "object" && outcome.keepsEdges;
-    if (lossy && !keepsEdges && lossy.size.width < sizeFor(image, recoder.step).width) finerBytes += bytes;
+    const { width } = sizeFor(image, recoder.step);
+    const gaveWay = typeof outcome === "object" && outcome.dpi !== null && !outcome.keepsEdges;
+    // What stayed finer than this step has edges to keep, and would keep them at the next one too.
+    const resists = width < image.width ? !gaveWay : typeof outcome === "object" && outcome.keepsEdges;
+    if (lossy && lossy.size.width < width && !(resists && lossy.sharpSize)) finerBytes += bytes;
   }
   return finerBytes > 0
     ? { cause: isAboveSmall ? "picturesForSmall" : "picturesForTarget", bytes: finerBytes }

@@ -10,14 +10,15 @@ const LINES = 6;
 const MAX_PATCHES = 48;
 
 /**
- * Whether any patch of a look is part of a fine barcode in its source. It is then of two tones, and in one
+ * How many patches of a look are part of a fine barcode in its source. Such a patch is of two tones, and in one
  * direction at least, every line through it crosses many edges.
  */
-export async function holdsBarcode(
+export async function countBarcodePatches(
   source: Samples,
   look: PixelSize,
   patches: readonly Patch[],
-): Promise<boolean> {
+): Promise<number> {
+  let count = 0;
   const { width, channels, data } = source;
   const scale = Math.min(width / look.width, source.height / look.height);
   for (let at = 0; at < patches.length; at += Math.ceil(patches.length / MAX_PATCHES)) {
@@ -28,9 +29,9 @@ export async function holdsBarcode(
       const row = await data.read(((top + y) * width + left) * channels, side * channels);
       for (let x = 0; x < side; x++) shades[y * side + x] = shadeAt(row, x * channels, channels);
     }
-    if (isBarcode(shades, side, Math.floor(patch.side / MAX_MEAN_BAR_PX))) return true;
+    if (isBarcode(shades, side, Math.floor(patch.side / MAX_MEAN_BAR_PX))) count++;
   }
-  return false;
+  return count;
 }
 
 function isBarcode(shades: Uint8Array, side: number, minCrossings: number): boolean {

@@ -3,7 +3,7 @@ import { PROFILES } from "../../../profiles";
 import { withAlpha } from "../cutOut/alpha";
 import type { Lossy, Permit } from "../gate";
 import { isSheet, sizeFor, type Sizing } from "../sizing";
-import { holdsBarcode } from "./barcode";
+import { countBarcodePatches } from "./barcode";
 import { withCodecInput } from "./codecInput";
 import { reencodeInks } from "./fromJpeg";
 import { looksLikePhoto, recodeSamples, type Shrinking, withSamples } from "./fromPixels";
@@ -57,7 +57,8 @@ async function keepEdges(
   const mayBeTwoTones = takesPalette && !alpha && !(isPage && image.isJpeg) && look.mayBeTwoTones;
   if (patches.length === 0 && !mayBeTwoTones) return null;
   return withSamples(sharp, async (samples) => {
-    if (await holdsBarcode(samples, look.size, patches)) {
+    // On a whole page, one patch alone is more often a stamp over bold print.
+    if ((await countBarcodePatches(samples, look.size, patches)) > (isPage ? 1 : 0)) {
       return (takesPalette ? await recodeTwoTones(image, samples) : null) ?? recodeSamples(sharp, samples);
     }
     if (!mayBeTwoTones) return null;
