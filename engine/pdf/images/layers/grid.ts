@@ -25,6 +25,18 @@ export async function forEachRow(
   }
 }
 
+/** As `forEachRow`, with this share of the grid left out on each side. */
+export function forEachInnerRow(
+  grid: Grid,
+  margin: number,
+  work: (start: number, end: number, row: number) => void,
+): Promise<void> {
+  const [left, top] = [grid.columns, grid.rows].map((count) => Math.floor(count * margin));
+  return forEachRow(grid, (start, end, row) => {
+    if (row >= top && row < grid.rows - top) work(start + left, end - left, row);
+  });
+}
+
 export async function forEachOf(
   cells: ArrayLike<number>,
   { job }: Grid,

@@ -13,7 +13,7 @@ import { withCodecInput } from "../recode/codecInput";
 import { FaxEncoder } from "../recode/faxEncoder";
 import { type ImageEntries, maxBytes, noGain, type Recoded, using } from "../recode/recoded";
 import { codecRequestFor, EFFORT, readAnswer } from "../recode/toJpeg";
-import { mayHoldPrint } from "./firstLook";
+import { marginAroundPrint } from "./firstLook";
 import { FORM_BYTES, formMakerOf } from "./form";
 import type { PrintSizing } from "./printSizing";
 import { rastersOf } from "./raster";
@@ -39,8 +39,9 @@ export async function layerPage(
   const [plain, fine] = await withCodecInput(permit, lossy, scanned, async (input) => {
     const small = await planesOf(image, input, size, lossy.quality);
     const drawn = await rastersOf(small.planes, job);
-    if (!(await mayHoldPrint(small.planes[0], drawn[0]))) throw doubt("no page of print");
-    return [{ ...small, drawn }, await planesOf(image, input, scanned, fineQuality)] as const;
+    const margin = await marginAroundPrint(small.planes[0], drawn[0]);
+    if (margin === null) throw doubt("no page of print");
+    return [{ ...small, drawn, margin }, await planesOf(image, input, scanned, fineQuality)] as const;
   });
   const layers = await separate(fine.planes, plain, print, job, onProgress);
 

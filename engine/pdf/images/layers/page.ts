@@ -17,4 +17,6 @@ export interface Page {
 export interface PlainJpeg {
   readonly planes: readonly Plane[];
   readonly drawn: readonly Raster[];
+  /** The share on each side that may be no part of the sheet. */
+  readonly margin: number;
 }

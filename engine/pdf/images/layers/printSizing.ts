@@ -19,7 +19,7 @@ const MIN_DPI = 140;
 /** One bit a pixel needs more pixels than grey does, so a coarse scan is enlarged, within these bounds. */
 const ENLARGEMENT = { least: 1.04, most: 1.4 };
 /** Below this dpi, small letters are only just told apart and the plain JPEG loses little, so doubt weighs more. */
-const MIN_FINE_DPI = 180;
+const MIN_FINE_DPI = 165;
 const MIN_KEPT_SHARE = { fine: 0.5, coarse: 0.9 };
 /** In square inches, a little under A6: a scanned card or receipt. A smaller JPEG that shares its page is a figure. */
 const MIN_JPEG_AREA = 20;

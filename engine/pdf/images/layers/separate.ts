@@ -4,7 +4,7 @@ import { doubt } from "../../doubt";
 import { SIZE_TOLERANCE_PX } from "../recode/toJpeg";
 import { enlarge } from "./enlarge";
 import { giveBack } from "./giveBack";
-import { cellsOf, forEachOf } from "./grid";
+import { cellsOf, forEachInnerRow, forEachOf } from "./grid";
 import { Guard } from "./guard";
 import { inkColourOf } from "./inkColour";
 import { maskOf, MIN_SOLID_PIXELS } from "./mask";
@@ -45,14 +45,14 @@ export async function separate(
   const mask = await maskOf(raster, print);
   const page = { raster, chroma, print, mask };
   let changed = await cellsOf(raster, mask.counts);
-  if (changed.length === 0) throw doubt("no print");
+  const weightOf = await weigherOf(page, plain.margin);
+  const lifted = await weightOf(changed);
+  if (lifted === 0) throw doubt("no print");
   onProgress(0.5);
 
   const ink = await inkColourOf(page, size.dpi);
   const guard = new Guard([raster, ...chroma], plain.drawn, await rastersOf(ink, job), mask.bits, size.dpi);
   const paper = new Paper(page, plain);
-  const weightOf = await weigherOf(page, changed);
-  const lifted = await weightOf(changed);
   let kept = lifted;
   for (let round = 0; round < MAX_ROUNDS && kept >= lifted * size.minKeptShare; round++) {
     const losses = await guard.findLosses(paper.drawn, await paper.update(changed));
@@ -76,11 +76,15 @@ export async function separate(
 /** Strong print counts for more than the faint specks of a table's grain. Solid ink, which any JPEG shows, counts for nothing. */
 async function weigherOf(
   { raster, print, mask }: Page,
-  inked: readonly number[],
+  margin: number,
 ): Promise<(cells: readonly number[]) => Promise<number>> {
   const weights = new Uint16Array(mask.counts.length);
-  await forEachOf(inked, raster, (cell) => {
-    if (mask.counts[cell] < MIN_SOLID_PIXELS) weights[cell] = (print.grounds[cell] - print.peaks[cell]) ** 2;
+  const { counts } = mask;
+  await forEachInnerRow(raster, margin, (start, end) => {
+    for (let cell = start; cell < end; cell++) {
+      if (counts[cell] > 0 && counts[cell] < MIN_SOLID_PIXELS)
+        weights[cell] = (print.grounds[cell] - print.peaks[cell]) ** 2;
+    }
   });
   return async (cells) => {
     let sum = 0;

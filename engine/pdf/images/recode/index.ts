@@ -1,8 +1,11 @@
-import { endsFile, Refusal } from "../../../outcomes";
+import type { Job } from "../../../job";
+import { endsFile, Refusal, unlessRefused } from "../../../outcomes";
+import { PROFILES } from "../../../profiles";
 import { withOwnMask } from "../cutOut/ownMask";
 import { admit, type Lossy, type Permit } from "../gate";
 import { bytesOfMask, type PairedMask } from "../image";
 import { layerPage } from "../layers";
+import { isSheet } from "../sizing";
 import { recodeBilevel } from "./bilevel";
 import { rewriteJpeg } from "./fromJpeg";
 import { recodeLossy } from "./lossy";
@@ -13,6 +16,8 @@ export interface RecodeOptions {
   readonly isForShow: boolean;
   readonly onProgress: (fraction: number) => void;
 }
+
+type Way = () => Promise<Recoded>;
 
 /** Takes the first way that the permit allows and that pays. Gives the last one's reason if none does. */
 export async function recodeImage(permit: Permit, options: RecodeOptions): Promise<Recoded | string> {
@@ -33,20 +38,30 @@ export function orReason<T>(work: Promise<T>): Promise<T | string> {
   });
 }
 
-function waysOf(permit: Permit, options: RecodeOptions): (() => Promise<Recoded>)[] {
+function waysOf(permit: Permit, options: RecodeOptions): Way[] {
   const { isForShow, onProgress } = options;
   const { image, jpeg, lossy, lossless } = permit;
-  const ways: (() => Promise<Recoded>)[] = [];
+  const ways: Way[] = [];
   if (lossy) {
-    const { print } = lossy;
-    if (print) ways.push(() => layerPage(permit, { ...lossy, print }, onProgress));
+    const { print, step } = lossy;
     const { pairedMask } = image;
-    ways.push(() =>
-      pairedMask ? recodeWithMask(permit, lossy, pairedMask, options) : recodeLossy(permit, lossy, isForShow),
-    );
+    const shrink: Way = () =>
+      pairedMask ? recodeWithMask(permit, lossy, pairedMask, options) : recodeLossy(permit, lossy, isForShow);
+    const layer = print && ((): Promise<Recoded> => layerPage(permit, { ...lossy, print }, onProgress));
+    if (!layer) ways.push(shrink);
+    else if (isSheet(image) || step.pdfImageDpi < PROFILES.small.pdfImageDpi) ways.push(layer, shrink);
+    else ways.push(() => recodeCard(shrink, layer, image.doc.job));
   }
   if (lossless && !isForShow) ways.push(() => (jpeg ? rewriteJpeg(image, jpeg) : recodeBilevel(image)));
   return ways;
+}
+
+/** A label or a ticket is there for its barcode, whose finest bars layers can lose. So it is looked at for one first. */
+async function recodeCard(shrink: Way, layer: Way, job: Job): Promise<Recoded> {
+  const shrunk = await shrink();
+  const layered = shrunk.keepsEdges ? null : await unlessRefused(layer());
+  if (layered) await job.discard(shrunk.path);
+  return layered ?? shrunk;
 }
 
 async function recodeWithMask(

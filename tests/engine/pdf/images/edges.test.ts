@@ -210,3 +210,24 @@ describe("a one-bit soft mask", () => {
     expect(images[1].width).toBe(1200);
   });
 });
+
+test("a barcode that will not shrink is not said to shrink on a lower step", async () => {
+  const beside = pixels(SIDE, SIDE, 3, (x, y) => (x < 400 ? (isSquareDark(x, y) ? 0 : 255) : (x + y) / 8));
+  const { bulk } = await compressed(
+    imagePdf(await jpegObject(beside, undefined, { quality: 50, progressive: true })),
+  );
+  expect(bulk.cause).toBe("pictures");
+});
+
+test.each([
+  [true, null],
+  [false, 250],
+])(
+  "a label that fills its page, with a barcode: %s, has its print layered at %s",
+  async (hasCode, printDpi) => {
+    const isDark = (x, y) => (y < 200 ? hasCode && isBarDark(x) : y % 50 < 4 || x % 50 < 4);
+    const label = await jpegObject(pixels(SIDE, SIDE, 3, (x, y) => (isDark(x, y) ? 0 : 255)));
+    const input = imagePdf(label, {}, { size: [144, 144], content: draw("Im", 144) });
+    expect((await compressed(input, SMALL)).step.printDpi).toBe(printDpi);
+  },
+);

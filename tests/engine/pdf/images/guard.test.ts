@@ -88,3 +88,7 @@ test("a page with many places that lose is a plain JPEG, and is counted as one",
   const row = await compress(scanPdf([await jpegObject(await paperwork({ more }))]), SMALL);
   expect(row.step).toMatchObject({ printDpi: null, pages: { sharp: 0, plain: 1 } });
 });
+
+test("a coloured rule leaves less of a halo beside it than the plain JPEG does", async () => {
+  expect(await harmOf(band("#2050d0", 4), [66, 76])).toBeLessThan(-1);
+});

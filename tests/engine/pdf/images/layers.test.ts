@@ -178,13 +178,14 @@ test("each of several pages gets its own layers", async () => {
   for (const index of [0, 1]) expect(await colourShift(pages, row.output, { index })).toBeLessThan(20);
 });
 
-test("a sheet that was photographed on a dark table is layered", async () => {
+test.each([
+  ["a dark table", () => 25 + 12 * speckle()],
+  ["a woven cloth", (x, y) => (x % 14 < 7 && y % 14 < 7 ? 150 : 50)],
+])("a sheet that was photographed on %s is layered", async (_title, tableAt) => {
   const [width, height] = [2 * SHEET_PX[0], 2 * SHEET_PX[1]];
   const onTable = pixels(width, height, 3, (x, y, channel) => {
     const isSheet = x >= 300 && x < 300 + sheet.width && y >= 500 && y < 500 + sheet.height;
-    return isSheet
-      ? 0.7 * sheet.data[3 * ((y - 500) * sheet.width + x - 300) + channel]
-      : 25 + 12 * speckle();
+    return isSheet ? 0.7 * sheet.data[3 * ((y - 500) * sheet.width + x - 300) + channel] : tableAt(x, y);
   });
   const size = SHEET.map((side) => 2 * side);
   const row = await compress(
