@@ -33,11 +33,12 @@ export function packedCoefficient(position: number, value: number): number {
   return (position << 14) | ((value > 0 ? amount : (1 << size) - 1 - amount) << 4) | size;
 }
 
-export function valueOfCoefficient(coefficient: number): number {
-  const bits = (coefficient >> 4) & 1023;
+/** By a coefficient's low 14 bits. A table, since on Hermes a call for each is a twentieth of layering a page. */
+export const COEFFICIENT_VALUES = new Int16Array(1 << 14).map((_, coefficient) => {
+  const bits = coefficient >> 4;
   const full = (1 << (coefficient & 15)) - 1;
   return bits > full >> 1 ? bits : bits - full;
-}
+});
 
 /** Where a block's coefficients start in its row, or would start if it had any. */
 export function firstOfBlock(row: Int32Array, column: number): number {

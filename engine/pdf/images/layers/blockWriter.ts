@@ -46,10 +46,15 @@ export class BlockWriter {
     plane.dc[row * plane.dcStride + column] = this.lastDc;
   }
 
+  /** For a block of which nothing shows. */
+  skip(row: number, column: number): void {
+    this.plane.dc[row * this.plane.dcStride + column] = this.lastDc;
+  }
+
   /** Takes a block over as another plane of the same shape and steps has coded it. */
   copy({ rows, dc, dcStride }: Plane, row: number, column: number): void {
     const coded = rows[row];
-    for (let at = firstOfBlock(coded, column), end = firstOfBlock(coded, column + 1); at < end; at++) {
+    for (let at = firstOfBlock(coded, column); at < coded.length && coded[at] >> 20 === column; at++) {
       this.row[this.length++] = coded[at];
     }
     this.plane.dc[row * dcStride + column] = this.lastDc = dc[row * dcStride + column];

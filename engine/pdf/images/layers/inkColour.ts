@@ -1,8 +1,9 @@
 import { blocksIn, type Plane } from "../../../jpeg/coefficients/plane";
 import { PRINT_DPI } from "../../../profiles";
 import { BlockWriter, HIDDEN } from "./blockWriter";
-import { forEachRow, newMap } from "./grid";
+import { forEachOf, forEachRow, newMap } from "./grid";
 import type { Mask } from "./mask";
+import { dilate } from "./morphology";
 import type { Page } from "./page";
 import type { Raster } from "./raster";
 
@@ -11,15 +12,19 @@ const LUMA = { step: 40, maxGrain: 12 };
 const CHROMA = { step: 20, maxGrain: 4 };
 
 /** The ink's colour, one sample for each cell. */
-export async function inkColourOf({ raster, chroma, mask }: Page, dpi: number): Promise<Plane[]> {
+export async function inkColourOf(
+  { raster, chroma, mask }: Page,
+  inked: readonly number[],
+  dpi: number,
+): Promise<Plane[]> {
   // Where a target makes the print coarser, its tone is too.
   const coarseness = (PRINT_DPI.full / dpi) ** 1.5;
   const luma = { step: 2 * Math.round((LUMA.step * coarseness) / 2), maxGrain: LUMA.maxGrain * coarseness };
   const toneAt = (cell: number): number => mask.tones[cell];
-  const planes = [await channelOf(1, luma, toneAt, raster, mask)];
+  const planes = [await channelOf(1, luma, toneAt, raster, mask, inked)];
   for (const channel of chroma) {
     const meanAt = (cell: number): number => meanUnderInk(channel, cell, raster, mask);
-    planes.push(await channelOf(planes.length + 1, CHROMA, meanAt, raster, mask));
+    planes.push(await channelOf(planes.length + 1, CHROMA, meanAt, raster, mask, inked));
   }
   return planes;
 }
@@ -30,14 +35,17 @@ async function channelOf(
   valueAt: (cell: number) => number,
   raster: Raster,
   { counts }: Mask,
+  inked: readonly number[],
 ): Promise<Plane> {
   const { columns, rows, job } = raster;
-  const values = newMap(raster);
-  await forEachRow(raster, (start, end) => {
-    for (let cell = start; cell < end; cell++) if (counts[cell] > 0) values[cell] = valueAt(cell);
-  });
-
   const blocks = { columns: blocksIn(columns), rows: blocksIn(rows), job };
+  const [values, hasInk] = [newMap(raster), newMap(blocks)];
+  await forEachOf(inked, raster, (cell) => {
+    values[cell] = valueAt(cell);
+    hasInk[((cell / columns) >> 3) * blocks.columns + ((cell % columns) >> 3)] = 1;
+  });
+  const isNearInk = await dilate(blocks, hasInk);
+
   const steps = new Uint16Array(64).fill(step).fill(step / 2, 0, 1);
   const coding = { steps, dc: new Int16Array(blocks.columns * blocks.rows), dcStride: blocks.columns };
   const writer = new BlockWriter(coding, maxGrain);
@@ -46,8 +54,12 @@ async function channelOf(
   const cellColumns = cellsUnder(columns, raster.width);
   const cellRows = cellsUnder(rows, raster.height);
   const coded: Int32Array[] = [];
-  await forEachRow(blocks, (_start, _end, row) => {
+  await forEachRow(blocks, (firstBlock, _end, row) => {
     for (let column = 0; column < blocks.columns; column++) {
+      if (!isNearInk[firstBlock + column]) {
+        writer.skip(row, column);
+        continue;
+      }
       for (let y = 0, to = 0; y < 8; y++) {
         const start = cellRows[8 * row + y] * columns;
         for (let x = 8 * column, end = x + 8; x < end; x++) {

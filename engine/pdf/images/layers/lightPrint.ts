@@ -1,5 +1,5 @@
 import { forEachOf, forEachRow, newMap } from "./grid";
-import { forEachArea } from "./morphology";
+import { dilate, forEachArea } from "./morphology";
 import type { Raster } from "./raster";
 
 /** A band's cells are at most this share as light as the paper around them. */
@@ -8,7 +8,7 @@ const MAX_BAND_SHARE = 0.6;
 const MIN_WORD_LENGTH = 6;
 const MAX_LINE_HEIGHT = 12;
 
-/** Marks light print on a dark band: islands of light cells in the shape of a word or a line. */
+/** Marks light print on a dark band: islands of light cells in the shape of a word or a line, and their rim. */
 export async function findLightPrint(raster: Raster, paper: Uint8Array): Promise<Uint8Array> {
   const { columns, highs } = raster;
   const [isLight, islands] = [newMap(raster), newMap(raster)];
@@ -24,5 +24,5 @@ export async function findLightPrint(raster: Raster, paper: Uint8Array): Promise
     if (Math.max(...sides) < MIN_WORD_LENGTH || Math.min(...sides) > MAX_LINE_HEIGHT) return;
     await forEachOf(cells, raster, (cell) => void (islands[cell] = 1));
   });
-  return islands;
+  return islands.includes(1) ? dilate(raster, islands) : islands;
 }

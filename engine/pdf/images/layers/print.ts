@@ -32,7 +32,7 @@ export async function findPrint(raster: Raster): Promise<PrintAreas> {
 
   const paper = await paperTones(raster, closed);
   const pictures = await findPictures(raster, paper);
-  const lightPrint = await dilate(raster, await findLightPrint(raster, paper));
+  const lightPrint = await findLightPrint(raster, paper);
 
   const contrastAt = (cell: number): number => (255 * (grounds[cell] - peaks[cell])) / grounds[cell];
   // Even the blankest part of old or coarse paper has some.

@@ -1,7 +1,7 @@
 import type { PixelSize } from "../../../codec/size";
 import type { Job } from "../../../job";
 import { inverseDct, inverseFactors, NATURAL_ORDER } from "../../../jpeg/coefficients/dct";
-import { blocksIn, type Plane, valueOfCoefficient } from "../../../jpeg/coefficients/plane";
+import { blocksIn, COEFFICIENT_VALUES, type Plane } from "../../../jpeg/coefficients/plane";
 import { forEachRow, type Grid, newMap } from "./grid";
 
 /** One channel as pixels, in whole cells. */
@@ -55,24 +55,28 @@ export function rowDrawerOf(plane: Plane, raster: Raster, maxGrain = 0): (row: n
 
     const coefficients = plane.rows[row];
     const order = NATURAL_ORDER;
+    const values = COEFFICIENT_VALUES;
     for (let at = 0, end = coefficients.length; at < end;) {
       const column = coefficients[at] >> 20;
       let energy = 0;
-      let usedColumns = 0;
+      const first = at;
       for (let coefficient; at < end && (coefficient = coefficients[at]) >> 20 === column; at++) {
-        const index = (coefficient >> 14) & 63;
-        const value = valueOfCoefficient(coefficient);
-        const amount = value * steps[index];
-        const place = order[index];
-        block[place] = value * factors[index];
-        usedColumns |= 1 << (place & 7);
+        if (energy > maxEnergy) continue;
+        const amount = values[coefficient & 0x3fff] * steps[(coefficient >> 14) & 63];
         energy += amount * amount;
       }
-      if (energy > maxEnergy) {
-        block[0] = dc[row * dcStride + column] * factors[0];
-        inverseDct(block, usedColumns, pixels, 4 * top + 8 * column, 8 * columns);
-        measureCell(raster, row, column);
+      if (energy <= maxEnergy) continue;
+      let usedColumns = 0;
+      for (let each = first; each < at; each++) {
+        const coefficient = coefficients[each];
+        const index = (coefficient >> 14) & 63;
+        const place = order[index];
+        block[place] = values[coefficient & 0x3fff] * factors[index];
+        usedColumns |= 1 << (place & 7);
       }
+      block[0] = dc[row * dcStride + column] * factors[0];
+      inverseDct(block, usedColumns, pixels, 4 * top + 8 * column, 8 * columns);
+      measureCell(raster, row, column);
       block.fill(0);
     }
   };

@@ -50,7 +50,7 @@ export async function separate(
   if (lifted === 0) throw doubt("no print");
   onProgress(0.5);
 
-  const ink = await inkColourOf(page, size.dpi);
+  const ink = await inkColourOf(page, changed, size.dpi);
   const guard = new Guard([raster, ...chroma], plain.drawn, await rastersOf(ink, job), mask.bits, size.dpi);
   const paper = new Paper(page, plain);
   let kept = lifted;
