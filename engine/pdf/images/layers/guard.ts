@@ -14,7 +14,11 @@ const GRAIN_ERROR = 15;
 const BLUR_LEEWAY = 1.5;
 /** Solid ink must be featureless. A window's test would miss print on a narrow band, beside the band's own edges. */
 const MAX_HIDDEN_VARIANCE = 200;
-const INK_IN_HALF_BYTE = Uint8Array.of(4, 3, 3, 2, 3, 2, 2, 1, 3, 2, 2, 1, 2, 1, 1, 0);
+const INK_IN_HALF_BYTE = [4, 3, 3, 2, 3, 2, 2, 1, 3, 2, 2, 1, 2, 1, 1, 0];
+/** For a byte of the mask: the ink in its left half, times 256, plus that in its right. */
+const INK_IN_HALVES = new Uint16Array(256).map(
+  (_, byte) => 256 * INK_IN_HALF_BYTE[byte >> 4] + INK_IN_HALF_BYTE[byte & 15],
+);
 
 /** Gives a picture's value at a quarter of a cell, by its column and row among all quarters. */
 type Sampler = (x: number, y: number) => number;
@@ -37,6 +41,8 @@ export class Guard {
   private readonly sums: Int16Array[];
   private readonly squares: Int32Array;
   private readonly isMeasured: Uint8Array;
+  /** For each quarter of the cell at hand, how many of its 16 pixels are ink. */
+  private readonly coverage = new Uint8Array(4);
 
   /** `bits` is the mask, which may change between calls. */
   constructor(source: Channels, plain: Channels, ink: Channels, bits: Uint8Array, dpi: number) {
@@ -63,6 +69,7 @@ export class Guard {
         if (!redrawn[cell]) continue;
         excess[cell] = hidden[cell] = squares[cell] = 0;
         isMeasured[cell] = 1;
+        this.countInk(8 * start + cell - start, page.columns);
         for (let at = 0; at < measures.length; at++) measures[at](cell, 2 * (cell - start), 2 * row);
       }
     });
@@ -75,6 +82,17 @@ export class Guard {
       }
     });
     return losses;
+  }
+
+  private countInk(at: number, step: number): void {
+    const { bits, coverage } = this;
+    const inkIn = INK_IN_HALVES;
+    for (let half = 0; half < 4; half += 2, at += step) {
+      const both =
+        inkIn[bits[at]] + inkIn[bits[(at += step)]] + inkIn[bits[(at += step)]] + inkIn[bits[(at += step)]];
+      coverage[half] = both >> 8;
+      coverage[half + 1] = both;
+    }
   }
 
   private loses(middle: number, isFirst: boolean, isLast: boolean): boolean {
@@ -100,9 +118,8 @@ export class Guard {
 
   /** Gives what adds one channel of a cell to the totals, given the cell and its first quarter. */
   private measurerOf(channel: number, paper: Raster): (cell: number, left: number, top: number) => void {
-    const { excess, hidden, squares, bits } = this;
+    const { excess, hidden, squares, coverage } = this;
     const [page] = this.source;
-    const { columns } = page;
     const source = this.source[channel];
     const sums = this.sums[channel];
     const sourceAt = channel === 0 ? meansOf(page) : samplerOf(source, page);
@@ -122,13 +139,7 @@ export class Guard {
       let square = 0;
       for (let y = top; y < top + side; y++) {
         for (let x = left; x < left + side; x++) {
-          const at = 4 * y * columns + (x >> 1);
-          const shift = x & 1 ? 0 : 4;
-          const inked =
-            INK_IN_HALF_BYTE[(bits[at] >> shift) & 15] +
-            INK_IN_HALF_BYTE[(bits[at + columns] >> shift) & 15] +
-            INK_IN_HALF_BYTE[(bits[at + 2 * columns] >> shift) & 15] +
-            INK_IN_HALF_BYTE[(bits[at + 3 * columns] >> shift) & 15];
+          const inked = coverage[2 * (y - top) + x - left];
           const truth = sourceAt(x, y);
           const ground = paperAt(x, y);
           const error = (inked === 0 ? ground : ground + (((inkAt(x, y) - ground) * inked) >> 4)) - truth;

@@ -47,18 +47,13 @@ export async function forEachArea(
   const cells = new Int32Array(map.length);
   for (let seed = waiting.indexOf(1); seed >= 0; seed = waiting.indexOf(1, seed)) {
     let count = 0;
-    const add = (cell: number): void => {
-      waiting[cell] = 0;
-      cells[count++] = cell;
-    };
-    add(seed);
+    waiting[(cells[count++] = seed)] = 0;
     for (let next = 0; next < count; next++) {
       const cell = cells[next];
-      const column = cell % columns;
-      if (column > 0 && waiting[cell - 1] === 1) add(cell - 1);
-      if (column < columns - 1 && waiting[cell + 1] === 1) add(cell + 1);
-      if (waiting[cell - columns] === 1) add(cell - columns);
-      if (waiting[cell + columns] === 1) add(cell + columns);
+      if (waiting[cell - 1] === 1 && cell % columns > 0) waiting[(cells[count++] = cell - 1)] = 0;
+      if (waiting[cell + 1] === 1 && (cell + 1) % columns > 0) waiting[(cells[count++] = cell + 1)] = 0;
+      if (waiting[cell - columns] === 1) waiting[(cells[count++] = cell - columns)] = 0;
+      if (waiting[cell + columns] === 1) waiting[(cells[count++] = cell + columns)] = 0;
       if ((next & 1023) === 0 && job.isDue()) await job.checkpoint();
     }
     await work(cells.subarray(0, count));
