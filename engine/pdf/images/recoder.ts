@@ -29,8 +29,8 @@ export class Recoder {
   readonly placements: Placements;
   /** For each image that was tried, its new form or why it stays. */
   readonly outcomes = new Map<PDFRef, Recoded | string>();
-  /** The images whose form is another step's. */
-  readonly adopted = new Set<PDFRef>();
+  /** The pages that gave up their layers for a target. */
+  readonly flattened = new Set<PDFRef>();
   /** What the images that were tried now take. */
   bytes = 0;
   private readonly doc: PdfDocument;
@@ -100,8 +100,8 @@ export class Recoder {
     const outcome = other.outcomes.get(ref);
     if (outcome === undefined) return;
     this.bytes += (other.bytesOf(ref) ?? 0) - (this.bytesOf(ref) ?? 0);
+    if (this.layersOf(ref) && !other.layersOf(ref)) this.flattened.add(ref);
     this.outcomes.set(ref, outcome);
-    this.adopted.add(ref);
   }
 
   /** Hands the new forms to the writer, which frees their scratch files. Null for an image that stays. */

@@ -36,12 +36,12 @@ export async function stepUsedBy(
 }
 
 /** Pages that are one picture, which went below Balanced without sharp print. */
-function countPlainPages({ step, outcomes, placements, adopted }: Recoder): number {
+function countPlainPages({ step, outcomes, placements, flattened }: Recoder): number {
   if (step.pdfImageDpi >= PROFILES.balanced.pdfImageDpi) return 0;
   const plain = [...outcomes].filter(([ref, outcome]) => {
     const isBlurred =
       typeof outcome === "object" && outcome.dpi !== null && outcome.printDpi === null && !outcome.keepsEdges;
-    return isBlurred && (adopted.has(ref) || Boolean(placements.get(ref)?.solePage));
+    return isBlurred && (flattened.has(ref) || Boolean(placements.get(ref)?.solePage));
   });
   return plain.length;
 }

@@ -20,6 +20,8 @@ export interface Plan {
   readonly level: number;
   /** Whole pages give up their sharp print until the images take no more than this. */
   readonly maxBytes: number;
+  /** A level that was too large for all the images. As many as fit may still have it. */
+  readonly raisedTo?: number;
   /** Whether nothing smaller is left to try. */
   readonly isFinal: boolean;
 }
@@ -51,7 +53,7 @@ export async function planBelow(scales: Scales, profileLevel: number, targetByte
 
   const second = await tried(await chooseFrom(first, scales, maxBytes, profileLevel));
   if (second.bytes <= maxBytes) return planAt(second);
-  return fits ? planAt(first) : planAtFloor(scales, profileLevel, targetBytes);
+  return fits ? { ...planAt(first), raisedTo: second.level } : planAtFloor(scales, profileLevel, targetBytes);
 }
 
 /** Gives up as few whole pages as the target needs. Only this can miss it. */

@@ -40,6 +40,20 @@ export class Recodings {
     }
   }
 
+  /** Takes over what a higher step has made, for as long as there is room. Gives the bytes that this adds. */
+  async raise(recoder: Recoder, step: Step, roomBytes: number): Promise<number> {
+    const higher = this.at(step);
+    let addedBytes = 0;
+    for (const ref of higher.outcomes.keys()) {
+      await this.doc.job.checkpoint();
+      const cost = (await this.writtenBytes(higher, ref)) - (await this.writtenBytes(recoder, ref));
+      if (addedBytes + cost > roomBytes) continue;
+      recoder.adopt(ref, higher);
+      addedBytes += cost;
+    }
+    return addedBytes;
+  }
+
   /** Frees the scratch files of every step. */
   async forget(): Promise<void> {
     for (const recoder of this.recoders.values()) await recoder.discard();

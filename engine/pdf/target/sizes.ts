@@ -91,7 +91,7 @@ export class Sizes implements Scales {
   }
 
   /** Every image as the plan has it. The pages that save most are the first to become plain. */
-  async recodeFor({ level, maxBytes }: Plan): Promise<{ recoder: Recoder; bytes: number }> {
+  async recodeFor({ level, maxBytes, raisedTo }: Plan): Promise<{ recoder: Recoder; bytes: number }> {
     const recoder = this.recodings.at(stepAt(level));
     let bytes = await this.measure(level, Infinity);
     for (const [ref, saving] of bytes > maxBytes ? await this.savingsOfPlainPages() : []) {
@@ -99,6 +99,9 @@ export class Sizes implements Scales {
       recoder.adopt(ref, this.recodings.at(FLOOR));
       bytes -= saving;
     }
+    // Of a few images, Preview has shown the very result.
+    if (raisedTo && !this.isSampledWhole)
+      bytes += await this.recodings.raise(recoder, stepAt(raisedTo), maxBytes - bytes);
     return { recoder, bytes };
   }
 

@@ -57,6 +57,15 @@ test("where both steps turn out too large, the floor is taken", async () => {
   expect(await planBelow(file, 150, 120_000)).toMatchObject({ level: LOWEST_LEVEL, isFinal: false });
 });
 
+test("a higher second step that turns out too large still serves the images that fit", async () => {
+  const file = {
+    ...fileOf((level) => (level < 90 ? 50_000 : 150_000)),
+    estimate: async (level) => level * 1500,
+  };
+  const { level, raisedTo } = await planBelow(file, 150, 130_000);
+  expect([level < 90, raisedTo > 90, file.measured.size]).toEqual([true, true, 2]);
+});
+
 describe("a target that even the floor misses", () => {
   const bytesAt = (level) => 1000 * level;
   test.each([
