@@ -82,7 +82,12 @@ export const ResultFile = memo(function ResultFile({ batch, item, showsShortcut 
         </AppText>
       )}
       <ShrinkingNotes batch={batch} item={item} />
-      <FileNotes notes={item.notes} keptAttachments={item.keptAttachments} />
+      <FileNotes notes={notesOf(item)} keptAttachments={item.keptAttachments} />
     </FileCard>
   );
 });
+
+/** Once the main cause of a file's size is named, a word on its images would repeat it or mislead. */
+function notesOf({ notes, bulk }: FileItem): FileItem["notes"] {
+  return bulk ? notes.filter((note) => note !== "pdfImagesSmall") : notes;
+}
